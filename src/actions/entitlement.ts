@@ -1,0 +1,104 @@
+import pTimeout from 'p-timeout';
+import { AppState } from 'react-native';
+import * as v from 'valibot';
+
+import {
+  applyOfflineGrace,
+  applyStoreReport,
+  deriveEntitlement,
+  type Entitlement,
+  FREE_ENTITLEMENT,
+  getHigherEntitlement,
+  requiresReachableStore,
+  TIERS,
+} from '@/domain/entitlement';
+import type { Product } from '@/domain/product';
+
+import type { AppContext } from './context';
+
+export const ENTITLEMENT_STORAGE_KEY = 'entitlement';
+export const STORE_TIMEOUT_MS = 10_000;
+
+const CachedEntitlementSchema: v.GenericSchema<string, Entitlement> = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    tier: v.picklist(TIERS),
+    active: v.boolean(),
+    expiresAt: v.nullable(v.number()),
+    productId: v.nullable(v.string()),
+    lastVerifiedAt: v.number(),
+    willRenew: v.boolean(),
+  }),
+  v.check(({ tier, active }) => active === (tier !== 'free')),
+);
+
+/** Resolves with null if the store rejects `query` or exceeds `STORE_TIMEOUT_MS`. */
+function queryStore<Result>(query: Promise<Result>): Promise<Result | null> {
+  return pTimeout(query, { milliseconds: STORE_TIMEOUT_MS }).catch(() => null);
+}
+
+/** Resolves with null if the store is unreachable. */
+export function fetchProducts({ services }: AppContext): Promise<Product[] | null> {
+  return queryStore(services.billing.getProducts());
+}
+
+/**
+ * Reads the cache, treating a missing, corrupt or unreadable one as the free tier. The expiry is
+ * left to `reconcileEntitlement`: a subscription has usually renewed since it was cached.
+ */
+export async function loadEntitlement({ services, stores }: AppContext): Promise<void> {
+  const json = await services.storage.getItem(ENTITLEMENT_STORAGE_KEY).catch(() => null);
+  const result = v.safeParse(CachedEntitlementSchema, json);
+  stores.entitlement.getState().setEntitlement(result.success ? result.output : FREE_ENTITLEMENT);
+}
+
+export async function saveEntitlement(
+  { services, stores }: AppContext,
+  entitlement: Entitlement,
+): Promise<void> {
+  stores.entitlement.getState().setEntitlement(entitlement);
+  try {
+    await services.storage.setItem(ENTITLEMENT_STORAGE_KEY, JSON.stringify(entitlement));
+  } catch {
+    // A full disk must not fail a completed purchase. Every reconciliation rewrites the cache.
+  }
+}
+
+async function fetchEntitlement(context: AppContext, cached: Entitlement): Promise<Entitlement> {
+  const purchases = await queryStore(context.services.billing.getActiveEntitlements());
+  const now = Date.now();
+  if (purchases === null) return applyOfflineGrace(cached, now);
+
+  const reported = deriveEntitlement(purchases, now);
+  const isTrusted =
+    !requiresReachableStore(cached, reported, now) || (await fetchProducts(context)) !== null;
+  if (isTrusted) return applyStoreReport(cached, reported);
+  return getHigherEntitlement(applyOfflineGrace(cached, now), applyOfflineGrace(reported, now));
+}
+
+/** Never rejects: if the store is unreachable, the offline grace period applies. */
+export async function reconcileEntitlement(context: AppContext): Promise<void> {
+  const cached = context.stores.entitlement.getState().entitlement;
+  const fetched = await fetchEntitlement(context, cached);
+
+  // A purchase or another reconciliation that finished meanwhile may be newer than `fetched`.
+  const isStale = context.stores.entitlement.getState().entitlement !== cached;
+  await (isStale ? reconcileEntitlement(context) : saveEntitlement(context, fetched));
+}
+
+/** Reconciles now, on every foreground and on every store event, until the result is called. */
+export function startEntitlementSync(context: AppContext): () => void {
+  const reconcileInBackground = (): void => void reconcileEntitlement(context);
+
+  const removeChangeListener = context.services.billing.addChangeListener(reconcileInBackground);
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') reconcileInBackground();
+  });
+  reconcileInBackground();
+
+  return () => {
+    removeChangeListener();
+    appStateSubscription.remove();
+  };
+}

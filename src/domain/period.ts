@@ -1,0 +1,17 @@
+import { add } from 'date-fns/add';
+
+export interface Period {
+  unit: 'day' | 'week' | 'month' | 'year';
+  count: number;
+}
+
+/** `timestamp` and the result are epoch milliseconds. */
+export function addPeriod(timestamp: number, { unit, count }: Period): number {
+  return add(timestamp, { [`${unit}s`]: count }).getTime();
+}
+
+/** Writes weeks as days: "7 days", "1 month". */
+export function formatPeriod({ unit, count }: Period): string {
+  if (unit === 'week') return formatPeriod({ unit: 'day', count: count * 7 });
+  return count === 1 ? `1 ${unit}` : `${count} ${unit}s`;
+}

@@ -1,0 +1,90 @@
+import type { Period } from '@/domain/period';
+import { PLANS, type Product, PRODUCT_IDS, type Purchase } from '@/domain/product';
+
+import type {
+  StoreKitModule,
+  StoreKitProduct,
+  StoreKitTransaction,
+} from '../../../modules/store-billing';
+import type { BillingService, PurchaseResult } from '../billing.service';
+import { RestoreCancelledError } from './errors';
+
+function getFreeTrial(product: StoreKitProduct): Period | null {
+  // StoreKit returns the offer to every user, and reports eligibility even when no offer exists.
+  const offer = product.isEligibleForIntroOffer ? product.introductoryOffer : undefined;
+  if (!offer?.isFreeTrial || offer.periodUnit === 'unknown') return null;
+  return { unit: offer.periodUnit, count: offer.periodValue };
+}
+
+/** Ignores `expirationDate`, which is in the past throughout Apple's billing grace period. */
+function isEntitled(transaction: StoreKitTransaction): boolean {
+  const { isVerified, isUpgraded, revocationDate } = transaction;
+  return isVerified && !isUpgraded && revocationDate === undefined;
+}
+
+function convertTransaction(transaction: StoreKitTransaction): Purchase {
+  const expiresAt = transaction.gracePeriodExpirationDate ?? transaction.expirationDate ?? null;
+  return {
+    productId: transaction.productId,
+    isTrial: transaction.isFreeTrial,
+    expiresAt,
+    // Renewal info can be missing offline. Assuming renewal keeps a subscriber's widget unlocked.
+    willRenew: expiresAt !== null && (transaction.willAutoRenew ?? true),
+  };
+}
+
+export function createAppStoreBilling(storeKit: StoreKitModule): BillingService {
+  async function getProducts(): Promise<Product[]> {
+    const storeProducts = await storeKit.getProducts(Object.values(PRODUCT_IDS));
+    const products = PLANS.flatMap((plan): Product[] => {
+      const product = storeProducts.find(({ id }) => id === PRODUCT_IDS[plan]);
+      if (!product) return [];
+      const { id, displayPrice, price } = product;
+      return [{ id, plan, displayPrice, price, freeTrial: getFreeTrial(product) }];
+    });
+    if (products.length === 0) throw new Error('StoreKit returned no product for PRODUCT_IDS');
+    return products;
+  }
+
+  async function purchase(productId: string): Promise<PurchaseResult> {
+    const result = await storeKit.purchase(productId);
+    if (result.status === 'userCancelled') return { status: 'cancelled' };
+    if (result.status === 'pending') return { status: 'pending' };
+    if (result.status !== 'success' || !isEntitled(result.transaction)) return { status: 'failed' };
+
+    await storeKit.finishTransaction(result.transaction.id);
+    return { status: 'purchased', purchase: convertTransaction(result.transaction) };
+  }
+
+  /** Renewals and Ask to Buy approvals are redelivered at every launch until they are finished. */
+  async function finishVerifiedTransactions(): Promise<void> {
+    for (const transaction of await storeKit.getUnfinishedTransactions()) {
+      if (transaction.isVerified) await storeKit.finishTransaction(transaction.id);
+    }
+  }
+
+  async function getActiveEntitlements(): Promise<Purchase[]> {
+    await finishVerifiedTransactions();
+    const transactions = await storeKit.getCurrentEntitlements();
+    return transactions.filter(isEntitled).map(convertTransaction);
+  }
+
+  async function restore(): Promise<Purchase[]> {
+    if ((await storeKit.sync()) === 'userCancelled') throw new RestoreCancelledError();
+    return getActiveEntitlements();
+  }
+
+  function addChangeListener(listener: () => void): () => void {
+    const subscription = storeKit.addListener('onTransactionUpdated', listener);
+    return () => subscription.remove();
+  }
+
+  return {
+    getProducts,
+    purchase,
+    restore,
+    getActiveEntitlements,
+    openManageSubscriptions: () => storeKit.showManageSubscriptions(),
+    addChangeListener,
+  };
+}
