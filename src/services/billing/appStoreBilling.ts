@@ -70,6 +70,8 @@ export function createAppStoreBilling(storeKit: StoreKitModule): BillingService 
   }
 
   async function restore(): Promise<Purchase[]> {
+    // Rejects offline, where `AppStore.sync` reports a network failure as a cancellation.
+    await getProducts();
     if ((await storeKit.sync()) === 'userCancelled') throw new RestoreCancelledError();
     return getActiveEntitlements();
   }

@@ -1,0 +1,99 @@
+import {
+  applyOfflineGrace,
+  applyStoreReport,
+  deriveEntitlement,
+  type Entitlement,
+  requiresReachableStore,
+} from './entitlement';
+import { type Plan, PRODUCT_IDS, type Purchase } from './product';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const NOW = Date.UTC(2027, 2, 1);
+const EXPIRES_AT = NOW + 30 * DAY_MS;
+
+function createPurchase(plan: Plan, overrides: Partial<Purchase> = {}): Purchase {
+  const willRenew = plan !== 'lifetime';
+  const expiresAt = willRenew ? EXPIRES_AT : null;
+  return { productId: PRODUCT_IDS[plan], isTrial: false, expiresAt, willRenew, ...overrides };
+}
+
+function createEntitlement(...plans: Plan[]): Entitlement {
+  const purchases = plans.map((plan) => createPurchase(plan));
+  return deriveEntitlement(purchases, NOW);
+}
+
+describe('deriveEntitlement', () => {
+  it('is free without a purchase', () => {
+    expect(deriveEntitlement([], NOW)).toMatchObject({ tier: 'free', active: false });
+  });
+
+  it('copies the expiry and renewal state of a subscription', () => {
+    expect(deriveEntitlement([createPurchase('annual', { willRenew: false })], NOW)).toEqual({
+      tier: 'annual',
+      active: true,
+      expiresAt: EXPIRES_AT,
+      productId: PRODUCT_IDS.annual,
+      lastVerifiedAt: NOW,
+      willRenew: false,
+    });
+  });
+
+  it.each([
+    ['lifetime', createPurchase('lifetime'), createPurchase('annual')],
+    ['annual', createPurchase('annual'), createPurchase('monthly')],
+    ['monthly', createPurchase('monthly'), createPurchase('monthly', { isTrial: true })],
+  ])('ranks %s above the next tier in either order', (expectedTier, higher, lower) => {
+    expect(deriveEntitlement([higher, lower], NOW).tier).toBe(expectedTier);
+    expect(deriveEntitlement([lower, higher], NOW).tier).toBe(expectedTier);
+  });
+
+  it('ignores an unknown product id', () => {
+    const purchase = createPurchase('monthly', { productId: 'unknown' });
+
+    expect(deriveEntitlement([purchase], NOW).active).toBe(false);
+  });
+});
+
+describe('applyOfflineGrace', () => {
+  it('keeps a subscription until the last millisecond of the third day', () => {
+    const monthly = createEntitlement('monthly');
+
+    expect(applyOfflineGrace(monthly, EXPIRES_AT + 3 * DAY_MS - 1)).toBe(monthly);
+  });
+
+  it('drops a subscription exactly three days after its expiry', () => {
+    const entitlement = applyOfflineGrace(createEntitlement('monthly'), EXPIRES_AT + 3 * DAY_MS);
+
+    expect(entitlement).toMatchObject({ tier: 'free', active: false, expiresAt: null });
+  });
+
+  it('never drops the lifetime product', () => {
+    const lifetime = createEntitlement('lifetime');
+
+    expect(applyOfflineGrace(lifetime, NOW + 36_500 * DAY_MS)).toBe(lifetime);
+  });
+});
+
+describe('requiresReachableStore', () => {
+  const free = createEntitlement();
+  const monthly = createEntitlement('monthly');
+
+  it.each([
+    ['a downgrade', true, monthly, free, NOW],
+    ['a subscription reported after its expiry', true, monthly, monthly, EXPIRES_AT],
+    ['an upgrade', false, free, monthly, NOW],
+    ['an unchanged subscription', false, monthly, monthly, NOW],
+    ['a free user', false, free, free, NOW],
+  ])('for %s is %s', (_description, expected, cached, reported, now) => {
+    expect(requiresReachableStore(cached, reported, now)).toBe(expected);
+  });
+});
+
+describe('applyStoreReport', () => {
+  it('keeps the id of the product that lapsed', () => {
+    expect(applyStoreReport(createEntitlement('annual'), createEntitlement())).toMatchObject({
+      tier: 'free',
+      productId: PRODUCT_IDS.annual,
+    });
+  });
+});

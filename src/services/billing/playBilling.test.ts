@@ -1,0 +1,202 @@
+import { PRODUCT_IDS } from '@/domain/product';
+
+import type {
+  PlayBillingModule,
+  PlayOffer,
+  PlayProductDetails,
+  PlayPurchase,
+} from '../../../modules/store-billing';
+import type { BillingService } from '../billing.service';
+import { createPlayBilling } from './playBilling';
+import { getProductType } from './playProducts';
+
+const PAID_PHASE = { formattedPrice: '£1.99', priceAmountMicros: 1_990_000, billingPeriod: 'P1M' };
+const FREE_PHASE = { formattedPrice: 'Free', priceAmountMicros: 0, billingPeriod: 'P1W' };
+const BASE_PLAN: PlayOffer = { offerId: null, offerToken: 'base', pricingPhases: [PAID_PHASE] };
+const TRIAL_OFFER = { offerId: 'x', offerToken: 'trial', pricingPhases: [FREE_PHASE, PAID_PHASE] };
+const CATALOG: PlayProductDetails[] = [
+  {
+    productId: PRODUCT_IDS.monthly,
+    oneTimePrice: null,
+    subscriptionOffers: [BASE_PLAN, TRIAL_OFFER],
+  },
+  { productId: PRODUCT_IDS.annual, oneTimePrice: null, subscriptionOffers: [BASE_PLAN] },
+  { productId: PRODUCT_IDS.lifetime, oneTimePrice: PAID_PHASE, subscriptionOffers: [] },
+];
+
+let client: jest.Mocked<PlayBillingModule>;
+let billing: BillingService;
+
+function createPurchase(productId: string, overrides: Partial<PlayPurchase> = {}): PlayPurchase {
+  return {
+    productIds: [productId],
+    purchaseToken: 'token',
+    purchaseState: 'purchased',
+    purchaseTime: Date.now(),
+    isAcknowledged: false,
+    isAutoRenewing: true,
+    isSuspended: false,
+    ...overrides,
+  };
+}
+
+function setOwnedPurchase(purchase: PlayPurchase): void {
+  client.queryPurchases.mockImplementation((type) =>
+    Promise.resolve(purchase.productIds.map(getProductType).includes(type) ? [purchase] : []),
+  );
+}
+
+function setFlowPurchase(purchase: PlayPurchase): void {
+  client.launchBillingFlow.mockResolvedValue({ status: 'ok', purchases: [purchase] });
+}
+
+beforeEach(() => {
+  const items = new Map<string, string>();
+  client = {
+    queryProductDetails: jest.fn((_type, productIds) =>
+      Promise.resolve(CATALOG.filter(({ productId }) => productIds.includes(productId))),
+    ),
+    queryPurchases: jest.fn().mockResolvedValue([]),
+    launchBillingFlow: jest.fn().mockResolvedValue({ status: 'userCancelled', purchases: [] }),
+    acknowledgePurchase: jest.fn().mockResolvedValue(undefined),
+    addListener: jest.fn(),
+  };
+  billing = createPlayBilling({
+    client,
+    storage: {
+      getItem: (key) => Promise.resolve(items.get(key) ?? null),
+      setItem: (key, value) => Promise.resolve(void items.set(key, value)),
+    },
+    openUrl: jest.fn(),
+  });
+});
+
+describe('getProducts', () => {
+  it('returns the recurring price of each product, and the trial separately', async () => {
+    await expect(billing.getProducts()).resolves.toMatchObject([
+      { plan: 'monthly', displayPrice: '£1.99', price: 1.99, freeTrial: { unit: 'day', count: 7 } },
+      { plan: 'annual', freeTrial: null },
+      { plan: 'lifetime', freeTrial: null },
+    ]);
+  });
+
+  it('rejects an empty response', async () => {
+    client.queryProductDetails.mockResolvedValue([]);
+
+    await expect(billing.getProducts()).rejects.toThrow('no product');
+  });
+});
+
+describe('purchase', () => {
+  it('selects the trial offer over the base plan', async () => {
+    await billing.purchase(PRODUCT_IDS.monthly);
+
+    expect(client.launchBillingFlow.mock.lastCall?.[0].offerToken).toBe('trial');
+  });
+
+  it('replaces the monthly subscription with the annual one', async () => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
+
+    await billing.purchase(PRODUCT_IDS.annual);
+
+    expect(client.launchBillingFlow.mock.lastCall?.[0].replacedSubscription).toEqual({
+      productId: PRODUCT_IDS.monthly,
+      purchaseToken: 'token',
+    });
+  });
+
+  it('buys the lifetime product without an offer or a replacement', async () => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
+
+    await billing.purchase(PRODUCT_IDS.lifetime);
+
+    expect(client.launchBillingFlow).toHaveBeenCalledWith({
+      productId: PRODUCT_IDS.lifetime,
+      productType: 'inapp',
+    });
+  });
+
+  it('maps userCancelled to cancelled', async () => {
+    await expect(billing.purchase(PRODUCT_IDS.annual)).resolves.toEqual({ status: 'cancelled' });
+  });
+
+  it('acknowledges a completed purchase', async () => {
+    setFlowPurchase(createPurchase(PRODUCT_IDS.annual));
+
+    await billing.purchase(PRODUCT_IDS.annual);
+
+    expect(client.acknowledgePurchase).toHaveBeenCalledWith('token');
+  });
+
+  it('grants a purchase whose acknowledgement fails', async () => {
+    setFlowPurchase(createPurchase(PRODUCT_IDS.annual));
+    client.acknowledgePurchase.mockRejectedValue(new Error('NETWORK_ERROR'));
+
+    expect((await billing.purchase(PRODUCT_IDS.annual)).status).toBe('purchased');
+  });
+
+  it('reports a pending purchase without acknowledging it', async () => {
+    setFlowPurchase(createPurchase(PRODUCT_IDS.lifetime, { purchaseState: 'pending' }));
+
+    await expect(billing.purchase(PRODUCT_IDS.lifetime)).resolves.toEqual({ status: 'pending' });
+    expect(client.acknowledgePurchase).not.toHaveBeenCalled();
+  });
+
+  it('grants a product that the account already owns', async () => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.lifetime));
+    client.launchBillingFlow.mockResolvedValue({ status: 'itemAlreadyOwned', purchases: [] });
+
+    expect((await billing.purchase(PRODUCT_IDS.lifetime)).status).toBe('purchased');
+  });
+
+  it('records the trial for later queries', async () => {
+    const playPurchase = createPurchase(PRODUCT_IDS.monthly);
+    setFlowPurchase(playPurchase);
+
+    await billing.purchase(PRODUCT_IDS.monthly);
+    setOwnedPurchase(playPurchase);
+
+    await expect(billing.getActiveEntitlements()).resolves.toMatchObject([{ isTrial: true }]);
+  });
+});
+
+describe('getActiveEntitlements', () => {
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('with isAcknowledged %s acknowledges %i times', async (isAcknowledged, expectedCount) => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.lifetime, { isAcknowledged }));
+
+    await billing.getActiveEntitlements();
+
+    expect(client.acknowledgePurchase).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('rejects when the query for one product type fails', async () => {
+    client.queryPurchases.mockRejectedValueOnce(new Error('SERVICE_UNAVAILABLE'));
+
+    await expect(billing.getActiveEntitlements()).rejects.toThrow('SERVICE_UNAVAILABLE');
+  });
+});
+
+describe('offline', () => {
+  beforeEach(() => {
+    client.queryProductDetails.mockRejectedValue(new Error('NETWORK_ERROR'));
+  });
+
+  it('does not extend a subscription from the Play cache', async () => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
+
+    await expect(billing.getActiveEntitlements()).rejects.toThrow('NETWORK_ERROR');
+  });
+
+  it('accepts the lifetime product from the Play cache', async () => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.lifetime));
+
+    await expect(billing.getActiveEntitlements()).resolves.toHaveLength(1);
+  });
+
+  it('rejects a restore instead of reporting no purchases', async () => {
+    await expect(billing.restore()).rejects.toThrow('NETWORK_ERROR');
+  });
+});
