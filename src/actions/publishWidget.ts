@@ -1,0 +1,75 @@
+import { Mutex } from 'async-mutex';
+
+import type { Entry } from '@/domain/entry';
+import {
+  deriveWidgetSnapshot,
+  WIDGET_IMAGE_PATH,
+  type WidgetSnapshot,
+} from '@/domain/widgetSnapshot';
+import { renderWidgetImage } from '@/rendering/renderWidgetImage';
+
+import type { AppContext } from './context';
+
+async function publishWithoutImage(
+  { services }: AppContext,
+  snapshot: WidgetSnapshot,
+): Promise<void> {
+  await services.widget.deleteImage(WIDGET_IMAGE_PATH);
+  await services.widget.publishSnapshot({ ...snapshot, imagePath: null });
+}
+
+async function publishWithImage(
+  context: AppContext,
+  snapshot: WidgetSnapshot,
+  entry: Entry,
+): Promise<void> {
+  const { files, widget } = context.services;
+  try {
+    const thumbnailBytes = await files.readBytes(entry.thumbPath);
+    await widget.writeImage(WIDGET_IMAGE_PATH, renderWidgetImage(thumbnailBytes, entry.angleDeg));
+  } catch (error) {
+    // The previous image may belong to a deleted entry, so it must not stay on the home screen.
+    await publishWithoutImage(context, snapshot);
+    throw error;
+  }
+  await widget.publishSnapshot(snapshot);
+}
+
+/**
+ * Publishes the widget now and after every change of the latest entry or the entitlement, until the
+ * result is called. Call it once both have loaded.
+ */
+export function startWidgetSync(context: AppContext): () => void {
+  const { stores } = context;
+  const publishMutex = new Mutex();
+  let publishedKey: string | null = null;
+
+  async function publishIfChanged(): Promise<void> {
+    const [latestEntry] = stores.entries.getState().entries;
+    const snapshot = deriveWidgetSnapshot(latestEntry, stores.entitlement.getState().entitlement);
+    const visibleEntry = snapshot.locked ? undefined : latestEntry;
+    // The line is drawn at the exact angle, which the label rounds.
+    const key = JSON.stringify([snapshot, visibleEntry?.angleDeg]);
+    if (key === publishedKey) return;
+
+    try {
+      if (visibleEntry) await publishWithImage(context, snapshot, visibleEntry);
+      else await publishWithoutImage(context, snapshot);
+      publishedKey = key;
+    } catch {
+      // A widget failure must not disturb the journal. Clearing the key retries on the next store
+      // update, and every foreground updates the entitlement store.
+      publishedKey = null;
+    }
+  }
+
+  const schedulePublish = (): void => void publishMutex.runExclusive(publishIfChanged);
+  const unsubscribeEntries = stores.entries.subscribe(schedulePublish);
+  const unsubscribeEntitlement = stores.entitlement.subscribe(schedulePublish);
+  schedulePublish();
+
+  return () => {
+    unsubscribeEntries();
+    unsubscribeEntitlement();
+  };
+}

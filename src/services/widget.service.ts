@@ -1,0 +1,71 @@
+import { ExtensionStorage } from '@bacons/apple-targets';
+import { Directory, File, Paths } from 'expo-file-system';
+import { createElement, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { requestWidgetUpdate } from 'react-native-android-widget';
+
+import type { Size } from '@/domain/photoSize';
+import { LOCKED_SNAPSHOT, type WidgetSnapshot } from '@/domain/widgetSnapshot';
+import { HorizonWidget } from '@/widget/HorizonWidget';
+import identifiers from '@/widget/identifiers.json';
+
+import { deleteIfExists } from './files.service';
+
+/** The storage that the home-screen widgets read. Paths are relative to its directory. */
+export interface WidgetService {
+  writeImage(path: string, jpegBytes: Uint8Array): Promise<void>;
+  /** Does nothing if `path` does not exist. */
+  deleteImage(path: string): Promise<void>;
+  /** Stores `snapshot` and asks the system to redraw every widget. */
+  publishSnapshot(snapshot: WidgetSnapshot): Promise<void>;
+}
+
+const WIDGET_DIRECTORY = 'widget';
+const SNAPSHOT_PATH = 'snapshot.json';
+
+/** An iOS widget is a separate process, and can read only the App Group's container. */
+function getWidgetDirectory(): Directory {
+  const root =
+    Platform.OS === 'ios' ? Paths.appleSharedContainers[identifiers.appGroup] : Paths.document;
+  if (!root) throw new Error(`The app is not entitled to App Group ${identifiers.appGroup}`);
+  return new Directory(root, WIDGET_DIRECTORY);
+}
+
+function writeWidgetFile(path: string, content: string | Uint8Array): void {
+  const directory = getWidgetDirectory();
+  directory.create({ idempotent: true });
+  new File(directory, path).write(content);
+}
+
+function readSnapshot(): WidgetSnapshot {
+  try {
+    return JSON.parse(new File(getWidgetDirectory(), SNAPSHOT_PATH).textSync()) as WidgetSnapshot;
+  } catch {
+    // A widget can be added before the first launch, when no snapshot and no purchase is known.
+    return LOCKED_SNAPSHOT;
+  }
+}
+
+/** Builds the Android widget from storage alone, because the app may not be running. */
+export function loadAndroidWidget(size: Size): ReactElement {
+  return createElement(HorizonWidget, {
+    snapshot: readSnapshot(),
+    getImageUri: (path) => new File(getWidgetDirectory(), path).uri,
+    now: Date.now(),
+    size,
+  });
+}
+
+export function createWidgetService(): WidgetService {
+  const { widgetName } = identifiers;
+
+  return {
+    writeImage: async (path, jpegBytes) => writeWidgetFile(path, jpegBytes),
+    deleteImage: async (path) => deleteIfExists(new File(getWidgetDirectory(), path)),
+    async publishSnapshot(snapshot) {
+      writeWidgetFile(SNAPSHOT_PATH, JSON.stringify(snapshot));
+      if (Platform.OS === 'ios') ExtensionStorage.reloadWidget(widgetName);
+      else await requestWidgetUpdate({ widgetName, renderWidget: loadAndroidWidget });
+    },
+  };
+}

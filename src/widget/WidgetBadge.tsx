@@ -1,0 +1,55 @@
+'use no memo';
+
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactElement } from 'react';
+import { FlexWidget, IconWidget, TextWidget } from 'react-native-android-widget';
+
+import type { Direction } from '@/domain/tilt';
+import { directionIcons } from '@/theme/directionIcons';
+import { colors, fontFamilies, radii, typeScale } from '@/theme/tokens';
+
+interface Props {
+  direction: Direction;
+  label: string;
+}
+
+export function WidgetBadge({ direction, label }: Props): ReactElement {
+  const iconCodePoint = Number(MaterialCommunityIcons.glyphMap[directionIcons[direction]]);
+
+  return (
+    <FlexWidget
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        justifyContent: 'flex-end',
+        padding: 8,
+      }}
+    >
+      <FlexWidget
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          paddingHorizontal: 10,
+          paddingVertical: 6,
+          backgroundColor: colors.badge,
+          borderRadius: radii.control,
+        }}
+      >
+        <IconWidget
+          font="MaterialCommunityIcons"
+          icon={String.fromCodePoint(iconCodePoint)}
+          size={16}
+          style={{ color: colors[direction], marginRight: 6 }}
+        />
+        <TextWidget
+          text={label}
+          style={{
+            color: colors.foreground,
+            fontFamily: fontFamilies.semibold,
+            fontSize: typeScale.caption.fontSize,
+          }}
+        />
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
