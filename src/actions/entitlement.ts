@@ -15,13 +15,12 @@ import {
 import type { Product } from '@/domain/product';
 
 import type { AppContext } from './context';
+import { readStoredValue, writeStoredValue } from './storedValues';
 
 export const ENTITLEMENT_STORAGE_KEY = 'entitlement';
 export const STORE_TIMEOUT_MS = 10_000;
 
-const CachedEntitlementSchema: v.GenericSchema<string, Entitlement> = v.pipe(
-  v.string(),
-  v.parseJson(),
+const EntitlementSchema = v.pipe(
   v.object({
     tier: v.picklist(TIERS),
     active: v.boolean(),
@@ -47,22 +46,17 @@ export function fetchProducts({ services }: AppContext): Promise<Product[] | nul
  * Reads the cache, treating a missing, corrupt or unreadable one as the free tier. The expiry is
  * left to `reconcileEntitlement`: a subscription has usually renewed since it was cached.
  */
-export async function loadEntitlement({ services, stores }: AppContext): Promise<void> {
-  const json = await services.storage.getItem(ENTITLEMENT_STORAGE_KEY).catch(() => null);
-  const result = v.safeParse(CachedEntitlementSchema, json);
-  stores.entitlement.getState().setEntitlement(result.success ? result.output : FREE_ENTITLEMENT);
+export async function loadEntitlement(context: AppContext): Promise<void> {
+  const cached = await readStoredValue(context, ENTITLEMENT_STORAGE_KEY, EntitlementSchema);
+  context.stores.entitlement.getState().setEntitlement(cached ?? FREE_ENTITLEMENT);
 }
 
 export async function saveEntitlement(
-  { services, stores }: AppContext,
+  context: AppContext,
   entitlement: Entitlement,
 ): Promise<void> {
-  stores.entitlement.getState().setEntitlement(entitlement);
-  try {
-    await services.storage.setItem(ENTITLEMENT_STORAGE_KEY, JSON.stringify(entitlement));
-  } catch {
-    // A full disk must not fail a completed purchase. Every reconciliation rewrites the cache.
-  }
+  context.stores.entitlement.getState().setEntitlement(entitlement);
+  await writeStoredValue(context, ENTITLEMENT_STORAGE_KEY, entitlement);
 }
 
 async function fetchEntitlement(context: AppContext, cached: Entitlement): Promise<Entitlement> {

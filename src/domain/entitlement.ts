@@ -33,10 +33,6 @@ export function isHigherTier(tier: Tier, otherTier: Tier): boolean {
   return TIERS.indexOf(tier) > TIERS.indexOf(otherTier);
 }
 
-export function isSubscriptionTier(tier: Tier): boolean {
-  return tier !== 'free' && tier !== 'lifetime';
-}
-
 /** Returns `preferred` when the tiers are equal. */
 export function getHigherEntitlement(preferred: Entitlement, other: Entitlement): Entitlement {
   return isHigherTier(other.tier, preferred.tier) ? other : preferred;

@@ -5,6 +5,12 @@ export const PLANS = ['monthly', 'annual', 'lifetime'] as const;
 
 export type Plan = (typeof PLANS)[number];
 
+export const PLAN_NAMES: Record<Plan, string> = {
+  monthly: 'Monthly',
+  annual: 'Annual',
+  lifetime: 'Lifetime',
+};
+
 /** The same ids are registered in App Store Connect and in the Play Console. */
 export const PRODUCT_IDS: Record<Plan, string> = {
   monthly: 'app.evenline.journal.monthly',

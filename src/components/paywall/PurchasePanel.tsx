@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { StatusMessage } from '@/components/common/StatusMessage';
+import { createOffers } from '@/domain/offer';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useProducts } from '@/hooks/useProducts';
+import { usePurchases } from '@/hooks/usePurchases';
+import { colors } from '@/theme/tokens';
+
+import { STORE_UNAVAILABLE_TEXT } from './billingMessages';
+import { OfferForm } from './OfferForm';
+
+interface PurchasePanelProps {
+  onClose: () => void;
+}
+
+/** The part of the Paywall that depends on the store. */
+export function PurchasePanel({ onClose }: PurchasePanelProps): ReactElement {
+  const entitlement = useEntitlement();
+  const [query, retryQuery] = useProducts();
+  const { activeOperation, isPurchasePending, startPurchase } = usePurchases();
+
+  if (query.status === 'loading') {
+    return (
+      <View className="grow items-center justify-center gap-3 p-4">
+        <ActivityIndicator size="large" color={colors.level} />
+        <AppText tone="secondary">Loading plans…</AppText>
+      </View>
+    );
+  }
+
+  if (query.status === 'unavailable') {
+    return (
+      <StatusMessage icon="cloud-off-outline" {...STORE_UNAVAILABLE_TEXT}>
+        <Button label="Try again" onPress={retryQuery} />
+      </StatusMessage>
+    );
+  }
+
+  if (isPurchasePending) {
+    return (
+      <StatusMessage
+        icon="clock-outline"
+        title="Purchase pending"
+        description="Your plan starts as soon as the store confirms the approval or payment."
+      >
+        <Button label="Done" onPress={onClose} />
+      </StatusMessage>
+    );
+  }
+
+  return (
+    <OfferForm
+      offers={createOffers(query.products, entitlement)}
+      activeOperation={activeOperation}
+      onPurchase={startPurchase}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { colors } from '@/theme/tokens';
+
+interface SettingsRowProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+}
+
+export function SettingsRow({
+  icon,
+  label,
+  onPress,
+  isDestructive = false,
+  isDisabled = false,
+  isLoading = false,
+}: SettingsRowProps): ReactElement {
+  const enabledTone = isDestructive ? 'destructive' : 'foreground';
+  const tone = isDisabled ? 'secondary' : enabledTone;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      className="min-h-[52px] flex-row items-center gap-3 px-4 py-3 active:bg-border"
+    >
+      <Icon name={icon} color={tone === 'destructive' ? colors.destructive : colors.secondary} />
+      <AppText tone={tone} className="flex-1">
+        {label}
+      </AppText>
+      {isLoading && <ActivityIndicator color={colors.level} />}
+      {!isLoading && !isDestructive && (
+        <Icon name="chevron-right" size={20} color={colors.secondary} />
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+
+import type { Entitlement } from '@/domain/entitlement';
+
+import { useAppContext } from './useAppContext';
+
+export function useEntitlement(): Entitlement {
+  return useStore(useAppContext().stores.entitlement, (state) => state.entitlement);
+}

@@ -1,0 +1,48 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getAppVersion } from '@/actions/support';
+import { AppText } from '@/components/common/AppText';
+import { BackButton } from '@/components/common/BackButton';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { BillingSection } from '@/components/settings/BillingSection';
+import { ContactSupportRow } from '@/components/settings/ContactSupportRow';
+import { DeleteAllEntriesRow } from '@/components/settings/DeleteAllEntriesRow';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { SettingsRow } from '@/components/settings/SettingsRow';
+import { useAppContext } from '@/hooks/useAppContext';
+
+export function SettingsScreen(): ReactElement {
+  const router = useRouter();
+  const appVersion = getAppVersion(useAppContext());
+
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" leading={<BackButton />} />
+      <ScrollContent>
+        <BillingSection />
+        <SettingsGroup>
+          <ContactSupportRow />
+          <SettingsRow
+            icon="shield-check-outline"
+            label="Privacy Policy"
+            onPress={() => router.navigate('/privacy')}
+          />
+          <SettingsRow
+            icon="file-document-outline"
+            label="Terms of Use"
+            onPress={() => router.navigate('/terms')}
+          />
+        </SettingsGroup>
+        <SettingsGroup>
+          <DeleteAllEntriesRow />
+        </SettingsGroup>
+        <AppText variant="caption" tone="secondary" className="text-center">
+          Evenline {appVersion}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}
