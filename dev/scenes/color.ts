@@ -10,6 +10,11 @@ export function createColor(rgb: number): Color {
   return { red: (rgb >> 16) / 255, green: ((rgb >> 8) & 255) / 255, blue: (rgb & 255) / 255 };
 }
 
+/** Avoids a spread, whose result has another hidden class in V8 and slows every shader. */
+export function cloneColor({ red, green, blue }: Color): Color {
+  return { red, green, blue };
+}
+
 export function copyColor(output: Color, source: Color): void {
   output.red = source.red;
   output.green = source.green;

@@ -1,4 +1,4 @@
-import { blendColor, type Color, copyColor, createColor, scaleColor } from './color';
+import { blendColor, cloneColor, type Color, copyColor, createColor, scaleColor } from './color';
 import { smoothStep } from './math';
 import { sampleNoise } from './noise';
 import type { SceneContext, Shader } from './types';
@@ -19,7 +19,7 @@ function createEllipseShader(ellipse: Ellipse, color: Color, softness: number): 
 }
 
 function mixColors(base: Color, rgb: number, ratio: number): Color {
-  const color = { ...base };
+  const color = cloneColor(base);
   blendColor(color, createColor(rgb), ratio);
   return color;
 }

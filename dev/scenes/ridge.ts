@@ -1,4 +1,4 @@
-import { blendColor, copyColor, scaleColor } from './color';
+import { blendColor, cloneColor, copyColor, scaleColor } from './color';
 import { joinAtHorizon } from './horizon';
 import { getCoverage } from './math';
 import { sampleNoise } from './noise';
@@ -25,10 +25,10 @@ function createLayerShader(context: SceneContext, layer: MountainLayer): Shader 
   const { maxHeight, frequency, opacity } = layer;
   const offsetX = getRandom(0, 8);
   const offsetY = getRandom(0, 8);
-  const baseColor = { ...palette.midSky };
+  const baseColor = cloneColor(palette.midSky);
   blendColor(baseColor, palette.zenith, 0.4);
   blendColor(baseColor, palette.land, opacity);
-  const slopeColor = { ...baseColor };
+  const slopeColor = cloneColor(baseColor);
 
   return (output, x, y) => {
     if (y > maxHeight * 1.2) return;

@@ -1,4 +1,4 @@
-import { blendColor, copyColor, createColor } from './color';
+import { blendColor, cloneColor, copyColor, createColor } from './color';
 import { clampUnit, getFalloff, smoothStep } from './math';
 import { sampleNoise } from './noise';
 import type { SceneContext, Shader } from './types';
@@ -11,7 +11,7 @@ function createCloudShader({ palette, getRandom }: SceneContext): Shader {
   const offsetY = getRandom(0, 8);
   const threshold = getRandom(0.42, 0.56);
   const frequency = getRandom(0.7, 1.3);
-  const cloudColor = { ...palette.cloudShadow };
+  const cloudColor = cloneColor(palette.cloudShadow);
 
   return (output, x, y) => {
     // The clouds lie on a plane overhead, so they shrink and flatten towards the horizon.

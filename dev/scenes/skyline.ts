@@ -1,4 +1,4 @@
-import { blendColor, copyColor, createColor, scaleColor } from './color';
+import { blendColor, cloneColor, copyColor, createColor, scaleColor } from './color';
 import { joinAtHorizon } from './horizon';
 import { getCoverage, getFalloff, smoothStep } from './math';
 import { hashIntegers } from './random';
@@ -19,6 +19,7 @@ const ROWS_FAR_TO_NEAR: BuildingRow[] = [
   { maxHeight: 0.33, cellWidth: 0.071, opacity: 0.62 },
   { maxHeight: 0.17, cellWidth: 0.083, opacity: 0.9 },
 ];
+const WALL_COLOR = createColor(0x171c2b);
 const WINDOW_COLOR = createColor(0xffd68a);
 const WINDOW_SPACING = 0.009;
 const QUAY_HEIGHT = 0.012;
@@ -35,10 +36,10 @@ function createRowShader(context: SceneContext, row: BuildingRow, downtownX: num
   const rowSeed = Math.floor(getRandom(0, 1e6));
   const offsetX = getRandom(0, cellWidth);
   const windowOpacity = opacity * opacity * (0.35 + 0.8 * smoothStep(0.3, 0, palette.sunHeight));
-  const baseColor = { ...palette.midSky };
+  const baseColor = cloneColor(palette.midSky);
   blendColor(baseColor, palette.zenith, 0.4);
-  blendColor(baseColor, palette.water, opacity);
-  const wallColor = { ...baseColor };
+  blendColor(baseColor, WALL_COLOR, opacity);
+  const wallColor = cloneColor(baseColor);
 
   return (output, x, y) => {
     if (y > maxHeight + pixelSize) return;
@@ -66,17 +67,15 @@ function createRowShader(context: SceneContext, row: BuildingRow, downtownX: num
 }
 
 export function createSkylineShader(context: SceneContext): Shader {
-  const { palette, getRandom, pixelSize } = context;
+  const { getRandom, pixelSize } = context;
   const shadeSky = createSkyShader(context);
   const downtownX = getRandom(-0.3, 0.3);
   const rowShaders = ROWS_FAR_TO_NEAR.map((row) => createRowShader(context, row, downtownX));
-  const quayColor = { ...palette.water };
-  scaleColor(quayColor, 0.6);
 
   const shadeCity: Shader = (output, x, y) => {
     shadeSky(output, x, y);
     for (const shadeRow of rowShaders) shadeRow(output, x, y);
-    blendColor(output, quayColor, smoothStep(QUAY_HEIGHT * 2, QUAY_HEIGHT / 2, y));
+    blendColor(output, WALL_COLOR, smoothStep(QUAY_HEIGHT * 2, QUAY_HEIGHT / 2, y));
   };
   return joinAtHorizon(shadeCity, createShoreWaterShader(context, shadeCity, 0.4), pixelSize);
 }

@@ -1,4 +1,4 @@
-import { blendColor, createColor } from './color';
+import { blendColor, cloneColor, createColor } from './color';
 import { clampUnit, getFalloff, smoothStep } from './math';
 import { sampleNoise } from './noise';
 import type { SceneContext, Shader } from './types';
@@ -23,10 +23,12 @@ export function createWaterShader(
     const distance = 1 / (depth + 0.07);
     const planeX = x * distance * frequency + offset;
     const planeY = distance * frequency * 1.9;
-    // The second sample is sheared, which hides the noise texture's period.
     const swell = sampleNoise(planeX * 0.6, planeY * 0.8) - 0.5;
-    const ripple = sampleNoise(planeX * 1.9 + planeY * 0.37, planeY * 3.1 + offset) - 0.5;
-    const wave = swell + ripple * 0.7;
+    // The swell displaces the ripples, which hides the noise texture's period.
+    const ripple = sampleNoise(planeX * 1.9 + swell * 5, planeY * 3.1 + swell * 3) - 0.5;
+    // Waves near the horizon are smaller than a pixel. Fading them keeps the edge unbiased.
+    const detail = smoothStep(0.004, 0.03, depth);
+    const wave = (swell + ripple * 0.7) * detail;
 
     const distortion = wave * roughness * depth;
     shadeAboveWater(output, x + distortion * 0.45, Math.abs(depth + distortion * 0.7));
@@ -35,7 +37,7 @@ export function createWaterShader(
     blendColor(output, palette.water, clampUnit(absorption));
 
     const sunPath = getFalloff((x - sun.x) * (x - sun.x), 0.07 + depth * 0.36);
-    const sparkle = smoothStep(0.34, 0.5, ripple + swell * 0.4 + sunPath * 0.38);
+    const sparkle = detail * smoothStep(0.34, 0.5, ripple + swell * 0.4 + sunPath * 0.38);
     blendColor(output, palette.sunGlow, sunPath * glitterStrength * 0.25);
     blendColor(output, glitterColor, sparkle * glitterStrength * Math.min(0.9, sunPath * 3));
   };
@@ -48,7 +50,7 @@ export function createShoreWaterShader(
   roughness: number,
 ): Shader {
   const shadeWater = createWaterShader(context, shadeShore, roughness);
-  const sheenColor = { ...context.palette.horizon };
+  const sheenColor = cloneColor(context.palette.horizon);
   blendColor(sheenColor, context.palette.midSky, 0.5);
 
   return (output, x, y) => {
