@@ -1,0 +1,86 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { REPOSITORY_ROOT, runCommand } from './expoCli';
+import { readText } from './nativeProject';
+
+type Platform = 'android' | 'ios';
+
+interface PlatformMetadata {
+  bundle: string;
+  assets: { path: string; ext: string }[];
+}
+
+const EXPORT_DIRECTORY = path.join(REPOSITORY_ROOT, 'output/export');
+const MAX_BUNDLE_BYTES = 6_000_000;
+
+// The Hermes compiler is not published for Arm Linux.
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
+const EXPECTED_FONTS = [
+  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
+  '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
+];
+
+function readMetadata(platform: Platform): PlatformMetadata {
+  const { fileMetadata } = JSON.parse(readText(EXPORT_DIRECTORY, 'metadata.json')) as {
+    fileMetadata: Record<Platform, PlatformMetadata>;
+  };
+  return fileMetadata[platform];
+}
+
+/** Returns the bundle's source paths, which start with "/" at the repository root. */
+function listSources(platform: Platform): string[] {
+  const sourceMap = readText(EXPORT_DIRECTORY, `${readMetadata(platform).bundle}.map`);
+  return (JSON.parse(sourceMap) as { sources: string[] }).sources;
+}
+
+/** An exported asset is named by the MD5 hash of its content. */
+function getExportedPath(modulePath: string): string {
+  const content = fs.readFileSync(path.join(REPOSITORY_ROOT, 'node_modules', modulePath));
+  return `assets/${createHash('md5').update(content).digest('hex')}`;
+}
+
+beforeAll(async () => {
+  await runCommand(REPOSITORY_ROOT, [
+    'expo',
+    'export',
+    '--platform=android',
+    '--platform=ios',
+    '--source-maps',
+    '--max-workers=1',
+    `--output-dir=${EXPORT_DIRECTORY}`,
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+  ]);
+});
+
+describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platform) => {
+  it('contains the production entry, the routes and the billing module', () => {
+    expect(listSources(platform)).toEqual(
+      expect.arrayContaining(['/index.tsx', '/app/index.tsx', '/modules/store-billing/index.ts']),
+    );
+  });
+
+  it('contains nothing from dev/ and no test code', () => {
+    const forbiddenPattern = /^\/(dev|tests|e2e|benchmarks)\/|evenline-dev|\.test\.tsx?$/;
+
+    expect(listSources(platform).filter((source) => forbiddenPattern.test(source))).toEqual([]);
+  });
+
+  it('is at most 6 MB', () => {
+    const { size } = fs.statSync(path.join(EXPORT_DIRECTORY, readMetadata(platform).bundle));
+
+    expect(size).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
+  });
+
+  it('ships only the three Inter weights and one icon set', () => {
+    const fonts = readMetadata(platform).assets.filter(({ ext }) => ['ttf', 'otf'].includes(ext));
+
+    expect(fonts.map((font) => font.path).sort()).toEqual(
+      EXPECTED_FONTS.map(getExportedPath).sort(),
+    );
+  });
+});

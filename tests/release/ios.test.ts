@@ -1,0 +1,147 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { LOCKED_SNAPSHOT } from '@/domain/widgetSnapshot';
+import identifiers from '@/widget/identifiers.json';
+
+import { RELEASE_ENVIRONMENT, setUpPrebuild } from './expoCli';
+import { listLinkedModules, readCompactXml, readText } from './nativeProject';
+
+const projectRoot = setUpPrebuild('ios');
+const widgetDirectory = path.join(projectRoot, 'targets/widget');
+
+function readAppPlist(fileName: string): string {
+  return readCompactXml(projectRoot, 'ios/Evenline', fileName);
+}
+
+function readXcodeProject(): string {
+  return readText(projectRoot, 'ios/Evenline.xcodeproj/project.pbxproj');
+}
+
+function readWidgetSource(): string {
+  const swiftFiles = fs.readdirSync(widgetDirectory).filter((name) => name.endsWith('.swift'));
+  return swiftFiles.map((name) => readText(widgetDirectory, name)).join('\n');
+}
+
+/** Returns the distinct values of the first capture group of `pattern`. */
+function listCaptures(text: string, pattern: RegExp): (string | undefined)[] {
+  return [...new Set(Array.from(text.matchAll(pattern), ([, capture]) => capture))];
+}
+
+describe('app', () => {
+  it('adopts the scene life cycle', () => {
+    expect(readAppPlist('Info.plist')).toContain('<key>UIApplicationSceneManifest</key>');
+  });
+
+  it('is always dark', () => {
+    expect(readAppPlist('Info.plist')).toContain(
+      '<key>UIUserInterfaceStyle</key><string>Dark</string>',
+    );
+  });
+
+  it('explains photo access in its own words', () => {
+    expect(readAppPlist('Info.plist')).toContain(
+      '<key>NSPhotoLibraryUsageDescription</key><string>Evenline measures',
+    );
+  });
+
+  it('declares no camera, microphone or location use', () => {
+    expect(readAppPlist('Info.plist')).not.toMatch(/NS(Camera|Microphone|Location)/);
+  });
+
+  it("strips the development launcher's local network keys from a release build", () => {
+    expect(readXcodeProject()).toContain('Strip Local Network Keys for Release');
+  });
+
+  it.each(['store-billing', '@bacons/apple-targets'])('links %s', async (moduleName) => {
+    expect(await listLinkedModules(projectRoot, 'apple')).toContain(moduleName);
+  });
+
+  it('builds from image picker source that is patched for iOS 27.1', () => {
+    expect(
+      readText(projectRoot, 'node_modules/expo-image-picker/ios/MediaHandler.swift'),
+    ).toContain('if options.mediaTypes.contains(.livePhotos) && itemProvider.canLoadObject');
+  });
+});
+
+describe('privacy manifest', () => {
+  it('declares no tracking', () => {
+    expect(readAppPlist('PrivacyInfo.xcprivacy')).toContain('<key>NSPrivacyTracking</key><false/>');
+  });
+
+  it('declares no collected data', () => {
+    expect(readAppPlist('PrivacyInfo.xcprivacy')).toContain(
+      '<key>NSPrivacyCollectedDataTypes</key><array/>',
+    );
+  });
+
+  it.each(['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'])(
+    'declares the %s API category',
+    (category) => {
+      expect(readAppPlist('PrivacyInfo.xcprivacy')).toContain(
+        `NSPrivacyAccessedAPICategory${category}`,
+      );
+    },
+  );
+});
+
+describe('signing', () => {
+  it('uses the configured team', () => {
+    expect(listCaptures(readXcodeProject(), /DEVELOPMENT_TEAM = (\w+);/g)).toEqual([
+      RELEASE_ENVIRONMENT.EVENLINE_APPLE_TEAM_ID,
+    ]);
+  });
+
+  it('entitles the app and the widget to the App Group', () => {
+    const entitlements = listCaptures(readXcodeProject(), /CODE_SIGN_ENTITLEMENTS = (.+);/g).map(
+      (filePath) => readCompactXml(projectRoot, `ios/${filePath}`),
+    );
+
+    const expected = expect.stringContaining(
+      `<key>com.apple.security.application-groups</key><array><string>${identifiers.appGroup}</string>`,
+    );
+    expect(entitlements).toEqual([expected, expected]);
+  });
+});
+
+describe('widget', () => {
+  it('is embedded in the app', () => {
+    expect(readXcodeProject()).toContain('EvenlineWidget.appex in Embed Foundation Extensions');
+  });
+
+  it.each(['IPHONEOS_DEPLOYMENT_TARGET', 'MARKETING_VERSION', 'CURRENT_PROJECT_VERSION'])(
+    "has the app's %s",
+    (setting) => {
+      expect(listCaptures(readXcodeProject(), new RegExp(`${setting} = (.+);`, 'g'))).toHaveLength(
+        1,
+      );
+    },
+  );
+
+  it('bundles the font that it registers', () => {
+    const [fontFile] = listCaptures(readText(widgetDirectory, 'Info.plist'), /(\w+\.ttf)/g);
+
+    expect(fs.readdirSync(widgetDirectory)).toContain(fontFile);
+  });
+
+  it('has an asset for each colour that its source names', () => {
+    const assetNames = fs.readdirSync(path.join(widgetDirectory, 'Assets.xcassets')).join(' ');
+
+    expect(listCaptures(readWidgetSource(), /Color\("(\w+)"\)/g).sort()).toEqual(
+      listCaptures(assetNames, /(theme\w+)\.colorset/g).sort(),
+    );
+  });
+
+  it.each([identifiers.appGroup, identifiers.widgetName, LOCKED_SNAPSHOT.label])(
+    'shares the string "%s" with the app',
+    (value) => {
+      expect(readWidgetSource()).toContain(`"${value}"`);
+    },
+  );
+
+  it('decodes every field of the snapshot', () => {
+    const source = readText(widgetDirectory, 'WidgetSnapshot.swift');
+
+    expect(listCaptures(source, /var (\w+): \w+\??$/gm)).toEqual(Object.keys(LOCKED_SNAPSHOT));
+  });
+});
