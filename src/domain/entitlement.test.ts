@@ -23,11 +23,11 @@ function createEntitlement(...plans: Plan[]): Entitlement {
 }
 
 describe('deriveEntitlement', () => {
-  it('is free without a purchase', () => {
+  test('is free without a purchase', () => {
     expect(deriveEntitlement([], NOW)).toMatchObject({ tier: 'free', active: false });
   });
 
-  it('copies the expiry and renewal state of a subscription', () => {
+  test('copies the expiry and renewal state of a subscription', () => {
     expect(deriveEntitlement([createPurchase('annual', { willRenew: false })], NOW)).toEqual({
       tier: 'annual',
       active: true,
@@ -38,7 +38,7 @@ describe('deriveEntitlement', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['lifetime', createPurchase('lifetime'), createPurchase('annual')],
     ['annual', createPurchase('annual'), createPurchase('monthly')],
     ['monthly', createPurchase('monthly'), createPurchase('monthly', { isTrial: true })],
@@ -47,7 +47,7 @@ describe('deriveEntitlement', () => {
     expect(deriveEntitlement([lower, higher], NOW).tier).toBe(expectedTier);
   });
 
-  it('ignores an unknown product id', () => {
+  test('ignores an unknown product id', () => {
     const purchase = createPurchase('monthly', { productId: 'unknown' });
 
     expect(deriveEntitlement([purchase], NOW).active).toBe(false);
@@ -55,19 +55,19 @@ describe('deriveEntitlement', () => {
 });
 
 describe('applyOfflineGrace', () => {
-  it('keeps a subscription until the last millisecond of the third day', () => {
+  test('keeps a subscription until the last millisecond of the third day', () => {
     const monthly = createEntitlement('monthly');
 
     expect(applyOfflineGrace(monthly, EXPIRES_AT + 3 * DAY_MS - 1)).toBe(monthly);
   });
 
-  it('drops a subscription exactly three days after its expiry', () => {
+  test('drops a subscription exactly three days after its expiry', () => {
     const entitlement = applyOfflineGrace(createEntitlement('monthly'), EXPIRES_AT + 3 * DAY_MS);
 
     expect(entitlement).toMatchObject({ tier: 'free', active: false, expiresAt: null });
   });
 
-  it('never drops the lifetime product', () => {
+  test('never drops the lifetime product', () => {
     const lifetime = createEntitlement('lifetime');
 
     expect(applyOfflineGrace(lifetime, NOW + 36_500 * DAY_MS)).toBe(lifetime);
@@ -78,7 +78,7 @@ describe('requiresReachableStore', () => {
   const free = createEntitlement();
   const monthly = createEntitlement('monthly');
 
-  it.each([
+  test.each([
     ['a downgrade', true, monthly, free, NOW],
     ['a subscription reported after its expiry', true, monthly, monthly, EXPIRES_AT],
     ['an upgrade', false, free, monthly, NOW],
@@ -90,7 +90,7 @@ describe('requiresReachableStore', () => {
 });
 
 describe('applyStoreReport', () => {
-  it('keeps the id of the product that lapsed', () => {
+  test('keeps the id of the product that lapsed', () => {
     expect(applyStoreReport(createEntitlement('annual'), createEntitlement())).toMatchObject({
       tier: 'free',
       productId: PRODUCT_IDS.annual,

@@ -17,7 +17,7 @@ const LIFETIME = createProduct('lifetime', 4500);
 const PRODUCTS = [MONTHLY, createProduct('annual', 2000), LIFETIME];
 
 describe('createOffers', () => {
-  it.each([
+  test.each([
     [1990, 'Save 44%'],
     [3600, 'Cancel any time'],
     [4000, 'Cancel any time'],
@@ -27,7 +27,7 @@ describe('createOffers', () => {
     expect(offers[1]?.caption).toBe(expectedCaption);
   });
 
-  it.each<[Period, string]>([
+  test.each<[Period, string]>([
     [{ unit: 'week', count: 2 }, 'First 14 days free'],
     [{ unit: 'month', count: 1 }, 'First month free'],
   ])('captions a trial of %j as "%s"', (freeTrial, expectedCaption) => {
@@ -36,7 +36,7 @@ describe('createOffers', () => {
     expect(offer?.caption).toBe(expectedCaption);
   });
 
-  it.each([
+  test.each([
     [
       'lapsed',
       { ...FREE_ENTITLEMENT, productId: PRODUCT_IDS.annual },
@@ -50,7 +50,7 @@ describe('createOffers', () => {
     expect(upgrades.map(({ name }) => name)).toEqual(expectedNames);
   });
 
-  it.each([true, false])('sets requiresCancellation of lifetime to willRenew %s', (willRenew) => {
+  test.each([true, false])('sets requiresCancellation of lifetime to willRenew %s', (willRenew) => {
     const [offer] = createOffers([LIFETIME], createSubscriber('monthly', { willRenew }));
 
     expect(offer?.requiresCancellation).toBe(willRenew);

@@ -8,7 +8,7 @@ jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsy
 const DRAFT = { recipient: 'help@example.com', subject: 'Q & A', body: 'One\nTwo' };
 
 describe('openDraft', () => {
-  it('opens the system composer when it is available', async () => {
+  test('opens the system composer when it is available', async () => {
     jest.mocked(MailComposer.isAvailableAsync).mockResolvedValue(true);
 
     await createMailService().openDraft(DRAFT);
@@ -20,7 +20,7 @@ describe('openDraft', () => {
     });
   });
 
-  it('falls back to an encoded mailto: URL', async () => {
+  test('falls back to an encoded mailto: URL', async () => {
     jest.mocked(MailComposer.isAvailableAsync).mockResolvedValue(false);
     const openUrl = jest.spyOn(Linking, 'openURL');
 

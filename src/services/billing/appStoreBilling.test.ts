@@ -49,13 +49,13 @@ beforeEach(() => {
 });
 
 describe('getProducts', () => {
-  it('returns the localized price and the trial of an eligible user', async () => {
+  test('returns the localized price and the trial of an eligible user', async () => {
     await expect(billing.getProducts()).resolves.toMatchObject([
       { plan: 'monthly', displayPrice: '1,99 €', freeTrial: { unit: 'week', count: 1 } },
     ]);
   });
 
-  it.each<[string, Partial<StoreKitProduct>]>([
+  test.each<[string, Partial<StoreKitProduct>]>([
     ['the user is not eligible', { isEligibleForIntroOffer: false }],
     ['the product has no offer', { introductoryOffer: undefined }],
     [
@@ -68,7 +68,7 @@ describe('getProducts', () => {
     await expect(billing.getProducts()).resolves.toMatchObject([{ freeTrial: null }]);
   });
 
-  it('sorts the products into display order', async () => {
+  test('sorts the products into display order', async () => {
     const lifetimeProduct = { ...MONTHLY_PRODUCT, id: PRODUCT_IDS.lifetime };
     storeKit.getProducts.mockResolvedValue([lifetimeProduct, MONTHLY_PRODUCT]);
 
@@ -77,7 +77,7 @@ describe('getProducts', () => {
     expect(products.map(({ plan }) => plan)).toEqual(['monthly', 'lifetime']);
   });
 
-  it('rejects an empty response', async () => {
+  test('rejects an empty response', async () => {
     storeKit.getProducts.mockResolvedValue([]);
 
     await expect(billing.getProducts()).rejects.toThrow('no product');
@@ -85,27 +85,27 @@ describe('getProducts', () => {
 });
 
 describe('purchase', () => {
-  it('grants a verified transaction', async () => {
+  test('grants a verified transaction', async () => {
     await expect(billing.purchase(PRODUCT_IDS.monthly)).resolves.toMatchObject({
       status: 'purchased',
       purchase: { productId: PRODUCT_IDS.monthly, expiresAt: 5000, willRenew: true },
     });
   });
 
-  it('finishes a verified transaction', async () => {
+  test('finishes a verified transaction', async () => {
     await billing.purchase(PRODUCT_IDS.monthly);
 
     expect(storeKit.finishTransaction).toHaveBeenCalledWith(MONTHLY_TRANSACTION.id);
   });
 
-  it('fails an unverified transaction', async () => {
+  test('fails an unverified transaction', async () => {
     const transaction = { ...MONTHLY_TRANSACTION, isVerified: false };
     storeKit.purchase.mockResolvedValue({ status: 'success', transaction });
 
     await expect(billing.purchase(PRODUCT_IDS.monthly)).resolves.toEqual({ status: 'failed' });
   });
 
-  it.each([
+  test.each([
     ['userCancelled', 'cancelled'],
     ['pending', 'pending'],
     ['unknown', 'failed'],
@@ -117,7 +117,7 @@ describe('purchase', () => {
 });
 
 describe('getActiveEntitlements', () => {
-  it.each<[string, Partial<StoreKitTransaction>]>([
+  test.each<[string, Partial<StoreKitTransaction>]>([
     ['unverified', { isVerified: false }],
     ['refunded', { revocationDate: 4000 }],
     ['replaced by an upgrade', { isUpgraded: true }],
@@ -127,13 +127,13 @@ describe('getActiveEntitlements', () => {
     await expect(billing.getActiveEntitlements()).resolves.toEqual([]);
   });
 
-  it('extends the expiry to the end of the billing grace period', async () => {
+  test('extends the expiry to the end of the billing grace period', async () => {
     setCurrentTransaction({ gracePeriodExpirationDate: 9000 });
 
     await expect(billing.getActiveEntitlements()).resolves.toMatchObject([{ expiresAt: 9000 }]);
   });
 
-  it.each([
+  test.each([
     [false, false],
     [undefined, true],
   ])('maps willAutoRenew %s to willRenew %s', async (willAutoRenew, willRenew) => {
@@ -142,7 +142,7 @@ describe('getActiveEntitlements', () => {
     await expect(billing.getActiveEntitlements()).resolves.toMatchObject([{ willRenew }]);
   });
 
-  it('finishes only the verified unfinished transactions', async () => {
+  test('finishes only the verified unfinished transactions', async () => {
     const unverified = { ...MONTHLY_TRANSACTION, id: '7', isVerified: false };
     storeKit.getUnfinishedTransactions.mockResolvedValue([unverified, MONTHLY_TRANSACTION]);
 
@@ -151,7 +151,7 @@ describe('getActiveEntitlements', () => {
     expect(storeKit.finishTransaction.mock.calls).toEqual([[MONTHLY_TRANSACTION.id]]);
   });
 
-  it('never prompts for sign-in', async () => {
+  test('never prompts for sign-in', async () => {
     await billing.getActiveEntitlements();
 
     expect(storeKit.sync).not.toHaveBeenCalled();
@@ -159,7 +159,7 @@ describe('getActiveEntitlements', () => {
 });
 
 describe('restore', () => {
-  it('returns the transactions that the sync delivers', async () => {
+  test('returns the transactions that the sync delivers', async () => {
     storeKit.sync.mockImplementation(() => {
       setCurrentTransaction({});
       return Promise.resolve('success');
@@ -168,13 +168,13 @@ describe('restore', () => {
     await expect(billing.restore()).resolves.toMatchObject([{ productId: PRODUCT_IDS.monthly }]);
   });
 
-  it('rejects with RestoreCancelledError when the sign-in prompt is dismissed', async () => {
+  test('rejects with RestoreCancelledError when the sign-in prompt is dismissed', async () => {
     storeKit.sync.mockResolvedValue('userCancelled');
 
     await expect(billing.restore()).rejects.toBeInstanceOf(RestoreCancelledError);
   });
 
-  it('reports a network failure instead of a cancellation when offline', async () => {
+  test('reports a network failure instead of a cancellation when offline', async () => {
     storeKit.sync.mockResolvedValue('userCancelled');
     storeKit.getProducts.mockRejectedValue(new Error('networkError'));
 

@@ -72,7 +72,7 @@ beforeEach(() => {
 });
 
 describe('getProducts', () => {
-  it('returns the recurring price of each product, and the trial separately', async () => {
+  test('returns the recurring price of each product, and the trial separately', async () => {
     await expect(billing.getProducts()).resolves.toMatchObject([
       { plan: 'monthly', displayPrice: '£1.99', price: 1.99, freeTrial: { unit: 'day', count: 7 } },
       { plan: 'annual', freeTrial: null },
@@ -80,7 +80,7 @@ describe('getProducts', () => {
     ]);
   });
 
-  it('rejects an empty response', async () => {
+  test('rejects an empty response', async () => {
     client.queryProductDetails.mockResolvedValue([]);
 
     await expect(billing.getProducts()).rejects.toThrow('no product');
@@ -88,13 +88,13 @@ describe('getProducts', () => {
 });
 
 describe('purchase', () => {
-  it('selects the trial offer over the base plan', async () => {
+  test('selects the trial offer over the base plan', async () => {
     await billing.purchase(PRODUCT_IDS.monthly);
 
     expect(client.launchBillingFlow.mock.lastCall?.[0].offerToken).toBe('trial');
   });
 
-  it('replaces the monthly subscription with the annual one', async () => {
+  test('replaces the monthly subscription with the annual one', async () => {
     setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
 
     await billing.purchase(PRODUCT_IDS.annual);
@@ -105,7 +105,7 @@ describe('purchase', () => {
     });
   });
 
-  it('buys the lifetime product without an offer or a replacement', async () => {
+  test('buys the lifetime product without an offer or a replacement', async () => {
     setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
 
     await billing.purchase(PRODUCT_IDS.lifetime);
@@ -116,11 +116,11 @@ describe('purchase', () => {
     });
   });
 
-  it('maps userCancelled to cancelled', async () => {
+  test('maps userCancelled to cancelled', async () => {
     await expect(billing.purchase(PRODUCT_IDS.annual)).resolves.toEqual({ status: 'cancelled' });
   });
 
-  it('acknowledges a completed purchase', async () => {
+  test('acknowledges a completed purchase', async () => {
     setFlowPurchase(createPurchase(PRODUCT_IDS.annual));
 
     await billing.purchase(PRODUCT_IDS.annual);
@@ -128,28 +128,28 @@ describe('purchase', () => {
     expect(client.acknowledgePurchase).toHaveBeenCalledWith('token');
   });
 
-  it('grants a purchase whose acknowledgement fails', async () => {
+  test('grants a purchase whose acknowledgement fails', async () => {
     setFlowPurchase(createPurchase(PRODUCT_IDS.annual));
     client.acknowledgePurchase.mockRejectedValue(new Error('NETWORK_ERROR'));
 
     expect((await billing.purchase(PRODUCT_IDS.annual)).status).toBe('purchased');
   });
 
-  it('reports a pending purchase without acknowledging it', async () => {
+  test('reports a pending purchase without acknowledging it', async () => {
     setFlowPurchase(createPurchase(PRODUCT_IDS.lifetime, { purchaseState: 'pending' }));
 
     await expect(billing.purchase(PRODUCT_IDS.lifetime)).resolves.toEqual({ status: 'pending' });
     expect(client.acknowledgePurchase).not.toHaveBeenCalled();
   });
 
-  it('grants a product that the account already owns', async () => {
+  test('grants a product that the account already owns', async () => {
     setOwnedPurchase(createPurchase(PRODUCT_IDS.lifetime));
     client.launchBillingFlow.mockResolvedValue({ status: 'itemAlreadyOwned', purchases: [] });
 
     expect((await billing.purchase(PRODUCT_IDS.lifetime)).status).toBe('purchased');
   });
 
-  it('records the trial for later queries', async () => {
+  test('records the trial for later queries', async () => {
     const playPurchase = createPurchase(PRODUCT_IDS.monthly);
     setFlowPurchase(playPurchase);
 
@@ -161,7 +161,7 @@ describe('purchase', () => {
 });
 
 describe('getActiveEntitlements', () => {
-  it.each([
+  test.each([
     [false, 1],
     [true, 0],
   ])('with isAcknowledged %s acknowledges %i times', async (isAcknowledged, expectedCount) => {
@@ -172,7 +172,7 @@ describe('getActiveEntitlements', () => {
     expect(client.acknowledgePurchase).toHaveBeenCalledTimes(expectedCount);
   });
 
-  it('rejects when the query for one product type fails', async () => {
+  test('rejects when the query for one product type fails', async () => {
     client.queryPurchases.mockRejectedValueOnce(new Error('SERVICE_UNAVAILABLE'));
 
     await expect(billing.getActiveEntitlements()).rejects.toThrow('SERVICE_UNAVAILABLE');
@@ -184,19 +184,19 @@ describe('offline', () => {
     client.queryProductDetails.mockRejectedValue(new Error('NETWORK_ERROR'));
   });
 
-  it('does not extend a subscription from the Play cache', async () => {
+  test('does not extend a subscription from the Play cache', async () => {
     setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
 
     await expect(billing.getActiveEntitlements()).rejects.toThrow('NETWORK_ERROR');
   });
 
-  it('accepts the lifetime product from the Play cache', async () => {
+  test('accepts the lifetime product from the Play cache', async () => {
     setOwnedPurchase(createPurchase(PRODUCT_IDS.lifetime));
 
     await expect(billing.getActiveEntitlements()).resolves.toHaveLength(1);
   });
 
-  it('rejects a restore instead of reporting no purchases', async () => {
+  test('rejects a restore instead of reporting no purchases', async () => {
     await expect(billing.restore()).rejects.toThrow('NETWORK_ERROR');
   });
 });

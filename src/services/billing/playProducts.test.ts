@@ -1,7 +1,7 @@
 import { parseBillingPeriod, selectOffer } from './playProducts';
 
 describe('parseBillingPeriod', () => {
-  it.each([
+  test.each([
     ['P3D', { unit: 'day', count: 3 }],
     ['P1W3D', { unit: 'day', count: 10 }],
     ['P1M', { unit: 'month', count: 1 }],
@@ -13,7 +13,7 @@ describe('parseBillingPeriod', () => {
 });
 
 describe('selectOffer', () => {
-  it('selects the base plan over a discount that the Paywall does not describe', () => {
+  test('selects the base plan over a discount that the Paywall does not describe', () => {
     const pricingPhases = [{ formattedPrice: '$1', priceAmountMicros: 1e6, billingPeriod: 'P1M' }];
     const subscriptionOffers = [
       { offerId: 'discount', offerToken: 'discount', pricingPhases },

@@ -19,7 +19,7 @@ const MONTHLY_PURCHASE: PlayPurchase = {
 const NOW = getTimestamp('2027-02-01');
 
 describe('convertPurchase', () => {
-  it.each<[string, Partial<PlayPurchase>]>([
+  test.each<[string, Partial<PlayPurchase>]>([
     ['pending', { purchaseState: 'pending' }],
     ['suspended', { isSuspended: true }],
     ['for an unknown product', { productIds: ['unknown'] }],
@@ -27,7 +27,7 @@ describe('convertPurchase', () => {
     expect(convertPurchase({ ...MONTHLY_PURCHASE, ...overrides }, null, NOW)).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['monthly', '2027-02-01', '2027-02-28'],
     ['monthly', '2027-02-28', '2027-03-31'],
     ['annual', '2029-06-01', '2030-01-31'],
@@ -39,7 +39,7 @@ describe('convertPurchase', () => {
     expect(purchase?.expiresAt).toBe(getTimestamp(expectedDate));
   });
 
-  it('expires a trial at its recorded end', () => {
+  test('expires a trial at its recorded end', () => {
     const trialEndsAt = getTimestamp('2027-02-07');
 
     const purchase = convertPurchase(MONTHLY_PURCHASE, trialEndsAt, NOW);
@@ -47,7 +47,7 @@ describe('convertPurchase', () => {
     expect(purchase).toMatchObject({ isTrial: true, expiresAt: trialEndsAt });
   });
 
-  it('counts billing periods from the end of the trial', () => {
+  test('counts billing periods from the end of the trial', () => {
     const trialEndsAt = getTimestamp('2027-02-07');
 
     const purchase = convertPurchase(MONTHLY_PURCHASE, trialEndsAt, trialEndsAt);
@@ -55,7 +55,7 @@ describe('convertPurchase', () => {
     expect(purchase).toMatchObject({ isTrial: false, expiresAt: getTimestamp('2027-03-07') });
   });
 
-  it('reports that a cancelled subscription will not renew', () => {
+  test('reports that a cancelled subscription will not renew', () => {
     const playPurchase = { ...MONTHLY_PURCHASE, isAutoRenewing: false };
 
     expect(convertPurchase(playPurchase, null, NOW)?.willRenew).toBe(false);

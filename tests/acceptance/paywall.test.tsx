@@ -1,0 +1,202 @@
+import { screen } from '@testing-library/react-native';
+
+import { SLOW_RESPONSE_DELAY_MS } from '../../dev/fakeBilling';
+import { advanceTime, pickPhoto, pressButton, renderApp } from '../support/app';
+import { type BillingScenario, createBillingServices, type TestServices } from '../support/billing';
+import { readStoredEntries } from '../support/journal';
+
+const HEADLINE = 'Keep every horizon';
+const UNAVAILABLE_TEXT = 'Store unavailable, try again';
+
+async function openPaywall(scenario?: BillingScenario): Promise<TestServices> {
+  const services = await renderApp(await createBillingServices(scenario));
+  await pressButton('Settings');
+  await pressButton('Upgrade');
+  return services;
+}
+
+test('check 5: at the free limit the Paywall opens instead of the picker', async () => {
+  const { picker } = await renderApp(await createBillingServices({ entryCount: 3 }));
+  await pressButton("Today's horizon");
+
+  expect(screen.getByText(HEADLINE)).toBeVisible();
+  expect(picker.pickPhoto).not.toHaveBeenCalled();
+});
+
+describe('check 11: offline purchase attempt', () => {
+  test('the Paywall reports the store as unavailable and shows no prices', async () => {
+    await openPaywall({ state: 'offline' });
+
+    expect(screen.getByText(UNAVAILABLE_TEXT)).toBeVisible();
+    expect(screen.queryByText(/\$/)).toBeNull();
+  });
+
+  test('an entry can still be saved', async () => {
+    const services = await openPaywall({ state: 'offline', entryCount: 1 });
+    await pressButton('Close');
+    await pressButton('Back');
+    await pickPhoto(services);
+    await pressButton('Save');
+
+    expect(await readStoredEntries(services)).toHaveLength(2);
+  });
+
+  test('Try again loads the prices once the store is reachable', async () => {
+    const { billing } = await openPaywall({ state: 'offline' });
+    billing.setState('online');
+    await pressButton('Try again');
+
+    expect(screen.getByText('$1.99 / month')).toBeVisible();
+  });
+});
+
+describe('products', () => {
+  test('the three plans show the prices from the store', async () => {
+    await openPaywall();
+
+    expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Monthly, $1.99 / month, First 7 days free',
+      'Annual, $12.99 / year, Save 45%',
+      'Lifetime, $29.99, Pay once',
+    ]);
+  });
+
+  test.each([
+    [/^Monthly/, /^7 days free, then \$1\.99 a month\. Renews automatically until you cancel/],
+    [/^Annual/, /^\$12\.99 a year\. Renews automatically until you cancel/],
+    [/^Lifetime/, /^One payment of \$29\.99\./],
+  ])('selecting %s shows its terms', async (planName, expectedTerms) => {
+    await openPaywall();
+    await pressButton(planName, 'radio');
+
+    expect(screen.getByText(expectedTerms)).toBeVisible();
+  });
+
+  test('a former subscriber sees no trial text', async () => {
+    const services = await createBillingServices({ purchased: 'monthly' });
+    services.billing.expireSubscription();
+    await renderApp(services, '/paywall');
+
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeVisible();
+    expect(screen.queryByText(/free/i)).toBeNull();
+  });
+
+  test('a subscriber cannot buy the current plan again', async () => {
+    await openPaywall({ purchased: 'monthly' });
+
+    expect(screen.getByRole('radio', { name: /^Monthly.*Current plan$/ })).toBeDisabled();
+  });
+
+  test('a lifetime owner is offered nothing', async () => {
+    const cached = { plan: 'lifetime', expiresAt: null } as const;
+    await renderApp(await createBillingServices({ purchased: 'lifetime', cached }), '/paywall');
+
+    expect(screen.getByText('You have it all')).toBeVisible();
+  });
+
+  test('a slow store shows a spinner, then times out after 10 s', async () => {
+    await openPaywall({ state: 'slow' });
+    await advanceTime(9000);
+    expect(screen.getByText('Loading plans…')).toBeVisible();
+
+    await advanceTime(1000);
+    expect(screen.getByText(UNAVAILABLE_TEXT)).toBeVisible();
+  });
+});
+
+describe('purchase', () => {
+  test.each([
+    [undefined, /^Monthly/, 'Start free trial', 'Free trial, active'],
+    [undefined, /^Annual/, 'Subscribe', 'Annual, active'],
+    [undefined, /^Lifetime/, 'Buy lifetime', 'Lifetime, active'],
+    ['monthly', /^Annual/, 'Switch to annual', 'Annual, active'],
+  ] as const)(
+    'from plan %s, buying %s returns to Settings',
+    async (purchased, planName, action, expectedStatus) => {
+      await openPaywall({ purchased });
+      await pressButton(planName, 'radio');
+      await pressButton(action);
+
+      expect(screen.getByText(expectedStatus)).toBeVisible();
+    },
+  );
+
+  test('a subscriber who buys lifetime is told to cancel the subscription', async () => {
+    await openPaywall({ purchased: 'annual' });
+    await pressButton('Buy lifetime');
+
+    expect(screen.getByText('Cancel your old plan under Manage subscription.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['cancelled', 'Purchase cancelled'],
+    ['refusing', 'Purchase failed'],
+    ['offline', 'Purchase failed'],
+    ['pending', 'Purchase pending'],
+  ] as const)('store state %s shows "%s" and leaves the tier free', async (state, message) => {
+    const { billing } = await openPaywall();
+    billing.setState(state);
+    await pressButton('Start free trial');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+
+    await pressButton('Close');
+    expect(screen.getByText('Free')).toBeVisible();
+  });
+
+  test('the payment sheet has no timeout', async () => {
+    const { billing } = await openPaywall();
+    billing.setState('slow');
+    await pressButton('Start free trial');
+    await advanceTime(12_000);
+    expect(screen.getByRole('button', { name: 'Purchasing…' })).toBeDisabled();
+
+    await advanceTime(SLOW_RESPONSE_DELAY_MS);
+    expect(screen.getByText('Free trial, active')).toBeVisible();
+  });
+
+  test('the approval of a pending purchase closes the Paywall', async () => {
+    const { billing } = await openPaywall({ state: 'pending' });
+    await pressButton('Start free trial');
+    billing.approvePending();
+    await advanceTime();
+
+    expect(screen.getByText('Free trial, active')).toBeVisible();
+  });
+
+  test('an approval does not close a legal screen above the Paywall', async () => {
+    const { billing } = await openPaywall({ state: 'pending' });
+    await pressButton('Start free trial');
+    await pressButton('Terms of Use', 'link');
+    billing.approvePending();
+    await advanceTime(500);
+    expect(screen.getByRole('heading', { name: 'Terms of Use' })).toBeVisible();
+
+    await pressButton('Back');
+    expect(screen.getByText('Free trial, active')).toBeVisible();
+  });
+});
+
+describe('Restore', () => {
+  test('a restored purchase closes the Paywall', async () => {
+    const { billing } = await openPaywall({ purchased: 'annual', state: 'offline' });
+    billing.setState('online');
+    await pressButton('Restore');
+
+    expect(screen.getByText('Annual, active')).toBeVisible();
+  });
+
+  test('without a purchase the Paywall stays open and says so', async () => {
+    await openPaywall();
+    await pressButton('Restore');
+
+    expect(screen.getByText('No purchases to restore')).toBeOnTheScreen();
+    expect(screen.getByText(HEADLINE)).toBeVisible();
+  });
+});
+
+test.each(['Terms of Use', 'Privacy Policy'])('the %s link works offline', async (title) => {
+  await openPaywall({ state: 'offline' });
+  await pressButton(title, 'link');
+
+  expect(screen.getByRole('heading', { name: title })).toBeVisible();
+});

@@ -1,0 +1,35 @@
+import { ENTITLEMENT_STORAGE_KEY } from '@/actions/entitlement';
+import { deriveEntitlement } from '@/domain/entitlement';
+import { type Plan, PRODUCT_IDS } from '@/domain/product';
+
+import { createFakeBilling, type FakeBillingOptions } from '../../dev/fakeBilling';
+import { storeEntries } from './journal';
+import { createTestServices } from './testServices';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+export interface BillingScenario extends FakeBillingOptions {
+  entryCount?: number;
+  /** The entitlement that an earlier run of the app left in storage. */
+  cached?: { plan: Plan; expiresAt: number | null };
+}
+
+export async function createBillingServices({
+  entryCount = 0,
+  cached,
+  ...billingOptions
+}: BillingScenario = {}): Promise<TestServices> {
+  const services = createTestServices({ billing: createFakeBilling(billingOptions) });
+  await storeEntries(
+    services,
+    Array.from({ length: entryCount }, () => ({})),
+  );
+  if (cached) {
+    const { plan, expiresAt } = cached;
+    const willRenew = expiresAt !== null;
+    const purchase = { productId: PRODUCT_IDS[plan], isTrial: false, expiresAt, willRenew };
+    const json = JSON.stringify(deriveEntitlement([purchase], 0));
+    await services.storage.setItem(ENTITLEMENT_STORAGE_KEY, json);
+  }
+  return services;
+}
