@@ -36,7 +36,7 @@ function measureAngleDeg(image: PixelImage, nearAngleDeg: number): number {
 }
 
 describe.each(['sea', 'ridge', 'skyline'] as const)('a %s scene', (kind) => {
-  it.each([-60, -2.3, 0, 0.05, 17])('has its horizon within 0.01° of %d°', (angleDeg) => {
+  test.each([-60, -2.3, 0, 0.05, 17])('has its horizon within 0.01° of %d°', (angleDeg) => {
     const image = renderScene({ kind, angleDeg, width: 640, height: 480, seed: 2 });
 
     expect(Math.abs(measureAngleDeg(image, angleDeg) - angleDeg)).toBeLessThan(0.01);
@@ -46,16 +46,16 @@ describe.each(['sea', 'ridge', 'skyline'] as const)('a %s scene', (kind) => {
 describe.each(['sea', 'ridge', 'skyline', 'face'] as const)('the pixels of a %s scene', (kind) => {
   const options = { ...DEFAULT_OPTIONS, kind };
 
-  it('are equal for equal options', () => {
+  test('are equal for equal options', () => {
     expect(renderScene(options).data).toEqual(renderScene(options).data);
   });
 
-  it('differ between seeds', () => {
+  test('differ between seeds', () => {
     expect(renderScene({ ...options, seed: 2 }).data).not.toEqual(renderScene(options).data);
   });
 });
 
-it('keeps the angle in a portrait image with odd dimensions', () => {
+test('keeps the angle in a portrait image with odd dimensions', () => {
   const image = renderScene({ ...DEFAULT_OPTIONS, angleDeg: 4.8, width: 451, height: 801 });
 
   expect(measureAngleDeg(image, 4.8)).toBeCloseTo(4.8, 2);

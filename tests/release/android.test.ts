@@ -33,13 +33,13 @@ async function readApplication(): Promise<AndroidConfig.Manifest.ManifestApplica
 }
 
 describe('permissions', () => {
-  it('requests only vibration and the storage permissions of Android 12 and older', async () => {
+  test('requests only vibration and the storage permissions of Android 12 and older', async () => {
     const { requested } = await readPermissions(projectRoot);
 
     expect(requested).toEqual(['READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
   });
 
-  it.each([
+  test.each([
     'INTERNET',
     'CAMERA',
     'RECORD_AUDIO',
@@ -53,7 +53,7 @@ describe('permissions', () => {
 });
 
 describe('backup', () => {
-  it('references both rule files from the manifest', async () => {
+  test('references both rule files from the manifest', async () => {
     expect((await readApplication()).$).toMatchObject({
       'android:allowBackup': 'true',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
@@ -64,40 +64,40 @@ describe('backup', () => {
   describe.each(['file', 'database', 'sharedpref'])('of the %s domain', (domain) => {
     const exclusion = `<exclude domain="${domain}" path="." />`;
 
-    it('excludes the cloud on Android 12 and newer', () => {
+    test('excludes the cloud on Android 12 and newer', () => {
       expect(readExtractionRules('cloud-backup')).toContain(exclusion);
     });
 
-    it('allows a device transfer on Android 12 and newer', () => {
+    test('allows a device transfer on Android 12 and newer', () => {
       expect(readExtractionRules('device-transfer')).not.toContain(exclusion);
     });
 
-    it('allows only a device transfer on Android 9 to 11', () => {
+    test('allows only a device transfer on Android 9 to 11', () => {
       expect(readResource('xml-v28/full_backup_content.xml')).toContain(
         `<include domain="${domain}" path="." requireFlags="deviceToDeviceTransfer" />`,
       );
     });
 
-    it('is disabled on Android 7 and 8', () => {
+    test('is disabled on Android 7 and 8', () => {
       expect(readResource('xml/full_backup_content.xml')).toContain(exclusion);
     });
   });
 });
 
 describe('widget', () => {
-  it('has a private receiver with the name that the app updates', async () => {
+  test('has a private receiver with the name that the app updates', async () => {
     expect((await readApplication()).receiver).toMatchObject([
       { $: { 'android:name': `.widget.${identifiers.widgetName}`, 'android:exported': 'false' } },
     ]);
   });
 
-  it('redraws every 30 minutes, so that it locks while the app is closed', () => {
+  test('redraws every 30 minutes, so that it locks while the app is closed', () => {
     expect(readResource('xml/widgetprovider_latesthorizon.xml')).toContain(
       'android:updatePeriodMillis="1800000"',
     );
   });
 
-  it.each([
+  test.each([
     'assets/fonts/Inter_600SemiBold.ttf',
     'assets/fonts/MaterialCommunityIcons.ttf',
     'res/drawable/latesthorizon_preview.png',
@@ -105,7 +105,7 @@ describe('widget', () => {
     expect(fs.existsSync(path.join(projectRoot, ANDROID_SOURCE_DIRECTORY, assetPath))).toBe(true);
   });
 
-  it('builds from library source that is patched to use random image names', () => {
+  test('builds from library source that is patched to use random image names', () => {
     const source = readText(
       projectRoot,
       'node_modules/react-native-android-widget/android/src/main/java',
@@ -116,19 +116,19 @@ describe('widget', () => {
   });
 });
 
-it('opens evenline: links', async () => {
+test('opens evenline: links', async () => {
   expect(AndroidConfig.Scheme.getSchemesFromManifest(await readManifest(projectRoot))).toEqual([
     'evenline',
   ]);
 });
 
-it.each(['splashscreen_background', 'activityBackground'])('launches with a dark %s', (name) => {
+test.each(['splashscreen_background', 'activityBackground'])('launches with a dark %s', (name) => {
   expect(readResource('values/colors.xml')).toContain(
     `<color name="${name}">${colors.background}</color>`,
   );
 });
 
-it.each(['background', 'foreground', 'monochrome'])(
+test.each(['background', 'foreground', 'monochrome'])(
   'has an adaptive icon with a %s layer',
   (layer) => {
     expect(readResource('mipmap-anydpi-v26/ic_launcher.xml')).toContain(
@@ -137,6 +137,6 @@ it.each(['background', 'foreground', 'monochrome'])(
   },
 );
 
-it('links the billing module', async () => {
+test('links the billing module', async () => {
   expect(await listLinkedModules(projectRoot, 'android')).toContain('store-billing');
 });

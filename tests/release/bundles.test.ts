@@ -58,25 +58,25 @@ beforeAll(async () => {
 });
 
 describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platform) => {
-  it('contains the production entry, the routes and the billing module', () => {
+  test('contains the production entry, the routes and the billing module', () => {
     expect(listSources(platform)).toEqual(
       expect.arrayContaining(['/index.tsx', '/app/index.tsx', '/modules/store-billing/index.ts']),
     );
   });
 
-  it('contains nothing from dev/ and no test code', () => {
+  test('contains nothing from dev/ and no test code', () => {
     const forbiddenPattern = /^\/(dev|tests|e2e|benchmarks)\/|evenline-dev|\.test\.tsx?$/;
 
     expect(listSources(platform).filter((source) => forbiddenPattern.test(source))).toEqual([]);
   });
 
-  it('is at most 6 MB', () => {
+  test('is at most 6 MB', () => {
     const { size } = fs.statSync(path.join(EXPORT_DIRECTORY, readMetadata(platform).bundle));
 
     expect(size).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
   });
 
-  it('ships only the three Inter weights and one icon set', () => {
+  test('ships only the three Inter weights and one icon set', () => {
     const fonts = readMetadata(platform).assets.filter(({ ext }) => ['ttf', 'otf'].includes(ext));
 
     expect(fonts.map((font) => font.path).sort()).toEqual(

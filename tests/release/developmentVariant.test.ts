@@ -7,17 +7,17 @@ const projectRoot = setUpPrebuild('all', {
   ...parseEnv(readText(REPOSITORY_ROOT, 'dev/development.env')),
 });
 
-it('lets Android reach Metro', async () => {
+test('lets Android reach Metro', async () => {
   expect((await readPermissions(projectRoot)).requested).toContain('INTERNET');
 });
 
-it('still removes the camera and microphone permissions', async () => {
+test('still removes the camera and microphone permissions', async () => {
   expect((await readPermissions(projectRoot)).removed).toEqual(
     expect.arrayContaining(['CAMERA', 'RECORD_AUDIO']),
   );
 });
 
-it.each(['android/app/src/main/AndroidManifest.xml', 'ios/Evenline/Info.plist'])(
+test.each(['android/app/src/main/AndroidManifest.xml', 'ios/Evenline/Info.plist'])(
   "registers the development launcher's scheme in %s",
   (filePath) => {
     expect(readText(projectRoot, filePath)).toContain('exp+evenline');

@@ -29,35 +29,35 @@ function listCaptures(text: string, pattern: RegExp): (string | undefined)[] {
 }
 
 describe('app', () => {
-  it('adopts the scene life cycle', () => {
+  test('adopts the scene life cycle', () => {
     expect(readAppPlist('Info.plist')).toContain('<key>UIApplicationSceneManifest</key>');
   });
 
-  it('is always dark', () => {
+  test('is always dark', () => {
     expect(readAppPlist('Info.plist')).toContain(
       '<key>UIUserInterfaceStyle</key><string>Dark</string>',
     );
   });
 
-  it('explains photo access in its own words', () => {
+  test('explains photo access in its own words', () => {
     expect(readAppPlist('Info.plist')).toContain(
       '<key>NSPhotoLibraryUsageDescription</key><string>Evenline measures',
     );
   });
 
-  it('declares no camera, microphone or location use', () => {
+  test('declares no camera, microphone or location use', () => {
     expect(readAppPlist('Info.plist')).not.toMatch(/NS(Camera|Microphone|Location)/);
   });
 
-  it("strips the development launcher's local network keys from a release build", () => {
+  test("strips the development launcher's local network keys from a release build", () => {
     expect(readXcodeProject()).toContain('Strip Local Network Keys for Release');
   });
 
-  it.each(['store-billing', '@bacons/apple-targets'])('links %s', async (moduleName) => {
+  test.each(['store-billing', '@bacons/apple-targets'])('links %s', async (moduleName) => {
     expect(await listLinkedModules(projectRoot, 'apple')).toContain(moduleName);
   });
 
-  it('builds from image picker source that is patched for iOS 27.1', () => {
+  test('builds from image picker source that is patched for iOS 27.1', () => {
     expect(
       readText(projectRoot, 'node_modules/expo-image-picker/ios/MediaHandler.swift'),
     ).toContain('if options.mediaTypes.contains(.livePhotos) && itemProvider.canLoadObject');
@@ -65,17 +65,17 @@ describe('app', () => {
 });
 
 describe('privacy manifest', () => {
-  it('declares no tracking', () => {
+  test('declares no tracking', () => {
     expect(readAppPlist('PrivacyInfo.xcprivacy')).toContain('<key>NSPrivacyTracking</key><false/>');
   });
 
-  it('declares no collected data', () => {
+  test('declares no collected data', () => {
     expect(readAppPlist('PrivacyInfo.xcprivacy')).toContain(
       '<key>NSPrivacyCollectedDataTypes</key><array/>',
     );
   });
 
-  it.each(['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'])(
+  test.each(['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'])(
     'declares the %s API category',
     (category) => {
       expect(readAppPlist('PrivacyInfo.xcprivacy')).toContain(
@@ -86,13 +86,13 @@ describe('privacy manifest', () => {
 });
 
 describe('signing', () => {
-  it('uses the configured team', () => {
+  test('uses the configured team', () => {
     expect(listCaptures(readXcodeProject(), /DEVELOPMENT_TEAM = (\w+);/g)).toEqual([
       RELEASE_ENVIRONMENT.EVENLINE_APPLE_TEAM_ID,
     ]);
   });
 
-  it('entitles the app and the widget to the App Group', () => {
+  test('entitles the app and the widget to the App Group', () => {
     const entitlements = listCaptures(readXcodeProject(), /CODE_SIGN_ENTITLEMENTS = (.+);/g).map(
       (filePath) => readCompactXml(projectRoot, `ios/${filePath}`),
     );
@@ -105,11 +105,11 @@ describe('signing', () => {
 });
 
 describe('widget', () => {
-  it('is embedded in the app', () => {
+  test('is embedded in the app', () => {
     expect(readXcodeProject()).toContain('EvenlineWidget.appex in Embed Foundation Extensions');
   });
 
-  it.each(['IPHONEOS_DEPLOYMENT_TARGET', 'MARKETING_VERSION', 'CURRENT_PROJECT_VERSION'])(
+  test.each(['IPHONEOS_DEPLOYMENT_TARGET', 'MARKETING_VERSION', 'CURRENT_PROJECT_VERSION'])(
     "has the app's %s",
     (setting) => {
       expect(listCaptures(readXcodeProject(), new RegExp(`${setting} = (.+);`, 'g'))).toHaveLength(
@@ -118,13 +118,13 @@ describe('widget', () => {
     },
   );
 
-  it('bundles the font that it registers', () => {
+  test('bundles the font that it registers', () => {
     const [fontFile] = listCaptures(readText(widgetDirectory, 'Info.plist'), /(\w+\.ttf)/g);
 
     expect(fs.readdirSync(widgetDirectory)).toContain(fontFile);
   });
 
-  it('has an asset for each colour that its source names', () => {
+  test('has an asset for each colour that its source names', () => {
     const assetNames = fs.readdirSync(path.join(widgetDirectory, 'Assets.xcassets')).join(' ');
 
     expect(listCaptures(readWidgetSource(), /Color\("(\w+)"\)/g).sort()).toEqual(
@@ -132,14 +132,14 @@ describe('widget', () => {
     );
   });
 
-  it.each([identifiers.appGroup, identifiers.widgetName, LOCKED_SNAPSHOT.label])(
+  test.each([identifiers.appGroup, identifiers.widgetName, LOCKED_SNAPSHOT.label])(
     'shares the string "%s" with the app',
     (value) => {
       expect(readWidgetSource()).toContain(`"${value}"`);
     },
   );
 
-  it('decodes every field of the snapshot', () => {
+  test('decodes every field of the snapshot', () => {
     const source = readText(widgetDirectory, 'WidgetSnapshot.swift');
 
     expect(listCaptures(source, /var (\w+): \w+\??$/gm)).toEqual(Object.keys(LOCKED_SNAPSHOT));

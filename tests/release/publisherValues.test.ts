@@ -4,14 +4,14 @@ function readAppConfig(overrides?: Record<string, undefined>): Promise<string> {
   return runCommand(REPOSITORY_ROOT, ['expo', 'config', '--type', 'public', '--json'], overrides);
 }
 
-it.each(['EVENLINE_SUPPORT_ADDRESS', 'EVENLINE_APPLE_TEAM_ID'])(
+test.each(['EVENLINE_SUPPORT_ADDRESS', 'EVENLINE_APPLE_TEAM_ID'])(
   'fails without %s and names it',
   async (name) => {
     await expect(readAppConfig({ [name]: undefined })).rejects.toThrow(`${name} is not set`);
   },
 );
 
-it('exposes the support address to the app', async () => {
+test('exposes the support address to the app', async () => {
   expect(JSON.parse(await readAppConfig())).toMatchObject({
     extra: { supportAddress: RELEASE_ENVIRONMENT.EVENLINE_SUPPORT_ADDRESS },
   });
