@@ -1,0 +1,35 @@
+import type { Entry } from './entry';
+
+/** Directories under the documents directory. */
+export const PHOTO_DIRECTORY = 'photos';
+export const THUMBNAIL_DIRECTORY = 'thumbnails';
+export const DRAFT_DIRECTORY = 'draft';
+export const RECOVERY_DIRECTORY = 'recovery';
+
+/** Directory under the cache directory, for files handed to other apps. Emptied at launch. */
+export const EXPORT_DIRECTORY = 'exports';
+export const SHARED_IMAGE_DIRECTORY = `${EXPORT_DIRECTORY}/images`;
+
+export type ImagePaths = Pick<Entry, 'photoPath' | 'thumbPath'>;
+
+export function getEntryPaths(id: string): ImagePaths {
+  return {
+    photoPath: `${PHOTO_DIRECTORY}/${id}.jpg`,
+    thumbPath: `${THUMBNAIL_DIRECTORY}/${id}.jpg`,
+  };
+}
+
+export function getDraftPaths(id: string): ImagePaths {
+  return {
+    photoPath: `${DRAFT_DIRECTORY}/${id}.jpg`,
+    thumbPath: `${DRAFT_DIRECTORY}/${id}.thumbnail.jpg`,
+  };
+}
+
+export function listImagePaths({ photoPath, thumbPath }: ImagePaths): string[] {
+  return [photoPath, thumbPath];
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
