@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Paths } from 'expo-file-system';
+
+import type { BillingService } from './billing.service';
+import { createDatabaseService } from './database.service';
+import { createDeviceService } from './device.service';
+import { createFileService } from './files.service';
+import { createFontService } from './fonts.service';
+import { createImageService } from './images.service';
+import { createMailService } from './mail.service';
+import { createPickerService } from './picker.service';
+import type { Services } from './services';
+import { createSharingService } from './sharing.service';
+import { createWidgetService } from './widget.service';
+
+/** `billing` is a parameter because a development build uses every other service as it is. */
+export function createNativeServices(billing: BillingService): Services {
+  return {
+    billing,
+    cache: createFileService(Paths.cache),
+    database: createDatabaseService(),
+    device: createDeviceService(),
+    files: createFileService(Paths.document),
+    fonts: createFontService(),
+    images: createImageService(),
+    mail: createMailService(),
+    picker: createPickerService(),
+    sharing: createSharingService(),
+    storage: AsyncStorage,
+    widget: createWidgetService(),
+  };
+}

@@ -1,0 +1,54 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** File I/O under one root directory. Paths are relative, and parents are created as needed. */
+export interface FileService {
+  getUri(path: string): string;
+  hasFile(path: string): Promise<boolean>;
+  /** Returns the paths of the files in `directory`, or none if it does not exist. */
+  listFiles(directory: string): Promise<string[]>;
+  readBytes(path: string): Promise<Uint8Array>;
+  /** Not atomic: a failure can leave a partial file. */
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** An atomic rename, unless it replaces a file at `destinationPath`. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Does nothing if `path` does not exist. */
+  deleteFile(path: string): Promise<void>;
+  /** Does nothing if `directory` does not exist. */
+  deleteDirectory(directory: string): Promise<void>;
+  getDirectoryBytes(directory: string): Promise<number>;
+  /** Null when the system does not report it. */
+  getAvailableBytes(): number | null;
+}
+
+export function createFileService(root: Directory): FileService {
+  function prepareFile(path: string): File {
+    const file = new File(root, path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
+
+  return {
+    getUri: (path) => Paths.join(root, path),
+    hasFile: async (path) => new File(root, path).exists,
+    async listFiles(path) {
+      const directory = new Directory(root, path);
+      return directory.exists ? directory.list().map(({ name }) => `${path}/${name}`) : [];
+    },
+    readBytes: async (path) => new File(root, path).bytes(),
+    writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
+    async moveFile(sourcePath, destinationPath) {
+      await new File(root, sourcePath).move(prepareFile(destinationPath), { overwrite: true });
+    },
+    deleteFile: async (path) => deleteIfExists(new File(root, path)),
+    deleteDirectory: async (path) => deleteIfExists(new Directory(root, path)),
+    async getDirectoryBytes(path) {
+      const directory = new Directory(root, path);
+      return directory.exists ? (directory.size ?? 0) : 0;
+    },
+    getAvailableBytes: () => Paths.availableDiskSpace,
+  };
+}
+
+export function deleteIfExists(target: File | Directory): void {
+  if (target.exists) target.delete();
+}

@@ -1,0 +1,58 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { PickedPhoto } from '@/domain/draft';
+import { parseExifDate } from '@/domain/exifDate';
+
+import { deleteIfExists } from './files.service';
+
+export type PhotoAccess = 'granted' | 'limited' | 'denied';
+
+export interface PickerService {
+  getAccess(): Promise<PhotoAccess>;
+  requestAccess(): Promise<PhotoAccess>;
+  /** Opens the system picker, which needs no permission. Null if the user cancels. */
+  pickPhoto(): Promise<PickedPhoto | null>;
+  /** Returns, once, a pick that finished after Android destroyed the activity. */
+  getPendingPhoto(): Promise<PickedPhoto | null>;
+  deleteCachedCopy(uri: string): Promise<void>;
+  clearCache(): Promise<void>;
+}
+
+function toPhotoAccess(response: ImagePicker.MediaLibraryPermissionResponse): PhotoAccess {
+  if (response.accessPrivileges === 'limited') return 'limited';
+  return response.status === ImagePicker.PermissionStatus.DENIED ? 'denied' : 'granted';
+}
+
+function toPickedPhoto(result: ImagePicker.ImagePickerResult): PickedPhoto | null {
+  const asset = result.assets?.[0];
+  if (!asset) return null;
+  const { uri, width, height, exif } = asset;
+  return { uri, width, height, takenDate: parseExifDate(exif?.DateTimeOriginal) };
+}
+
+export function createPickerService(): PickerService {
+  return {
+    getAccess: async () => toPhotoAccess(await ImagePicker.getMediaLibraryPermissionsAsync()),
+    requestAccess: async () =>
+      toPhotoAccess(await ImagePicker.requestMediaLibraryPermissionsAsync()),
+    async pickPhoto() {
+      // With these options the picker copies the file and does not re-encode it.
+      const result = await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: ['images'],
+        allowsEditing: false,
+        quality: 1,
+        preferredAssetRepresentationMode:
+          ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+        exif: true,
+      });
+      return toPickedPhoto(result);
+    },
+    async getPendingPhoto() {
+      const result = await ImagePicker.getPendingResultAsync();
+      return result && 'assets' in result ? toPickedPhoto(result) : null;
+    },
+    deleteCachedCopy: async (uri) => deleteIfExists(new File(uri)),
+    clearCache: async () => deleteIfExists(new Directory(Paths.cache, 'ImagePicker')),
+  };
+}

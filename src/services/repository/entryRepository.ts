@@ -1,0 +1,94 @@
+import { Mutex } from 'async-mutex';
+
+import type { Entry } from '@/domain/entry';
+
+import type { DatabaseService, SqlConnection, SqlValue } from '../database.service';
+import { applyMigrations, getDatabaseVersion } from './migrations';
+import { runTransaction } from './transaction';
+
+export interface EntryRepository {
+  getVersion(): Promise<number>;
+  applyMigrations(): Promise<void>;
+  checkIntegrity(): Promise<boolean>;
+  /** Returns every entry in wall order. */
+  listEntries(): Promise<Entry[]>;
+  /** Inserts all of `entries` or none. */
+  insertEntries(entries: Entry[]): Promise<void>;
+  updateNote(id: string, note: string, updatedAt: number): Promise<void>;
+  deleteEntry(id: string): Promise<void>;
+  deleteAllEntries(): Promise<void>;
+}
+
+const COLUMNS = [
+  'id',
+  'entryDate',
+  'createdAt',
+  'updatedAt',
+  'photoPath',
+  'thumbPath',
+  'photoWidth',
+  'photoHeight',
+  'angleDeg',
+  'detectedAngleDeg',
+  'direction',
+  'confidence',
+  'note',
+] as const satisfies (keyof Entry)[];
+
+const COLUMN_LIST = COLUMNS.join(', ');
+const INSERT_SQL = `INSERT INTO entries (${COLUMN_LIST}) VALUES (${COLUMNS.map(() => '?').join(', ')})`;
+const SELECT_SQL = `SELECT ${COLUMN_LIST} FROM entries ORDER BY entryDate DESC, createdAt DESC`;
+
+async function openConnection(database: DatabaseService): Promise<SqlConnection> {
+  const connection = await database.openConnection();
+  // Overwrites deleted rows, so that a deleted note cannot be read from the file.
+  await connection.execAsync('PRAGMA secure_delete = ON');
+  return connection;
+}
+
+async function insertEntries(connection: SqlConnection, entries: Entry[]): Promise<void> {
+  await runTransaction(connection, async () => {
+    for (const entry of entries) {
+      const values = COLUMNS.map((column) => entry[column]);
+      await connection.runAsync(INSERT_SQL, values);
+    }
+  });
+}
+
+export function createEntryRepository(database: DatabaseService): EntryRepository {
+  const mutex = new Mutex();
+  let sharedConnection: SqlConnection | undefined;
+
+  /** Serializes reads too: a concurrent query joins a transaction and overwrites error messages. */
+  function runExclusive<Result>(
+    task: (connection: SqlConnection) => Promise<Result>,
+  ): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      sharedConnection ??= await openConnection(database);
+      return task(sharedConnection);
+    });
+  }
+
+  function queryRows<Row>(sql: string): Promise<Row[]> {
+    return runExclusive((connection) => connection.getAllAsync<Row>(sql, []));
+  }
+
+  async function runStatement(sql: string, ...parameters: SqlValue[]): Promise<void> {
+    await runExclusive((connection) => connection.runAsync(sql, parameters));
+  }
+
+  return {
+    getVersion: () => runExclusive(getDatabaseVersion),
+    applyMigrations: () => runExclusive(applyMigrations),
+    async checkIntegrity() {
+      const [row] = await queryRows<{ integrity_check: string }>('PRAGMA integrity_check(1)');
+      return row?.integrity_check === 'ok';
+    },
+    listEntries: () => queryRows<Entry>(SELECT_SQL),
+    insertEntries: (entries) => runExclusive((connection) => insertEntries(connection, entries)),
+    updateNote: (id, note, updatedAt) =>
+      runStatement('UPDATE entries SET note = ?, updatedAt = ? WHERE id = ?', note, updatedAt, id),
+    deleteEntry: (id) => runStatement('DELETE FROM entries WHERE id = ?', id),
+    deleteAllEntries: () => runStatement('DELETE FROM entries'),
+  };
+}

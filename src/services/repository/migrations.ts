@@ -1,0 +1,41 @@
+import type { SqlConnection } from '../database.service';
+import { runTransaction } from './transaction';
+
+/** The script at index N upgrades version N to N + 1. Append only: released scripts never change. */
+const MIGRATIONS = [
+  `CREATE TABLE entries (
+     id TEXT PRIMARY KEY NOT NULL,
+     entryDate TEXT NOT NULL,
+     createdAt INTEGER NOT NULL,
+     updatedAt INTEGER NOT NULL,
+     photoPath TEXT NOT NULL,
+     thumbPath TEXT NOT NULL,
+     photoWidth INTEGER NOT NULL,
+     photoHeight INTEGER NOT NULL,
+     angleDeg REAL NOT NULL,
+     detectedAngleDeg REAL NOT NULL,
+     direction TEXT NOT NULL CHECK (direction IN ('level', 'clockwise', 'counterclockwise')),
+     confidence REAL NOT NULL,
+     note TEXT NOT NULL
+   );
+   CREATE INDEX entries_wall_order ON entries (entryDate DESC, createdAt DESC);`,
+];
+
+export const DATABASE_VERSION = MIGRATIONS.length;
+
+/** Returns 0 for a database that has just been created. */
+export async function getDatabaseVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  if (!row) throw new Error('PRAGMA user_version returned no row');
+  return row.user_version;
+}
+
+export async function applyMigrations(connection: SqlConnection): Promise<void> {
+  const storedVersion = await getDatabaseVersion(connection);
+  for (const [version, script] of MIGRATIONS.entries()) {
+    if (version < storedVersion) continue;
+    await runTransaction(connection, () =>
+      connection.execAsync(`${script} PRAGMA user_version = ${version + 1};`),
+    );
+  }
+}

@@ -1,0 +1,32 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+
+import type { BillingService } from './billing.service';
+import type { DatabaseService } from './database.service';
+import type { DeviceService } from './device.service';
+import type { FileService } from './files.service';
+import type { FontService } from './fonts.service';
+import type { ImageService } from './images.service';
+import type { MailService } from './mail.service';
+import type { PickerService } from './picker.service';
+import type { SharingService } from './sharing.service';
+import type { WidgetService } from './widget.service';
+
+export type StorageService = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
+
+/** All native I/O. An entry point hands these to `App`. */
+export interface Services {
+  billing: BillingService;
+  /** Files under the cache directory, which the system may empty. */
+  cache: FileService;
+  database: DatabaseService;
+  device: DeviceService;
+  /** Files under the documents directory. */
+  files: FileService;
+  fonts: FontService;
+  images: ImageService;
+  mail: MailService;
+  picker: PickerService;
+  sharing: SharingService;
+  storage: StorageService;
+  widget: WidgetService;
+}

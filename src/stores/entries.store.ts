@@ -1,0 +1,31 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { compareWallOrder, type Entry } from '@/domain/entry';
+
+export interface EntriesState {
+  /** In wall order. An unchanged entry keeps its object identity. */
+  entries: Entry[];
+  setEntries(entries: Entry[]): void;
+  addEntries(addedEntries: Entry[]): void;
+  replaceEntry(replacement: Entry): void;
+  removeEntry(id: string): void;
+}
+
+export function createEntriesStore(): StoreApi<EntriesState> {
+  return createStore<EntriesState>()((set) => ({
+    entries: [],
+    setEntries: (entries) => set({ entries }),
+    addEntries: (addedEntries) =>
+      set(({ entries }) => ({ entries: [...addedEntries, ...entries].sort(compareWallOrder) })),
+    replaceEntry: (replacement) =>
+      set(({ entries }) => ({
+        entries: entries.map((entry) => (entry.id === replacement.id ? replacement : entry)),
+      })),
+    removeEntry: (id) =>
+      set(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) })),
+  }));
+}
+
+export function selectEntry(state: EntriesState, id: string): Entry | undefined {
+  return state.entries.find((entry) => entry.id === id);
+}
