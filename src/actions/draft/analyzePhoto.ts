@@ -1,0 +1,79 @@
+import { detectHorizon, DETECTION_TIMEOUT_MS } from '@/detection/detectHorizon';
+import type { DetectionResult } from '@/detection/types';
+import { getWorkingSize } from '@/detection/workingSize';
+import type { Analysis, AnalysisFailure, DraftPhoto } from '@/domain/draft';
+import { UnreadableImageError } from '@/domain/errors';
+import { convertToAngleDeg } from '@/domain/tilt';
+import { readPixels } from '@/rendering/skiaImage';
+import type { DecodedImage } from '@/services/images.service';
+
+import type { AppContext } from '../context';
+import { isStorageFull, runJournalWrite } from '../journalWrite';
+import { runWithDecodedImage } from '../photoFiles';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import { deletePickerCopy, storeDraftPhoto } from './draftFiles';
+
+const WORKING_COPY_QUALITY = 0.95;
+
+function toAnalysis(result: DetectionResult): Analysis {
+  if (result.status !== 'ok') return { status: result.status };
+  const angleDeg = convertToAngleDeg(result.angleRad);
+  return {
+    status: 'measured',
+    angleDeg,
+    detectedAngleDeg: angleDeg,
+    confidence: result.confidence,
+  };
+}
+
+function getFailure(context: AppContext, error: unknown): AnalysisFailure {
+  if (isStorageFull(context, error)) return 'storageFull';
+  return error instanceof UnreadableImageError ? 'unreadable' : 'error';
+}
+
+/** Never rejects: Save repeats a failed write, and reports the error then. */
+async function storeInBackground(
+  context: AppContext,
+  photo: DraftPhoto,
+  image: DecodedImage,
+): Promise<void> {
+  await Promise.allSettled([
+    runJournalWrite(context, () => storeDraftPhoto(context, photo, image)),
+  ]);
+}
+
+/**
+ * Measures `photo` and puts the outcome in the draft. The full-size copy is then stored from the
+ * same decode, so that it does not delay the result. Never rejects.
+ */
+export async function analyzePhoto(context: AppContext, photo: DraftPhoto): Promise<void> {
+  const draftStore = context.stores.draft;
+  const deadlineMs = Date.now() + DETECTION_TIMEOUT_MS;
+  // This object identifies the run. Cancel, a timeout, a retry and another photo all replace it.
+  const pendingAnalysis: Analysis = { status: 'measuring' };
+  const isCancelled = (): boolean =>
+    draftStore.getState().draft?.photo?.analysis !== pendingAnalysis;
+
+  function finishAnalysis(analysis: Analysis): void {
+    if (!isCancelled()) draftStore.getState().setAnalysis(photo.id, analysis);
+  }
+
+  draftStore.getState().setAnalysis(photo.id, pendingAnalysis);
+  const timer = setTimeout(() => finishAnalysis({ status: 'timeout' }), DETECTION_TIMEOUT_MS);
+  try {
+    await runWithDecodedImage(context, photo.source, async (image) => {
+      const workingCopy = await image.encodeJpeg(getWorkingSize(image), WORKING_COPY_QUALITY);
+      const options = { deadlineMs, isCancelled, yieldControl: yieldToEventLoop };
+      const result = await detectHorizon(readPixels(workingCopy), options);
+      if (isCancelled()) return;
+      finishAnalysis(toAnalysis(result));
+      if (result.status === 'ok') await storeInBackground(context, photo, image);
+    });
+  } catch (error) {
+    const status = getFailure(context, error);
+    finishAnalysis({ status });
+    if (status === 'unreadable') await deletePickerCopy(context, photo);
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,33 @@
+import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
+
+import type { AppContext } from '../context';
+import { restoreDraft } from '../draft/restoreDraft';
+import { loadEntitlement } from '../entitlement';
+import { rebuildMissingThumbnails } from '../rebuildThumbnails';
+import { loadSettings } from '../settings';
+import { deleteOrphans } from './deleteOrphans';
+import { openJournal } from './openJournal';
+
+/** Loads what the first screen needs and sets the launch status. Never rejects. */
+export async function launchApp(context: AppContext): Promise<void> {
+  const [status] = await Promise.all([
+    openJournal(context),
+    loadEntitlement(context),
+    loadSettings(context),
+  ]);
+  // Before `restoreDraft`, which can start an encode.
+  await Promise.allSettled([context.services.images.clearEncoderCache()]);
+  if (status === 'ready') await restoreDraft(context);
+  context.stores.launch.getState().setStatus(status);
+}
+
+/** Runs once the journal is ready. Never rejects: the next launch repeats a step that failed. */
+export async function runMaintenance(context: AppContext): Promise<void> {
+  const { cache, images } = context.services;
+  await Promise.allSettled([
+    cache.deleteDirectory(EXPORT_DIRECTORY),
+    images.clearDecoderCache(),
+    deleteOrphans(context),
+    rebuildMissingThumbnails(context),
+  ]);
+}

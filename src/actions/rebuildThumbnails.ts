@@ -1,0 +1,38 @@
+import { type Entry, getPhotoSize } from '@/domain/entry';
+import { getDraftPaths, THUMBNAIL_DIRECTORY } from '@/domain/storagePaths';
+import { selectEntry } from '@/stores/entries.store';
+
+import type { AppContext } from './context';
+import { runJournalWrite } from './journalWrite';
+import { encodeThumbnail, runWithDecodedImage } from './photoFiles';
+
+/** Creates the thumbnail from the stored photo. Call it in `runJournalWrite`. */
+export async function writeThumbnail(context: AppContext, entry: Entry): Promise<void> {
+  const { files } = context.services;
+  const source = { uri: files.getUri(entry.photoPath), ...getPhotoSize(entry) };
+  const thumbnail = await runWithDecodedImage(context, source, encodeThumbnail);
+  // A partial file at `thumbPath` would never be rebuilt, so only a finished one moves there.
+  const temporaryPath = getDraftPaths(entry.id).thumbPath;
+  await files.writeBytes(temporaryPath, thumbnail);
+  await files.moveFile(temporaryPath, entry.thumbPath);
+}
+
+function rebuildThumbnail(context: AppContext, id: string): Promise<void> {
+  return runJournalWrite(context, async () => {
+    const entriesState = context.stores.entries.getState();
+    const entry = selectEntry(entriesState, id);
+    if (!entry) return;
+    await writeThumbnail(context, entry);
+    // A new object makes an image that failed to load try again.
+    entriesState.replaceEntry({ ...entry });
+  });
+}
+
+/** Skips an entry whose photo is missing too. One at a time, so that a save need not wait for all. */
+export async function rebuildMissingThumbnails(context: AppContext): Promise<void> {
+  const { entries } = context.stores.entries.getState();
+  const existingPaths = new Set(await context.services.files.listFiles(THUMBNAIL_DIRECTORY));
+  for (const { id, thumbPath } of entries) {
+    if (!existingPaths.has(thumbPath)) await Promise.allSettled([rebuildThumbnail(context, id)]);
+  }
+}

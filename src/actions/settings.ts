@@ -1,0 +1,21 @@
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/settings';
+
+import type { AppContext } from './context';
+import { readStoredValue, writeStoredValue } from './storedValues';
+
+const SETTINGS_STORAGE_KEY = 'settings';
+
+export async function loadSettings(context: AppContext): Promise<void> {
+  const settings = await readStoredValue(context, SETTINGS_STORAGE_KEY, settingsSchema);
+  context.stores.settings.getState().setSettings(settings ?? DEFAULT_SETTINGS);
+}
+
+export async function updateSettings(
+  context: AppContext,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const { settings, setSettings } = context.stores.settings.getState();
+  const updatedSettings = { ...settings, ...changes };
+  setSettings(updatedSettings);
+  await writeStoredValue(context, SETTINGS_STORAGE_KEY, updatedSettings);
+}

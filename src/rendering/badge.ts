@@ -1,0 +1,67 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { type SkCanvas, type SkFont, Skia } from '@shopify/react-native-skia';
+
+import type { Size } from '@/domain/photoSize';
+import { formatTiltLabel, getDirection } from '@/domain/tilt';
+import { directionIcons } from '@/theme/directionIcons';
+import { colors, radii, typeScale } from '@/theme/tokens';
+
+import { runAndDispose } from './skiaImage';
+
+/** In points, for the badge on screen and in the export. */
+export const BADGE_METRICS = { margin: 12, height: 36, padding: 12, iconSize: 16, gap: 6 } as const;
+
+export interface BadgeFonts {
+  labelBytes: Uint8Array;
+  iconBytes: Uint8Array;
+}
+
+function createFont(fontBytes: Uint8Array, fontSize: number): SkFont {
+  const typeface = runAndDispose(Skia.Data.fromBytes(fontBytes), (data) =>
+    Skia.Typeface.MakeFreeTypeFaceFromData(data),
+  );
+  if (!typeface) throw new Error(`Skia cannot load fontBytes of length ${fontBytes.length}`);
+  const font = Skia.Font(typeface, fontSize);
+  // Hinting rounds glyph advances to whole points, which shows once the canvas is scaled.
+  font.setLinearMetrics(true);
+  return font;
+}
+
+function getCenteredBaseline(font: SkFont): number {
+  const { ascent, descent } = font.getMetrics();
+  return (BADGE_METRICS.height - ascent - descent) / 2;
+}
+
+/** Draws the tilt badge in the bottom left corner of an image of `size`. */
+export function drawBadge(
+  canvas: SkCanvas,
+  size: Size,
+  angleDeg: number,
+  pixelsPerPoint: number,
+  fonts: BadgeFonts,
+): void {
+  const { margin, height, padding, iconSize, gap } = BADGE_METRICS;
+  const direction = getDirection(angleDeg);
+  const label = formatTiltLabel(angleDeg);
+  const icon = String.fromCodePoint(
+    Number(MaterialCommunityIcons.glyphMap[directionIcons[direction]]),
+  );
+  const labelFont = createFont(fonts.labelBytes, typeScale.caption.fontSize);
+  const iconFont = createFont(fonts.iconBytes, iconSize);
+  const labelX = padding + iconSize + gap;
+  const bounds = Skia.XYWHRect(0, 0, labelX + labelFont.getTextWidth(label) + padding, height);
+  const paint = Skia.Paint();
+
+  canvas.save();
+  canvas.scale(pixelsPerPoint, pixelsPerPoint);
+  canvas.translate(margin, size.height / pixelsPerPoint - margin - height);
+  paint.setColor(Skia.Color(colors.badge));
+  canvas.drawRRect(Skia.RRectXY(bounds, radii.control, radii.control), paint);
+  paint.setColor(Skia.Color(colors[direction]));
+  canvas.drawText(icon, padding, getCenteredBaseline(iconFont), paint, iconFont);
+  paint.setColor(Skia.Color(colors.foreground));
+  canvas.drawText(label, labelX, getCenteredBaseline(labelFont), paint, labelFont);
+  canvas.restore();
+
+  for (const resource of [paint, labelFont, iconFont]) resource.dispose();
+}
