@@ -1,0 +1,43 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createAppContext } from '@/actions/context';
+import { MessageHost } from '@/components/common/MessageHost';
+import { AppContextProvider } from '@/hooks/useAppContext';
+import { useLaunch } from '@/hooks/useLaunch';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { RootSizeContext } from '@/hooks/useViewport';
+import type { Services } from '@/services/services';
+import { paperTheme } from '@/theme/paperTheme';
+import { colors } from '@/theme/tokens';
+
+const ROOT_STYLE = { flex: 1, backgroundColor: colors.background };
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
+  const [context] = useState(() => createAppContext(services));
+  const [rootSize, handleLayout] = useLayoutSize();
+  useLaunch(context);
+
+  return (
+    <GestureHandlerRootView style={ROOT_STYLE} onLayout={handleLayout}>
+      <AppContextProvider value={context}>
+        <RootSizeContext.Provider value={rootSize}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+              <MessageHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </RootSizeContext.Provider>
+      </AppContextProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import type { Entry } from '@/domain/entry';
+import { getEntryYear } from '@/domain/entryDate';
+import { formatCount } from '@/domain/plural';
+import { createYearCalendar } from '@/domain/yearCalendar';
+
+import { MonthGrid } from './MonthGrid';
+
+interface CalendarCardProps {
+  entries: Entry[];
+  today: string;
+  onOpenMonth: (month: string) => void;
+}
+
+export function CalendarCard({ entries, today, onOpenMonth }: CalendarCardProps): ReactElement {
+  const lastYear = getEntryYear(entries[0]?.entryDate ?? today);
+  const firstYear = getEntryYear(entries.at(-1)?.entryDate ?? today);
+  const [year, setYear] = useState(lastYear);
+  const months = createYearCalendar(entries, year);
+  const loggedDayCount = months.reduce((sum, month) => sum + month.loggedDayCount, 0);
+
+  return (
+    <Card className="gap-1 pb-4 pt-3">
+      <View className="min-h-12 flex-row items-center pl-4 pr-1">
+        <View className="flex-1">
+          <AppText variant="bodyStrong" role="heading" isTabular>
+            {year}
+          </AppText>
+          <AppText variant="caption" tone="secondary" isTabular>
+            {formatCount(loggedDayCount, 'day')} logged
+          </AppText>
+        </View>
+        {firstYear < lastYear && (
+          <>
+            <IconButton
+              icon="chevron-left"
+              label="Previous year"
+              onPress={year > firstYear ? (): void => setYear(year - 1) : undefined}
+            />
+            <IconButton
+              icon="chevron-right"
+              label="Next year"
+              onPress={year < lastYear ? (): void => setYear(year + 1) : undefined}
+            />
+          </>
+        )}
+      </View>
+      <View className="flex-row flex-wrap px-2.5">
+        {months.map((calendarMonth) => (
+          <MonthGrid key={calendarMonth.month} calendarMonth={calendarMonth} onOpen={onOpenMonth} />
+        ))}
+      </View>
+      <AppText variant="caption" tone="secondary" className="px-4">
+        Brighter is closer to level. Tap a month to open it.
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, Pressable } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { formatCompactDate, formatRelativeDate } from '@/domain/dateFormat';
+import { useToday } from '@/hooks/useToday';
+import { colors } from '@/theme/tokens';
+
+import { DateDialog } from './DateDialog';
+
+const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-border';
+
+interface DateFieldProps {
+  entryDate: string;
+  takenDate: string | null;
+  onChange: (entryDate: string) => void;
+}
+
+export function DateField({ entryDate, takenDate, onChange }: DateFieldProps): ReactElement {
+  const today = useToday();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const formattedDate = formatRelativeDate(entryDate, today);
+
+  function openDialog(): void {
+    Keyboard.dismiss();
+    setIsDialogVisible(true);
+  }
+
+  function selectDate(selectedDate: string): void {
+    setIsDialogVisible(false);
+    onChange(selectedDate);
+  }
+
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        aria-label={`Date: ${formattedDate}`}
+        className={ROW_CLASSES}
+        onPress={openDialog}
+      >
+        <Icon name="calendar-blank-outline" size={22} color={colors.secondary} />
+        <AppText className="flex-1">{formattedDate}</AppText>
+        <Icon name="chevron-down" size={20} color={colors.secondary} />
+      </Pressable>
+      {takenDate !== null && takenDate < today && takenDate !== entryDate && (
+        <Pressable
+          role="button"
+          aria-label={`Use the photo's date, ${formatCompactDate(takenDate, today)}`}
+          className={`${ROW_CLASSES} border-t border-border`}
+          onPress={() => onChange(takenDate)}
+        >
+          <Icon name="camera-outline" size={22} color={colors.secondary} />
+          <AppText variant="caption" tone="secondary" className="flex-1">
+            Taken {formatCompactDate(takenDate, today)}
+          </AppText>
+          <AppText variant="captionStrong" tone="level">
+            Use this date
+          </AppText>
+        </Pressable>
+      )}
+      <DateDialog
+        isVisible={isDialogVisible}
+        entryDate={entryDate}
+        today={today}
+        onSelect={selectDate}
+        onDismiss={() => setIsDialogVisible(false)}
+      />
+    </Card>
+  );
+}

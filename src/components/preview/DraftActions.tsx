@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { analyzePhoto } from '@/actions/draft/analyzePhoto';
+import { pickPhoto } from '@/actions/draft/pickPhoto';
+import { Button } from '@/components/common/Button';
+import { ScreenFooter } from '@/components/common/ScreenFooter';
+import type { Analysis, DraftPhoto } from '@/domain/draft';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { useSaveEntry } from '@/hooks/useSaveEntry';
+import { useViewport } from '@/hooks/useViewport';
+
+import { FAILURE_TEXT } from './failureText';
+
+const RETRYABLE_STATUSES: Analysis['status'][] = ['error', 'timeout', 'storageFull'];
+
+interface DraftActionsProps {
+  entryDate: string;
+  photo: DraftPhoto;
+}
+
+export function DraftActions({ entryDate, photo }: DraftActionsProps): ReactElement {
+  const context = useAppContext();
+  const { isLandscape } = useViewport();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { isSaving, startSave } = useSaveEntry();
+  const { runTask } = useAsyncTask(FAILURE_TEXT.unreadable.title);
+  const { status } = photo.analysis;
+  const canSave = status === 'measured';
+
+  function chooseAnother(): void {
+    void runTask(async () => {
+      await pickPhoto(context, entryDate);
+    });
+  }
+
+  if (!canSave && !RETRYABLE_STATUSES.includes(status)) {
+    return (
+      <ScreenFooter>
+        <Button
+          variant={status === 'measuring' ? 'text' : 'primary'}
+          label="Choose another"
+          onPress={chooseAnother}
+        />
+      </ScreenFooter>
+    );
+  }
+  return (
+    <ScreenFooter>
+      <View className={`gap-2 ${isLandscape ? 'flex-row-reverse items-center' : ''}`}>
+        <View className="grow">
+          {canSave ? (
+            <Button label="Save" isLoading={isSaving} onPress={startSave} />
+          ) : (
+            <Button label="Try again" onPress={() => analyzePhoto(context, photo)} />
+          )}
+        </View>
+        {!isKeyboardVisible && (
+          <Button
+            variant="text"
+            label="Choose another"
+            isDisabled={isSaving}
+            onPress={chooseAnother}
+          />
+        )}
+      </View>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { playHapticTick } from '@/actions/device';
+import { correctDraftAngle } from '@/actions/draft/editDraft';
+import { NoteField } from '@/components/note/NoteField';
+import type { Draft, Measurement } from '@/domain/draft';
+import { formatTiltLabel } from '@/domain/tilt';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppContext } from '@/hooks/useAppContext';
+
+import { DateField } from './DateField';
+import { TiltRuler } from './TiltRuler';
+
+interface DraftFormProps {
+  draft: Draft;
+  measurement: Measurement;
+}
+
+/** Mounts when a measurement arrives, and signals it by speech and a haptic tick. */
+export function DraftForm({ draft, measurement }: DraftFormProps): ReactElement {
+  const context = useAppContext();
+  const { setEntryDate, setNote } = context.stores.draft.getState();
+  useAnnouncement(formatTiltLabel(measurement.detectedAngleDeg));
+  useEffect(() => playHapticTick(context), [context]);
+
+  return (
+    <>
+      <TiltRuler
+        measurement={measurement}
+        onChange={(angleDeg) => correctDraftAngle(context, angleDeg)}
+      />
+      <DateField
+        entryDate={draft.entryDate}
+        takenDate={draft.photo?.source.takenDate ?? null}
+        onChange={setEntryDate}
+      />
+      <NoteField note={draft.note} onChange={setNote} />
+    </>
+  );
+}

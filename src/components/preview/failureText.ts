@@ -1,0 +1,22 @@
+import { STORAGE_FULL_TEXT } from '@/components/common/messages';
+import type { AnalysisFailure } from '@/domain/draft';
+
+export const FAILURE_TEXT: Record<AnalysisFailure, { title: string; description: string }> = {
+  none: {
+    title: 'No clear horizon found',
+    description: 'Try a photo where the sky meets a coastline, ridge, skyline or rooftop.',
+  },
+  timeout: {
+    title: 'Measuring took too long',
+    description: 'Try again, or choose another photo.',
+  },
+  error: {
+    title: "This photo couldn't be measured",
+    description: 'Try again, or choose another photo.',
+  },
+  unreadable: {
+    title: "This photo couldn't be opened",
+    description: "The file may be damaged, or in a format this phone can't read.",
+  },
+  storageFull: STORAGE_FULL_TEXT,
+};

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { AppContext } from '@/actions/context';
+import { startDraftPersistence } from '@/actions/draft/restoreDraft';
+import { startEntitlementSync } from '@/actions/entitlement';
+import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
+import { startWidgetSync } from '@/actions/publishWidget';
+
+/** Maintenance lists every stored file synchronously, so it waits for the first screen. */
+export const MAINTENANCE_DELAY_MS = 500;
+
+/** Loads the journal, and keeps the draft, the entitlement and the widget up to date. */
+export function useLaunch(context: AppContext): void {
+  const isReady = useStore(context.stores.launch, (state) => state.status === 'ready');
+
+  useEffect(() => {
+    void launchApp(context);
+    return startDraftPersistence(context);
+  }, [context]);
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    const stopEntitlementSync = startEntitlementSync(context);
+    const stopWidgetSync = startWidgetSync(context);
+    const timer = setTimeout(() => void runMaintenance(context), MAINTENANCE_DELAY_MS);
+    return () => {
+      stopEntitlementSync();
+      stopWidgetSync();
+      clearTimeout(timer);
+    };
+  }, [context, isReady]);
+}

@@ -1,0 +1,16 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import type { Size } from '@/domain/photoSize';
+
+/** Returns a view's size, null before its first layout, and the `onLayout` handler to give it. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A view that is hidden under another screen keeps its last size.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return [size, handleLayout];
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+interface LeaveGuard {
+  isVisible: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/**
+ * Holds back any navigation that would remove the screen while `hasUnsavedText`, Android's Back and
+ * the iOS swipe included. Returns the props of the dialog that asks.
+ */
+export function useLeaveGuard(hasUnsavedText: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedText, ({ data }) => {
+    Keyboard.dismiss();
+    setPendingAction(data.action);
+  });
+
+  return {
+    isVisible: pendingAction !== null,
+    onConfirm() {
+      setPendingAction(null);
+      if (pendingAction) navigation.dispatch(pendingAction);
+    },
+    onCancel: () => setPendingAction(null),
+  };
+}

@@ -1,0 +1,58 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { openSystemSettings } from '@/actions/device';
+import { pickPhoto, requestPhotoAccess } from '@/actions/draft/pickPhoto';
+import { canAddEntry } from '@/actions/quota';
+import { FAILURE_TEXT } from '@/components/preview/failureText';
+
+import { useAppContext } from './useAppContext';
+import { useAsyncTask } from './useAsyncTask';
+import { usePaywall } from './usePaywall';
+
+interface NewEntryFlow {
+  startEntry: (entryDate: string) => void;
+  isAccessDenied: boolean;
+  pickWithoutAccess: () => void;
+  openSettings: () => void;
+  dismissAccessDenied: () => void;
+}
+
+/** The way from Home to Preview: quota check, photo permission, picker. */
+export function useNewEntry(): NewEntryFlow {
+  const context = useAppContext();
+  const router = useRouter();
+  const openPaywall = usePaywall();
+  const pickTask = useAsyncTask(FAILURE_TEXT.unreadable.title);
+  const settingsTask = useAsyncTask("Settings couldn't be opened");
+  const [deniedEntryDate, setDeniedEntryDate] = useState<string | null>(null);
+
+  async function openPicker(entryDate: string): Promise<void> {
+    if (await pickPhoto(context, entryDate)) router.navigate('/preview');
+  }
+
+  function startEntry(entryDate: string): void {
+    if (!canAddEntry(context)) {
+      openPaywall(() => startEntry(entryDate));
+      return;
+    }
+    void pickTask.runTask(async () => {
+      if ((await requestPhotoAccess(context)) === 'denied') setDeniedEntryDate(entryDate);
+      else await openPicker(entryDate);
+    });
+  }
+
+  return {
+    startEntry,
+    isAccessDenied: deniedEntryDate !== null,
+    pickWithoutAccess() {
+      setDeniedEntryDate(null);
+      if (deniedEntryDate) void pickTask.runTask(() => openPicker(deniedEntryDate));
+    },
+    openSettings() {
+      setDeniedEntryDate(null);
+      void settingsTask.runTask(() => openSystemSettings(context));
+    },
+    dismissAccessDenied: () => setDeniedEntryDate(null),
+  };
+}

@@ -1,0 +1,28 @@
+import { saveEntry } from '@/actions/saveEntry';
+import { showFailure } from '@/components/common/messages';
+
+import { useAppContext } from './useAppContext';
+import { useAsyncTask } from './useAsyncTask';
+import { usePaywall } from './usePaywall';
+
+interface SaveFlow {
+  isSaving: boolean;
+  startSave: () => void;
+}
+
+export function useSaveEntry(): SaveFlow {
+  const context = useAppContext();
+  const openPaywall = usePaywall();
+  const { isRunning, runTask } = useAsyncTask("This horizon couldn't be saved");
+
+  function startSave(): void {
+    void runTask(async () => {
+      const result = await saveEntry(context);
+      if (result === 'quotaReached') openPaywall(startSave);
+      if (result === 'futureDate')
+        showFailure('That date is in the future', 'Choose today or an earlier day.');
+    });
+  }
+
+  return { isSaving: isRunning, startSave };
+}

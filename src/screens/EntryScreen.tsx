@@ -1,0 +1,76 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { deleteEntry } from '@/actions/deleteEntry';
+import { BackButton } from '@/components/common/BackButton';
+import { Button } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { KeyboardAvoidingContent } from '@/components/common/KeyboardAvoidingContent';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { StatusMessage } from '@/components/common/StatusMessage';
+import { EntryDetail } from '@/components/entry/EntryDetail';
+import type { Entry } from '@/domain/entry';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { useEntries } from '@/hooks/useEntries';
+
+export function EntryScreen(): ReactElement {
+  const context = useAppContext();
+  const router = useRouter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entries = useEntries();
+  const { runTask } = useAsyncTask("This entry couldn't be deleted");
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  /** Stays on screen between its removal from the store and the return to the wall. */
+  const [deletedEntry, setDeletedEntry] = useState<Entry | null>(null);
+  const index = entries.findIndex((candidate) => candidate.id === id);
+  const entry = entries[index] ?? deletedEntry;
+
+  function createShowHandler(neighbor: Entry | undefined): (() => void) | undefined {
+    return neighbor && ((): void => router.setParams({ id: neighbor.id }));
+  }
+
+  async function deleteAndLeave(target: Entry): Promise<void> {
+    setIsConfirmingDelete(false);
+    setDeletedEntry(target);
+    await deleteEntry(context, target);
+    // Replaces this screen when the wall is not beneath it.
+    router.dismissTo('/wall');
+  }
+
+  if (!entry) {
+    return (
+      <Screen>
+        <ScreenHeader leading={<BackButton />} />
+        <ScrollContent>
+          <StatusMessage icon="image-off-outline" title="This entry is no longer in your journal">
+            <Button label="Back to Home" onPress={() => router.dismissTo('/')} />
+          </StatusMessage>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <KeyboardAvoidingContent>
+        <EntryDetail
+          key={entry.id}
+          entry={entry}
+          onShowNewer={createShowHandler(entries[index - 1])}
+          onShowOlder={createShowHandler(entries[index + 1])}
+          onDelete={() => setIsConfirmingDelete(true)}
+        />
+      </KeyboardAvoidingContent>
+      <ConfirmDialog
+        isVisible={isConfirmingDelete}
+        title="Delete this entry?"
+        message="Its photo and note leave your journal for good. Your photo library stays as it is."
+        confirmLabel="Delete entry"
+        onConfirm={() => runTask(() => deleteAndLeave(entry))}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+    </Screen>
+  );
+}

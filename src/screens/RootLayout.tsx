@@ -1,0 +1,47 @@
+import { useFonts } from 'expo-font';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppContext } from '@/hooks/useAppContext';
+import { fontSources } from '@/theme/fonts';
+import { colors } from '@/theme/tokens';
+
+import { LaunchErrorScreen } from './LaunchErrorScreen';
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, card: colors.background },
+};
+
+export function RootLayout(): ReactElement | null {
+  const status = useStore(useAppContext().stores.launch, (state) => state.status);
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  // The journal stays usable in the system font.
+  const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <StatusBar style="light" />
+      {status === 'ready' ? (
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          {/* iOS 26 starts the back swipe anywhere, which would take these screens' own drags. */}
+          <Stack.Screen name="preview" options={{ fullScreenGestureEnabled: false }} />
+          <Stack.Screen name="entry/[id]" options={{ fullScreenGestureEnabled: false }} />
+          {/* Not a native modal: iOS cannot present the picker while one is being dismissed. */}
+          <Stack.Screen name="paywall" options={{ animation: 'fade_from_bottom' }} />
+        </Stack>
+      ) : (
+        <LaunchErrorScreen failure={status} />
+      )}
+    </ThemeProvider>
+  );
+}
