@@ -1,0 +1,68 @@
+import { createStore, del, delMany, entries, set } from 'idb-keyval';
+
+import { getFileName } from '@/domain/storagePaths';
+import type { FileService } from '@/services/files.service';
+
+import type { PhoneConditions } from '../preview/phoneConditions';
+
+/** Fails to load without making a request. */
+const MISSING_FILE_URI = 'data:,';
+
+/** Files as blobs in IndexedDB, so that they survive a reload. */
+export async function createBrowserFiles(
+  rootName: string,
+  conditions: PhoneConditions,
+): Promise<FileService> {
+  const store = createStore(`evenline-${rootName}`, 'files');
+  const blobs = new Map(await entries<string, Blob>(store));
+  const objectUrls = new WeakMap<Blob, string>();
+  const isDiskFull = (): boolean => conditions.getState().storage === 'full';
+
+  function getBlob(path: string): Blob {
+    const blob = blobs.get(path);
+    if (!blob) throw new Error(`ENOENT: ${path} does not exist`);
+    return blob;
+  }
+
+  function listPaths(directory: string): string[] {
+    return [...blobs.keys()].filter((path) => path.startsWith(`${directory}/`));
+  }
+
+  async function writeBlob(path: string, blob: Blob): Promise<void> {
+    if (isDiskFull()) throw new Error(`ENOSPC: cannot write ${path}`);
+    await set(path, blob, store);
+    blobs.set(path, blob);
+  }
+
+  async function deleteFile(path: string): Promise<void> {
+    await del(path, store);
+    blobs.delete(path);
+  }
+
+  return {
+    getUri(path) {
+      const blob = blobs.get(path);
+      if (!blob) return MISSING_FILE_URI;
+      if (!objectUrls.has(blob)) objectUrls.set(blob, URL.createObjectURL(blob));
+      // The fragment names the download when the file is shared.
+      return `${objectUrls.get(blob)}#${getFileName(path)}`;
+    },
+    hasFile: async (path) => blobs.has(path),
+    listFiles: async (directory) => listPaths(directory),
+    readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
+    writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
+    async moveFile(sourcePath, destinationPath) {
+      await writeBlob(destinationPath, getBlob(sourcePath));
+      await deleteFile(sourcePath);
+    },
+    deleteFile,
+    async deleteDirectory(directory) {
+      const paths = listPaths(directory);
+      await delMany(paths, store);
+      for (const path of paths) blobs.delete(path);
+    },
+    getDirectoryBytes: async (directory) =>
+      listPaths(directory).reduce((sum, path) => sum + getBlob(path).size, 0),
+    getAvailableBytes: () => (isDiskFull() ? 0 : null),
+  };
+}
