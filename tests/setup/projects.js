@@ -49,6 +49,8 @@ function createAppProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    testEnvironment: '<rootDir>/tests/setup/skiaEnvironment.js',
+    setupFiles: ['<rootDir>/tests/setup/nativeViews.js'],
     testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [...LOGIC_DIRECTORIES, 'tests/release'].map(
       (directory) => `<rootDir>/${directory}/`,

@@ -1,0 +1,34 @@
+import { createEntryRepository } from '@/services/repository/entryRepository';
+
+import { getSceneJpeg } from '../../dev/samples/seedJournal';
+import { createEntry } from './createEntry';
+
+/** Returns a photo for `picker.selections`: by default a sea tilted 2.3° clockwise. */
+export function createPhoto({ takenDate = null, ...sceneOptions } = {}) {
+  const scene = { kind: 'sea', angleDeg: -2.3, width: 640, height: 480, seed: 1, ...sceneOptions };
+  return { bytes: getSceneJpeg(scene), width: scene.width, height: scene.height, takenDate };
+}
+
+/** Stores one entry, with its files, for each set of fields, before the app launches. */
+export async function storeEntries(services, fieldSets) {
+  const entries = fieldSets.map((fields) => createEntry(fields));
+  for (const { angleDeg, photoWidth, photoHeight, photoPath, thumbPath } of entries) {
+    const { bytes } = createPhoto({ angleDeg, width: photoWidth, height: photoHeight });
+    await services.files.writeBytes(photoPath, bytes);
+    await services.files.writeBytes(thumbPath, bytes);
+  }
+  const repository = createEntryRepository(services.database);
+  await repository.applyMigrations();
+  await repository.insertEntries(entries);
+  return entries;
+}
+
+/** Reads the rows from SQLite, in wall order. */
+export function readStoredEntries(services) {
+  return createEntryRepository(services.database).listEntries();
+}
+
+/** Lists the paths under the documents and cache directories. */
+export function listAllFiles({ files, cache }) {
+  return [...files.contents.keys(), ...cache.contents.keys()].sort();
+}

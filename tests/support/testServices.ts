@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { ICON_FONT_FAMILY } from '@/theme/fonts';
+import { fontFamilies } from '@/theme/tokens';
+
+import { createFakeBilling } from '../../dev/fakeBilling';
+import { createMemoryMail } from '../../dev/standIns/memoryMail';
+import { createMemoryWidget } from '../../dev/standIns/memoryWidget';
+import { createMemoryFiles } from './memoryFiles';
+import { createMemoryPicker } from './memoryPicker';
+import { createSkiaImages } from './skiaImages';
+import { createSqliteDatabase } from './sqliteDatabase';
+
+export const DEVICE_INFO = {
+  appVersion: '1.0.0',
+  osName: 'TestOS',
+  osVersion: '27.1',
+  modelName: 'Test Phone',
+  supportAddress: 'support@evenline.example',
+};
+
+const FONT_MODULES = {
+  [fontFamilies.semibold]: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  [ICON_FONT_FAMILY]:
+    '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
+};
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+/** The services of one phone. Their contents outlive a relaunch, as a disk does. */
+export function createTestServices(overrides = {}) {
+  const cache = overrides.cache ?? createMemoryFiles('file:///cache');
+
+  function readUri(uri) {
+    const root = uri.startsWith(cache.rootUri) ? cache : services.files;
+    return root.readBytes(uri.slice(root.rootUri.length + 1));
+  }
+
+  const services = {
+    billing: createFakeBilling(),
+    cache,
+    database: createSqliteDatabase(),
+    device: {
+      getInfo: () => DEVICE_INFO,
+      createId: () => randomUUID(),
+      openSystemSettings: jest.fn(async () => undefined),
+      playHapticTick: jest.fn(async () => undefined),
+    },
+    files: createMemoryFiles('file:///documents'),
+    fonts: {
+      readFontBytes: async (fontFamily) =>
+        new Uint8Array(readFileSync(require.resolve(FONT_MODULES[fontFamily]))),
+    },
+    images: createSkiaImages(readUri),
+    mail: createMemoryMail(),
+    picker: createMemoryPicker(cache),
+    sharing: { shareFile: jest.fn(async () => undefined) },
+    storage: createMemoryStorage(),
+    widget: createMemoryWidget(),
+    ...overrides,
+  };
+  return services;
+}
+
+export function createPaidServices() {
+  return createTestServices({ billing: createFakeBilling({ purchased: 'monthly' }) });
+}
