@@ -8,6 +8,7 @@ import { createMailService } from '@/services/mail.service';
 import type { Services } from '@/services/services';
 
 import { seedJournal } from '../samples/seedJournal';
+import { createBrowserArchive } from '../standIns/browserArchive';
 import { createBrowserFiles } from '../standIns/browserFiles';
 import { createBrowserFonts } from '../standIns/browserFonts';
 import { createBrowserImages } from '../standIns/browserImages';
@@ -25,9 +26,11 @@ export async function createBrowserPreview(): Promise<ComponentType> {
   const conditions = createPhoneConditions(parameters);
   const billing = createPreviewBilling(parameters);
   const widget = createMemoryWidget();
+  const cache = await createBrowserFiles('cache', conditions);
   const services: Services = {
+    archive: createBrowserArchive(cache),
     billing,
-    cache: await createBrowserFiles('cache', conditions),
+    cache,
     database: createDatabaseService(),
     device: {
       ...createDeviceService(),

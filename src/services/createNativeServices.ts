@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 
+import { createArchiveService } from './archive.service';
 import type { BillingService } from './billing.service';
 import { createDatabaseService } from './database.service';
 import { createDeviceService } from './device.service';
@@ -16,6 +17,7 @@ import { createWidgetService } from './widget.service';
 /** `billing` is a parameter because a development build uses every other service as it is. */
 export function createNativeServices(billing: BillingService): Services {
   return {
+    archive: createArchiveService(),
     billing,
     cache: createFileService(Paths.cache),
     database: createDatabaseService(),

@@ -1,5 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
+import type { ArchiveService } from './archive.service';
 import type { BillingService } from './billing.service';
 import type { DatabaseService } from './database.service';
 import type { DeviceService } from './device.service';
@@ -15,6 +16,7 @@ export type StorageService = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'r
 
 /** All native I/O. An entry point hands these to `App`. */
 export interface Services {
+  archive: ArchiveService;
   billing: BillingService;
   /** Files under the cache directory, which the system may empty. */
   cache: FileService;

@@ -7,6 +7,7 @@ import { fontFamilies } from '@/theme/tokens';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createMemoryMail } from '../../dev/standIns/memoryMail';
 import { createMemoryWidget } from '../../dev/standIns/memoryWidget';
+import { createMemoryArchive } from './memoryArchive';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryPicker } from './memoryPicker';
 import { createSkiaImages } from './skiaImages';
@@ -46,6 +47,7 @@ export function createTestServices(overrides = {}) {
   }
 
   const services = {
+    archive: createMemoryArchive(cache),
     billing: createFakeBilling(),
     cache,
     database: createSqliteDatabase(),

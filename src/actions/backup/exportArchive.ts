@@ -1,0 +1,75 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
+
+import type { AppContext } from '../context';
+import { runJournalWrite } from '../journalWrite';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import { assertAvailableSpace, type TransferOptions } from './transfer';
+import { createZipWriter, type ZipWriter } from './zip/zipWriter';
+
+/** Covers the zip headers and the manifest record of one source. */
+const OVERHEAD_BYTES_PER_SOURCE = 2000;
+
+interface ArchiveContent<Source> {
+  fileNamePrefix: string;
+  sources: Source[];
+  totalBytes: number;
+  addSource(zip: ZipWriter, source: Source): Promise<void>;
+  /** Runs after the last source. */
+  addManifest?(zip: ZipWriter): Promise<void>;
+}
+
+/** Returns early, with an incomplete file at `path`, if `signal` aborts. */
+async function writeArchive<Source>(
+  { services }: AppContext,
+  path: string,
+  { sources, addSource, addManifest }: ArchiveContent<Source>,
+  { signal, onProgress }: TransferOptions,
+): Promise<void> {
+  const output = await services.archive.openWriter(path);
+  try {
+    const zip = createZipWriter(output);
+    for (const [index, source] of sources.entries()) {
+      onProgress({ stage: 'exporting', completedCount: index, totalCount: sources.length });
+      await yieldToEventLoop();
+      if (signal.aborted) return;
+      await addSource(zip, source);
+    }
+    await addManifest?.(zip);
+    await zip.writeCentralDirectory();
+  } finally {
+    await output.close();
+  }
+}
+
+/**
+ * Builds a zip in the cache and moves it to a directory that the user picks. Unlike a share sheet,
+ * this tells success from cancellation. Resolves with the file name, or null if the user cancels.
+ */
+export async function exportArchive<Source>(
+  context: AppContext,
+  content: ArchiveContent<Source>,
+  options: TransferOptions,
+): Promise<string | null> {
+  const { archive, cache } = context.services;
+  const { fileNamePrefix, sources, totalBytes } = content;
+  assertAvailableSpace(context, totalBytes + sources.length * OVERHEAD_BYTES_PER_SOURCE);
+  const directoryUri = await archive.pickDirectory();
+  if (directoryUri === null) return null;
+
+  const fileName = `${fileNamePrefix}-${lightFormat(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
+  const path = `${EXPORT_DIRECTORY}/${fileName}`;
+  try {
+    return await runJournalWrite(context, async () => {
+      await writeArchive(context, path, content, options);
+      if (options.signal.aborted) return null;
+      options.onProgress({ stage: 'saving' });
+      await archive.moveToDirectory(path, directoryUri);
+      return fileName;
+    });
+  } finally {
+    // The next launch empties the directory if this fails.
+    await Promise.allSettled([cache.deleteFile(path)]);
+  }
+}

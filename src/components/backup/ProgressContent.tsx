@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { TransferProgress } from '@/actions/backup/transfer';
+import { AppText } from '@/components/common/AppText';
+import { colors } from '@/theme/tokens';
+
+const KEEP_OPEN_TEXT = 'Keep Evenline open until this finishes.';
+
+interface ProgressContentProps {
+  progress?: TransferProgress;
+}
+
+/** A bar for a stage that counts its work, and otherwise a spinner. */
+export function ProgressContent({ progress }: ProgressContentProps): ReactElement {
+  if (!progress || !('totalCount' in progress)) {
+    return (
+      <View className="flex-row items-center gap-3">
+        <ActivityIndicator color={colors.level} aria-label="In progress" />
+        <AppText tone="secondary" className="flex-1">
+          {KEEP_OPEN_TEXT}
+        </AppText>
+      </View>
+    );
+  }
+
+  const { completedCount, totalCount } = progress;
+  const percentage = Math.round((100 * completedCount) / totalCount);
+  return (
+    <>
+      <AppText tone="secondary">{KEEP_OPEN_TEXT}</AppText>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Progress"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percentage}
+        className="h-2 overflow-hidden rounded-full bg-raised"
+      >
+        <View className="h-full rounded-full bg-level" style={{ width: `${percentage}%` }} />
+      </View>
+      <AppText variant="caption" tone="secondary" isTabular>
+        {completedCount.toLocaleString()} of {totalCount.toLocaleString()}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import type { TransferProgress } from '@/actions/backup/transfer';
+import { AppDialog } from '@/components/common/AppDialog';
+import { Button } from '@/components/common/Button';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLastDefined } from '@/hooks/useLastDefined';
+import type { TransferState } from '@/hooks/useTransfer';
+
+import { NoticeContent } from './NoticeContent';
+import { ProgressContent } from './ProgressContent';
+
+const STAGE_TITLES: Record<TransferProgress['stage'], string> = {
+  exporting: 'Exporting…',
+  saving: 'Saving to your folder…',
+  reading: 'Reading backup…',
+  importing: 'Importing…',
+};
+
+/** A stray tap outside the dialog must not end a transfer that has run for minutes. */
+function ignoreDismissal(): void {}
+
+function getDialogProps(state: TransferState): Omit<ComponentProps<typeof AppDialog>, 'isVisible'> {
+  switch (state.kind) {
+    case 'progress':
+      return {
+        title: STAGE_TITLES[state.progress.stage],
+        children: <ProgressContent progress={state.progress} />,
+        // The system's move to the destination cannot be interrupted.
+        actions: state.progress.stage !== 'saving' && (
+          <Button variant="text" label="Cancel" onPress={state.cancelTransfer} />
+        ),
+        onDismiss: ignoreDismissal,
+      };
+    case 'cancelling':
+      return {
+        title: 'Cancelling…',
+        children: <ProgressContent />,
+        actions: null,
+        onDismiss: ignoreDismissal,
+      };
+    case 'confirmation':
+      return {
+        title: state.notice.title,
+        children: <NoticeContent notice={state.notice} />,
+        actions: (
+          <>
+            <Button variant="text" label="Cancel" onPress={() => state.submitAnswer(false)} />
+            <Button variant="accent" label="Import" onPress={() => state.submitAnswer(true)} />
+          </>
+        ),
+        onDismiss: () => state.submitAnswer(false),
+      };
+    case 'result':
+      return {
+        title: state.notice.title,
+        children: <NoticeContent notice={state.notice} />,
+        actions: <Button variant="accent" label="OK" onPress={state.closeDialog} />,
+        onDismiss: state.closeDialog,
+      };
+  }
+}
+
+interface TransferDialogProps {
+  state: TransferState | null;
+}
+
+/** One dialog for every step of an export or import, so that it stays open between them. */
+export function TransferDialog({ state }: TransferDialogProps): ReactElement | null {
+  const displayedState = useLastDefined(state);
+  const dialogProps = displayedState && getDialogProps(displayedState);
+  useAnnouncement(state && dialogProps ? dialogProps.title : null);
+
+  return dialogProps && <AppDialog isVisible={state !== null} {...dialogProps} />;
+}

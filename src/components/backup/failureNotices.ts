@@ -1,0 +1,61 @@
+import { MAX_ITEM_BYTES } from '@/actions/backup/zip/zipReader';
+import { STORAGE_FULL_TEXT } from '@/components/common/messages';
+import {
+  type BackupProblem,
+  InsufficientSpaceError,
+  InvalidBackupError,
+} from '@/domain/backupErrors';
+import { MAX_BACKUP_ENTRY_COUNT } from '@/domain/backupManifest';
+import { formatByteCount } from '@/domain/backupStatus';
+import { StorageFullError } from '@/domain/errors';
+
+import { formatEntryCount } from './notices';
+
+export interface FailureText {
+  title: string;
+  description: string;
+}
+
+export const EXPORT_FAILURE_TEXT: FailureText = {
+  title: "The export didn't finish",
+  description: 'Nothing was saved. Try again, or choose another folder.',
+};
+
+export const IMPORT_FAILURE_TEXT: FailureText = {
+  title: "The import didn't finish",
+  description: 'Any entries added so far are kept. Import the same backup again to add the rest.',
+};
+
+const PROBLEM_TEXT: Record<BackupProblem, FailureText> = {
+  foreign: {
+    title: "This isn't an Evenline backup",
+    description: 'Choose a zip file made with Export backup. Its name starts with Evenline-backup.',
+  },
+  damaged: {
+    title: 'This backup is incomplete or damaged',
+    description: 'It may have been cut short while it was copied. Copy it again, or use another.',
+  },
+  newerVersion: {
+    title: 'This backup is from a newer Evenline',
+    description: 'Update the app, then import it again.',
+  },
+  tooLarge: {
+    title: 'This backup is too large',
+    description: `A backup can hold up to ${formatEntryCount(MAX_BACKUP_ENTRY_COUNT)}, and each file inside it up to ${formatByteCount(MAX_ITEM_BYTES)}.`,
+  },
+  unsupported: {
+    title: "This zip file can't be opened",
+    description:
+      'It has a password or uses unusual compression. Unzip it, then zip it again without a password.',
+  },
+};
+
+/** Names the cause of `error` if it is known, and otherwise returns `fallbackText`. */
+export function describeFailure(error: unknown, fallbackText: FailureText): FailureText {
+  if (error instanceof InvalidBackupError) return PROBLEM_TEXT[error.problem];
+  if (error instanceof InsufficientSpaceError) {
+    const description = `Free up at least ${formatByteCount(error.missingBytes)} on this phone, then try again.`;
+    return { title: STORAGE_FULL_TEXT.title, description };
+  }
+  return error instanceof StorageFullError ? STORAGE_FULL_TEXT : fallbackText;
+}

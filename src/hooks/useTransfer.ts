@@ -1,0 +1,63 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { ImportOptions } from '@/actions/backup/importBackup';
+import type { TransferProgress } from '@/actions/backup/transfer';
+import { describeFailure, type FailureText } from '@/components/backup/failureNotices';
+import { describeImportPlan, type Notice } from '@/components/backup/notices';
+
+export type TransferState =
+  | { kind: 'progress'; progress: TransferProgress; cancelTransfer: () => void }
+  | { kind: 'cancelling' }
+  | { kind: 'confirmation'; notice: Notice; submitAnswer: (isConfirmed: boolean) => void }
+  | { kind: 'result'; notice: Notice; closeDialog: () => void };
+
+/** Resolves with what to tell the user, or null after a cancellation that needs no message. */
+type TransferTask = (options: ImportOptions) => Promise<Notice | null>;
+
+interface Transfer {
+  /** Null while no dialog shows, which includes the time in the system's picker. */
+  state: TransferState | null;
+  /** Ignored while an earlier transfer runs. */
+  startTransfer: (task: TransferTask, failureText: FailureText) => void;
+}
+
+/** Runs one export or import at a time, and holds the state of its `TransferDialog`. */
+export function useTransfer(): Transfer {
+  const [state, setState] = useState<TransferState | null>(null);
+  const activeController = useRef<AbortController | null>(null);
+
+  // Without its dialog, a transfer could be neither confirmed nor cancelled.
+  useEffect(() => () => activeController.current?.abort(), []);
+
+  function createOptions(controller: AbortController): ImportOptions {
+    const { signal } = controller;
+    function cancelTransfer(): void {
+      controller.abort();
+      setState((current) => (current?.kind === 'progress' ? { kind: 'cancelling' } : current));
+    }
+    return {
+      signal,
+      onProgress(progress) {
+        if (!signal.aborted) setState({ kind: 'progress', progress, cancelTransfer });
+      },
+      confirmImport: (plannedCounts) =>
+        new Promise((resolve) => {
+          signal.addEventListener('abort', () => resolve(false));
+          const notice = describeImportPlan(plannedCounts);
+          setState({ kind: 'confirmation', notice, submitAnswer: resolve });
+        }),
+    };
+  }
+
+  async function runTransfer(task: TransferTask, failureText: FailureText): Promise<void> {
+    if (activeController.current) return;
+    activeController.current = new AbortController();
+    const notice = await task(createOptions(activeController.current)).catch((error: unknown) =>
+      describeFailure(error, failureText),
+    );
+    activeController.current = null;
+    setState(notice && { kind: 'result', notice, closeDialog: () => setState(null) });
+  }
+
+  return { state, startTransfer: (task, failureText) => void runTransfer(task, failureText) };
+}

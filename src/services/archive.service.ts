@@ -1,0 +1,137 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+export interface ArchiveWriter {
+  /** Appends `bytes`. */
+  writeBytes(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface ArchiveReader {
+  byteCount: number;
+  /** Returns fewer than `length` bytes at the end of the file. */
+  readBytes(offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  close(): Promise<void>;
+}
+
+export interface PickedArchive {
+  uri: string;
+  /** The space that `transferToCache` needs: 0 if the picker has already made a local copy. */
+  transferBytes: number;
+}
+
+/**
+ * Files that are too large for memory, and the system dialogs that choose them. Every `path` is
+ * relative to the cache directory.
+ *
+ * Handles open only there. On a content:// URI, expo-file-system 57 keeps no reference to the
+ * ParcelFileDescriptor, so a garbage collection can close the handle while it is in use.
+ */
+export interface ArchiveService {
+  /** Resolves with the directory's URI, or null if the user cancels. */
+  pickDirectory(): Promise<string | null>;
+  /** Null if the user cancels. */
+  pickArchive(): Promise<PickedArchive | null>;
+  /** Moves the picker's copy to `path`, or copies the user's file if the picker made none. */
+  transferToCache(pickedUri: string, path: string): Promise<void>;
+  /** Resolves once the whole file is in the picked directory. Never replaces a file. */
+  moveToDirectory(path: string, directoryUri: string): Promise<void>;
+  openWriter(path: string): Promise<ArchiveWriter>;
+  openReader(path: string): Promise<ArchiveReader>;
+  /** Deletes the copies that the picker made for a run that ended before `transferToCache`. */
+  clearPickerCopies(): Promise<void>;
+}
+
+/** Android's document providers disagree on the type of a zip file. */
+const ZIP_MIME_TYPES = [
+  'application/zip',
+  'application/x-zip-compressed',
+  'application/octet-stream',
+];
+/** iOS and Android respectively. */
+const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+
+/** iOS returns a file:// copy. Android returns the content:// URI of the user's own file. */
+function isPickerCopy(uri: string): boolean {
+  return uri.startsWith('file:');
+}
+
+function prepareCacheFile(path: string): File {
+  const file = new File(Paths.cache, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+async function pickDirectory(): Promise<string | null> {
+  try {
+    return (await Directory.pickDirectoryAsync()).uri;
+  } catch (error) {
+    const code = error instanceof Error && 'code' in error ? error.code : null;
+    if (CANCELLATION_CODES.includes(code)) return null;
+    throw error;
+  }
+}
+
+async function moveToDirectory(path: string, directoryUri: string): Promise<void> {
+  const file = new File(Paths.cache, path);
+  const { name } = file;
+  const directory = new Directory(directoryUri);
+  // A child of a content:// directory has no URI that can be derived from its name.
+  const findDestination = (): File | Directory | undefined =>
+    directory.list().find(({ uri }) => uri.endsWith(name));
+
+  if (findDestination()) throw new Error(`${name} already exists in ${directoryUri}`);
+  try {
+    await file.move(directory);
+  } catch (error) {
+    // A move between volumes is a copy, and a partial one would pass for a backup.
+    findDestination()?.delete();
+    throw error;
+  }
+}
+
+async function clearPickerCopies(): Promise<void> {
+  // iOS copies a picked file to tmp/BUNDLE_ID-Inbox. Android has no such directory.
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!temporaryDirectory.exists) return;
+  for (const child of temporaryDirectory.list()) {
+    if (child.name.endsWith('-Inbox')) child.delete();
+  }
+}
+
+export function createArchiveService(): ArchiveService {
+  return {
+    pickDirectory,
+    async pickArchive() {
+      const { result: file } = await File.pickFileAsync({ mimeTypes: ZIP_MIME_TYPES });
+      return file && { uri: file.uri, transferBytes: isPickerCopy(file.uri) ? 0 : file.size };
+    },
+    async transferToCache(pickedUri, path) {
+      const file = new File(pickedUri);
+      if (isPickerCopy(pickedUri)) await file.move(prepareCacheFile(path));
+      else await file.copy(prepareCacheFile(path));
+    },
+    moveToDirectory,
+    async openWriter(path) {
+      const file = prepareCacheFile(path);
+      file.create({ overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      return {
+        writeBytes: async (bytes) => handle.writeBytes(bytes),
+        close: async () => handle.close(),
+      };
+    },
+    async openReader(path) {
+      const file = new File(Paths.cache, path);
+      const handle = file.open(FileMode.ReadOnly);
+      return {
+        byteCount: file.size,
+        async readBytes(offset, length) {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        },
+        close: async () => handle.close(),
+      };
+    },
+    clearPickerCopies,
+  };
+}
