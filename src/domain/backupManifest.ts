@@ -10,6 +10,8 @@ import { DIRECTIONS, getDirection, MAX_TILT_DEG, roundAngleDeg } from './tilt';
 
 export const MANIFEST_NAME = 'journal.json';
 export const MAX_BACKUP_ENTRY_COUNT = 50_000;
+/** Bounds what is in memory at once: a photo, the manifest or the zip's central directory. */
+export const MAX_ITEM_BYTES = 64_000_000;
 
 const BACKUP_FORMAT = 'evenline-backup';
 const BACKUP_VERSION = 1;
@@ -26,6 +28,7 @@ const angleSchema = v.pipe(
 const photoSchema = v.object({
   /** Relative to the manifest. Only ever a key into the archive's index, never a file path. */
   name: v.string(),
+  /** Detects a photo that changed while the backup was unzipped, which the zip's own cannot. */
   crc32: v.number(),
 });
 

@@ -11,7 +11,6 @@ import { PHOTO_DIRECTORY } from '@/domain/storagePaths';
 
 import type { AppContext } from '../context';
 import { updateSettings } from '../settings';
-import { computeCrc32 } from './checksum';
 import { exportArchive } from './exportArchive';
 import type { TransferOptions } from './transfer';
 import type { ZipWriter } from './zip/zipWriter';
@@ -32,8 +31,7 @@ async function addPhoto(
   if (!(await files.hasFile(entry.photoPath))) return null;
   const bytes = await files.readBytes(entry.photoPath);
   const name = getBackupPhotoName(entry);
-  await zip.addStoredItem(name, bytes);
-  return { name, crc32: computeCrc32(bytes) };
+  return { name, crc32: await zip.addStoredItem(name, bytes) };
 }
 
 /** Resolves with null if the user cancels. `lastBackupAt` changes only once the file is saved. */

@@ -9,10 +9,10 @@ import {
 import { getFileName } from '@/domain/storagePaths';
 import type { ArchiveReader } from '@/services/archive.service';
 
-import { computeCrc32 } from './checksum';
-import { assertReadableItem, readZipIndex, readZipItem, type ZipItem } from './zip/zipReader';
+import type { ZipItem } from './zip/centralDirectory';
+import { assertReadableItem, readZipIndex, readZipItem } from './zip/zipReader';
 
-/** An open backup. In `records`, `photo` is null unless the archive has an item for it. */
+/** An open backup. In `records`, `photo` is null unless the archive has a matching item. */
 export interface Backup extends Manifest {
   getPhotoByteCount(photo: BackupPhoto): number;
   /** Resolves with null if the photo is damaged, so that the other photos can still be imported. */
@@ -31,10 +31,9 @@ function findManifest(itemsByName: Map<string, ZipItem>): { item: ZipItem; nameP
   return { item, namePrefix: name.slice(0, -MANIFEST_NAME.length) };
 }
 
-async function readIntactItem(item: ZipItem, expectedCrc32: number): Promise<Uint8Array | null> {
+async function readIntactItem(file: ArchiveReader, item: ZipItem): Promise<Uint8Array | null> {
   try {
-    const bytes = await readZipItem(item);
-    return computeCrc32(bytes) === expectedCrc32 ? bytes : null;
+    return await readZipItem(file, item);
   } catch (error) {
     if (error instanceof InvalidBackupError) return null;
     throw error;
@@ -45,10 +44,12 @@ async function readIntactItem(item: ZipItem, expectedCrc32: number): Promise<Uin
 export async function readBackup(file: ArchiveReader): Promise<Backup> {
   const itemsByName = await readZipIndex(file);
   const { item: manifestItem, namePrefix } = findManifest(itemsByName);
-  const { records, invalidCount } = decodeManifest(await readZipItem(manifestItem));
+  const { records, invalidCount } = decodeManifest(await readZipItem(file, manifestItem));
 
-  const findItem = (photo: BackupPhoto): ZipItem | undefined =>
-    itemsByName.get(namePrefix + photo.name);
+  function findItem(photo: BackupPhoto): ZipItem | undefined {
+    const item = itemsByName.get(namePrefix + photo.name);
+    return item?.crc32 === photo.crc32 ? item : undefined;
+  }
 
   function resolvePhoto(record: BackupRecord): BackupRecord {
     const item = record.photo && findItem(record.photo);
@@ -63,7 +64,7 @@ export async function readBackup(file: ArchiveReader): Promise<Backup> {
     getPhotoByteCount: (photo) => findItem(photo)?.size ?? 0,
     async readPhoto(photo) {
       const item = findItem(photo);
-      return item ? readIntactItem(item, photo.crc32) : null;
+      return item ? readIntactItem(file, item) : null;
     },
   };
 }

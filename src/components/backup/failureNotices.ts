@@ -1,11 +1,10 @@
-import { MAX_ITEM_BYTES } from '@/actions/backup/zip/zipReader';
 import { STORAGE_FULL_TEXT } from '@/components/common/messages';
 import {
   type BackupProblem,
   InsufficientSpaceError,
   InvalidBackupError,
 } from '@/domain/backupErrors';
-import { MAX_BACKUP_ENTRY_COUNT } from '@/domain/backupManifest';
+import { MAX_BACKUP_ENTRY_COUNT, MAX_ITEM_BYTES } from '@/domain/backupManifest';
 import { formatByteCount } from '@/domain/backupStatus';
 import { StorageFullError } from '@/domain/errors';
 

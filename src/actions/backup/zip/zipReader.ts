@@ -1,50 +1,63 @@
-import { type Reader, unzipRaw, type ZipEntry } from 'unzipit';
+import { buf as computeSignedCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
 
 import { InvalidBackupError } from '@/domain/backupErrors';
+import { MAX_ITEM_BYTES } from '@/domain/backupManifest';
 import type { ArchiveReader } from '@/services/archive.service';
 
-import { installDecompressionStream } from './decompressionStream';
-
-/** Bounds what is held in memory at once: one item, or the central directory. */
-export const MAX_ITEM_BYTES = 64_000_000;
+import {
+  createView,
+  locateDirectory,
+  MAX_TRAILER_LENGTH,
+  parseDirectory,
+  type ZipItem,
+} from './centralDirectory';
 
 /** "PK", with which every zip record starts. */
 const ZIP_SIGNATURE = [0x50, 0x4b];
-/** Stored and deflated. */
-const SUPPORTED_COMPRESSION_METHODS = [0, 8];
+const LOCAL_HEADER_LENGTH = 30;
+const STORE_METHOD = 0;
+const DEFLATE_METHOD = 8;
+/** Deflate expands about 1,000 times at most, so one chunk cannot exhaust memory. */
+const INFLATE_CHUNK_BYTES = 16_384;
 
-export type ZipItem = ZipEntry;
-
-/** Distinguishes an I/O failure from unzipit's errors, which have no class of their own. */
-class ArchiveReadError extends Error {
-  override name = 'ArchiveReadError';
+/** `decode` does no I/O, so its failure can only mean that the archive is damaged. */
+function runDecoder<Result>(subject: string, decode: () => Result): Result {
+  try {
+    return decode();
+  } catch (cause) {
+    throw new InvalidBackupError('damaged', `Cannot decode ${subject}`, { cause });
+  }
 }
 
-function assertItemSize(name: string, byteCount: number): void {
+function assertSizeLimit(subject: string, byteCount: number): void {
   if (byteCount <= MAX_ITEM_BYTES) return;
-  const message = `${name} has ${byteCount} bytes, which exceeds ${MAX_ITEM_BYTES}`;
+  const message = `${subject} has ${byteCount} bytes, which exceeds ${MAX_ITEM_BYTES}`;
   throw new InvalidBackupError('tooLarge', message);
 }
 
-/** Offsets and lengths come from the archive, so they are checked before they reach native code. */
-function createBoundedReader(file: ArchiveReader): Reader {
-  return {
-    getLength: async () => file.byteCount,
-    async read(offset, length) {
-      if (offset < 0 || offset + length > file.byteCount) {
-        throw new RangeError(`Range ${offset}+${length} is outside ${file.byteCount} bytes`);
-      }
-      assertItemSize(`Range at offset ${offset}`, length);
-      return file.readBytes(offset, length).catch((cause: unknown) => {
-        throw new ArchiveReadError(`Cannot read ${length} bytes at offset ${offset}`, { cause });
-      });
-    },
-  };
+/** `offset` and `length` come from the archive, so they are checked before native code gets them. */
+async function readRange(file: ArchiveReader, offset: number, length: number): Promise<Uint8Array> {
+  if (offset < 0 || offset + length > file.byteCount) {
+    const message = `${length} bytes at offset ${offset} are outside ${file.byteCount} bytes`;
+    throw new InvalidBackupError('damaged', message);
+  }
+  return file.readBytes(offset, length);
 }
 
-function classifyZipError(error: unknown): Error {
-  if (error instanceof ArchiveReadError || error instanceof InvalidBackupError) return error;
-  return new InvalidBackupError('damaged', 'Zip structure is invalid', { cause: error });
+/** Throws `RangeError` as soon as the output exceeds `size`. */
+function inflateBytes(compressedBytes: Uint8Array, size: number): Uint8Array {
+  const bytes = new Uint8Array(size);
+  let outputOffset = 0;
+  const inflate = new Inflate((chunk) => {
+    bytes.set(chunk, outputOffset);
+    outputOffset += chunk.length;
+  });
+  for (let start = 0; start < compressedBytes.length; start += INFLATE_CHUNK_BYTES) {
+    const end = start + INFLATE_CHUNK_BYTES;
+    inflate.push(compressedBytes.subarray(start, end), end >= compressedBytes.length);
+  }
+  return bytes;
 }
 
 /** Reads only the central directory, and returns the items by name. */
@@ -53,32 +66,40 @@ export async function readZipIndex(file: ArchiveReader): Promise<Map<string, Zip
   if (firstBytes.some((byte, index) => byte !== ZIP_SIGNATURE[index])) {
     throw new InvalidBackupError('foreign', 'File does not start with a zip signature');
   }
-  try {
-    const { entries } = await unzipRaw(createBoundedReader(file));
-    // Windows PowerShell separates directories with backslashes.
-    return new Map(entries.map((item) => [item.name.replaceAll('\\', '/'), item]));
-  } catch (error) {
-    throw classifyZipError(error);
-  }
+  const trailerOffset = Math.max(0, file.byteCount - MAX_TRAILER_LENGTH);
+  const trailer = await file.readBytes(trailerOffset, MAX_TRAILER_LENGTH);
+  const location = runDecoder('the end record', () => locateDirectory(trailer, trailerOffset));
+  assertSizeLimit('Central directory', location.length);
+
+  const directory = await readRange(file, location.offset, location.length);
+  const items = runDecoder('the central directory', () => parseDirectory(directory, location));
+  // Windows PowerShell separates directories with backslashes.
+  return new Map(items.map((item) => [item.name.replaceAll('\\', '/'), item]));
 }
 
 /** Throws `InvalidBackupError` if the central directory shows that `item` cannot be read. */
 export function assertReadableItem(item: ZipItem): void {
-  const { name, size, encrypted, compressionMethod } = item;
-  if (encrypted || !SUPPORTED_COMPRESSION_METHODS.includes(compressionMethod)) {
-    const message = `${name} has encrypted=${encrypted}, compressionMethod=${compressionMethod}`;
+  const { name, isEncrypted, compressionMethod } = item;
+  if (isEncrypted || ![STORE_METHOD, DEFLATE_METHOD].includes(compressionMethod)) {
+    const message = `${name} has isEncrypted=${isEncrypted}, compressionMethod=${compressionMethod}`;
     throw new InvalidBackupError('unsupported', message);
   }
-  assertItemSize(name, size);
+  assertSizeLimit(name, Math.max(item.size, item.compressedSize));
 }
 
-/** unzipit stops inflating at the declared size, and verifies no checksum. */
-export async function readZipItem(item: ZipItem): Promise<Uint8Array> {
+/** Returns the content of `item`, verified against its checksum. */
+export async function readZipItem(file: ArchiveReader, item: ZipItem): Promise<Uint8Array> {
   assertReadableItem(item);
-  installDecompressionStream();
-  try {
-    return new Uint8Array(await item.arrayBuffer());
-  } catch (error) {
-    throw classifyZipError(error);
+  const header = createView(await readRange(file, item.offset, LOCAL_HEADER_LENGTH));
+  const nameLength = header.getUint16(26, true);
+  const extraFieldsLength = header.getUint16(28, true);
+  const dataOffset = item.offset + LOCAL_HEADER_LENGTH + nameLength + extraFieldsLength;
+
+  const data = await readRange(file, dataOffset, item.compressedSize);
+  const isStored = item.compressionMethod === STORE_METHOD;
+  const bytes = isStored ? data : runDecoder(item.name, () => inflateBytes(data, item.size));
+  if (computeSignedCrc32(bytes) >>> 0 !== item.crc32) {
+    throw new InvalidBackupError('damaged', `${item.name} does not match crc32 ${item.crc32}`);
   }
+  return bytes;
 }

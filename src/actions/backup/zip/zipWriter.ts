@@ -3,8 +3,8 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { ArchiveWriter } from '@/services/archive.service';
 
 export interface ZipWriter {
-  /** For data that is already compressed, such as a JPEG. */
-  addStoredItem(name: string, bytes: Uint8Array): Promise<void>;
+  /** For data that is already compressed, such as a JPEG. Resolves with its CRC-32. */
+  addStoredItem(name: string, bytes: Uint8Array): Promise<number>;
   addDeflatedItem(name: string, bytes: Uint8Array): Promise<void>;
   /** Completes the archive. */
   writeCentralDirectory(): Promise<void>;
@@ -29,7 +29,11 @@ export function createZipWriter(output: ArchiveWriter): ZipWriter {
   }
 
   return {
-    addStoredItem: (name, bytes) => addItem(new ZipPassThrough(name), bytes),
+    async addStoredItem(name, bytes) {
+      const item = new ZipPassThrough(name);
+      await addItem(item, bytes);
+      return item.crc >>> 0;
+    },
     addDeflatedItem: (name, bytes) => addItem(new ZipDeflate(name), bytes),
     async writeCentralDirectory() {
       zip.end();
