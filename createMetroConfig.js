@@ -9,7 +9,6 @@ function createMetroConfig(projectRoot) {
   config.watchFolders = [__dirname];
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/theme/global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

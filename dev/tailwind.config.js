@@ -1,0 +1,2 @@
+// Tailwind looks for its configuration in the working directory.
+module.exports = require('../tailwind.config');
