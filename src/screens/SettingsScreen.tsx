@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getAppVersion } from '@/actions/support';
+import { BackupSection } from '@/components/backup/BackupSection';
 import { AppText } from '@/components/common/AppText';
 import { BackButton } from '@/components/common/BackButton';
 import { Screen } from '@/components/common/Screen';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader title="Settings" leading={<BackButton />} />
       <ScrollContent>
         <BillingSection />
+        <BackupSection />
         <SettingsGroup>
           <ContactSupportRow />
           <SettingsRow

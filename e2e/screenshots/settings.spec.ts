@@ -1,0 +1,75 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, getVisibleText, openPreview } from '../support/preview';
+import { captureState } from './captureState';
+
+const INITIAL_STATES = [
+  { name: 'settings-free', url: '/settings', expectedText: 'Free' },
+  {
+    name: 'settings-monthly',
+    url: '/settings?purchased=monthly&entryCount=3',
+    expectedText: 'Monthly, active',
+  },
+  {
+    name: 'settings-lifetime',
+    url: '/settings?purchased=lifetime',
+    expectedText: 'Lifetime, active',
+  },
+  { name: 'legal-privacy', url: '/privacy', expectedText: 'Your journal' },
+  { name: 'legal-terms', url: '/terms', expectedText: 'Using Evenline' },
+];
+
+for (const { name, url, expectedText } of INITIAL_STATES) {
+  test(name, async ({ page }) => {
+    await openPreview(page, url);
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await captureState(page, name);
+  });
+}
+
+test('settings-trial', async ({ page }) => {
+  await openPreview(page, '/settings');
+  await getButton(page, 'Upgrade').click();
+  await getButton(page, 'Start free trial').click();
+  await expect(getVisibleText(page, 'Free trial, active')).toBeVisible();
+  await captureState(page, 'settings-trial');
+});
+
+test('settings-lapsed', async ({ page }) => {
+  await openPreview(page, '/settings?purchased=annual');
+  await expect(getVisibleText(page, 'Annual, active')).toBeVisible();
+  await openPreview(page, '/settings?purchased=none');
+  await expect(page.getByText('Your annual plan has ended')).toBeVisible();
+  await captureState(page, 'settings-lapsed');
+});
+
+test('settings-restoring', async ({ page }) => {
+  await openPreview(page, '/settings?billingState=slow');
+  await getButton(page, 'Restore purchases').click();
+  await expect(getButton(page, 'Restore purchases')).toBeDisabled();
+  await captureState(page, 'settings-restoring');
+});
+
+test('settings-no-mail-app', async ({ page }) => {
+  await openPreview(page, '/settings');
+  // In a browser, expo-mail-composer opens its draft with window.open.
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('No app handles mailto: URLs');
+    };
+  });
+  await getButton(page, 'Contact support').click();
+  await expect(getVisibleText(page, 'No mail app found')).toBeVisible();
+  await captureState(page, 'settings-no-mail-app');
+});
+
+test('settings-delete-all', async ({ page }) => {
+  await openPreview(page, '/settings?entryCount=3');
+  await getButton(page, 'Delete all entries').click();
+  await captureState(page, 'settings-delete-first');
+  await getButton(page, 'Continue').click();
+  await captureState(page, 'settings-delete-second');
+  await getButton(page, 'Delete all').click();
+  await expect(getVisibleText(page, 'All entries deleted')).toBeVisible();
+  await captureState(page, 'settings-deleted');
+});
