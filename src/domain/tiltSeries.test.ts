@@ -1,0 +1,45 @@
+import { createEntry } from '../../tests/support/createEntry';
+import { createTiltSeries } from './tiltSeries';
+
+const TODAY = '2027-01-10';
+
+test('30 days have one bar a day, and omit older entries', () => {
+  const entries = [
+    createEntry({ entryDate: TODAY, angleDeg: 1 }),
+    createEntry({ entryDate: '2026-12-12', angleDeg: -2 }),
+    createEntry({ entryDate: '2026-12-11', angleDeg: 9 }),
+  ];
+
+  expect(createTiltSeries(entries, 'month', TODAY).anglesDeg).toEqual([
+    -2,
+    ...Array(28).fill(null),
+    1,
+  ]);
+});
+
+test("a year's bar is the median of a week", () => {
+  const entries = [
+    createEntry({ entryDate: TODAY, angleDeg: 1 }),
+    createEntry({ entryDate: '2027-01-04', angleDeg: 2 }),
+    createEntry({ entryDate: '2027-01-03', angleDeg: 9 }),
+  ];
+
+  expect(createTiltSeries(entries, 'year', TODAY).anglesDeg.slice(-2)).toEqual([9, 1.5]);
+});
+
+test('the whole range starts with the oldest entry', () => {
+  const series = createTiltSeries(
+    [createEntry({ entryDate: '2017-05-01', angleDeg: 3 })],
+    'all',
+    TODAY,
+  );
+
+  expect(series.startDate).toBe('2017-05-01');
+  expect(series.anglesDeg[0]).toBe(3);
+});
+
+test('an entry dated tomorrow in another time zone is included', () => {
+  const entries = [createEntry({ entryDate: '2027-01-11', angleDeg: 3 })];
+
+  expect(createTiltSeries(entries, 'month', TODAY).anglesDeg.at(-1)).toBe(3);
+});
