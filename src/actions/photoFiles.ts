@@ -1,5 +1,6 @@
-import { getDecodeBound, getThumbnailSize, type Size } from '@/domain/photoSize';
+import { getThumbnailSize, type Size } from '@/domain/photoSize';
 import { type ImagePaths, listImagePaths } from '@/domain/storagePaths';
+import { getSubsampledBound } from '@/domain/subsampling';
 import type { DecodedImage } from '@/services/images.service';
 
 import type { AppContext } from './context';
@@ -13,11 +14,12 @@ export async function runWithDecodedImage<Result>(
   source: Size & { uri: string },
   task: (image: DecodedImage) => Promise<Result>,
 ): Promise<Result> {
-  const image = await services.images.decodeImage(source.uri, getDecodeBound(source));
+  let image: DecodedImage | undefined;
   try {
+    image = await services.images.decodeImage(source.uri, getSubsampledBound(source));
     return await task(image);
   } finally {
-    image.release();
+    image?.release();
     // The next launch clears the cache again.
     await Promise.allSettled([services.images.clearDecoderCache()]);
   }

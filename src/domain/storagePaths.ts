@@ -10,6 +10,9 @@ export const RECOVERY_DIRECTORY = 'recovery';
 export const EXPORT_DIRECTORY = 'exports';
 export const SHARED_IMAGE_DIRECTORY = `${EXPORT_DIRECTORY}/images`;
 
+/** Directory under the cache directory, into which expo-image-picker copies each pick. */
+export const PICKER_DIRECTORY = 'ImagePicker';
+
 export type ImagePaths = Pick<Entry, 'photoPath' | 'thumbPath'>;
 
 export function getEntryPaths(id: string): ImagePaths {

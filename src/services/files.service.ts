@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { StorageFullError } from '@/domain/errors';
+
 /** File I/O under one root directory. Paths are relative, and parents are created as needed. */
 export interface FileService {
   getUri(path: string): string;
@@ -32,10 +34,19 @@ export function createFileService(root: Directory): FileService {
     hasFile: async (path) => new File(root, path).exists,
     async listFiles(path) {
       const directory = new Directory(root, path);
-      return directory.exists ? directory.list().map(({ name }) => `${path}/${name}`) : [];
+      // `list()` constructs a native object and parses URLs for every file. `info()` is one call.
+      const names = directory.exists ? (directory.info().files ?? []) : [];
+      return names.map((name) => `${path}/${name}`);
     },
     readBytes: async (path) => new File(root, path).bytes(),
-    writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
+    async writeBytes(path, bytes) {
+      const file = prepareFile(path);
+      file.write(bytes);
+      // Android ignores the count of a short write, which is how a disk that fills up reports it.
+      if (file.size !== bytes.length) {
+        throw new StorageFullError(`Wrote ${file.size} of ${bytes.length} bytes to ${path}`);
+      }
+    },
     async moveFile(sourcePath, destinationPath) {
       await new File(root, sourcePath).move(prepareFile(destinationPath), { overwrite: true });
     },

@@ -1,8 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { UnreadableImageError } from '@/domain/errors';
+import { isTruncatedImage } from '@/domain/imageTruncation';
 import { scaleSize, type Size } from '@/domain/photoSize';
 
 import { deleteIfExists } from './files.service';
@@ -48,8 +49,7 @@ async function encodeJpeg(source: ImageRef, size: Size, quality: number): Promis
   try {
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     const file = new File(uri);
-    const bytes = await file.bytes();
-    file.delete();
+    const bytes = await file.bytes().finally(() => deleteIfExists(file));
     // Android ignores a failed write, so a full disk yields a file without the end marker.
     if (bytes.at(-2) !== 0xff || bytes.at(-1) !== 0xd9) {
       throw new Error(`Encoded JPEG is truncated at ${bytes.length} bytes`);
@@ -60,24 +60,46 @@ async function encodeJpeg(source: ImageRef, size: Size, quality: number): Promis
   }
 }
 
-async function decodeImage(uri: string, maxSidePx: number): Promise<DecodedImage> {
+function isTruncatedFile(uri: string): boolean {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    return isTruncatedImage({
+      byteCount: handle.size ?? 0,
+      readRange(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+    });
+  } finally {
+    handle.close();
+  }
+}
+
+async function loadUprightImage(uri: string, maxSidePx: number): Promise<ImageRef> {
+  // Phone decoders fill missing rows with one colour, whose edge would measure as a level horizon.
+  if (isTruncatedFile(uri)) throw new Error(`${uri} is truncated`);
+
   // The manipulator decodes a URI at full size, whereas expo-image honours a bound.
-  const bounds = { maxWidth: maxSidePx, maxHeight: maxSidePx };
-  const loadedImage = await Image.loadAsync(uri, bounds).catch((cause: unknown) => {
-    throw new UnreadableImageError(`Cannot decode ${uri}`, { cause });
-  });
+  const loadedImage = await Image.loadAsync(uri, { maxWidth: maxSidePx, maxHeight: maxSidePx });
   try {
     // Android's manipulator rejects an animated reference, but decodes the first frame of its URI.
-    const image = await renderImage(loadedImage.isAnimated ? uri : loadedImage, []);
-    return {
-      width: image.width,
-      height: image.height,
-      encodeJpeg: (size, quality) => encodeJpeg(image, size, quality),
-      release: () => image.release(),
-    };
+    // `isAnimated` is no help: it misses AVIF on Android, and decodes every frame on iOS.
+    return await renderImage(loadedImage, []).catch(() => renderImage(uri, []));
   } finally {
     loadedImage.release();
   }
+}
+
+async function decodeImage(uri: string, maxSidePx: number): Promise<DecodedImage> {
+  const image = await loadUprightImage(uri, maxSidePx).catch((cause: unknown) => {
+    throw new UnreadableImageError(`Cannot decode ${uri}`, { cause });
+  });
+  return {
+    // A frame that was decoded from its URI can exceed `maxSidePx`.
+    ...scaleSize(image, Math.min(1, maxSidePx / Math.max(image.width, image.height))),
+    encodeJpeg: (size, quality) => encodeJpeg(image, size, quality),
+    release: () => image.release(),
+  };
 }
 
 export function createImageService(): ImageService {

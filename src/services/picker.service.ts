@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 
 import type { PickedPhoto } from '@/domain/draft';
 import { parseExifDate } from '@/domain/exifDate';
+import { getFileName, PICKER_DIRECTORY } from '@/domain/storagePaths';
 
 import { deleteIfExists } from './files.service';
 
@@ -52,7 +53,11 @@ export function createPickerService(): PickerService {
       const result = await ImagePicker.getPendingResultAsync();
       return result && 'assets' in result ? toPickedPhoto(result) : null;
     },
-    deleteCachedCopy: async (uri) => deleteIfExists(new File(uri)),
-    clearCache: async () => deleteIfExists(new Directory(Paths.cache, 'ImagePicker')),
+    async deleteCachedCopy(uri) {
+      // Android returns the URI of the user's original for a file of unknown type, so only the
+      // name is taken from `uri`.
+      deleteIfExists(new File(Paths.cache, PICKER_DIRECTORY, getFileName(uri)));
+    },
+    clearCache: async () => deleteIfExists(new Directory(Paths.cache, PICKER_DIRECTORY)),
   };
 }

@@ -1,0 +1,100 @@
+import { File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+
+import { createPickerService } from './picker.service';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+
+const picker = createPickerService();
+const ASSET = { uri: 'file:///cache/ImagePicker/a.heic', width: 4032, height: 3024 };
+const CANCELLED_RESULT = { canceled: true, assets: null };
+
+function createFile(...pathSegments) {
+  const file = new File(...pathSegments);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+describe('pickPhoto', () => {
+  test('requests one image with the options under which it is copied and not decoded', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
+
+    await picker.pickPhoto();
+
+    expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith({
+      mediaTypes: ['images'],
+      allowsEditing: false,
+      quality: 1,
+      preferredAssetRepresentationMode: 'current',
+      exif: true,
+    });
+  });
+
+  test('keeps only the date of the EXIF data', async () => {
+    const exif = { DateTimeOriginal: '2026:03:05 23:30:00', GPSLatitude: -36.85 };
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...ASSET, exif }] });
+
+    expect(await picker.pickPhoto()).toEqual({ ...ASSET, takenDate: '2026-03-05' });
+  });
+
+  test('resolves with null when the user cancels', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
+
+    expect(await picker.pickPhoto()).toBeNull();
+  });
+});
+
+test.each([
+  ['a photo', { assets: [{ ...ASSET, exif: null }] }, { ...ASSET, takenDate: null }],
+  ['no result', null, null],
+  ['an error result', { code: 'ERR_FAILED_TO_READ_FILE', message: 'Failed' }, null],
+])('getPendingPhoto converts %s', async (_description, result, expectedPhoto) => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+  expect(await picker.getPendingPhoto()).toEqual(expectedPhoto);
+});
+
+test.each([
+  // Android 13 and newer has no permission to request, and always gives the first response.
+  [{ status: 'granted', accessPrivileges: 'all' }, 'granted'],
+  [{ status: 'granted', accessPrivileges: 'limited' }, 'limited'],
+  [{ status: 'denied', accessPrivileges: 'none' }, 'denied'],
+  [{ status: 'undetermined', accessPrivileges: 'none' }, 'granted'],
+])('the permission response %j means %s', async (response, expectedAccess) => {
+  ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue(response);
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue(response);
+
+  expect(await picker.getAccess()).toBe(expectedAccess);
+  expect(await picker.requestAccess()).toBe(expectedAccess);
+});
+
+test('deleteCachedCopy deletes the copy', async () => {
+  const copy = createFile(Paths.cache, 'ImagePicker/a.heic');
+
+  await picker.deleteCachedCopy(copy.uri);
+
+  expect(copy.exists).toBe(false);
+});
+
+test("deleteCachedCopy never deletes a file outside the picker's cache", async () => {
+  const original = createFile('file:///storage/DCIM/a.heic');
+
+  await picker.deleteCachedCopy(original.uri);
+
+  expect(original.exists).toBe(true);
+});
+
+test("clearCache deletes the picker's copies and no other cached file", async () => {
+  const copy = createFile(Paths.cache, 'ImagePicker/a.heic');
+  const otherFile = createFile(Paths.cache, 'exports/a.zip');
+
+  await picker.clearCache();
+
+  expect([copy.exists, otherFile.exists]).toEqual([false, true]);
+});

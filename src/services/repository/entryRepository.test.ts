@@ -1,0 +1,105 @@
+import { compareWallOrder } from '@/domain/entry';
+
+import { createDatabaseFile } from '../../../tests/faults/databaseFile';
+import { createEntry } from '../../../tests/support/createEntry';
+import { createSqliteDatabase } from '../../../tests/support/sqliteDatabase';
+import { createEntryRepository } from './entryRepository';
+import { DATABASE_VERSION } from './migrations';
+
+async function openRepository(database = createSqliteDatabase()) {
+  const repository = createEntryRepository(database);
+  await repository.applyMigrations();
+  return { repository, ...database };
+}
+
+describe('applyMigrations', () => {
+  test('brings a new database to the current version', async () => {
+    const { repository } = await openRepository();
+
+    expect(await repository.getVersion()).toBe(DATABASE_VERSION);
+  });
+
+  test('keeps the rows of a current database', async () => {
+    const { repository } = await openRepository();
+    const entries = [createEntry({ note: 'Windy' })];
+    await repository.insertEntries(entries);
+
+    await repository.applyMigrations();
+
+    expect(await repository.listEntries()).toEqual(entries);
+  });
+
+  test('leaves neither a table nor a version when the disk fills up halfway', async () => {
+    const database = createSqliteDatabase();
+    const repository = createEntryRepository(database);
+    // Room for the table and its primary key, but not for the index.
+    database.sqlite.exec('PRAGMA max_page_count = 3');
+
+    await expect(repository.applyMigrations()).rejects.toThrow('database or disk is full');
+
+    expect(await repository.getVersion()).toBe(0);
+    expect(database.sqlite.all('SELECT name FROM sqlite_schema')).toEqual([]);
+  });
+});
+
+describe('listEntries', () => {
+  test('sorts as compareWallOrder does', async () => {
+    const { repository } = await openRepository();
+    const entries = [
+      createEntry({ entryDate: '2026-03-01', createdAt: 4 }),
+      createEntry({ entryDate: '2026-03-05', createdAt: 1 }),
+      createEntry({ entryDate: '2026-03-05', createdAt: 2 }),
+      createEntry({ entryDate: '2025-12-31', createdAt: 3 }),
+    ];
+    await repository.insertEntries(entries);
+
+    expect(await repository.listEntries()).toEqual(entries.sort(compareWallOrder));
+  });
+
+  test('reads the wall-order index and needs no sort', async () => {
+    const { repository, connection, sqlite } = await openRepository();
+    const getAllAsync = jest.spyOn(connection, 'getAllAsync');
+    await repository.listEntries();
+
+    const plan = sqlite.all(`EXPLAIN QUERY PLAN ${getAllAsync.mock.lastCall[0]}`);
+
+    expect(plan).toMatchObject([{ detail: 'SCAN entries USING INDEX entries_wall_order' }]);
+  });
+});
+
+describe('insertEntries', () => {
+  test('inserts no row of a batch that overflows the disk, and reports the cause', async () => {
+    const { repository, sqlite } = await openRepository();
+    sqlite.exec('PRAGMA max_page_count = 1');
+    const entries = Array.from({ length: 100 }, () => createEntry());
+
+    await expect(repository.insertEntries(entries)).rejects.toThrow('database or disk is full');
+
+    expect(await repository.listEntries()).toEqual([]);
+  });
+
+  test('does not roll back a concurrent delete when it fails', async () => {
+    const { repository } = await openRepository();
+    const [deletedEntry, duplicateEntry] = [createEntry(), createEntry()];
+    await repository.insertEntries([deletedEntry]);
+
+    await Promise.allSettled([
+      repository.insertEntries([duplicateEntry, duplicateEntry]),
+      repository.deleteEntry(deletedEntry.id),
+    ]);
+
+    expect(await repository.listEntries()).toEqual([]);
+  });
+});
+
+test('deleteEntry erases the note from the database file', async () => {
+  const databaseFile = createDatabaseFile();
+  const { repository } = await openRepository(databaseFile.open());
+  const entry = createEntry({ note: 'Private thought' });
+  await repository.insertEntries([entry, createEntry({ note: 'Remaining thought' })]);
+
+  await repository.deleteEntry(entry.id);
+
+  expect(databaseFile.readBytes().includes('Remaining thought')).toBe(true);
+  expect(databaseFile.readBytes().includes('Private thought')).toBe(false);
+});
