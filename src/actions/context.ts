@@ -4,7 +4,7 @@ import { createEntryRepository, type EntryRepository } from '@/services/reposito
 import type { Services } from '@/services/services';
 import { createStores, type Stores } from '@/stores/stores';
 
-/** What every action receives. Created once per `App`, so there is no global state. */
+/** What every action receives. Created once per `App`. */
 export interface AppContext {
   services: Services;
   stores: Stores;
@@ -13,11 +13,19 @@ export interface AppContext {
   journalMutex: Mutex;
 }
 
+/**
+ * When Android recreates the activity, a new `App` mounts on the same services while the actions of
+ * the previous one may still be running.
+ */
+const journalMutexes = new WeakMap<Services, Mutex>();
+
 export function createAppContext(services: Services): AppContext {
+  const journalMutex = journalMutexes.get(services) ?? new Mutex();
+  journalMutexes.set(services, journalMutex);
   return {
     services,
     stores: createStores(),
     repository: createEntryRepository(services.database),
-    journalMutex: new Mutex(),
+    journalMutex,
   };
 }

@@ -4,7 +4,7 @@ import { getDraftPaths, getEntryPaths } from '@/domain/storagePaths';
 import { getDirection } from '@/domain/tilt';
 
 import type { AppContext } from './context';
-import { storeDraftPhoto } from './draft/draftFiles';
+import { deletePickerCopy, returnFilesToDraft, storeDraftPhoto } from './draft/draftFiles';
 import { runJournalWrite } from './journalWrite';
 import { moveImageFiles, runWithDecodedImage } from './photoFiles';
 import { canAddEntry } from './quota';
@@ -22,7 +22,7 @@ async function commitEntry(context: AppContext, entry: Entry): Promise<void> {
     }
     await context.repository.insertEntries([entry]);
   } catch (error) {
-    await Promise.allSettled([moveImageFiles(context, entry, draftPaths)]);
+    await Promise.allSettled([returnFilesToDraft(context, entry.id)]);
     throw error;
   }
 }
@@ -59,7 +59,9 @@ export function saveEntry(context: AppContext): Promise<SaveResult> {
     };
     await commitEntry(context, entry);
     context.stores.entries.getState().addEntries([entry]);
-    setDraft(null);
+    // The user can cancel this draft and start another while the save runs.
+    if (context.stores.draft.getState().draft?.photo?.id === photo.id) setDraft(null);
+    await deletePickerCopy(context, photo);
     return 'saved';
   });
 }

@@ -1,11 +1,12 @@
-import type { DraftPhoto } from '@/domain/draft';
+import type { Draft, DraftPhoto } from '@/domain/draft';
 import type { Size } from '@/domain/photoSize';
-import { getDraftPaths } from '@/domain/storagePaths';
+import { getDraftPaths, getEntryPaths, getFileName, PICKER_DIRECTORY } from '@/domain/storagePaths';
 import type { DecodedImage } from '@/services/images.service';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';
-import { deleteImageFiles, encodePhoto, encodeThumbnail } from '../photoFiles';
+import { deleteImageFiles, encodePhoto, encodeThumbnail, moveImageFiles } from '../photoFiles';
+import { persistDraft } from './draftStorage';
 
 /** Writes the photo and its thumbnail to the draft directory. Call it in `runJournalWrite`. */
 export async function storeDraftPhoto(
@@ -20,8 +21,31 @@ export async function storeDraftPhoto(
 
   const storedSize = { width: image.width, height: image.height };
   stores.draft.getState().setStoredSize(photo.id, storedSize);
-  await deletePickerCopy(context, photo);
+  if (await persistDraft(context)) await deletePickerCopy(context, photo);
   return storedSize;
+}
+
+/** Undoes the moves of a save that inserted no row. Call it while holding `journalMutex`. */
+export function returnFilesToDraft(context: AppContext, photoId: string): Promise<void> {
+  return moveImageFiles(context, getEntryPaths(photoId), getDraftPaths(photoId));
+}
+
+async function deleteOtherPickerCopies(
+  { services: { cache } }: AppContext,
+  photo: DraftPhoto,
+): Promise<void> {
+  for (const path of await cache.listFiles(PICKER_DIRECTORY)) {
+    if (getFileName(path) !== getFileName(photo.source.uri)) await cache.deleteFile(path);
+  }
+}
+
+/** Keeps the copy of the photo of `draft` while that photo is not stored. Never rejects. */
+export async function clearPickerCache(context: AppContext, draft: Draft | null): Promise<void> {
+  await Promise.allSettled([
+    draft?.photo?.storedSize === null
+      ? deleteOtherPickerCopies(context, draft.photo)
+      : context.services.picker.clearCache(),
+  ]);
 }
 
 /** Never rejects: the next launch empties the picker's cache. */

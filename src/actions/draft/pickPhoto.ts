@@ -5,7 +5,8 @@ import type { AppContext } from '../context';
 import { classifyWriteError } from '../journalWrite';
 import { updateSettings } from '../settings';
 import { analyzePhoto } from './analyzePhoto';
-import { deleteDraftPhoto } from './draftFiles';
+import { clearPickerCache, deleteDraftPhoto } from './draftFiles';
+import { persistDraft } from './draftStorage';
 
 /** Prompts on the first pick only. Later picks read the user's current choice. */
 export async function requestPhotoAccess(context: AppContext): Promise<PhotoAccess> {
@@ -14,6 +15,10 @@ export async function requestPhotoAccess(context: AppContext): Promise<PhotoAcce
   const access = await picker.requestAccess();
   await updateSettings(context, { photoPermissionAsked: true });
   return access;
+}
+
+async function deleteReplacedPhoto(context: AppContext, photo: DraftPhoto): Promise<void> {
+  if (await persistDraft(context)) await deleteDraftPhoto(context, photo);
 }
 
 /** Makes `source` the current draft's photo and measures it. The note and date stay. */
@@ -26,24 +31,27 @@ export async function importPhoto(context: AppContext, source: PickedPhoto): Pro
     analysis: { status: 'measuring' },
   };
   setPhoto(photo);
-  if (draft?.photo) void deleteDraftPhoto(context, draft.photo);
+  if (draft?.photo) void deleteReplacedPhoto(context, draft.photo);
   await analyzePhoto(context, photo);
 }
 
 /**
- * Opens the picker for the current draft, or for a new draft dated `entryDate`. Resolves with
+ * Opens the picker for the current draft or a new one, which it dates `entryDate`. Resolves with
  * whether a photo was picked, without waiting for its analysis.
  */
 export async function pickPhoto(context: AppContext, entryDate: string): Promise<boolean> {
   const { draft, setDraft } = context.stores.draft.getState();
   // The draft is persisted before the picker opens, because Android may end the app meanwhile.
-  if (!draft) setDraft({ entryDate, note: '', photo: null });
+  setDraft({ note: '', photo: null, ...draft, entryDate });
   try {
     const source = await context.services.picker.pickPhoto();
     if (source) void importPhoto(context, source);
     return source !== null;
   } catch (error) {
-    throw classifyWriteError(context, error);
+    // Classified first, because deleting the partial copy frees space.
+    const classifiedError = classifyWriteError(context, error);
+    await clearPickerCache(context, draft);
+    throw classifiedError;
   } finally {
     if (!context.stores.draft.getState().draft?.photo) setDraft(null);
   }

@@ -1,4 +1,5 @@
 import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
+import type { LaunchStatus } from '@/stores/launch.store';
 
 import type { AppContext } from '../context';
 import { restoreDraft } from '../draft/restoreDraft';
@@ -8,16 +9,21 @@ import { loadSettings } from '../settings';
 import { deleteOrphans } from './deleteOrphans';
 import { openJournal } from './openJournal';
 
-/** Loads what the first screen needs and sets the launch status. Never rejects. */
-export async function launchApp(context: AppContext): Promise<void> {
-  const [status] = await Promise.all([
-    openJournal(context),
-    loadEntitlement(context),
-    loadSettings(context),
-  ]);
+async function loadJournalAndDraft(context: AppContext): Promise<LaunchStatus> {
+  const status = await openJournal(context);
   // Before `restoreDraft`, which can start an encode.
   await Promise.allSettled([context.services.images.clearEncoderCache()]);
   if (status === 'ready') await restoreDraft(context);
+  return status;
+}
+
+/** Loads what the first screen needs and sets the launch status. Never rejects. */
+export async function launchApp(context: AppContext): Promise<void> {
+  const [status] = await Promise.all([
+    context.journalMutex.runExclusive(() => loadJournalAndDraft(context)),
+    loadEntitlement(context),
+    loadSettings(context),
+  ]);
   context.stores.launch.getState().setStatus(status);
 }
 

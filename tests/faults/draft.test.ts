@@ -1,0 +1,135 @@
+import { createAppContext } from '@/actions/context';
+import { deleteAllEntries } from '@/actions/deleteAllEntries';
+import { deleteEntry } from '@/actions/deleteEntry';
+import { correctDraftAngle, discardDraft } from '@/actions/draft/editDraft';
+import { pickPhoto } from '@/actions/draft/pickPhoto';
+import { launchApp } from '@/actions/launch/launchApp';
+import { saveEntry } from '@/actions/saveEntry';
+import { yieldToEventLoop } from '@/actions/yieldToEventLoop';
+
+import { expectConsistentJournal } from '../support/appProcess';
+import { listAllFiles } from '../support/journal';
+import {
+  choosePhoto,
+  createSmallPhoto,
+  getDraft,
+  getEntries,
+  launchJournal,
+  launchWithDraft,
+  listNotes,
+  relaunchJournal,
+  runWithFault,
+  suspendNextCall,
+  waitUntilIdle,
+} from './journalScenario';
+
+describe('a relaunch', () => {
+  test('does not bring a deleted entry back as a draft', async () => {
+    const appProcess = await launchWithDraft();
+    jest.spyOn(appProcess.services.storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    await saveEntry(appProcess.context);
+    await deleteEntry(appProcess.context, getEntries(appProcess)[0]);
+
+    expect(getDraft(await relaunchJournal(appProcess))).toBeNull();
+  });
+
+  test('keeps the corrected angle of a photo that is not stored yet', async () => {
+    const appProcess = await launchJournal();
+    const fault = { kind: 'failure', stepPattern: /^files\.writeBytes/ };
+    await runWithFault(appProcess, fault, () => choosePhoto(appProcess));
+    correctDraftAngle(appProcess.context, 4.5);
+
+    expect(getDraft(await relaunchJournal(appProcess)).photo.analysis.angleDeg).toBe(4.5);
+  });
+});
+
+describe('during a save', () => {
+  async function suspendSave() {
+    const appProcess = await launchWithDraft();
+    const resumeBegin = suspendNextCall(appProcess.services.database.connection, 'execAsync');
+    const saving = saveEntry(appProcess.context);
+    await yieldToEventLoop();
+    const finishSave = () => Promise.all([resumeBegin(), saving]);
+    return { appProcess, finishSave };
+  }
+
+  test('an activity that Android recreates in the same process shows the whole entry', async () => {
+    const { appProcess, finishSave } = await suspendSave();
+    const context = createAppContext(appProcess.context.services);
+
+    const launching = launchApp(context);
+    await yieldToEventLoop();
+    await Promise.all([finishSave(), launching]);
+
+    expect(listNotes(await expectConsistentJournal({ ...appProcess, context }))).toContain('Draft');
+  });
+
+  test('a draft that is started after Cancel outlives the save', async () => {
+    const { appProcess, finishSave } = await suspendSave();
+    void discardDraft(appProcess.context);
+    appProcess.services.picker.selections.push(createSmallPhoto());
+    await pickPhoto(appProcess.context, '2026-03-07');
+
+    await finishSave();
+    await waitUntilIdle(appProcess);
+
+    expect(getDraft(appProcess)).toMatchObject({ entryDate: '2026-03-07' });
+  });
+});
+
+test('Delete all keeps the photo of a draft whose failed save could not be undone', async () => {
+  const appProcess = await launchWithDraft();
+  await runWithFault(appProcess, { kind: 'diskFull', stepPattern: /COMMIT/ }, saveEntry);
+
+  await deleteAllEntries(appProcess.context);
+  await saveEntry(appProcess.context);
+
+  expect(listNotes(await expectConsistentJournal(appProcess))).toEqual(['Draft']);
+});
+
+test('a pick for another day moves an existing draft to that day', async () => {
+  const appProcess = await launchWithDraft();
+
+  await choosePhoto(appProcess, createSmallPhoto(), '2026-03-09');
+
+  expect(getDraft(appProcess)).toMatchObject({ entryDate: '2026-03-09', note: 'Draft' });
+});
+
+describe("the picker's copy, which holds the EXIF data, is deleted", () => {
+  test('once the photo is stored', async () => {
+    const { services } = await launchWithDraft();
+
+    expect([...services.cache.contents.keys()]).toEqual([]);
+  });
+
+  test('when the file cannot be decoded', async () => {
+    const appProcess = await launchJournal([]);
+
+    await choosePhoto(appProcess, { bytes: new TextEncoder().encode('Not an image') });
+
+    expect(getDraft(appProcess).photo.analysis.status).toBe('unreadable');
+    expect(listAllFiles(appProcess.services)).toEqual([]);
+  });
+
+  test('when a photo without a horizon is discarded', async () => {
+    const appProcess = await launchJournal([]);
+    await choosePhoto(appProcess, createSmallPhoto({ kind: 'face' }));
+
+    await discardDraft(appProcess.context);
+
+    expect(listAllFiles(appProcess.services)).toEqual([]);
+  });
+
+  test('when the picker rejects after it has started to copy', async () => {
+    const appProcess = await launchJournal([]);
+    const { cache, picker } = appProcess.services;
+    picker.pickPhoto.mockImplementationOnce(async () => {
+      await cache.writeBytes('ImagePicker/partial.jpg', new Uint8Array(1));
+      throw new Error('ENOSPC');
+    });
+
+    await expect(choosePhoto(appProcess)).rejects.toThrow('disk is full');
+
+    expect(listAllFiles(appProcess.services)).toEqual([]);
+  });
+});
