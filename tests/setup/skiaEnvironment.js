@@ -1,10 +1,24 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 
+const INITIAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** A test's `process.env` is a copy, so assigning `TZ` there does not affect `Date`. */
+function setTimeZone(timeZone = INITIAL_TIME_ZONE) {
+  process.env.TZ = timeZone;
+}
+
 /** Provides CanvasKit, on which Skia's Jest set-up runs the real drawing and codec calls. */
 module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await initializeCanvasKit();
+    this.global.setTimeZone = setTimeZone;
+  }
+
+  async teardown() {
+    // The next test file may run in this process.
+    setTimeZone();
+    await super.teardown();
   }
 };
