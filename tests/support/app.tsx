@@ -3,7 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/AppProviders';
 
-import { createPhoto } from './journal';
+import { createPhoto, storeEntries } from './journal';
 import { createTestServices } from './testServices';
 
 /** Local noon on Sunday 10 January 2027. */
@@ -56,4 +56,17 @@ export async function pickPhoto(services, photo = createPhoto(), buttonName = "T
 /** Gives a view its size, as the native layout pass does. */
 export function fireLayout(element, size) {
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...size } } });
+}
+
+/** Launches an empty journal and picks `photo`. */
+export async function openPreview(photo = createPhoto()) {
+  const services = await renderApp();
+  await pickPhoto(services, photo);
+  return services;
+}
+
+/** Launches a journal that holds one entry for each set of fields. */
+export async function renderJournal(fieldSets, initialUrl = '/', services = createTestServices()) {
+  await storeEntries(services, fieldSets);
+  return renderApp(services, initialUrl);
 }

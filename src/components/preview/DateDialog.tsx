@@ -39,7 +39,7 @@ export function DateDialog({
         </>
       }
     >
-      <View className="-mx-6 -my-3 h-[420px]">
+      <View testID="date-calendar" className="-mx-5 -my-3 h-[440px]">
         <Calendar
           mode="single"
           locale={locale}

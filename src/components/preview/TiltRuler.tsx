@@ -33,7 +33,10 @@ export function TiltRuler({ measurement, onChange }: TiltRulerProps): ReactEleme
   const dragStartAngleDeg = useSharedValue(angleDeg);
 
   function turnClockwise(stepCount: number, startAngleDeg = angleDeg): void {
-    onChange(stepAngle(startAngleDeg, -stepCount, rangeDeg));
+    const steppedAngleDeg = stepAngle(startAngleDeg, -stepCount, rangeDeg);
+    // An angle that reads the same as the measurement is not an adjustment.
+    const isUnchanged = formatTiltLabel(steppedAngleDeg) === formatTiltLabel(detectedAngleDeg);
+    onChange(isUnchanged ? detectedAngleDeg : steppedAngleDeg);
   }
 
   const dragGesture = Gesture.Pan()
