@@ -1,7 +1,9 @@
 import { RELEASE_ENVIRONMENT, REPOSITORY_ROOT, runCommand } from './expoCli';
 
 function readAppConfig(overrides?: Record<string, undefined>): Promise<string> {
-  return runCommand(REPOSITORY_ROOT, ['expo', 'config', '--type', 'public', '--json'], overrides);
+  // A developer's .env.local would supply the values that a test unsets.
+  const environment = { EXPO_NO_DOTENV: '1', ...overrides };
+  return runCommand(REPOSITORY_ROOT, ['expo', 'config', '--type', 'public', '--json'], environment);
 }
 
 test.each(['EVENLINE_SUPPORT_ADDRESS', 'EVENLINE_APPLE_TEAM_ID'])(
