@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RecoveryNotice } from '@/components/backup/RecoveryNotice';
 import { Button } from '@/components/common/Button';
 import { HorizonIllustration } from '@/components/common/HorizonIllustration';
 import { IconButton } from '@/components/common/IconButton';
@@ -40,7 +41,7 @@ export function HomeScreen(): ReactElement {
   const mainImage = latestEntry ? (
     <LatestEntryCard entry={latestEntry} today={today} onOpen={openEntry} />
   ) : (
-    <HorizonIllustration className="max-h-[560px] min-h-32 grow-[2]" />
+    <HorizonIllustration className="max-h-[560px] min-h-32 grow-[3]" />
   );
 
   return (
@@ -68,6 +69,7 @@ export function HomeScreen(): ReactElement {
         {isLandscape && <View className="flex-1 pb-4 pl-4">{mainImage}</View>}
         <View className="flex-1">
           <ScrollContent>
+            <RecoveryNotice />
             {!isLandscape && mainImage}
             {latestEntry ? (
               <WeekStrip

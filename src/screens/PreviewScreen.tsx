@@ -17,6 +17,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useDraft } from '@/hooks/useDraft';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSaveEntry } from '@/hooks/useSaveEntry';
 import { useViewport } from '@/hooks/useViewport';
 
 export function PreviewScreen(): ReactElement | null {
@@ -25,11 +26,19 @@ export function PreviewScreen(): ReactElement | null {
   const { isLandscape } = useViewport();
   const { draft, hasUnsavedNote } = useDraft();
   const leaveGuard = useLeaveGuard(hasUnsavedNote);
+  const { isSaving, startSave } = useSaveEntry();
   if (!draft?.photo) return null;
 
   const { analysis } = draft.photo;
   const photoView = <DraftPhotoView key={draft.photo.id} photo={draft.photo} />;
-  const actions = <DraftActions entryDate={draft.entryDate} photo={draft.photo} />;
+  const actions = (
+    <DraftActions
+      entryDate={draft.entryDate}
+      photo={draft.photo}
+      isSaving={isSaving}
+      onSave={startSave}
+    />
+  );
 
   return (
     <Screen>

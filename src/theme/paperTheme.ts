@@ -61,3 +61,10 @@ export const paperTheme: MD3Theme = {
     },
   },
 };
+
+/** The calendar dims its month label below 4.5:1 contrast, and sets days in the smallest type. */
+export const calendarTheme: MD3Theme = {
+  ...paperTheme,
+  colors: { ...paperTheme.colors, onSurfaceVariant: colors.foreground },
+  fonts: { ...paperTheme.fonts, bodySmall: { ...regular, ...typeScale.body } },
+};

@@ -26,7 +26,7 @@ export type TextTone = keyof typeof TONE_CLASSES;
 interface AppTextProps extends Omit<TextProps, 'style'> {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: TextTone;
-  /** Gives digits equal widths, for angles and counters. */
+  /** Gives digits equal widths, for angles and counters. Not for words: it widens hyphens too. */
   isTabular?: boolean;
 }
 

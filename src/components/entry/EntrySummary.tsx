@@ -36,11 +36,11 @@ export function EntrySummary({ entry, onShowNewer, onShowOlder }: EntrySummaryPr
             </>
           )}
         </View>
-        <AppText variant="caption" tone="secondary" isTabular>
+        <AppText variant="caption" tone="secondary">
           {formatTiltLabel(entry.angleDeg)}
         </AppText>
         {isAdjusted(entry) && (
-          <AppText variant="caption" tone="secondary" isTabular>
+          <AppText variant="caption" tone="secondary">
             {formatAdjustment(entry.detectedAngleDeg)}
           </AppText>
         )}

@@ -8,7 +8,12 @@ import { getNoteLength, limitNoteEdit, MAX_NOTE_LENGTH } from '@/domain/note';
 import { colors, typeScale } from '@/theme/tokens';
 
 const INPUT_STYLE = { ...typeScale.body, backgroundColor: colors.transparent };
-const CONTENT_STYLE = { minHeight: 80, maxHeight: 128, paddingTop: 4, paddingBottom: 4 };
+const CONTENT_STYLE = {
+  minHeight: 3 * typeScale.body.lineHeight,
+  maxHeight: 5 * typeScale.body.lineHeight,
+  paddingTop: 0,
+  paddingBottom: 0,
+};
 
 interface NoteFieldProps {
   note: string;
@@ -19,7 +24,7 @@ interface NoteFieldProps {
 export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): ReactElement {
   const noteLength = getNoteLength(note);
   return (
-    <Card className="py-3">
+    <Card className="gap-1 py-3">
       <AppText variant="caption" tone="secondary" className="px-4" aria-hidden>
         Note
       </AppText>

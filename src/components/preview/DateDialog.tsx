@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import { AppDialog } from '@/components/common/AppDialog';
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { DialogFrame } from '@/components/common/DialogFrame';
 import { getEntryYear, parseEntryDate, toEntryDate } from '@/domain/entryDate';
+import { useDialogBounds } from '@/hooks/useDialogBounds';
+import { useViewport } from '@/hooks/useViewport';
+import { calendarTheme } from '@/theme/paperTheme';
 
 // Month names follow the device, like every other date. Button labels stay in English.
 const { locale } = new Intl.DateTimeFormat().resolvedOptions();
 registerTranslation(locale, en);
 
 const FIRST_SELECTABLE_YEAR = 1900;
+/** The library's fixed height for a month that spans six weeks. */
+const CALENDAR_HEIGHT_PT = 432;
+const TITLE_AND_BUTTONS_HEIGHT_PT = 104;
+const LANDSCAPE_WIDTH_PT = 600;
 
 interface DateDialogProps {
   isVisible: boolean;
@@ -27,29 +36,53 @@ export function DateDialog({
   onSelect,
   onDismiss,
 }: DateDialogProps): ReactElement {
+  const { isLandscape } = useViewport();
+  const freeHeight = useDialogBounds().height - (isLandscape ? 0 : TITLE_AND_BUTTONS_HEIGHT_PT);
+  // The calendar holds a list of years, which cannot be nested in a scroll view, so it shrinks.
+  const scale = Math.min(1, freeHeight / CALENDAR_HEIGHT_PT);
+
   return (
-    <AppDialog
+    <DialogFrame
       isVisible={isVisible}
-      title="Choose a date"
       onDismiss={onDismiss}
-      actions={
-        <>
+      maxWidth={isLandscape ? LANDSCAPE_WIDTH_PT : undefined}
+    >
+      <AppText
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={1.2}
+        className={`px-6 pt-5 ${isLandscape ? 'absolute' : ''}`}
+      >
+        Choose a date
+      </AppText>
+      <View className={isLandscape ? 'flex-row-reverse items-end' : ''}>
+        <View
+          testID="date-calendar"
+          className="grow px-1"
+          style={{
+            height: CALENDAR_HEIGHT_PT,
+            marginVertical: (CALENDAR_HEIGHT_PT * (scale - 1)) / 2,
+            transform: [{ scale }],
+          }}
+        >
+          <ThemeProvider theme={calendarTheme}>
+            <Calendar
+              mode="single"
+              locale={locale}
+              startWeekOnMonday
+              date={parseEntryDate(entryDate)}
+              validRange={{ endDate: parseEntryDate(today) }}
+              startYear={FIRST_SELECTABLE_YEAR}
+              endYear={getEntryYear(today)}
+              onChange={({ date }) => date && onSelect(toEntryDate(date))}
+            />
+          </ThemeProvider>
+        </View>
+        <View className="flex-row justify-end gap-1 px-3 pb-2">
           <Button variant="text" label="Close" onPress={onDismiss} />
           <Button variant="accent" label="Today" onPress={() => onSelect(today)} />
-        </>
-      }
-    >
-      <View testID="date-calendar" className="-mx-5 -my-3 h-[440px]">
-        <Calendar
-          mode="single"
-          locale={locale}
-          date={parseEntryDate(entryDate)}
-          validRange={{ endDate: parseEntryDate(today) }}
-          startYear={FIRST_SELECTABLE_YEAR}
-          endYear={getEntryYear(today)}
-          onChange={({ date }) => date && onSelect(toEntryDate(date))}
-        />
+        </View>
       </View>
-    </AppDialog>
+    </DialogFrame>
   );
 }

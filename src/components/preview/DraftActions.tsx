@@ -9,23 +9,31 @@ import { ScreenFooter } from '@/components/common/ScreenFooter';
 import type { Analysis, DraftPhoto } from '@/domain/draft';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
-import { useSaveEntry } from '@/hooks/useSaveEntry';
 import { useViewport } from '@/hooks/useViewport';
 
 import { FAILURE_TEXT } from './failureText';
 
 const RETRYABLE_STATUSES: Analysis['status'][] = ['error', 'timeout', 'storageFull'];
 
+/** On a shorter screen, two rows of buttons would push the note out of view. */
+const MIN_STACKED_VIEWPORT_HEIGHT = 700;
+
 interface DraftActionsProps {
   entryDate: string;
   photo: DraftPhoto;
+  isSaving: boolean;
+  onSave: () => void;
 }
 
-export function DraftActions({ entryDate, photo }: DraftActionsProps): ReactElement {
+export function DraftActions({
+  entryDate,
+  photo,
+  isSaving,
+  onSave,
+}: DraftActionsProps): ReactElement {
   const context = useAppContext();
-  const { isLandscape } = useViewport();
+  const isSingleRow = useViewport().height < MIN_STACKED_VIEWPORT_HEIGHT;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { isSaving, startSave } = useSaveEntry();
   const { runTask } = useAsyncTask(FAILURE_TEXT.unreadable.title);
   const { status } = photo.analysis;
   const canSave = status === 'measured';
@@ -49,10 +57,10 @@ export function DraftActions({ entryDate, photo }: DraftActionsProps): ReactElem
   }
   return (
     <ScreenFooter>
-      <View className={`gap-2 ${isLandscape ? 'flex-row-reverse items-center' : ''}`}>
+      <View className={`gap-2 ${isSingleRow ? 'flex-row-reverse items-center' : ''}`}>
         <View className="grow">
           {canSave ? (
-            <Button label="Save" isLoading={isSaving} onPress={startSave} />
+            <Button label="Save" isLoading={isSaving} onPress={onSave} />
           ) : (
             <Button label="Try again" onPress={() => analyzePhoto(context, photo)} />
           )}

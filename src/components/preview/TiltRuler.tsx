@@ -83,7 +83,7 @@ export function TiltRuler({ measurement, onChange }: TiltRulerProps): ReactEleme
       </View>
       {isAdjusted(measurement) && (
         <View className="flex-row items-center border-t border-border pl-4 pr-1">
-          <AppText variant="caption" tone="secondary" isTabular className="flex-1">
+          <AppText variant="caption" tone="secondary" className="flex-1">
             {formatAdjustment(detectedAngleDeg)}
           </AppText>
           <Button variant="accent" label="Reset" onPress={() => onChange(detectedAngleDeg)} />

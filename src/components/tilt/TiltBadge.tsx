@@ -22,7 +22,7 @@ export function TiltBadge({ angleDeg }: TiltBadgeProps): ReactElement {
         style={{ minHeight: height, paddingHorizontal: padding, gap }}
       >
         <DirectionIcon direction={getDirection(angleDeg)} size={iconSize} />
-        <AppText variant="captionStrong" isTabular className="shrink">
+        <AppText variant="captionStrong" className="shrink">
           {formatTiltLabel(angleDeg)}
         </AppText>
       </View>

@@ -8,11 +8,12 @@ import { colors, layout, radii } from '@/theme/tokens';
 
 const FIELD_STYLE = {
   flex: 1,
+  height: layout.touchTarget,
   borderRadius: radii.control,
   borderWidth: 1,
   borderColor: colors.border,
 };
-const INPUT_STYLE = { minHeight: layout.touchTarget, paddingLeft: 0 };
+const INPUT_STYLE = { minHeight: 0, paddingVertical: 0, paddingLeft: 0 };
 
 interface SearchHeaderProps {
   query: string;

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { useDialogBounds } from '@/hooks/useDialogBounds';
+import { colors, radii } from '@/theme/tokens';
+
+const DIALOG_STYLE = {
+  alignSelf: 'center',
+  marginHorizontal: 0,
+  marginVertical: 0,
+  borderRadius: radii.card,
+  borderWidth: 1,
+  borderColor: colors.border,
+} as const;
+
+/** Paper gives a dialog's first child a top margin. */
+const CONTENT_STYLE = { marginTop: 0, flexShrink: 1 };
+
+export interface DialogFrameProps {
+  isVisible: boolean;
+  /** Called for a tap outside the dialog and for Android's Back. */
+  onDismiss: () => void;
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+export function DialogFrame({
+  isVisible,
+  onDismiss,
+  maxWidth = 400,
+  children,
+}: DialogFrameProps): ReactElement {
+  const bounds = useDialogBounds();
+  const sizeStyle = { width: Math.min(maxWidth, bounds.width), maxHeight: bounds.height };
+  return (
+    <Portal>
+      <Dialog visible={isVisible} onDismiss={onDismiss} style={[DIALOG_STYLE, sizeStyle]}>
+        <View style={CONTENT_STYLE}>{children}</View>
+      </Dialog>
+    </Portal>
+  );
+}
