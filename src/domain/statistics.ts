@@ -1,5 +1,6 @@
 import type { Entry } from './entry';
 import { getDayNumber } from './entryDate';
+import { getMedian } from './median';
 import { getDirection, roundAngleDeg } from './tilt';
 
 export const MIN_LEAN_ENTRY_COUNT = 7;
@@ -11,21 +12,18 @@ export type Lean =
   | { type: 'balanced' }
   | { type: 'leaning'; angleDeg: number };
 
-/** Returns null for no values. The median, because one steep photo must not shift the result. */
-function getMedian(values: number[]): number | null {
-  const sorted = Float64Array.from(values).sort();
-  const lower = sorted[Math.floor((sorted.length - 1) / 2)];
-  const upper = sorted[Math.floor(sorted.length / 2)];
-  return lower === undefined || upper === undefined ? null : roundAngleDeg((lower + upper) / 2);
+/** The median, because one steep photo must not shift the result. Null for no values. */
+function getMedianDeg(anglesDeg: number[]): number | null {
+  return anglesDeg.length > 0 ? roundAngleDeg(getMedian(anglesDeg)) : null;
 }
 
 /** Returns the median distance from level, in degrees. */
 export function getTypicalTilt(entries: Entry[]): number | null {
-  return getMedian(entries.map(({ angleDeg }) => Math.abs(angleDeg)));
+  return getMedianDeg(entries.map(({ angleDeg }) => Math.abs(angleDeg)));
 }
 
 export function getMedianAngle(entries: Entry[]): number | null {
-  return getMedian(entries.map(({ angleDeg }) => angleDeg));
+  return getMedianDeg(entries.map(({ angleDeg }) => angleDeg));
 }
 
 export function countByDirection(entries: Entry[]): Record<Entry['direction'], number> {

@@ -21,10 +21,15 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Launches the real routes on `services` and waits until launch maintenance has run. */
-export async function renderApp(services = createTestServices(), initialUrl = '/') {
+/** Starts the real routes on `services`. */
+export function mountApp(services, initialUrl = '/') {
   const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
   renderRouter('./app', { wrapper, initialUrl });
+}
+
+/** Launches the app and waits until launch maintenance has run. */
+export async function renderApp(services = createTestServices(), initialUrl = '/') {
+  mountApp(services, initialUrl);
   await advanceTime();
   await advanceTime(1000);
   return services;
