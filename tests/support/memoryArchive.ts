@@ -3,10 +3,14 @@ import { getFileName } from '@/domain/storagePaths';
 /** Stands for the directory to which iOS copies a picked file. */
 const INBOX_DIRECTORY = 'Inbox';
 const PICKER_COPY_PATH = `${INBOX_DIRECTORY}/backup.zip`;
+const CONTENT_URI = 'content://documents/backup.zip';
 
 /** An `ArchiveService` on the `FileService` `cache`. */
 export function createMemoryArchive(cache) {
+  let pickedBytes;
   const archive = {
+    /** True as on iOS. False as on Android, whose picker returns the user's own file. */
+    copiesPickedFile: true,
     /** The bytes of the files that the user chooses next. Without one, the user cancels. */
     selections: [],
     /** Null makes the user cancel the directory picker. */
@@ -15,12 +19,16 @@ export function createMemoryArchive(cache) {
     savedFiles: new Map(),
     pickDirectory: async () => archive.directoryUri,
     async pickArchive() {
-      const bytes = archive.selections.shift();
-      if (!bytes) return null;
-      await cache.writeBytes(PICKER_COPY_PATH, bytes);
+      pickedBytes = archive.selections.shift();
+      if (!pickedBytes) return null;
+      if (!archive.copiesPickedFile) return { uri: CONTENT_URI, transferBytes: pickedBytes.length };
+      await cache.writeBytes(PICKER_COPY_PATH, pickedBytes);
       return { uri: cache.getUri(PICKER_COPY_PATH), transferBytes: 0 };
     },
-    transferToCache: (_pickedUri, path) => cache.moveFile(PICKER_COPY_PATH, path),
+    transferToCache: (pickedUri, path) =>
+      pickedUri === CONTENT_URI
+        ? cache.writeBytes(path, pickedBytes)
+        : cache.moveFile(PICKER_COPY_PATH, path),
     async moveToDirectory(path) {
       archive.savedFiles.set(getFileName(path), await cache.readBytes(path));
       await cache.deleteFile(path);

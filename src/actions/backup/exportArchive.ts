@@ -5,7 +5,7 @@ import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';
 import { yieldToEventLoop } from '../yieldToEventLoop';
-import { assertAvailableSpace, type TransferOptions } from './transfer';
+import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
 import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 
 /** Covers the zip headers and the manifest record of one source. */
@@ -14,7 +14,8 @@ const OVERHEAD_BYTES_PER_SOURCE = 2000;
 interface ArchiveContent<Source> {
   fileNamePrefix: string;
   sources: Source[];
-  totalBytes: number;
+  /** The directory that holds the sources' files, for the free-space check. */
+  sourceDirectory: string;
   addSource(zip: ZipWriter, source: Source): Promise<void>;
   /** Runs after the last source. */
   addManifest?(zip: ZipWriter): Promise<void>;
@@ -52,15 +53,16 @@ export async function exportArchive<Source>(
   content: ArchiveContent<Source>,
   options: TransferOptions,
 ): Promise<string | null> {
-  const { archive, cache } = context.services;
-  const { fileNamePrefix, sources, totalBytes } = content;
-  assertAvailableSpace(context, totalBytes + sources.length * OVERHEAD_BYTES_PER_SOURCE);
-  const directoryUri = await archive.pickDirectory();
-  if (directoryUri === null) return null;
-
+  const { archive, cache, files } = context.services;
+  const { fileNamePrefix, sources, sourceDirectory } = content;
   const fileName = `${fileNamePrefix}-${lightFormat(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
   try {
+    const sourceBytes = await files.getDirectoryBytes(sourceDirectory);
+    assertAvailableSpace(context, sourceBytes + sources.length * OVERHEAD_BYTES_PER_SOURCE);
+    const directoryUri = await archive.pickDirectory();
+    if (directoryUri === null) return null;
+
     return await runJournalWrite(context, async () => {
       await writeArchive(context, path, content, options);
       if (options.signal.aborted) return null;
@@ -68,6 +70,8 @@ export async function exportArchive<Source>(
       await archive.moveToDirectory(path, directoryUri);
       return fileName;
     });
+  } catch (error) {
+    throw classifyTransferError(context, error);
   } finally {
     // The next launch empties the directory if this fails.
     await Promise.allSettled([cache.deleteFile(path)]);

@@ -45,7 +45,7 @@ export async function exportBackup(
     {
       fileNamePrefix: 'Evenline-backup',
       sources: context.stores.entries.getState().entries,
-      totalBytes: await context.services.files.getDirectoryBytes(PHOTO_DIRECTORY),
+      sourceDirectory: PHOTO_DIRECTORY,
       async addSource(zip, entry) {
         records.push(toBackupRecord(entry, await addPhoto(context, zip, entry)));
       },

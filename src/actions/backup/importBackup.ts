@@ -8,10 +8,9 @@ import {
 import { EXPORT_DIRECTORY, PHOTO_DIRECTORY } from '@/domain/storagePaths';
 
 import type { AppContext } from '../context';
-import { runJournalWrite } from '../journalWrite';
 import { applyMerge } from './applyMerge';
 import { type Backup, readBackup } from './readBackup';
-import { assertAvailableSpace, type TransferOptions } from './transfer';
+import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
 
 /** Covers the thumbnail and the row that accompany a photo. */
 const OVERHEAD_BYTES_PER_PHOTO = 100_000;
@@ -78,16 +77,18 @@ export async function importBackup(
   options: ImportOptions,
 ): Promise<ImportReport | null> {
   const { archive, cache, device } = context.services;
-  const pickedArchive = await archive.pickArchive();
-  if (!pickedArchive) return null;
-
-  const { uri, transferBytes } = pickedArchive;
   const path = `${EXPORT_DIRECTORY}/import-${device.createId()}.zip`;
   try {
+    const pickedArchive = await archive.pickArchive();
+    if (!pickedArchive) return null;
+
+    const { uri, transferBytes } = pickedArchive;
     if (transferBytes > 0) assertAvailableSpace(context, transferBytes);
     options.onProgress({ stage: 'reading' });
-    await runJournalWrite(context, () => archive.transferToCache(uri, path));
+    await archive.transferToCache(uri, path);
     return await importCachedArchive(context, path, options);
+  } catch (error) {
+    throw classifyTransferError(context, error);
   } finally {
     // The next launch repeats a deletion that fails.
     await Promise.allSettled([cache.deleteFile(path), archive.clearPickerCopies()]);

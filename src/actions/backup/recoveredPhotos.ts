@@ -16,7 +16,7 @@ export async function exportRecoveredPhotos(
     {
       fileNamePrefix: 'Evenline-photos',
       sources: await files.listFiles(RECOVERY_DIRECTORY),
-      totalBytes: await files.getDirectoryBytes(RECOVERY_DIRECTORY),
+      sourceDirectory: RECOVERY_DIRECTORY,
       async addSource(zip, path) {
         await zip.addStoredItem(getFileName(path), await files.readBytes(path));
       },

@@ -1,6 +1,7 @@
-import { InsufficientSpaceError } from '@/domain/backupErrors';
+import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backupErrors';
 
 import type { AppContext } from '../context';
+import { classifyWriteError } from '../journalWrite';
 
 /** Stays free, so that a transfer leaves room for the database and the next entry. */
 const RESERVED_BYTES = 32_000_000;
@@ -21,4 +22,11 @@ export function assertAvailableSpace({ services }: AppContext, requiredBytes: nu
   if (availableBytes === null) return;
   const missingBytes = requiredBytes + RESERVED_BYTES - availableBytes;
   if (missingBytes > 0) throw new InsufficientSpaceError(missingBytes);
+}
+
+/** Call it before the temporary archive is deleted, while a full disk is still full. */
+export function classifyTransferError(context: AppContext, error: unknown): unknown {
+  const hasKnownCause =
+    error instanceof InsufficientSpaceError || error instanceof InvalidBackupError;
+  return hasKnownCause ? error : classifyWriteError(context, error);
 }

@@ -1,0 +1,178 @@
+import { expect, test } from '@playwright/test';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { chooseBackup, deleteAllEntries, downloadBackup } from '../support/backup';
+import { getButton, getVisibleText, openPreview } from '../support/preview';
+import { captureState } from './captureState';
+
+const SETTINGS_URL = '/settings?purchased=monthly&entryCount=6';
+
+async function captureText(page, name, expectedText) {
+  const text = getVisibleText(page, expectedText);
+  await expect(text).toBeVisible();
+  await captureState(page, name, () => text.scrollIntoViewIfNeeded());
+}
+
+/** Suspends a transfer when its dialog reads `progressText`, until `window.resumeTransfer`. */
+function suspendTransfer(page, progressText) {
+  return page.evaluate((text) => {
+    const startTimer = window.setTimeout;
+    const suspendedCallbacks = [];
+    window.setTimeout = (callback, delayMs, ...parameters) => {
+      const runOrSuspend = () =>
+        window.setTimeout !== startTimer && document.body.innerText.includes(text)
+          ? suspendedCallbacks.push(callback)
+          : callback();
+      // The longer delay lets React render each step first.
+      return delayMs === 0
+        ? startTimer(runOrSuspend, 300)
+        : startTimer(callback, delayMs, ...parameters);
+    };
+    window.resumeTransfer = () => {
+      window.setTimeout = startTimer;
+      for (const callback of suspendedCallbacks) callback();
+    };
+  }, progressText);
+}
+
+/** Moves the first `photoCount` photos to the recovery directory. Takes effect at the next load. */
+function movePhotosToRecovery(page, photoCount) {
+  return page.evaluate(async (count) => {
+    const awaitResult = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const database = await awaitResult(indexedDB.open('evenline-documents'));
+    const store = database.transaction('files', 'readwrite').objectStore('files');
+    for (const path of await awaitResult(
+      store.getAllKeys(IDBKeyRange.lowerBound('photos/'), count),
+    )) {
+      store.put(await awaitResult(store.get(path)), path.replace('photos/', 'recovery/'));
+      store.delete(path);
+    }
+    await new Promise((resolve) => store.transaction.addEventListener('complete', resolve));
+  }, photoCount);
+}
+
+function editManifest(zipBytes, mutateManifest) {
+  const items = unzipSync(zipBytes);
+  const manifest = JSON.parse(strFromU8(items['journal.json']));
+  mutateManifest(manifest);
+  return zipSync({ ...items, 'journal.json': strToU8(JSON.stringify(manifest)) });
+}
+
+test('backup-export', async ({ page }) => {
+  await openPreview(page, SETTINGS_URL);
+  await captureText(page, 'backup-none', /^Export one to keep/);
+  await suspendTransfer(page, '2 of 6');
+  await getButton(page, 'Export backup').click();
+  await captureText(page, 'backup-exporting', '2 of 6');
+  await page.evaluate(() => window.resumeTransfer());
+  await captureText(page, 'backup-saved', 'Backup saved');
+  await getButton(page, 'OK').click();
+  await captureText(page, 'backup-recent', 'Last backup: today');
+
+  await page.evaluate(() => {
+    const lastBackupAt = Date.now() - 45 * 24 * 60 * 60 * 1000;
+    localStorage.settings = JSON.stringify({ ...JSON.parse(localStorage.settings), lastBackupAt });
+  });
+  await openPreview(page, SETTINGS_URL);
+  await captureText(page, 'backup-old', /over a month ago/);
+
+  // The stand-in's move ends with a deletion, whose transaction this keeps from reporting.
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.delete = function () {
+      Object.defineProperty(this, 'transaction', { value: {} });
+    };
+  });
+  await getButton(page, 'Export backup').click();
+  await captureText(page, 'backup-saving', 'Saving to your folder…');
+});
+
+test('backup-merge', async ({ page }) => {
+  await openPreview(page, SETTINGS_URL);
+  const zipBytes = editManifest(await downloadBackup(page), ({ entries }) => {
+    entries[1].updatedAt += 1;
+    entries[2].id = crypto.randomUUID();
+    Object.assign(entries[3], { id: crypto.randomUUID(), photo: null });
+    entries[4].entryDate = 'invalid';
+  });
+  await movePhotosToRecovery(page, 1);
+  await openPreview(page, SETTINGS_URL);
+  await downloadBackup(page);
+  await captureText(page, 'backup-saved-missing-photo', 'Backup saved');
+  await getButton(page, 'OK').click();
+
+  await chooseBackup(page, zipBytes);
+  await captureText(page, 'backup-summary', 'Import this backup?');
+  await getButton(page, 'Import').click();
+  await captureText(page, 'backup-imported', 'Backup imported');
+  await getButton(page, 'OK').click();
+  await chooseBackup(page, zipBytes);
+  await captureText(page, 'backup-unchanged', 'Nothing to import');
+});
+
+test('backup-cancel', async ({ page }) => {
+  await openPreview(page, SETTINGS_URL);
+  const zipBytes = await downloadBackup(page);
+  await getButton(page, 'OK').click();
+  await deleteAllEntries(page);
+  await captureText(page, 'backup-empty', 'Last backup: today');
+
+  await suspendTransfer(page, '4 of 6');
+  await chooseBackup(page, zipBytes);
+  await getButton(page, 'Import').click();
+  await captureText(page, 'backup-importing', '4 of 6');
+  await getButton(page, 'Cancel').click();
+  await captureText(page, 'backup-cancelling', 'Cancelling…');
+  await page.evaluate(() => window.resumeTransfer());
+  await captureText(page, 'backup-stopped', 'Import stopped');
+});
+
+test('backup-refused', async ({ page }) => {
+  await openPreview(page, SETTINGS_URL);
+  const zipBytes = await downloadBackup(page);
+  const setFields = (fields) =>
+    editManifest(zipBytes, (manifest) => Object.assign(manifest, fields));
+  const encryptedBytes = Buffer.from(zipBytes);
+  encryptedBytes[encryptedBytes.lastIndexOf('PK\x01\x02') + 8] |= 1;
+
+  for (const [name, bytes, expectedTitle] of [
+    ['foreign', strToU8('Not a zip'), /isn't an Evenline backup/],
+    ['damaged', zipBytes.subarray(0, 1000), /incomplete or damaged/],
+    ['newer', setFields({ version: 2 }), /newer Evenline/],
+    ['too-large', setFields({ entries: Array(50_001).fill(0) }), /too large/],
+    ['unsupported', encryptedBytes, /can't be opened/],
+  ]) {
+    await getButton(page, 'OK').click();
+    await chooseBackup(page, bytes);
+    await captureText(page, `backup-${name}`, expectedTitle);
+  }
+});
+
+test('backup-failure', async ({ page }) => {
+  await openPreview(page, SETTINGS_URL);
+  // The stand-in reads the picked file with fetch.
+  await page.evaluate(() => {
+    window.fetch = () => new Promise((_resolve, reject) => (window.rejectRead = reject));
+  });
+  await chooseBackup(page, strToU8('PK'));
+  await captureText(page, 'backup-reading', 'Reading backup…');
+  await page.evaluate(() => window.rejectRead(new Error('EIO')));
+  await captureText(page, 'backup-failed', "The import didn't finish");
+
+  await openPreview(page, `${SETTINGS_URL}&storage=full`);
+  await getButton(page, 'Export backup').click();
+  await captureText(page, 'backup-storage-full', 'Not enough storage');
+});
+
+test('backup-recovery', async ({ page }) => {
+  await openPreview(page, SETTINGS_URL);
+  await movePhotosToRecovery(page, 6);
+  await deleteAllEntries(page);
+  await openPreview(page, '/');
+  await captureText(page, 'backup-recovery', '6 photos recovered');
+  await getButton(page, 'Export photos').click();
+  await captureText(page, 'backup-recovery-saved', 'Photos saved');
+  await getButton(page, 'OK').click();
+  await getButton(page, 'Delete').click();
+  await captureText(page, 'backup-recovery-delete', 'Delete 6 recovered photos?');
+});

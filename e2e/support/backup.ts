@@ -1,0 +1,22 @@
+import { readFile } from 'node:fs/promises';
+
+import { chooseFile, getButton } from './preview';
+
+/** Presses Export backup, and returns the bytes of the download. The report stays open. */
+export async function downloadBackup(page) {
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Export backup').click();
+  return readFile(await (await download).path());
+}
+
+export function chooseBackup(page, zipBytes) {
+  const file = { name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from(zipBytes) };
+  return chooseFile(page, file, 'Import backup');
+}
+
+export async function deleteAllEntries(page) {
+  for (const name of ['Delete all entries', 'Continue', 'Delete all']) {
+    await getButton(page, name).click();
+  }
+  await page.getByText('Journal · No entries').waitFor();
+}
