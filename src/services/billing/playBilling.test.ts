@@ -105,6 +105,17 @@ describe('purchase', () => {
     });
   });
 
+  test('replaces a suspended subscription', async () => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly, { isSuspended: true }));
+
+    await billing.purchase(PRODUCT_IDS.annual);
+
+    expect(client.launchBillingFlow.mock.lastCall?.[0].replacedSubscription).toEqual({
+      productId: PRODUCT_IDS.monthly,
+      purchaseToken: 'token',
+    });
+  });
+
   test('buys the lifetime product without an offer or a replacement', async () => {
     setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
 
@@ -133,6 +144,15 @@ describe('purchase', () => {
     client.acknowledgePurchase.mockRejectedValue(new Error('NETWORK_ERROR'));
 
     expect((await billing.purchase(PRODUCT_IDS.annual)).status).toBe('purchased');
+  });
+
+  test('grants a purchase when the trial record is unreadable', async () => {
+    setFlowPurchase(createPurchase(PRODUCT_IDS.lifetime));
+    const getItem = jest.fn().mockRejectedValue(new Error('SQLITE_CORRUPT'));
+    const storage = { getItem, setItem: jest.fn() };
+    billing = createPlayBilling({ client, storage, openUrl: jest.fn() });
+
+    expect((await billing.purchase(PRODUCT_IDS.lifetime)).status).toBe('purchased');
   });
 
   test('reports a pending purchase without acknowledging it', async () => {

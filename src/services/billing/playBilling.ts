@@ -37,7 +37,9 @@ export function createPlayBilling({ client, storage, openUrl }: Dependencies): B
   }
 
   async function readTrialEnd(playPurchase: PlayPurchase): Promise<number | null> {
-    const trialEndsAt = Number(await storage.getItem(getTrialStorageKey(playPurchase)));
+    // A storage error must not reject a purchase that Play has already charged.
+    const storedValue = await storage.getItem(getTrialStorageKey(playPurchase)).catch(() => null);
+    const trialEndsAt = Number(storedValue);
     return trialEndsAt > playPurchase.purchaseTime ? trialEndsAt : null;
   }
 
