@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { selectionAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
 
 export interface DeviceInfo {
   appVersion: string;
@@ -25,7 +26,8 @@ export function createDeviceService(): DeviceService {
   return {
     getInfo: () => ({
       appVersion: Constants.expoConfig?.version ?? UNKNOWN_VALUE,
-      osName: Device.osName ?? UNKNOWN_VALUE,
+      // On some Android devices `Device.osName` is a build fingerprint.
+      osName: Platform.OS === 'android' ? 'Android' : (Device.osName ?? UNKNOWN_VALUE),
       osVersion: Device.osVersion ?? UNKNOWN_VALUE,
       modelName: Device.modelName ?? UNKNOWN_VALUE,
       supportAddress: Constants.expoConfig?.extra?.supportAddress,
