@@ -20,6 +20,7 @@ export function deleteAllEntries(context: AppContext): Promise<void> {
     await Promise.allSettled([
       deleteImageDirectories(context),
       context.services.cache.deleteDirectory(EXPORT_DIRECTORY),
+      context.services.archive.clearPickerCopies(),
     ]);
   });
 }

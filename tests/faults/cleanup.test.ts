@@ -1,4 +1,5 @@
 import { createAppContext } from '@/actions/context';
+import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteOrphans } from '@/actions/launch/deleteOrphans';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
 import { rebuildMissingThumbnails } from '@/actions/rebuildThumbnails';
@@ -83,6 +84,20 @@ describe('orphan cleanup', () => {
   });
 });
 
+test.each([
+  ['launch maintenance', runMaintenance],
+  ['Delete all', deleteAllEntries],
+])("%s deletes temporary archives and the file picker's copy", async (_name, runAction) => {
+  const { context, services } = await launchJournal([]);
+  await services.cache.writeBytes('exports/backup.zip', new Uint8Array(1));
+  services.archive.selections.push(new Uint8Array(1));
+  await services.archive.pickArchive();
+
+  await runAction(context);
+
+  expect(listAllFiles(services)).toEqual([]);
+});
+
 describe.each(FAULT_KINDS)('%s at every step', (kind) => {
   test('of a launch loses no entry', async () => {
     const stepNames = await runAtEveryStep(kind, async (fault) => {
@@ -112,7 +127,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
     expect(stepNames).toContainEqual(expect.stringMatching(/^files\.moveFile photos/));
   });
 
-  test('of a thumbnail rebuild is made up for by the next launch', async () => {
+  test('of a thumbnail rebuild is repaired by the next launch', async () => {
     const stepNames = await runAtEveryStep(kind, async (fault) => {
       const appProcess = await launchJournal();
       await appProcess.services.files.deleteFile(getEntries(appProcess)[0].thumbPath);

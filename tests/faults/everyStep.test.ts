@@ -8,8 +8,8 @@ import { StorageFullError } from '@/domain/errors';
 import { expectConsistentJournal } from '../support/appProcess';
 import { FAULT_KINDS, runAtEveryStep } from '../support/faults';
 import {
+  cacheFirstDetection,
   choosePhoto,
-  getDraft,
   getEntries,
   launchJournal,
   launchWithDraft,
@@ -20,6 +20,8 @@ import {
 
 const INITIAL_NOTES = ['First', 'Second'];
 const SAVED_NOTES = ['Draft', ...INITIAL_NOTES];
+
+beforeAll(cacheFirstDetection);
 
 /** The background write of this draft's photo failed, so Save has to encode and write it. */
 async function launchWithUnstoredDraft() {

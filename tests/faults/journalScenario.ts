@@ -7,9 +7,19 @@ import { createPhoto, storeEntries } from '../support/journal';
 
 const PHOTO_SIZE = { width: 240, height: 180 };
 
-/** A small photo, because a test analyses it once for every step. */
+/** A small photo, because a test encodes it once for every step. */
 export function createSmallPhoto(sceneOptions = {}) {
   return createPhoto({ ...PHOTO_SIZE, ...sceneOptions });
+}
+
+/** Runs the detector only once, for a test file that picks one photo hundreds of times. */
+export function cacheFirstDetection() {
+  const detectionModule = jest.requireActual('@/detection/detectHorizon');
+  const { detectHorizon } = detectionModule;
+  let result;
+  jest
+    .spyOn(detectionModule, 'detectHorizon')
+    .mockImplementation((...parameters) => (result ??= detectHorizon(...parameters)));
 }
 
 /** Returns the services of a phone on the lifetime plan, with one entry for each of `notes`. */

@@ -29,9 +29,10 @@ export async function launchApp(context: AppContext): Promise<void> {
 
 /** Runs once the journal is ready. Never rejects: the next launch repeats a step that failed. */
 export async function runMaintenance(context: AppContext): Promise<void> {
-  const { cache, images } = context.services;
+  const { archive, cache, images } = context.services;
   await Promise.allSettled([
     cache.deleteDirectory(EXPORT_DIRECTORY),
+    archive.clearPickerCopies(),
     images.clearDecoderCache(),
     deleteOrphans(context),
     rebuildMissingThumbnails(context),
