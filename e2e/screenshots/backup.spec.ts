@@ -23,8 +23,8 @@ function suspendTransfer(page, progressText) {
         window.setTimeout !== startTimer && document.body.innerText.includes(text)
           ? suspendedCallbacks.push(callback)
           : callback();
-      // The longer delay lets React render each step first.
-      return delayMs === 0
+      // `yieldToEventLoop` passes a promise's resolver. The longer delay lets React render first.
+      return delayMs === 0 && String(callback).includes('[native code]')
         ? startTimer(runOrSuspend, 300)
         : startTimer(callback, delayMs, ...parameters);
     };

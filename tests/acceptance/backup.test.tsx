@@ -49,7 +49,7 @@ describe('status', () => {
   });
 
   test('an old backup shows its date and a reminder', async () => {
-    const services = await openSettings([{}]);
+    await openSettings([{}]);
     await pressButton('Export backup');
     jest.setSystemTime(new Date(2027, 2, 1));
     await advanceTime(15_000);

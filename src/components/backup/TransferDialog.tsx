@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { TransferProgress } from '@/actions/backup/transfer';
 import { AppDialog } from '@/components/common/AppDialog';
@@ -28,7 +29,10 @@ function getDialogProps(state: TransferState): Omit<ComponentProps<typeof AppDia
         children: <ProgressContent progress={state.progress} />,
         // The system's move to the destination cannot be interrupted.
         actions: state.progress.stage !== 'saving' && (
-          <Button variant="text" label="Cancel" onPress={state.cancelTransfer} />
+          // Centred, so that a double tap on Import does not land on it.
+          <View className="mx-auto">
+            <Button variant="text" label="Cancel" onPress={state.cancelTransfer} />
+          </View>
         ),
         onDismiss: ignoreDismissal,
       };
