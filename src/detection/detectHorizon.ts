@@ -1,87 +1,76 @@
+import { createCues } from './cues';
+import { toRadians } from './math';
+import { measureImage } from './measureImage';
+import { selectCue } from './selectCue';
 import type { DetectionResult, PixelImage } from './types';
 
 export const DETECTION_TIMEOUT_MS = 10_000;
 
-const MIN_CONFIDENCE = 0.3;
-const MIN_STEP_LEVELS = 12;
-const INLIER_DISTANCE_PX = 1;
+/** Four cells: the fewest that hold sky, a skyline and ground. */
+const MIN_SIDE_PX = 32;
+const BYTES_PER_PIXEL = 4;
 
 export interface DetectionOptions {
   /** A `Date.now()` value. Defaults to `DETECTION_TIMEOUT_MS` from now. */
   deadlineMs?: number;
   /** Polled between stages. */
   isCancelled?: () => boolean;
-  /** Awaited between stages. Defaults to `setTimeout(0)`. */
+  /**
+   * Awaited between stages. Defaults to `setTimeout(0)`, since React Native's `setImmediate` is a
+   * microtask and lets no touch event through.
+   */
   yieldControl?: () => Promise<void>;
 }
 
-interface Point {
-  x: number;
-  y: number;
-}
-
-function findColumnEdges({ data, width, height }: PixelImage): Point[] {
-  const points: Point[] = [];
-  const steps = new Int32Array(height);
-  for (let x = 0; x < width; x++) {
-    let peak = 0;
-    for (let y = 1; y < height - 1; y++) {
-      const above = ((y - 1) * width + x) * 4;
-      const below = above + width * 8;
-      steps[y] =
-        Math.abs(data[above]! - data[below]!) +
-        Math.abs(data[above + 1]! - data[below + 1]!) +
-        Math.abs(data[above + 2]! - data[below + 2]!);
-      if (steps[y]! > steps[peak]!) peak = y;
-    }
-    if (steps[peak]! < MIN_STEP_LEVELS) continue;
-    const total = steps[peak - 1]! + steps[peak]! + steps[peak + 1]!;
-    points.push({ x, y: peak + (steps[peak + 1]! - steps[peak - 1]!) / total });
-  }
-  return points;
-}
-
-function findCollinearPoints(points: Point[]): Point[] {
-  let best: Point[] = [];
-  const span = points.length >> 2;
-  for (let index = 0; span > 4 && index + span < points.length; index += 4) {
-    const first = points[index]!;
-    const second = points[index + span]!;
-    const slope = (second.y - first.y) / (second.x - first.x);
-    const inliers = points.filter(
-      ({ x, y }) => Math.abs(y - first.y - slope * (x - first.x)) < INLIER_DISTANCE_PX,
-    );
-    if (inliers.length > best.length) best = inliers;
-  }
-  return best;
-}
-
-function fitSlope(points: Point[]): number {
-  const meanX = points.reduce((sum, { x }) => sum + x, 0) / points.length;
-  const covariance = points.reduce((sum, { x, y }) => sum + (x - meanX) * y, 0);
-  return covariance / points.reduce((sum, { x }) => sum + (x - meanX) ** 2, 0);
-}
-
-/** Measures the tilt of the horizon in `image`. */
+/**
+ * Measures the tilt of the horizon in `image`, which should have its `getWorkingSize`. It never
+ * rejects: a timeout, a cancellation and malformed pixel data all give the status `error`.
+ */
 export async function detectHorizon(
   image: PixelImage,
   {
     deadlineMs = Date.now() + DETECTION_TIMEOUT_MS,
-    isCancelled = (): boolean => false,
-    yieldControl = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0)),
+    isCancelled,
+    yieldControl = yieldToEventLoop,
   }: DetectionOptions = {},
 ): Promise<DetectionResult> {
-  const points = findColumnEdges(image);
-  await yieldControl();
-  if (isCancelled() || Date.now() >= deadlineMs) {
-    const message = isCancelled() ? 'Detection was cancelled' : 'Detection timed out';
+  function throwIfInterrupted(): void {
+    if (isCancelled?.()) throw new Error('Detection was cancelled');
+    if (Date.now() >= deadlineMs) throw new Error('Detection timed out');
+  }
+
+  try {
+    throwIfInterrupted();
+    validateImage(image);
+    if (Math.min(image.width, image.height) < MIN_SIDE_PX) return createNoHorizonResult();
+
+    const measurements = await measureImage(image, async () => {
+      await yieldControl();
+      throwIfInterrupted();
+    });
+    const selection = selectCue(createCues(measurements));
+    if (!selection) return createNoHorizonResult();
+
+    const { angleDeg, confidence } = selection;
+    return { status: 'ok', angleRad: toRadians(angleDeg), confidence, message: null };
+  } catch (error) {
+    const message = error instanceof Error ? error.message : String(error);
     return { status: 'error', angleRad: null, confidence: null, message };
   }
-  const inliers = findCollinearPoints(points);
-  const confidence = inliers.length / image.width;
-  const angleRad = -Math.atan(fitSlope(inliers));
-  if (confidence < MIN_CONFIDENCE || Math.abs(angleRad) > Math.PI / 4) {
-    return { status: 'none', angleRad: null, confidence: null, message: 'No clear horizon found' };
-  }
-  return { status: 'ok', angleRad, confidence, message: null };
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+function validateImage({ data, width, height }: PixelImage): void {
+  const expectedLength = width * height * BYTES_PER_PIXEL;
+  if (data.length === expectedLength) return;
+  throw new Error(
+    `image.data has ${data.length} bytes, expected ${expectedLength} for ${width}x${height} RGBA`,
+  );
+}
+
+function createNoHorizonResult(): DetectionResult {
+  return { status: 'none', angleRad: null, confidence: null, message: 'No clear horizon found' };
 }

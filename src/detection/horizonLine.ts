@@ -1,0 +1,65 @@
+import { getDirectionShare } from './directionHistogram';
+import type { EdgePoints } from './edgePoints';
+import { getLineAngleDeg, type Line } from './lineFit';
+import { type LineSupport, measureLineSupport } from './lineSupport';
+import { refineLine } from './refineLine';
+import type { Strips } from './strips';
+
+interface Candidate extends Line, LineSupport {
+  angleDeg: number;
+  /** Log-odds, up to a constant, that this line is the horizon. */
+  score: number;
+}
+
+export interface HorizonLine extends Candidate {
+  /** Total exact coverage of the other lines. Walls and documents have many straight edges. */
+  competingCoverage: number;
+}
+
+/** Rounded from a logistic ranking of the candidate lines in photos with a known horizon. */
+const RANKING_WEIGHTS = { logCoverage: 6, separation: 5, logParallelShare: 3, spread: 3 };
+/** Keeps the logarithm of a share finite. */
+const SHARE_FLOOR = 0.02;
+/** Distant waves and cloud bases lie this close to the horizon's direction. */
+const PARALLEL_BANDWIDTH_DEG = 2;
+/** Lines that stay this close across the image are the same edge. */
+const DUPLICATE_DISTANCE_PX = 1;
+
+/** Refines `houghLines` and returns the one most like a horizon, or null if none has support. */
+export function selectHorizonLine(
+  strips: Strips,
+  edgePoints: EdgePoints,
+  houghLines: Line[],
+  directionHistogram: Float64Array,
+): HorizonLine | null {
+  const candidates: Candidate[] = [];
+  for (const houghLine of houghLines) {
+    const line = refineLine(strips, edgePoints, houghLine);
+    if (candidates.some((other) => isDuplicate(line, other, strips.width))) continue;
+    const support = measureLineSupport(strips, edgePoints, line);
+    if (!support) continue;
+    const angleDeg = getLineAngleDeg(line);
+    const parallelShare = getDirectionShare(directionHistogram, angleDeg, PARALLEL_BANDWIDTH_DEG);
+    candidates.push({ ...line, ...support, angleDeg, score: scoreLine(support, parallelShare) });
+  }
+  const [best, ...others] = candidates.sort((first, second) => second.score - first.score);
+  if (!best) return null;
+  const competingCoverage = others.reduce((sum, { exactCoverage }) => sum + exactCoverage, 0);
+  return { ...best, competingCoverage };
+}
+
+function isDuplicate(first: Line, second: Line, width: number): boolean {
+  const maxDistance =
+    Math.abs(first.intercept - second.intercept) +
+    (Math.abs(first.slope - second.slope) * width) / 2;
+  return maxDistance < DUPLICATE_DISTANCE_PX;
+}
+
+function scoreLine({ coverage, separation, spread }: LineSupport, parallelShare: number): number {
+  return (
+    RANKING_WEIGHTS.logCoverage * Math.log(coverage + SHARE_FLOOR) +
+    RANKING_WEIGHTS.separation * separation +
+    RANKING_WEIGHTS.logParallelShare * Math.log(parallelShare + SHARE_FLOOR) +
+    RANKING_WEIGHTS.spread * spread
+  );
+}

@@ -1,0 +1,82 @@
+import type { Edgel } from './edgels';
+import type { Line } from './lineFit';
+import { toRadians } from './math';
+import { getStripX, type Strips } from './strips';
+
+/** Half an angle step moves the end of a 640 px line by about half a distance step. */
+const ANGLE_STEP_DEG = 0.4;
+const DISTANCE_STEP_PX = 2;
+/** Covers ±48°, so that a line just beyond the valid range is measured and not clamped. */
+const CENTER_ANGLE_BIN = 120;
+const ANGLE_BIN_COUNT = 2 * CENTER_ANGLE_BIN + 1;
+/** An edgel votes within 3° of its own direction, which is about its uncertainty. */
+const VOTE_RADIUS_BINS = 15;
+/** Two clean edgels under open sky. */
+const MIN_VOTES = 4;
+/** Leaves room for the horizon behind the rails of a pier. */
+const MAX_LINE_COUNT = 8;
+
+const ANGLES_RAD = Float64Array.from({ length: ANGLE_BIN_COUNT }, (_, bin) =>
+  toRadians((bin - CENTER_ANGLE_BIN) * ANGLE_STEP_DEG),
+);
+const SINES = ANGLES_RAD.map(Math.sin);
+const COSINES = ANGLES_RAD.map(Math.cos);
+
+interface Peak {
+  votes: number;
+  angleBin: number;
+  distanceBin: number;
+}
+
+/** Returns the strongest coarse lines through `edgels`, strongest first. */
+export function findHoughLines(strips: Strips, edgels: Edgel[]): Line[] {
+  const centerBin = Math.ceil(Math.hypot(strips.width, strips.height) / 2 / DISTANCE_STEP_PX) + 2;
+  const accumulator = castVotes(strips, edgels, centerBin);
+  const peaks = Array.from({ length: 2 * centerBin }, (_, bin) => findRowPeak(accumulator, bin));
+  return peaks
+    .filter(
+      ({ votes }, bin) =>
+        votes > MIN_VOTES &&
+        votes > (peaks[bin - 1]?.votes ?? 0) &&
+        votes >= (peaks[bin + 1]?.votes ?? 0),
+    )
+    .sort((first, second) => second.votes - first.votes)
+    .slice(0, MAX_LINE_COUNT)
+    .map(({ angleBin, distanceBin }) => ({
+      slope: -SINES[angleBin]! / COSINES[angleBin]!,
+      intercept: ((distanceBin - centerBin) * DISTANCE_STEP_PX) / COSINES[angleBin]!,
+    }));
+}
+
+/** Returns an accumulator with one row for each signed distance from the image centre. */
+function castVotes(strips: Strips, edgels: Edgel[], centerBin: number): Float32Array {
+  const accumulator = new Float32Array(2 * centerBin * ANGLE_BIN_COUNT);
+  for (const { strip, point, angleDeg } of edgels) {
+    const x = getStripX(strips, strip) / DISTANCE_STEP_PX;
+    const y = point.y / DISTANCE_STEP_PX;
+    const weight = point.saliency * (1 + point.skyVisibility);
+    const ownBin = Math.round(angleDeg / ANGLE_STEP_DEG + CENTER_ANGLE_BIN);
+    const lastBin = Math.min(ANGLE_BIN_COUNT - 1, ownBin + VOTE_RADIUS_BINS);
+    for (let bin = Math.max(0, ownBin - VOTE_RADIUS_BINS); bin <= lastBin; bin++) {
+      const distance = y * COSINES[bin]! + x * SINES[bin]! + centerBin;
+      const distanceBin = distance | 0;
+      const nextBinWeight = (distance - distanceBin) * weight;
+      const index = distanceBin * ANGLE_BIN_COUNT + bin;
+      accumulator[index]! += weight - nextBinWeight;
+      accumulator[index + ANGLE_BIN_COUNT]! += nextBinWeight;
+    }
+  }
+  return accumulator;
+}
+
+function findRowPeak(accumulator: Float32Array, distanceBin: number): Peak {
+  const offset = distanceBin * ANGLE_BIN_COUNT;
+  let votes = 0;
+  let angleBin = 0;
+  for (let bin = 0; bin < ANGLE_BIN_COUNT; bin++) {
+    if (accumulator[offset + bin]! <= votes) continue;
+    votes = accumulator[offset + bin]!;
+    angleBin = bin;
+  }
+  return { votes, angleBin, distanceBin };
+}

@@ -1,0 +1,87 @@
+import { type EdgePoints, findNearestPoint } from './edgePoints';
+import type { Line } from './lineFit';
+import { getInlierWeight } from './math';
+import { getStripX, STRIP_WIDTH_PX, type Strips } from './strips';
+
+/** The evidence for a line. Every value is about 1 for a clean horizon, and at least 0. */
+export interface LineSupport {
+  /** Share of the line's length that has a salient edge point. */
+  coverage: number;
+  /** The same, counting only sub-pixel agreement: water has it and a hillside does not. */
+  exactCoverage: number;
+  /** Horizontal spread of the points, relative to that of an unbroken line. */
+  spread: number;
+  /** Share of the edge's contrast that persists away from it. A rail or a wire has none. */
+  separation: number;
+  smoothnessAbove: number;
+}
+
+const INLIER_TOLERANCE_PX = 1.5;
+/** Position noise of an edge point on a sharp straight edge. */
+const EXACT_SIGMA_PX = 0.25;
+/** Distances at which the two sides are compared: beyond a wire, a wave and a pier. */
+const SEPARATION_DISTANCES_PX = [4, 10, 24];
+/** A line across a corner is scored as if it were this share of the image's short side. */
+const MIN_LENGTH_SHARE = 0.8;
+/** The gradient kernel finds no points this close to the top or the bottom. */
+const BORDER_PX = 4;
+
+/** Returns null when no edge point lies on `line`. */
+export function measureLineSupport(
+  strips: Strips,
+  edgePoints: EdgePoints,
+  line: Line,
+): LineSupport | null {
+  const { width, height } = strips;
+  const sums = { weight: 0, exact: 0, x: 0, xx: 0, separation: 0, smoothness: 0 };
+  let crossedStripCount = 0;
+  for (let strip = 0; strip < strips.count; strip++) {
+    const x = getStripX(strips, strip);
+    const y = line.intercept + line.slope * x;
+    if (Math.abs(y) > height / 2 - BORDER_PX) continue;
+    crossedStripCount++;
+    const point = findNearestPoint(edgePoints[strip]!, y, INLIER_TOLERANCE_PX);
+    if (!point) continue;
+    const weight = point.saliency * getInlierWeight(point.y - y, INLIER_TOLERANCE_PX);
+    const deviation = (point.y - y) / EXACT_SIGMA_PX;
+    const sideContrast = getMinSideContrast(strips, strip, Math.floor(y + height / 2));
+    sums.weight += weight;
+    sums.exact += point.saliency * Math.exp(-0.5 * deviation * deviation);
+    sums.x += weight * x;
+    sums.xx += weight * x * x;
+    sums.separation += weight * Math.min(1, sideContrast / Math.abs(point.contrast));
+    sums.smoothness += weight * point.smoothnessAbove;
+  }
+  if (sums.weight === 0) return null;
+
+  const minStripCount = (MIN_LENGTH_SHARE * Math.min(width, height)) / STRIP_WIDTH_PX;
+  const stripCount = Math.max(crossedStripCount, minStripCount);
+  const variance = Math.max(0, sums.xx / sums.weight - (sums.x / sums.weight) ** 2);
+  const uniformVariance = (stripCount * STRIP_WIDTH_PX) ** 2 / 12;
+  return {
+    coverage: sums.weight / stripCount,
+    exactCoverage: sums.exact / stripCount,
+    spread: Math.sqrt(variance / uniformVariance),
+    separation: sums.separation / sums.weight,
+    smoothnessAbove: sums.smoothness / sums.weight,
+  };
+}
+
+/** Returns the smallest mean channel difference across `row`, in 8-bit levels. */
+function getMinSideContrast(
+  { red, green, blue, height }: Strips,
+  strip: number,
+  row: number,
+): number {
+  let minDifference = Infinity;
+  for (const distance of SEPARATION_DISTANCES_PX) {
+    const above = strip * height + Math.max(0, row - distance);
+    const below = strip * height + Math.min(height - 1, row + distance);
+    const difference =
+      Math.abs(red[above]! - red[below]!) +
+      Math.abs(green[above]! - green[below]!) +
+      Math.abs(blue[above]! - blue[below]!);
+    minDifference = Math.min(minDifference, difference);
+  }
+  return minDifference / (3 * STRIP_WIDTH_PX);
+}

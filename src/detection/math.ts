@@ -1,0 +1,23 @@
+export function clamp(value: number, min: number, max: number): number {
+  if (value < min) return min;
+  return value > max ? max : value;
+}
+
+/** Returns 0 at `start`, 1 at `end`, and is linear between them and constant beyond. */
+export function getRamp(value: number, start: number, end: number): number {
+  return clamp((value - start) / (end - start), 0, 1);
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Epanechnikov kernel: 1 for a zero `residual`, falling to 0 at `tolerance`. */
+export function getInlierWeight(residual: number, tolerance: number): number {
+  const weight = 1 - (residual * residual) / (tolerance * tolerance);
+  return weight > 0 ? weight : 0;
+}

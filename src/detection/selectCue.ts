@@ -1,0 +1,42 @@
+import type { Cue, CueKind } from './cues';
+import { CUE_WEIGHTS } from './weights';
+
+export type CueWeights = Record<CueKind, Record<string, number>>;
+
+export interface Selection {
+  angleDeg: number;
+  confidence: number;
+}
+
+const MIN_CONFIDENCE = 0.3;
+const MAX_ANGLE_DEG = 45;
+/** Cues this close confirm each other. */
+const AGREEMENT_DEG = 1;
+
+/** Returns the odds that `cue` is right, against the image having no horizon. */
+export function getCueOdds({ kind, features }: Cue, weights: CueWeights): number {
+  let logOdds = 0;
+  for (const [name, weight] of Object.entries(weights[kind])) logOdds += weight * features[name]!;
+  return Math.exp(logOdds);
+}
+
+/**
+ * Returns the angle of the most probable cue, or null when there is no clear horizon. The
+ * confidence is the softmax probability of that cue and of those that agree with it.
+ */
+export function selectCue(cues: Cue[], weights: CueWeights = CUE_WEIGHTS): Selection | null {
+  const scoredCues = cues
+    .map((cue) => ({ angleDeg: cue.angleDeg, odds: getCueOdds(cue, weights) }))
+    .sort((first, second) => second.odds - first.odds);
+  const [best] = scoredCues;
+  if (!best || Math.abs(best.angleDeg) > MAX_ANGLE_DEG) return null;
+
+  let agreeingOdds = 0;
+  let totalOdds = 1;
+  for (const { angleDeg, odds } of scoredCues) {
+    if (Math.abs(angleDeg - best.angleDeg) < AGREEMENT_DEG) agreeingOdds += odds;
+    totalOdds += odds;
+  }
+  const confidence = agreeingOdds / totalOdds;
+  return confidence >= MIN_CONFIDENCE ? { angleDeg: best.angleDeg, confidence } : null;
+}
