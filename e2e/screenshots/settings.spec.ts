@@ -32,7 +32,21 @@ test('settings-trial', async ({ page }) => {
   await getButton(page, 'Upgrade').click();
   await getButton(page, 'Start free trial').click();
   await expect(getVisibleText(page, 'Free trial, active')).toBeVisible();
+  await expect(getVisibleText(page, 'Everything is unlocked')).toBeHidden();
   await captureState(page, 'settings-trial');
+});
+
+test('settings-cancelled', async ({ page }) => {
+  await openPreview(page, '/settings?purchased=monthly');
+  await expect(getVisibleText(page, 'Monthly, active')).toBeVisible();
+  // The fake store always renews, so this state comes from the cached entitlement.
+  await page.evaluate(() => {
+    const entitlement = JSON.parse(localStorage.getItem('entitlement') ?? '{}');
+    localStorage.setItem('entitlement', JSON.stringify({ ...entitlement, willRenew: false }));
+  });
+  await openPreview(page, '/settings?billingState=offline');
+  await expect(page.getByText("Won't renew")).toBeVisible();
+  await captureState(page, 'settings-cancelled');
 });
 
 test('settings-lapsed', async ({ page }) => {

@@ -48,7 +48,7 @@ function getTerms({ plan, displayPrice, freeTrial }: Product, willRenew: boolean
   }
   const trial = freeTrial ? `${formatPeriod(freeTrial)} free, then ` : '';
   const price = `${displayPrice} a ${BILLING_UNITS[plan]}`;
-  return `${trial}${price}. Renews automatically until you cancel, which you can do in Settings.`;
+  return `${trial}${price}. Renews automatically. Cancel any time in Settings.`;
 }
 
 export function createOffers(products: Product[], entitlement: Entitlement): Offer[] {

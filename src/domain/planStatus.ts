@@ -13,7 +13,7 @@ export function getPlanStatus({ tier, productId, willRenew }: Entitlement): Plan
     return {
       title: 'Free',
       description: lapsedPlan
-        ? `Your ${lapsedPlan} plan has ended. Your entries are still here.`
+        ? `Your ${lapsedPlan} plan has ended. Every entry is kept.`
         : `Up to ${FREE_ENTRY_LIMIT} entries, for as long as you like`,
     };
   }

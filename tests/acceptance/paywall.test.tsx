@@ -62,8 +62,8 @@ describe('products', () => {
   });
 
   test.each([
-    [/^Monthly/, /^7 days free, then \$1\.99 a month\. Renews automatically until you cancel/],
-    [/^Annual/, /^\$12\.99 a year\. Renews automatically until you cancel/],
+    [/^Monthly/, /^7 days free, then \$1\.99 a month\. Renews automatically\. Cancel any time/],
+    [/^Annual/, /^\$12\.99 a year\. Renews automatically\. Cancel any time/],
     [/^Lifetime/, /^One payment of \$29\.99\./],
   ])('selecting %s shows its terms', async (planName, expectedTerms) => {
     await openPaywall();

@@ -54,7 +54,7 @@ export const PRIVACY_POLICY: LegalDocument = {
 
 export const TERMS_OF_USE: LegalDocument = {
   title: 'Terms of Use',
-  summary: 'Your photos and notes belong to you.',
+  summary: 'Your journal belongs to you.',
   sections: [
     {
       heading: 'Using Evenline',

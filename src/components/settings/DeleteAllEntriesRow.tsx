@@ -39,7 +39,7 @@ export function DeleteAllEntriesRow(): ReactElement {
       <ConfirmDialog
         isVisible={confirmationStep === 'first'}
         title="Delete all entries?"
-        message="Every photo and note in your journal will be deleted. The originals in your photo library stay."
+        message="Every photo and note in your journal will be deleted. Your photo library won't change."
         confirmLabel="Continue"
         onConfirm={() => setConfirmationStep('second')}
         onCancel={closeDialog}

@@ -24,6 +24,7 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const enabledTone = isDestructive ? 'destructive' : 'foreground';
   const tone = isDisabled ? 'secondary' : enabledTone;
+  const hasChevron = !isDestructive && !isDisabled && !isLoading;
 
   return (
     <Pressable
@@ -39,9 +40,7 @@ export function SettingsRow({
         {label}
       </AppText>
       {isLoading && <ActivityIndicator color={colors.level} />}
-      {!isLoading && !isDestructive && (
-        <Icon name="chevron-right" size={20} color={colors.secondary} />
-      )}
+      {hasChevron && <Icon name="chevron-right" size={20} color={colors.secondary} />}
     </Pressable>
   );
 }
