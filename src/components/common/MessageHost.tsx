@@ -19,18 +19,20 @@ function getIconProps(type: string | undefined): { name: IconName; color: string
 
 function MessageCard({ message }: MessageComponentProps): ReactElement {
   return (
-    <View
-      role="alert"
-      className="w-full max-w-content flex-row items-center gap-3 self-center rounded-control border border-outline bg-border px-4 py-3"
-    >
-      <Icon {...getIconProps(message.type)} />
-      <View className="flex-1">
-        <AppText variant="bodyStrong">{message.message}</AppText>
-        {message.description !== undefined && (
-          <AppText variant="caption" tone="secondary">
-            {message.description}
-          </AppText>
-        )}
+    <View className="w-full max-w-content self-center px-4">
+      <View
+        role="alert"
+        className="flex-row items-center gap-3 rounded-control border border-outline bg-border px-4 py-3"
+      >
+        <Icon {...getIconProps(message.type)} />
+        <View className="flex-1">
+          <AppText variant="bodyStrong">{message.message}</AppText>
+          {message.description !== undefined && (
+            <AppText variant="caption" tone="secondary">
+              {message.description}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -40,11 +42,7 @@ function MessageCard({ message }: MessageComponentProps): ReactElement {
 export function MessageHost(): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute bottom-0 mx-4 mt-16"
-      style={{ top, left, right }}
-    >
+    <View pointerEvents="box-none" className="absolute bottom-0 mt-16" style={{ top, left, right }}>
       <FlashMessage
         position="top"
         duration={MESSAGE_DURATION_MS}
