@@ -15,7 +15,6 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   'p-timeout',
   'standard-navigation',
-  'unzipit',
 ];
 
 const sharedOptions = {

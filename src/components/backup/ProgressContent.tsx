@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -13,6 +14,9 @@ interface ProgressContentProps {
 
 /** A bar for a stage that counts its work, and otherwise a spinner. */
 export function ProgressContent({ progress }: ProgressContentProps): ReactElement {
+  // The system suspends the app when the screen locks, and a large journal takes minutes.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
   if (!progress || !('totalCount' in progress)) {
     return (
       <View className="flex-row items-center gap-3">
