@@ -12,6 +12,7 @@ const LAYERS = [
   ['app'],
   ['src/screens'],
   ['src/components', 'src/hooks'],
+  ['src/messages'],
   ['src/actions'],
   ['src/stores', 'src/services', 'src/widget'],
   ['src/rendering'],

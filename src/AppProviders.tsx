@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createAppContext } from '@/actions/context';
+import { DialogBackground } from '@/components/common/DialogBackground';
 import { MessageHost } from '@/components/common/MessageHost';
 import { AppContextProvider } from '@/hooks/useAppContext';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -32,7 +33,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
         <RootSizeContext.Provider value={rootSize}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+              <PaperProvider theme={paperTheme}>
+                <DialogBackground>{children}</DialogBackground>
+              </PaperProvider>
               <MessageHost />
             </KeyboardProvider>
           </SafeAreaProvider>

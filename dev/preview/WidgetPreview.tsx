@@ -11,7 +11,7 @@ import { createIllustrationSvg } from '@/widget/illustration';
 
 import type { MemoryWidget } from '../standIns/memoryWidget';
 
-interface Props {
+interface WidgetPreviewProps {
   widget: MemoryWidget;
 }
 
@@ -23,7 +23,7 @@ function encodeDataUri(jpegBytes: Uint8Array): string {
 }
 
 /** Shows the published snapshot in the layout of a small home-screen widget. */
-export function WidgetPreview({ widget }: Props): ReactElement {
+export function WidgetPreview({ widget }: WidgetPreviewProps): ReactElement {
   const { snapshot, images } = useStore(widget.store);
   const { direction, imagePath, label, shortLabel } = snapshot ?? LOCKED_SNAPSHOT;
   const jpegBytes = imagePath === null ? undefined : images.get(imagePath);

@@ -3,14 +3,14 @@ import { smoothStep } from './math';
 import { sampleNoise } from './noise';
 import type { SceneContext, Shader } from './types';
 
-type Ellipse = [centreX: number, centreY: number, radiusX: number, radiusY: number];
+type Ellipse = [centerX: number, centerY: number, radiusX: number, radiusY: number];
 
 /** `softness` is the fraction of the radius over which the edge fades. */
 function createEllipseShader(ellipse: Ellipse, color: Color, softness: number): Shader {
-  const [centreX, centreY, radiusX, radiusY] = ellipse;
+  const [centerX, centerY, radiusX, radiusY] = ellipse;
   return (output, x, y) => {
-    const unitX = (x - centreX) / radiusX;
-    const unitY = (y - centreY) / radiusY;
+    const unitX = (x - centerX) / radiusX;
+    const unitY = (y - centerY) / radiusY;
     const squaredRadius = unitX * unitX + unitY * unitY;
     if (squaredRadius < 1) {
       blendColor(output, color, smoothStep(1, 1 - softness, Math.sqrt(squaredRadius)));

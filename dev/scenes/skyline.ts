@@ -26,8 +26,8 @@ const QUAY_HEIGHT = 0.012;
 
 /** Coverage along one axis of a grid of windows, each `halfSize` either side of its cell's centre. */
 function getWindowCoverage(position: number, halfSize: number, pixelSize: number): number {
-  const centre = Math.round(position / WINDOW_SPACING) * WINDOW_SPACING;
-  return getCoverage(halfSize - Math.abs(position - centre), pixelSize);
+  const center = Math.round(position / WINDOW_SPACING) * WINDOW_SPACING;
+  return getCoverage(halfSize - Math.abs(position - center), pixelSize);
 }
 
 function createRowShader(context: SceneContext, row: BuildingRow, downtownX: number): Shader {
@@ -44,21 +44,21 @@ function createRowShader(context: SceneContext, row: BuildingRow, downtownX: num
   return (output, x, y) => {
     if (y > maxHeight + pixelSize) return;
     const index = Math.round((x - offsetX) / cellWidth);
-    const centreX = index * cellWidth + offsetX;
-    const density = 0.35 + 0.65 * getFalloff((centreX - downtownX) * (centreX - downtownX), 0.6);
+    const centerX = index * cellWidth + offsetX;
+    const density = 0.35 + 0.65 * getFalloff((centerX - downtownX) * (centerX - downtownX), 0.6);
     const height = maxHeight * density * (0.25 + 0.75 * hashIntegers(index, rowSeed));
     if (y > height + pixelSize) return;
     const variation = hashIntegers(index, rowSeed + 1);
-    const wallDistance = cellWidth * (0.33 + 0.15 * variation) - Math.abs(x - centreX);
+    const wallDistance = cellWidth * (0.33 + 0.15 * variation) - Math.abs(x - centerX);
 
     copyColor(wallColor, baseColor);
     scaleColor(wallColor, 1 - opacity * (0.45 - 0.3 * variation));
     blendColor(wallColor, palette.horizon, (1 - y / maxHeight) * (1 - opacity) * 0.4);
-    const column = Math.round((x - centreX) / WINDOW_SPACING);
+    const column = Math.round((x - centerX) / WINDOW_SPACING);
     const brightness = hashIntegers(index * 32 + column, rowSeed + Math.round(y / WINDOW_SPACING));
     if (brightness > 0.6 && wallDistance > 0.003 && height - y > 0.005) {
       const windowCoverage =
-        getWindowCoverage(x - centreX, 0.0024, pixelSize) * getWindowCoverage(y, 0.002, pixelSize);
+        getWindowCoverage(x - centerX, 0.0024, pixelSize) * getWindowCoverage(y, 0.002, pixelSize);
       blendColor(wallColor, WINDOW_COLOR, windowCoverage * windowOpacity * brightness);
     }
     const coverage = getCoverage(wallDistance, pixelSize) * getCoverage(height - y, pixelSize);

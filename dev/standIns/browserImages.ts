@@ -1,5 +1,5 @@
 import { UnreadableImageError } from '@/domain/errors';
-import { scaleSize, type Size } from '@/domain/photoSize';
+import { getBoundedSize, type Size } from '@/domain/photoSize';
 import type { ImageService } from '@/services/images.service';
 
 import type { PhoneConditions } from '../preview/phoneConditions';
@@ -35,7 +35,7 @@ export function createBrowserImages(conditions: PhoneConditions): ImageService {
 
       const bitmap = await loadBitmap(uri);
       return {
-        ...scaleSize(bitmap, Math.min(1, maxSidePx / Math.max(bitmap.width, bitmap.height))),
+        ...getBoundedSize(bitmap, maxSidePx),
         encodeJpeg: (size, quality) => encodeJpeg(bitmap, size, quality),
         release: () => bitmap.close(),
       };

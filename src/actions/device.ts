@@ -1,3 +1,5 @@
+import { ignoreRejection } from '@/domain/ignoreRejection';
+
 import type { AppContext } from './context';
 
 export function openSystemSettings({ services }: AppContext): Promise<void> {
@@ -6,5 +8,5 @@ export function openSystemSettings({ services }: AppContext): Promise<void> {
 
 /** Feedback only, so a device without a vibrator is not an error. */
 export function playHapticTick({ services }: AppContext): void {
-  void Promise.allSettled([services.device.playHapticTick()]);
+  void ignoreRejection(services.device.playHapticTick());
 }

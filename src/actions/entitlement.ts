@@ -18,9 +18,9 @@ import type { AppContext } from './context';
 import { readStoredValue, writeStoredValue } from './storedValues';
 
 export const ENTITLEMENT_STORAGE_KEY = 'entitlement';
-export const STORE_TIMEOUT_MS = 10_000;
+export const BILLING_TIMEOUT_MS = 10_000;
 
-const EntitlementSchema = v.pipe(
+const entitlementSchema = v.pipe(
   v.object({
     tier: v.picklist(TIERS),
     active: v.boolean(),
@@ -32,14 +32,14 @@ const EntitlementSchema = v.pipe(
   v.check(({ tier, active }) => active === (tier !== 'free')),
 );
 
-/** Resolves with null if the store rejects `query` or exceeds `STORE_TIMEOUT_MS`. */
-function queryStore<Result>(query: Promise<Result>): Promise<Result | null> {
-  return pTimeout(query, { milliseconds: STORE_TIMEOUT_MS }).catch(() => null);
+/** Resolves with null if the store rejects `query` or exceeds `BILLING_TIMEOUT_MS`. */
+function queryBilling<Result>(query: Promise<Result>): Promise<Result | null> {
+  return pTimeout(query, { milliseconds: BILLING_TIMEOUT_MS }).catch(() => null);
 }
 
 /** Resolves with null if the store is unreachable. */
 export function fetchProducts({ services }: AppContext): Promise<Product[] | null> {
-  return queryStore(services.billing.getProducts());
+  return queryBilling(services.billing.getProducts());
 }
 
 /**
@@ -47,7 +47,7 @@ export function fetchProducts({ services }: AppContext): Promise<Product[] | nul
  * left to `reconcileEntitlement`: a subscription has usually renewed since it was cached.
  */
 export async function loadEntitlement(context: AppContext): Promise<void> {
-  const cached = await readStoredValue(context, ENTITLEMENT_STORAGE_KEY, EntitlementSchema);
+  const cached = await readStoredValue(context, ENTITLEMENT_STORAGE_KEY, entitlementSchema);
   context.stores.entitlement.getState().setEntitlement(cached ?? FREE_ENTITLEMENT);
 }
 
@@ -60,7 +60,7 @@ export async function saveEntitlement(
 }
 
 async function fetchEntitlement(context: AppContext, cached: Entitlement): Promise<Entitlement> {
-  const purchases = await queryStore(context.services.billing.getActiveEntitlements());
+  const purchases = await queryBilling(context.services.billing.getActiveEntitlements());
   const now = Date.now();
   if (purchases === null) return applyOfflineGrace(cached, now);
 

@@ -1,5 +1,11 @@
+import { ignoreRejection } from '@/domain/ignoreRejection';
 import { getThumbnailSize, type Size } from '@/domain/photoSize';
-import { type ImagePaths, listImagePaths } from '@/domain/storagePaths';
+import {
+  DRAFT_DIRECTORY,
+  getFileName,
+  type ImagePaths,
+  listImagePaths,
+} from '@/domain/storagePaths';
 import { getSubsampledBound } from '@/domain/subsampling';
 import type { DecodedImage } from '@/services/images.service';
 
@@ -21,7 +27,7 @@ export async function runWithDecodedImage<Result>(
   } finally {
     image?.release();
     // The next launch clears the cache again.
-    await Promise.allSettled([services.images.clearDecoderCache()]);
+    await ignoreRejection(services.images.clearDecoderCache());
   }
 }
 
@@ -47,4 +53,20 @@ export async function moveImageFiles(
 /** Never rejects: no row refers to these files, so launch cleanup deletes any that remain. */
 export async function deleteImageFiles({ services }: AppContext, paths: ImagePaths): Promise<void> {
   await Promise.allSettled(listImagePaths(paths).map((path) => services.files.deleteFile(path)));
+}
+
+/** A partial file at `path` would never be replaced, so only a complete one is moved there. */
+export async function writeFileAtomically(
+  { services: { files } }: AppContext,
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  const temporaryPath = `${DRAFT_DIRECTORY}/${getFileName(path)}.partial`;
+  try {
+    await files.writeBytes(temporaryPath, bytes);
+    await files.moveFile(temporaryPath, path);
+  } catch (error) {
+    await ignoreRejection(files.deleteFile(temporaryPath));
+    throw error;
+  }
 }

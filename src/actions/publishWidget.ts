@@ -57,7 +57,7 @@ export function startWidgetSync(context: AppContext): () => void {
       else await publishWithoutImage(context, snapshot);
       publishedKey = key;
     } catch {
-      // A widget failure must not disturb the journal. Clearing the key retries on the next store
+      // A widget failure must not fail a save. Clearing the key retries on the next store
       // update, and every foreground updates the entitlement store.
       publishedKey = null;
     }

@@ -1,20 +1,18 @@
 import { type Entry, getPhotoSize } from '@/domain/entry';
-import { getDraftPaths, THUMBNAIL_DIRECTORY } from '@/domain/storagePaths';
+import { ignoreRejection } from '@/domain/ignoreRejection';
+import { THUMBNAIL_DIRECTORY } from '@/domain/storagePaths';
 import { selectEntry } from '@/stores/entries.store';
 
 import type { AppContext } from './context';
 import { runJournalWrite } from './journalWrite';
-import { encodeThumbnail, runWithDecodedImage } from './photoFiles';
+import { encodeThumbnail, runWithDecodedImage, writeFileAtomically } from './photoFiles';
 
 /** Creates the thumbnail from the stored photo. Call it in `runJournalWrite`. */
 export async function writeThumbnail(context: AppContext, entry: Entry): Promise<void> {
   const { files } = context.services;
   const source = { uri: files.getUri(entry.photoPath), ...getPhotoSize(entry) };
   const thumbnail = await runWithDecodedImage(context, source, encodeThumbnail);
-  // A partial file at `thumbPath` would never be rebuilt, so only a finished one moves there.
-  const temporaryPath = getDraftPaths(entry.id).thumbPath;
-  await files.writeBytes(temporaryPath, thumbnail);
-  await files.moveFile(temporaryPath, entry.thumbPath);
+  await writeFileAtomically(context, entry.thumbPath, thumbnail);
 }
 
 function rebuildThumbnail(context: AppContext, id: string): Promise<void> {
@@ -33,6 +31,6 @@ export async function rebuildMissingThumbnails(context: AppContext): Promise<voi
   const { entries } = context.stores.entries.getState();
   const existingPaths = new Set(await context.services.files.listFiles(THUMBNAIL_DIRECTORY));
   for (const { id, thumbPath } of entries) {
-    if (!existingPaths.has(thumbPath)) await Promise.allSettled([rebuildThumbnail(context, id)]);
+    if (!existingPaths.has(thumbPath)) await ignoreRejection(rebuildThumbnail(context, id));
   }
 }

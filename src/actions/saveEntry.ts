@@ -1,5 +1,6 @@
 import type { Entry } from '@/domain/entry';
 import { isFutureDate } from '@/domain/entryDate';
+import { ignoreRejection } from '@/domain/ignoreRejection';
 import { getDraftPaths, getEntryPaths } from '@/domain/storagePaths';
 import { getDirection } from '@/domain/tilt';
 
@@ -22,7 +23,7 @@ async function commitEntry(context: AppContext, entry: Entry): Promise<void> {
     }
     await context.repository.insertEntries([entry]);
   } catch (error) {
-    await Promise.allSettled([returnFilesToDraft(context, entry.id)]);
+    await ignoreRejection(returnFilesToDraft(context, entry.id));
     throw error;
   }
 }
@@ -58,7 +59,7 @@ export function saveEntry(context: AppContext): Promise<SaveResult> {
       note: draft.note.trim(),
     };
     await commitEntry(context, entry);
-    context.stores.entries.getState().addEntries([entry]);
+    context.stores.entries.getState().addEntry(entry);
     // The user can cancel this draft and start another while the save runs.
     if (context.stores.draft.getState().draft?.photo?.id === photo.id) setDraft(null);
     await deletePickerCopy(context, photo);

@@ -43,5 +43,5 @@ export async function shareEntry(
     await cache.deleteDirectory(SHARED_IMAGE_DIRECTORY);
     await cache.writeBytes(path, imageBytes);
   });
-  await sharing.shareFile(cache.getUri(path), 'image/jpeg');
+  await sharing.shareFile(cache.getUri(path));
 }

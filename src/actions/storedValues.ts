@@ -14,13 +14,18 @@ export async function readStoredValue<Value>(
 }
 
 /**
- * Never rejects. The stores hold every such value too, and a full disk must not fail the action
- * that changed it.
+ * Resolves with whether `value` was written. Never rejects: the stores hold every such value too,
+ * and a full disk must not fail the action that changed it.
  */
 export async function writeStoredValue(
   { services }: AppContext,
   key: string,
   value: unknown,
-): Promise<void> {
-  await Promise.allSettled([services.storage.setItem(key, JSON.stringify(value))]);
+): Promise<boolean> {
+  try {
+    await services.storage.setItem(key, JSON.stringify(value));
+    return true;
+  } catch {
+    return false;
+  }
 }

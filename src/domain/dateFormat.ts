@@ -5,10 +5,14 @@ import { getEntryYear, shiftEntryDate } from './entryDate';
  * An `Intl.DateTimeFormat` keeps the time zone that it was created in, so parsing and formatting
  * use the same fixed zone. The result then cannot shift when the phone changes zone.
  */
-export function createDateFormatter(
+function createDateFormatter(
   options: Intl.DateTimeFormatOptions,
 ): (calendarDate: string) => string {
-  const formatter = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  const formatter = new Intl.DateTimeFormat(undefined, {
+    ...options,
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  });
   return (calendarDate) => formatter.format(new Date(calendarDate));
 }
 

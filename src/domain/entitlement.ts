@@ -18,7 +18,7 @@ export interface Entitlement {
   willRenew: boolean;
 }
 
-export const OFFLINE_GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+const OFFLINE_GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
 export const FREE_ENTITLEMENT: Entitlement = {
   tier: 'free',

@@ -14,12 +14,19 @@ export function parseEntryDate(entryDate: string): Date {
   return parseISO(entryDate);
 }
 
+/** Hermes's `Date` keeps the time zone of the app's launch. A new `Intl` format reads the current one. */
 export function getToday(): string {
-  return toEntryDate(new Date());
+  const format = new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  const [month, day, year] = format.format(new Date()).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 export function isFutureDate(entryDate: string): boolean {
-  return isAfter(parseEntryDate(entryDate), new Date());
+  return isAfter(parseEntryDate(entryDate), parseEntryDate(getToday()));
 }
 
 export function shiftEntryDate(entryDate: string, dayCount: number): string {

@@ -19,6 +19,7 @@ const PRODUCTS = [MONTHLY, createProduct('annual', 2000), LIFETIME];
 describe('createOffers', () => {
   test.each([
     [1990, 'Save 44%'],
+    [2880, 'Save 20%'],
     [3600, 'Cancel any time'],
     [4000, 'Cancel any time'],
   ])('captions an annual price of %i against 300 a month as "%s"', (price, expectedCaption) => {

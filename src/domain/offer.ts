@@ -3,6 +3,8 @@ import { formatPeriod } from './period';
 import { findPlan, type Plan, PLAN_NAMES, type Product } from './product';
 
 const BILLING_UNITS = { monthly: 'month', annual: 'year' } as const;
+/** Keeps an exact 20%, computed as 19.999…, from rounding down to 19. */
+const ROUNDING_TOLERANCE = 1e-9;
 
 /** A product as the Paywall presents it to one user. */
 export interface Offer {
@@ -21,7 +23,8 @@ export interface Offer {
 /** Rounds down, so that the saving is never overstated. */
 function getAnnualSavingPercent(annual: Product, products: Product[]): number {
   const monthly = products.find(({ plan }) => plan === 'monthly');
-  return monthly ? Math.floor(100 * (1 - annual.price / (12 * monthly.price))) : 0;
+  if (!monthly) return 0;
+  return Math.floor(100 * (1 - annual.price / (12 * monthly.price)) + ROUNDING_TOLERANCE);
 }
 
 function getCaption(product: Product, products: Product[], currentPlan: Plan | null): string {

@@ -1,5 +1,7 @@
 import { add } from 'date-fns/add';
 
+import { formatCount } from './plural';
+
 export interface Period {
   unit: 'day' | 'week' | 'month' | 'year';
   count: number;
@@ -13,5 +15,5 @@ export function addPeriod(timestamp: number, { unit, count }: Period): number {
 /** Writes weeks as days: "7 days", "1 month". */
 export function formatPeriod({ unit, count }: Period): string {
   if (unit === 'week') return formatPeriod({ unit: 'day', count: count * 7 });
-  return count === 1 ? `1 ${unit}` : `${count} ${unit}s`;
+  return formatCount(count, unit);
 }

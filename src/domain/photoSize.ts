@@ -4,7 +4,7 @@ export interface Size {
 }
 
 const MAX_STORED_PIXELS = 13_000_000;
-export const MAX_STORED_SIDE_PX = 8192;
+const MAX_STORED_SIDE_PX = 8192;
 
 /** A square wall tile is about 120 pt wide, at three pixels a point. */
 const THUMBNAIL_SHORT_SIDE_PX = 400;
@@ -14,6 +14,11 @@ export function scaleSize(size: Size, scale: number): Size {
     width: Math.max(1, Math.round(size.width * scale)),
     height: Math.max(1, Math.round(size.height * scale)),
   };
+}
+
+/** Reduces `size` until neither side exceeds `maxSidePx`. */
+export function getBoundedSize(size: Size, maxSidePx: number): Size {
+  return scaleSize(size, Math.min(1, maxSidePx / Math.max(size.width, size.height)));
 }
 
 /** Returns the longest side at which a photo of `size` stays within the stored limits. */

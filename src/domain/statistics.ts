@@ -3,7 +3,7 @@ import { getDayNumber } from './entryDate';
 import { getMedian } from './median';
 import { getDirection, roundAngleDeg } from './tilt';
 
-export const MIN_LEAN_ENTRY_COUNT = 7;
+const MIN_LEAN_ENTRY_COUNT = 7;
 /** Two-sided 95% critical value of the sign test, by its normal approximation. */
 const LEAN_Z_SCORE = 1.96;
 

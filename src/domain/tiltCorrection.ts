@@ -12,9 +12,13 @@ export function getCorrectionRange(detectedAngleDeg: number): number {
   return NARROW_RANGES_DEG.find((range) => range >= requiredRange) ?? MAX_TILT_DEG;
 }
 
+/** Returns `angleDeg` as displayed, with its sign. */
+export function getDisplayAngle(angleDeg: number): number {
+  return Math.sign(angleDeg) * getDisplayTilt(angleDeg);
+}
+
 /** Moves the displayed value of `angleDeg` by `stepCount` steps, within ±`rangeDeg`. */
 export function stepAngle(angleDeg: number, stepCount: number, rangeDeg: number): number {
-  const displayedAngleDeg = Math.sign(angleDeg) * getDisplayTilt(angleDeg);
-  const steppedAngleDeg = displayedAngleDeg + stepCount * CORRECTION_STEP_DEG;
+  const steppedAngleDeg = getDisplayAngle(angleDeg) + stepCount * CORRECTION_STEP_DEG;
   return roundAngleDeg(Math.min(rangeDeg, Math.max(-rangeDeg, steppedAngleDeg)));
 }

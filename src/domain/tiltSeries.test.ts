@@ -43,3 +43,10 @@ test('an entry dated tomorrow in another time zone is included', () => {
 
   expect(createTiltSeries(entries, 'month', TODAY).anglesDeg.at(-1)).toBe(3);
 });
+
+test('an entry dated far in the future does not move the range', () => {
+  const currentEntry = createEntry({ entryDate: TODAY });
+  const entries = [createEntry({ entryDate: '2999-01-01' }), currentEntry];
+
+  expect(createTiltSeries(entries, 'month', TODAY).entries).toEqual([currentEntry]);
+});

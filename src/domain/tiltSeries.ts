@@ -30,12 +30,14 @@ function getDayCount(entries: Entry[], range: TimeRange, endDate: string): numbe
 
 /** `allEntries` is in wall order. */
 export function createTiltSeries(allEntries: Entry[], range: TimeRange, today: string): TiltSeries {
-  // After a flight west, the latest entry can be dated tomorrow.
-  const latestDate = allEntries[0]?.entryDate ?? today;
-  const endDate = latestDate > today ? latestDate : today;
+  // An entry that was saved in another time zone can be dated tomorrow.
+  const tomorrow = shiftEntryDate(today, 1);
+  const endDate = allEntries[0]?.entryDate === tomorrow ? tomorrow : today;
   const dayCount = getDayCount(allEntries, range, endDate);
   const startDate = shiftEntryDate(endDate, 1 - dayCount);
-  const entries = allEntries.filter(({ entryDate }) => entryDate >= startDate);
+  const entries = allEntries.filter(
+    ({ entryDate }) => entryDate >= startDate && entryDate <= endDate,
+  );
 
   const daysPerBar = Math.ceil(dayCount / MAX_BAR_COUNT);
   const barCount = Math.ceil(dayCount / daysPerBar);

@@ -2,7 +2,7 @@ import type { Entry } from './entry';
 import { getEntryMonth } from './entryDate';
 import { groupBy } from './groupBy';
 
-export const WALL_COLUMN_COUNT = 3;
+const WALL_COLUMN_COUNT = 3;
 
 export type WallRow =
   | { type: 'month'; key: string; month: string; entryCount: number }

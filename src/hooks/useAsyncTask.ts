@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { showError } from '@/components/common/messages';
+import { showError } from '@/messages/flashMessages';
 
 interface AsyncTask {
   isRunning: boolean;

@@ -13,7 +13,7 @@ interface OpenDraft {
   hasUnsavedNote: boolean;
 }
 
-/** Ties the draft to the calling screen: when either one ends, so does the other. */
+/** Discards the draft when the screen is removed, and leaves the screen when the draft is cleared. */
 export function useDraft(): OpenDraft {
   const context = useAppContext();
   const router = useRouter();

@@ -8,7 +8,7 @@ import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
 import { startWidgetSync } from '@/actions/publishWidget';
 
 /** Maintenance lists every stored file synchronously, so it waits for the first screen. */
-export const MAINTENANCE_DELAY_MS = 500;
+const MAINTENANCE_DELAY_MS = 500;
 
 /** Loads the journal, and keeps the draft, the entitlement and the widget up to date. */
 export function useLaunch(context: AppContext): void {

@@ -10,7 +10,7 @@ interface LeaveGuard {
 }
 
 /**
- * Holds back any navigation that would remove the screen while `hasUnsavedText`, Android's Back and
+ * Intercepts any navigation that would remove the screen while `hasUnsavedText`, Android's Back and
  * the iOS swipe included. Returns the props of the dialog that asks.
  */
 export function useLeaveGuard(hasUnsavedText: boolean): LeaveGuard {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { openSystemSettings } from '@/actions/device';
 import { pickPhoto, requestPhotoAccess } from '@/actions/draft/pickPhoto';
 import { canAddEntry } from '@/actions/quota';
-import { FAILURE_TEXT } from '@/components/preview/failureText';
+import { ANALYSIS_FAILURE_TEXT } from '@/messages/analysisFailures';
 
 import { useAppContext } from './useAppContext';
 import { useAsyncTask } from './useAsyncTask';
@@ -18,12 +18,12 @@ interface NewEntryFlow {
   dismissAccessDenied: () => void;
 }
 
-/** The way from Home to Preview: quota check, photo permission, picker. */
+/** Checks the quota and the photo permission, opens the picker, and navigates to Preview. */
 export function useNewEntry(): NewEntryFlow {
   const context = useAppContext();
   const router = useRouter();
   const openPaywall = usePaywall();
-  const pickTask = useAsyncTask(FAILURE_TEXT.unreadable.title);
+  const pickTask = useAsyncTask(ANALYSIS_FAILURE_TEXT.unreadable.title);
   const settingsTask = useAsyncTask("Settings couldn't be opened");
   const [deniedEntryDate, setDeniedEntryDate] = useState<string | null>(null);
 

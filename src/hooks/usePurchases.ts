@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { purchaseProduct, restorePurchases } from '@/actions/purchases';
-import { showPurchaseOutcome, showRestoreOutcome } from '@/components/paywall/billingMessages';
 import type { Offer } from '@/domain/offer';
+import { showPurchaseOutcome, showRestoreOutcome } from '@/messages/billingMessages';
 import type { BillingOperation } from '@/stores/entitlement.store';
 
 import { useAppContext } from './useAppContext';

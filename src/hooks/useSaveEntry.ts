@@ -1,5 +1,7 @@
+import { Keyboard } from 'react-native';
+
 import { saveEntry } from '@/actions/saveEntry';
-import { showFailure } from '@/components/common/messages';
+import { showFailure } from '@/messages/flashMessages';
 
 import { useAppContext } from './useAppContext';
 import { useAsyncTask } from './useAsyncTask';
@@ -16,6 +18,7 @@ export function useSaveEntry(): SaveFlow {
   const { isRunning, runTask } = useAsyncTask("This horizon couldn't be saved");
 
   function startSave(): void {
+    Keyboard.dismiss();
     void runTask(async () => {
       const result = await saveEntry(context);
       if (result === 'quotaReached') openPaywall(startSave);

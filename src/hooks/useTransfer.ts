@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ImportOptions } from '@/actions/backup/importBackup';
 import type { TransferProgress } from '@/actions/backup/transfer';
-import { describeFailure, type FailureText } from '@/components/backup/failureNotices';
-import { describeImportPlan, type Notice } from '@/components/backup/notices';
+import { describeFailure, type FailureText } from '@/messages/backupFailures';
+import { describeImportPlan, type Notice } from '@/messages/backupNotices';
 
 export type TransferState =
   | { kind: 'progress'; progress: TransferProgress; cancelTransfer: () => void }

@@ -1,9 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { type SkCanvas, type SkFont, Skia } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/photoSize';
 import { formatTiltLabel, getDirection } from '@/domain/tilt';
-import { directionIcons } from '@/theme/directionIcons';
+import { getDirectionGlyph } from '@/theme/directionIcons';
 import { colors, radii, typeScale } from '@/theme/tokens';
 
 import { runAndDispose } from './skiaImage';
@@ -27,6 +26,11 @@ function createFont(fontBytes: Uint8Array, fontSize: number): SkFont {
   return font;
 }
 
+/** On a phone, `font.getTextWidth` truncates its sum to an integer after every glyph. */
+function getTextWidth(font: SkFont, text: string): number {
+  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+}
+
 function getCenteredBaseline(font: SkFont): number {
   const { ascent, descent } = font.getMetrics();
   return (BADGE_METRICS.height - ascent - descent) / 2;
@@ -43,13 +47,11 @@ export function drawBadge(
   const { margin, height, padding, iconSize, gap } = BADGE_METRICS;
   const direction = getDirection(angleDeg);
   const label = formatTiltLabel(angleDeg);
-  const icon = String.fromCodePoint(
-    Number(MaterialCommunityIcons.glyphMap[directionIcons[direction]]),
-  );
+  const icon = getDirectionGlyph(direction);
   const labelFont = createFont(fonts.labelBytes, typeScale.caption.fontSize);
   const iconFont = createFont(fonts.iconBytes, iconSize);
   const labelX = padding + iconSize + gap;
-  const bounds = Skia.XYWHRect(0, 0, labelX + labelFont.getTextWidth(label) + padding, height);
+  const bounds = Skia.XYWHRect(0, 0, labelX + getTextWidth(labelFont, label) + padding, height);
   const paint = Skia.Paint();
 
   canvas.save();

@@ -26,13 +26,14 @@ export function EntryScreen(): ReactElement {
   /** Stays on screen between its removal from the store and the return to the wall. */
   const [deletedEntry, setDeletedEntry] = useState<Entry | null>(null);
   const index = entries.findIndex((candidate) => candidate.id === id);
-  const entry = entries[index] ?? deletedEntry;
+  const entry = entries[index] ?? (deletedEntry?.id === id ? deletedEntry : null);
 
   function createShowHandler(neighbor: Entry | undefined): (() => void) | undefined {
-    return neighbor && ((): void => router.setParams({ id: neighbor.id }));
+    if (index < 0 || !neighbor) return undefined;
+    return () => router.setParams({ id: neighbor.id });
   }
 
-  async function deleteAndLeave(target: Entry): Promise<void> {
+  async function deleteEntryAndNavigate(target: Entry): Promise<void> {
     setIsConfirmingDelete(false);
     setDeletedEntry(target);
     await deleteEntry(context, target);
@@ -68,7 +69,7 @@ export function EntryScreen(): ReactElement {
         title="Delete this entry?"
         message="Its photo and note leave your journal for good. Your photo library stays as it is."
         confirmLabel="Delete entry"
-        onConfirm={() => runTask(() => deleteAndLeave(entry))}
+        onConfirm={() => runTask(() => deleteEntryAndNavigate(entry))}
         onCancel={() => setIsConfirmingDelete(false)}
       />
     </Screen>

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { launchApp } from '@/actions/launch/launchApp';
+import { ExportPhotosButton } from '@/components/backup/ExportPhotosButton';
 import { Button } from '@/components/common/Button';
-import { STORAGE_FULL_TEXT } from '@/components/common/messages';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { StatusMessage } from '@/components/common/StatusMessage';
+import { PHOTO_DIRECTORY } from '@/domain/storagePaths';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { STORAGE_FULL_TEXT } from '@/messages/flashMessages';
 import type { LaunchFailure } from '@/stores/launch.store';
 
 const FAILURE_TEXT = {
   unreadable: {
     title: "Your journal couldn't be opened",
     description:
-      'Nothing has been changed or deleted. Restart the phone and try again. Keep the app installed, because your photos are stored in it.',
+      'Nothing has been changed or deleted. Restart the phone and try again. Export your photos before you reinstall, because that removes them.',
   },
   newerVersion: {
     title: 'Update Evenline to open your journal',
@@ -41,6 +43,9 @@ export function LaunchErrorScreen({ failure }: LaunchErrorScreenProps): ReactEle
             isLoading={isRunning}
             onPress={() => runTask(() => launchApp(context))}
           />
+          {failure === 'unreadable' && (
+            <ExportPhotosButton variant="secondary" directory={PHOTO_DIRECTORY} />
+          )}
         </StatusMessage>
       </ScrollContent>
     </Screen>

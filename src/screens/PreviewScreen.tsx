@@ -12,18 +12,20 @@ import { NoteScrollView } from '@/components/note/NoteScrollView';
 import { DraftActions } from '@/components/preview/DraftActions';
 import { DraftForm } from '@/components/preview/DraftForm';
 import { DraftPhotoView } from '@/components/preview/DraftPhotoView';
-import { FAILURE_TEXT } from '@/components/preview/failureText';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useDraft } from '@/hooks/useDraft';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveEntry } from '@/hooks/useSaveEntry';
 import { useViewport } from '@/hooks/useViewport';
+import { ANALYSIS_FAILURE_TEXT } from '@/messages/analysisFailures';
 
 export function PreviewScreen(): ReactElement | null {
   const context = useAppContext();
   const goBack = useGoBack();
   const { isLandscape } = useViewport();
+  const isCompactEditor = useIsCompactEditor();
   const { draft, hasUnsavedNote } = useDraft();
   const leaveGuard = useLeaveGuard(hasUnsavedNote);
   const { isSaving, startSave } = useSaveEntry();
@@ -43,10 +45,13 @@ export function PreviewScreen(): ReactElement | null {
   return (
     <Screen>
       <KeyboardAvoidingContent>
-        <ScreenHeader title="New horizon">
-          <Button variant="text" label="Cancel" onPress={goBack} />
-        </ScreenHeader>
-        <View className="flex-1 flex-row">
+        {!isCompactEditor && (
+          <ScreenHeader title="New horizon">
+            <Button variant="text" label="Cancel" isDisabled={isSaving} onPress={goBack} />
+          </ScreenHeader>
+        )}
+        {/* An edit during the save would not be stored. */}
+        <View className="flex-1 flex-row" pointerEvents={isSaving ? 'none' : 'auto'}>
           {isLandscape && (
             <View className="flex-1">
               <View className="flex-1 px-4">{photoView}</View>
@@ -57,7 +62,7 @@ export function PreviewScreen(): ReactElement | null {
             {!isLandscape && photoView}
             {analysis.status === 'measured' && <DraftForm draft={draft} measurement={analysis} />}
             {analysis.status !== 'measured' && analysis.status !== 'measuring' && (
-              <StatusMessage {...FAILURE_TEXT[analysis.status]} />
+              <StatusMessage {...ANALYSIS_FAILURE_TEXT[analysis.status]} />
             )}
           </NoteScrollView>
         </View>

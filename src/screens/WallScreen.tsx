@@ -70,7 +70,9 @@ export function WallScreen(): ReactElement {
             keyExtractor={(row) => row.key}
             getItemType={(row) => row.type}
             renderItem={({ item }) => <WallRowView row={item} onOpen={openEntry} />}
-            initialScrollIndex={initialMonth ? findMonthIndex(rows, initialMonth) : undefined}
+            initialScrollIndex={
+              initialMonth && query === null ? findMonthIndex(rows, initialMonth) : undefined
+            }
             // Rows change only by search or delete, after which the offset must stay where it is.
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom: insets.bottom + layout.margin }}

@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { prepareFile } from './files.service';
+
 export interface ArchiveWriter {
   /** Appends `bytes`. */
   writeBytes(bytes: Uint8Array): Promise<void>;
@@ -29,7 +31,7 @@ export interface PickedArchive {
 export interface ArchiveService {
   /** Resolves with the directory's URI, or null if the user cancels. */
   pickDirectory(): Promise<string | null>;
-  /** Null if the user cancels. */
+  /** Null if the user cancels, and also if the picker fails: the library reports both alike. */
   pickArchive(): Promise<PickedArchive | null>;
   /** Moves the picker's copy to `path`, or copies the user's file if the picker made none. */
   transferToCache(pickedUri: string, path: string): Promise<void>;
@@ -55,12 +57,6 @@ function isPickerCopy(uri: string): boolean {
   return uri.startsWith('file:');
 }
 
-function prepareCacheFile(path: string): File {
-  const file = new File(Paths.cache, path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
-}
-
 async function pickDirectory(): Promise<string | null> {
   try {
     return (await Directory.pickDirectoryAsync()).uri;
@@ -83,7 +79,7 @@ async function moveToDirectory(path: string, directoryUri: string): Promise<void
   try {
     await file.move(directory);
   } catch (error) {
-    // A move between volumes is a copy, and a partial one would pass for a backup.
+    // A move between volumes is a copy, and a failed one leaves a truncated archive.
     findDestination()?.delete();
     throw error;
   }
@@ -107,12 +103,12 @@ export function createArchiveService(): ArchiveService {
     },
     async transferToCache(pickedUri, path) {
       const file = new File(pickedUri);
-      if (isPickerCopy(pickedUri)) await file.move(prepareCacheFile(path));
-      else await file.copy(prepareCacheFile(path));
+      if (isPickerCopy(pickedUri)) await file.move(prepareFile(Paths.cache, path));
+      else await file.copy(prepareFile(Paths.cache, path));
     },
     moveToDirectory,
     async openWriter(path) {
-      const file = prepareCacheFile(path);
+      const file = prepareFile(Paths.cache, path);
       file.create({ overwrite: true });
       const handle = file.open(FileMode.WriteOnly);
       return {

@@ -23,12 +23,6 @@ export interface FileService {
 }
 
 export function createFileService(root: Directory): FileService {
-  function prepareFile(path: string): File {
-    const file = new File(root, path);
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-    return file;
-  }
-
   return {
     getUri: (path) => Paths.join(root, path),
     hasFile: async (path) => new File(root, path).exists,
@@ -40,7 +34,7 @@ export function createFileService(root: Directory): FileService {
     },
     readBytes: async (path) => new File(root, path).bytes(),
     async writeBytes(path, bytes) {
-      const file = prepareFile(path);
+      const file = prepareFile(root, path);
       file.write(bytes);
       // Android ignores the count of a short write, which is how a disk that fills up reports it.
       if (file.size !== bytes.length) {
@@ -48,7 +42,9 @@ export function createFileService(root: Directory): FileService {
       }
     },
     async moveFile(sourcePath, destinationPath) {
-      await new File(root, sourcePath).move(prepareFile(destinationPath), { overwrite: true });
+      await new File(root, sourcePath).move(prepareFile(root, destinationPath), {
+        overwrite: true,
+      });
     },
     deleteFile: async (path) => deleteIfExists(new File(root, path)),
     deleteDirectory: async (path) => deleteIfExists(new Directory(root, path)),
@@ -62,4 +58,11 @@ export function createFileService(root: Directory): FileService {
 
 export function deleteIfExists(target: File | Directory): void {
   if (target.exists) target.delete();
+}
+
+/** Returns the file at `path`, after creating its parent directories. */
+export function prepareFile(root: Directory, path: string): File {
+  const file = new File(root, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
 }

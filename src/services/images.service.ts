@@ -4,7 +4,7 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 
 import { UnreadableImageError } from '@/domain/errors';
 import { isTruncatedImage } from '@/domain/imageTruncation';
-import { scaleSize, type Size } from '@/domain/photoSize';
+import { getBoundedSize, scaleSize, type Size } from '@/domain/photoSize';
 
 import { deleteIfExists } from './files.service';
 
@@ -96,7 +96,7 @@ async function decodeImage(uri: string, maxSidePx: number): Promise<DecodedImage
   });
   return {
     // A frame that was decoded from its URI can exceed `maxSidePx`.
-    ...scaleSize(image, Math.min(1, maxSidePx / Math.max(image.width, image.height))),
+    ...getBoundedSize(image, maxSidePx),
     encodeJpeg: (size, quality) => encodeJpeg(image, size, quality),
     release: () => image.release(),
   };

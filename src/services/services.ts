@@ -12,7 +12,7 @@ import type { PickerService } from './picker.service';
 import type { SharingService } from './sharing.service';
 import type { WidgetService } from './widget.service';
 
-export type StorageService = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
+export type StorageService = Pick<AsyncStorageStatic, 'getItem' | 'setItem'>;
 
 /** All native I/O. An entry point hands these to `App`. */
 export interface Services {

@@ -6,7 +6,7 @@ export interface EntriesState {
   /** In wall order. An unchanged entry keeps its object identity. */
   entries: Entry[];
   setEntries(entries: Entry[]): void;
-  addEntries(addedEntries: Entry[]): void;
+  addEntry(entry: Entry): void;
   replaceEntry(replacement: Entry): void;
   removeEntry(id: string): void;
 }
@@ -15,8 +15,8 @@ export function createEntriesStore(): StoreApi<EntriesState> {
   return createStore<EntriesState>()((set) => ({
     entries: [],
     setEntries: (entries) => set({ entries }),
-    addEntries: (addedEntries) =>
-      set(({ entries }) => ({ entries: [...addedEntries, ...entries].sort(compareWallOrder) })),
+    addEntry: (entry) =>
+      set(({ entries }) => ({ entries: [entry, ...entries].sort(compareWallOrder) })),
     replaceEntry: (replacement) =>
       set(({ entries }) => ({
         entries: entries.map((entry) => (entry.id === replacement.id ? replacement : entry)),

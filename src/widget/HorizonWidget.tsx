@@ -12,7 +12,7 @@ import { WidgetBadge } from './WidgetBadge';
 import { WidgetMessage } from './WidgetMessage';
 import { WidgetPhoto } from './WidgetPhoto';
 
-interface Props {
+interface HorizonWidgetProps {
   snapshot: WidgetSnapshot;
   getImageUri: (imagePath: string) => string;
   now: number;
@@ -23,7 +23,12 @@ interface Props {
 /** Fits the badge with the longest label, "Tilted 44.9 degrees counter-clockwise". */
 const FULL_LABEL_MIN_WIDTH_DP = 310;
 
-export function HorizonWidget({ snapshot, getImageUri, now, size }: Props): ReactElement {
+export function HorizonWidget({
+  snapshot,
+  getImageUri,
+  now,
+  size,
+}: HorizonWidgetProps): ReactElement {
   const currentSnapshot = applyLockDeadline(snapshot, now);
   const { direction, imagePath, label, shortLabel } = currentSnapshot;
   const hasTilt = direction !== null && shortLabel !== null;

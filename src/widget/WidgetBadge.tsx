@@ -1,21 +1,18 @@
 'use no memo';
 
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { FlexWidget, IconWidget, TextWidget } from 'react-native-android-widget';
 
 import type { Direction } from '@/domain/tilt';
-import { directionIcons } from '@/theme/directionIcons';
+import { getDirectionGlyph } from '@/theme/directionIcons';
 import { colors, fontFamilies, radii, typeScale } from '@/theme/tokens';
 
-interface Props {
+interface WidgetBadgeProps {
   direction: Direction;
   label: string;
 }
 
-export function WidgetBadge({ direction, label }: Props): ReactElement {
-  const iconCodePoint = Number(MaterialCommunityIcons.glyphMap[directionIcons[direction]]);
-
+export function WidgetBadge({ direction, label }: WidgetBadgeProps): ReactElement {
   return (
     <FlexWidget
       style={{
@@ -37,7 +34,7 @@ export function WidgetBadge({ direction, label }: Props): ReactElement {
       >
         <IconWidget
           font="MaterialCommunityIcons"
-          icon={String.fromCodePoint(iconCodePoint)}
+          icon={getDirectionGlyph(direction)}
           size={16}
           style={{ color: colors[direction], marginRight: 6 }}
         />

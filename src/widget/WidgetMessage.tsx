@@ -8,14 +8,14 @@ import { colors, fontFamilies, typeScale } from '@/theme/tokens';
 
 import { createIllustrationSvg } from './illustration';
 
-interface Props {
+interface WidgetMessageProps {
   message: string;
   size: Size;
 }
 
 const FILL_PARENT = { width: 'match_parent', height: 'match_parent' } as const;
 
-export function WidgetMessage({ message, size }: Props): ReactElement {
+export function WidgetMessage({ message, size }: WidgetMessageProps): ReactElement {
   return (
     <OverlapWidget style={FILL_PARENT}>
       <SvgWidget svg={createIllustrationSvg(size)} style={FILL_PARENT} />

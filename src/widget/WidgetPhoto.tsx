@@ -6,12 +6,12 @@ import { ImageWidget, type ImageWidgetSource } from 'react-native-android-widget
 import type { Size } from '@/domain/photoSize';
 import { WIDGET_IMAGE_SIZE } from '@/domain/widgetSnapshot';
 
-interface Props {
+interface WidgetPhotoProps {
   uri: string;
   size: Size;
 }
 
-export function WidgetPhoto({ uri, size }: Props): ReactElement {
+export function WidgetPhoto({ uri, size }: WidgetPhotoProps): ReactElement {
   // The library stretches the bitmap to imageWidth × imageHeight before it crops. Any aspect ratio
   // but the image's own would change the visible angle.
   const { width, height } = WIDGET_IMAGE_SIZE;

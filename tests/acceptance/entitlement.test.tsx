@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { ENTITLEMENT_STORAGE_KEY, STORE_TIMEOUT_MS } from '@/actions/entitlement';
+import { BILLING_TIMEOUT_MS, ENTITLEMENT_STORAGE_KEY } from '@/actions/entitlement';
 
 import { advanceTime, pressButton, relaunchApp, renderApp, typeNote } from '../support/app';
 import { type BillingScenario, createBillingServices, type TestServices } from '../support/billing';
@@ -112,7 +112,7 @@ describe('offline', () => {
   test('a store that times out counts as offline', async () => {
     const cached = { plan: 'monthly', expiresAt: Date.now() - 4 * DAY_MS } as const;
     await openSettings({ state: 'slow', cached });
-    await advanceTime(STORE_TIMEOUT_MS);
+    await advanceTime(BILLING_TIMEOUT_MS);
 
     expect(screen.getByText('Free')).toBeVisible();
   });

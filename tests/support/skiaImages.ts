@@ -1,7 +1,7 @@
 import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 
 import { UnreadableImageError } from '@/domain/errors';
-import { scaleSize } from '@/domain/photoSize';
+import { getBoundedSize } from '@/domain/photoSize';
 import { decodeJpeg, renderJpeg } from '@/rendering/skiaImage';
 
 function encodeJpeg(image, size, quality) {
@@ -22,7 +22,7 @@ export function createSkiaImages(readUri) {
         );
       const size = { width: image.width(), height: image.height() };
       return {
-        ...scaleSize(size, Math.min(1, maxSidePx / Math.max(size.width, size.height))),
+        ...getBoundedSize(size, maxSidePx),
         encodeJpeg: async (targetSize, quality) => encodeJpeg(image, targetSize, quality),
         release: () => image.dispose(),
       };

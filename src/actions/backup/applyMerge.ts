@@ -1,11 +1,10 @@
 import { hasChange, type MergeStep } from '@/domain/backupMerge';
 import { compareWallOrder, type Entry } from '@/domain/entry';
 import { UnreadableImageError } from '@/domain/errors';
-import { getDraftPaths } from '@/domain/storagePaths';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';
-import { deleteImageFiles } from '../photoFiles';
+import { deleteImageFiles, writeFileAtomically } from '../photoFiles';
 import { writeThumbnail } from '../rebuildThumbnails';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { Backup } from './readBackup';
@@ -16,11 +15,7 @@ async function writeImageFiles(
   entry: Entry,
   photoBytes: Uint8Array,
 ): Promise<void> {
-  const { files } = context.services;
-  // A partial file at `photoPath` would never be restored, so only a finished one moves there.
-  const temporaryPath = getDraftPaths(entry.id).photoPath;
-  await files.writeBytes(temporaryPath, photoBytes);
-  await files.moveFile(temporaryPath, entry.photoPath);
+  await writeFileAtomically(context, entry.photoPath, photoBytes);
   try {
     await writeThumbnail(context, entry);
   } catch (error) {
@@ -39,7 +34,6 @@ async function applyStep(context: AppContext, backup: Backup, step: MergeStep): 
     if (rowChange === 'insert') await repository.insertEntries([entry]);
     if (rowChange === 'update') await repository.updateNote(entry.id, entry.note, entry.updatedAt);
   } catch (error) {
-    await deleteImageFiles(context, getDraftPaths(entry.id));
     if (rowChange === 'insert') await deleteImageFiles(context, entry);
     throw error;
   }
@@ -65,6 +59,9 @@ export function applyMerge(
   { signal, onProgress }: TransferOptions,
 ): Promise<MergeStep[]> {
   return runJournalWrite(context, async () => {
+    // A damaged database can omit a row. Its insert would fail, and the undo would delete its photo.
+    if (!(await context.repository.checkIntegrity()))
+      throw new Error('PRAGMA integrity_check failed');
     const appliedSteps: MergeStep[] = [];
     try {
       for (const [index, step] of steps.entries()) {

@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { ignoreRejection } from '@/domain/ignoreRejection';
 import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
 
 import type { AppContext } from '../context';
@@ -74,6 +75,6 @@ export async function exportArchive<Source>(
     throw classifyTransferError(context, error);
   } finally {
     // The next launch empties the directory if this fails.
-    await Promise.allSettled([cache.deleteFile(path)]);
+    await ignoreRejection(cache.deleteFile(path));
   }
 }

@@ -5,6 +5,7 @@ import {
   type MergeStep,
   planMerge,
 } from '@/domain/backupMerge';
+import { ignoreRejection } from '@/domain/ignoreRejection';
 import { EXPORT_DIRECTORY, PHOTO_DIRECTORY } from '@/domain/storagePaths';
 
 import type { AppContext } from '../context';
@@ -64,7 +65,7 @@ async function importCachedArchive(
   try {
     return await mergeBackup(context, await readBackup(file), options);
   } finally {
-    await Promise.allSettled([file.close()]);
+    await ignoreRejection(file.close());
   }
 }
 

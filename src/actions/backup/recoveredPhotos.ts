@@ -5,24 +5,27 @@ import { runJournalWrite } from '../journalWrite';
 import { exportArchive } from './exportArchive';
 import type { TransferOptions } from './transfer';
 
-/** Resolves with the zip's file name, or null if the user cancels. The photos stay in the app. */
-export async function exportRecoveredPhotos(
+/** Zips the photos in `directory` without the database. Resolves with null if the user cancels. */
+export async function exportPhotos(
   context: AppContext,
+  directory: string,
   options: TransferOptions,
-): Promise<string | null> {
+): Promise<{ fileName: string; photoCount: number } | null> {
   const { files } = context.services;
-  return exportArchive(
+  const paths = await files.listFiles(directory);
+  const fileName = await exportArchive(
     context,
     {
       fileNamePrefix: 'Evenline-photos',
-      sources: await files.listFiles(RECOVERY_DIRECTORY),
-      sourceDirectory: RECOVERY_DIRECTORY,
+      sources: paths,
+      sourceDirectory: directory,
       async addSource(zip, path) {
         await zip.addStoredItem(getFileName(path), await files.readBytes(path));
       },
     },
     options,
   );
+  return fileName === null ? null : { fileName, photoCount: paths.length };
 }
 
 export function deleteRecoveredPhotos(context: AppContext): Promise<void> {

@@ -3,6 +3,7 @@ import type { DetectionResult } from '@/detection/types';
 import { getWorkingSize } from '@/detection/workingSize';
 import type { Analysis, AnalysisFailure, DraftPhoto } from '@/domain/draft';
 import { UnreadableImageError } from '@/domain/errors';
+import { ignoreRejection } from '@/domain/ignoreRejection';
 import { convertToAngleDeg } from '@/domain/tilt';
 import { readPixels } from '@/rendering/skiaImage';
 import type { DecodedImage } from '@/services/images.service';
@@ -32,14 +33,12 @@ function getFailure(context: AppContext, error: unknown): AnalysisFailure {
 }
 
 /** Never rejects: Save repeats a failed write, and reports the error then. */
-async function storeInBackground(
+async function tryStoreDraftPhoto(
   context: AppContext,
   photo: DraftPhoto,
   image: DecodedImage,
 ): Promise<void> {
-  await Promise.allSettled([
-    runJournalWrite(context, () => storeDraftPhoto(context, photo, image)),
-  ]);
+  await ignoreRejection(runJournalWrite(context, () => storeDraftPhoto(context, photo, image)));
 }
 
 /**
@@ -67,7 +66,7 @@ export async function analyzePhoto(context: AppContext, photo: DraftPhoto): Prom
       const result = await detectHorizon(readPixels(workingCopy), options);
       if (isCancelled()) return;
       finishAnalysis(toAnalysis(result));
-      if (result.status === 'ok') await storeInBackground(context, photo, image);
+      if (result.status === 'ok') await tryStoreDraftPhoto(context, photo, image);
     });
   } catch (error) {
     const status = getFailure(context, error);

@@ -1,4 +1,5 @@
 import type { Draft, DraftPhoto } from '@/domain/draft';
+import { ignoreRejection } from '@/domain/ignoreRejection';
 import type { Size } from '@/domain/photoSize';
 import { getDraftPaths, getEntryPaths, getFileName, PICKER_DIRECTORY } from '@/domain/storagePaths';
 import type { DecodedImage } from '@/services/images.service';
@@ -41,16 +42,16 @@ async function deleteOtherPickerCopies(
 
 /** Keeps the copy of the photo of `draft` while that photo is not stored. Never rejects. */
 export async function clearPickerCache(context: AppContext, draft: Draft | null): Promise<void> {
-  await Promise.allSettled([
+  await ignoreRejection(
     draft?.photo?.storedSize === null
       ? deleteOtherPickerCopies(context, draft.photo)
       : context.services.picker.clearCache(),
-  ]);
+  );
 }
 
 /** Never rejects: the next launch empties the picker's cache. */
 export async function deletePickerCopy({ services }: AppContext, photo: DraftPhoto): Promise<void> {
-  await Promise.allSettled([services.picker.deleteCachedCopy(photo.source.uri)]);
+  await ignoreRejection(services.picker.deleteCachedCopy(photo.source.uri));
 }
 
 export function deleteDraftPhoto(context: AppContext, photo: DraftPhoto): Promise<void> {

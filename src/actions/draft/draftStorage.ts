@@ -1,7 +1,7 @@
 import { type Draft, draftSchema } from '@/domain/draft';
 
 import type { AppContext } from '../context';
-import { readStoredValue } from '../storedValues';
+import { readStoredValue, writeStoredValue } from '../storedValues';
 
 const DRAFT_STORAGE_KEY = 'draft';
 
@@ -13,10 +13,6 @@ export function readPersistedDraft(context: AppContext): Promise<Draft | null> {
  * Resolves with whether the current draft was written. Until it has been, a relaunch restores an
  * earlier draft, so the files of that draft must stay. Never rejects.
  */
-export async function persistDraft({ services, stores }: AppContext): Promise<boolean> {
-  const json = JSON.stringify(stores.draft.getState().draft);
-  const [{ status }] = await Promise.allSettled([
-    services.storage.setItem(DRAFT_STORAGE_KEY, json),
-  ]);
-  return status === 'fulfilled';
+export function persistDraft(context: AppContext): Promise<boolean> {
+  return writeStoredValue(context, DRAFT_STORAGE_KEY, context.stores.draft.getState().draft);
 }

@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/domain/ignoreRejection';
 import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
 import type { LaunchStatus } from '@/stores/launch.store';
 
@@ -12,7 +13,7 @@ import { openJournal } from './openJournal';
 async function loadJournalAndDraft(context: AppContext): Promise<LaunchStatus> {
   const status = await openJournal(context);
   // Before `restoreDraft`, which can start an encode.
-  await Promise.allSettled([context.services.images.clearEncoderCache()]);
+  await ignoreRejection(context.services.images.clearEncoderCache());
   if (status === 'ready') await restoreDraft(context);
   return status;
 }

@@ -11,10 +11,10 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useEntries } from '@/hooks/useEntries';
 import { useJournalBytes } from '@/hooks/useJournalBytes';
 import { useTransfer } from '@/hooks/useTransfer';
+import { EXPORT_FAILURE_TEXT, IMPORT_FAILURE_TEXT } from '@/messages/backupFailures';
+import { describeExport, describeImport, formatEntryCount } from '@/messages/backupNotices';
 
 import { BackupStatus } from './BackupStatus';
-import { EXPORT_FAILURE_TEXT, IMPORT_FAILURE_TEXT } from './failureNotices';
-import { describeExport, describeImport, formatEntryCount } from './notices';
 import { TransferDialog } from './TransferDialog';
 
 function formatJournalSize(entryCount: number, byteCount: number | null): string {

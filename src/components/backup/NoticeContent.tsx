@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
+import type { Notice, NoticeLine } from '@/messages/backupNotices';
 import { colors } from '@/theme/tokens';
-
-import type { Notice, NoticeLine } from './notices';
 
 const LINE_ICONS: Record<NoticeLine['kind'], { name: IconName; color: string }> = {
   planned: { name: 'plus-circle-outline', color: colors.level },

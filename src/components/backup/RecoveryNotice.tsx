@@ -2,38 +2,28 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { deleteRecoveredPhotos, exportRecoveredPhotos } from '@/actions/backup/recoveredPhotos';
+import { deleteRecoveredPhotos } from '@/actions/backup/recoveredPhotos';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Icon } from '@/components/common/Icon';
 import { formatCount } from '@/domain/plural';
+import { RECOVERY_DIRECTORY } from '@/domain/storagePaths';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
-import { useTransfer } from '@/hooks/useTransfer';
 import { colors } from '@/theme/tokens';
 
-import { EXPORT_FAILURE_TEXT } from './failureNotices';
-import { describePhotoExport } from './notices';
-import { TransferDialog } from './TransferDialog';
+import { ExportPhotosButton } from './ExportPhotosButton';
 
 /** Offers the photos whose database was lost. Renders nothing if there are none. */
 export function RecoveryNotice(): ReactElement | null {
   const context = useAppContext();
   const photoCount = useStore(context.stores.launch, (state) => state.recoveredPhotoCount);
-  const transfer = useTransfer();
   const deleteTask = useAsyncTask("The photos couldn't be deleted");
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (photoCount === 0) return null;
-
-  function startExport(): void {
-    transfer.startTransfer(async (options) => {
-      const fileName = await exportRecoveredPhotos(context, options);
-      return fileName === null ? null : describePhotoExport(fileName, photoCount);
-    }, EXPORT_FAILURE_TEXT);
-  }
 
   function confirmDeletion(): void {
     setIsConfirming(false);
@@ -61,7 +51,7 @@ export function RecoveryNotice(): ReactElement | null {
           isLoading={deleteTask.isRunning}
           onPress={() => setIsConfirming(true)}
         />
-        <Button variant="accent" label="Export photos" onPress={startExport} />
+        <ExportPhotosButton variant="accent" directory={RECOVERY_DIRECTORY} />
       </View>
       <ConfirmDialog
         isVisible={isConfirming}
@@ -71,7 +61,6 @@ export function RecoveryNotice(): ReactElement | null {
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       />
-      <TransferDialog state={transfer.state} />
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { TransferProgress } from '@/actions/backup/transfer';
 import { AppDialog } from '@/components/common/AppDialog';
 import { Button } from '@/components/common/Button';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import type { TransferState } from '@/hooks/useTransfer';
 
@@ -73,7 +72,6 @@ interface TransferDialogProps {
 export function TransferDialog({ state }: TransferDialogProps): ReactElement | null {
   const displayedState = useLastDefined(state);
   const dialogProps = displayedState && getDialogProps(displayedState);
-  useAnnouncement(state && dialogProps ? dialogProps.title : null);
 
   return dialogProps && <AppDialog isVisible={state !== null} {...dialogProps} />;
 }

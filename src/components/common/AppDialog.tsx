@@ -5,7 +5,6 @@ import { AppText } from './AppText';
 import { DialogFrame, type DialogFrameProps } from './DialogFrame';
 
 interface AppDialogProps extends DialogFrameProps {
-  title: string;
   actions: ReactNode;
 }
 
@@ -16,7 +15,7 @@ export function AppDialog({
   ...frameProps
 }: AppDialogProps): ReactElement {
   return (
-    <DialogFrame {...frameProps}>
+    <DialogFrame title={title} {...frameProps}>
       <AppText variant="title" role="heading" className="px-6 pt-6">
         {title}
       </AppText>

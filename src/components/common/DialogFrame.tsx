@@ -2,8 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDialogBounds } from '@/hooks/useDialogBounds';
 import { colors, radii } from '@/theme/tokens';
+
+import { useHiddenBackground } from './DialogBackground';
 
 const DIALOG_STYLE = {
   alignSelf: 'center',
@@ -19,6 +22,8 @@ const CONTENT_STYLE = { marginTop: 0, flexShrink: 1 };
 
 export interface DialogFrameProps {
   isVisible: boolean;
+  /** Announced to screen readers. `children` displays it. */
+  title: string;
   /** Called for a tap outside the dialog and for Android's Back. */
   onDismiss: () => void;
   maxWidth?: number;
@@ -27,10 +32,13 @@ export interface DialogFrameProps {
 
 export function DialogFrame({
   isVisible,
+  title,
   onDismiss,
   maxWidth = 400,
   children,
 }: DialogFrameProps): ReactElement {
+  useHiddenBackground(isVisible);
+  useAnnouncement(isVisible ? title : null);
   const bounds = useDialogBounds();
   const sizeStyle = { width: Math.min(maxWidth, bounds.width), maxHeight: bounds.height };
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { Pressable, View } from 'react-native';
+import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,7 +19,11 @@ function getIconProps(type: string | undefined): { name: IconName; color: string
 
 function MessageCard({ message }: MessageComponentProps): ReactElement {
   return (
-    <View className="w-full max-w-content self-center px-4">
+    <Pressable
+      accessible={false}
+      className="w-full max-w-content self-center px-4"
+      onPress={() => hideMessage()}
+    >
       <View
         role="alert"
         className="flex-row items-center gap-3 rounded-control border border-outline bg-border px-4 py-3"
@@ -34,11 +38,11 @@ function MessageCard({ message }: MessageComponentProps): ReactElement {
           )}
         </View>
       </View>
-    </View>
+    </Pressable>
   );
 }
 
-/** Displays what the functions in `messages.ts` show, below the header so that Back stays usable. */
+/** Displays flash messages below the header so that Back stays usable. */
 export function MessageHost(): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (

@@ -20,7 +20,9 @@ interface CalendarCardProps {
 export function CalendarCard({ entries, today, onOpenMonth }: CalendarCardProps): ReactElement {
   const lastYear = getEntryYear(entries[0]?.entryDate ?? today);
   const firstYear = getEntryYear(entries.at(-1)?.entryDate ?? today);
-  const [year, setYear] = useState(lastYear);
+  const [selectedYear, setSelectedYear] = useState(lastYear);
+  // Deleting entries can remove the selected year from the range.
+  const year = Math.min(lastYear, Math.max(firstYear, selectedYear));
   const months = createYearCalendar(entries, year);
   const loggedDayCount = months.reduce((sum, month) => sum + month.loggedDayCount, 0);
 
@@ -40,12 +42,12 @@ export function CalendarCard({ entries, today, onOpenMonth }: CalendarCardProps)
             <IconButton
               icon="chevron-left"
               label="Previous year"
-              onPress={year > firstYear ? (): void => setYear(year - 1) : undefined}
+              onPress={year > firstYear ? (): void => setSelectedYear(year - 1) : undefined}
             />
             <IconButton
               icon="chevron-right"
               label="Next year"
-              onPress={year < lastYear ? (): void => setYear(year + 1) : undefined}
+              onPress={year < lastYear ? (): void => setSelectedYear(year + 1) : undefined}
             />
           </>
         )}

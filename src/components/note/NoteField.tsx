@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { getNoteLength, limitNoteEdit, MAX_NOTE_LENGTH } from '@/domain/note';
+import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { colors, typeScale } from '@/theme/tokens';
 
+const { lineHeight } = typeScale.body;
 const INPUT_STYLE = { ...typeScale.body, backgroundColor: colors.transparent };
 const CONTENT_STYLE = {
-  minHeight: 3 * typeScale.body.lineHeight,
-  maxHeight: 5 * typeScale.body.lineHeight,
+  minHeight: 3 * lineHeight,
+  maxHeight: 5 * lineHeight,
   paddingTop: 0,
   paddingBottom: 0,
 };
+/** One line, centred in the least height that Paper allows. */
+const COMPACT_CONTENT_STYLE = { height: 40, paddingTop: 8, paddingBottom: 8 };
 
 interface NoteFieldProps {
   note: string;
@@ -22,14 +25,18 @@ interface NoteFieldProps {
 }
 
 export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): ReactElement {
+  const isCompact = useIsCompactEditor();
   const noteLength = getNoteLength(note);
   return (
-    <Card className="gap-1 py-3">
-      <AppText variant="caption" tone="secondary" className="px-4" aria-hidden>
-        Note
-      </AppText>
+    <Card className={isCompact ? 'flex-row items-center' : 'gap-1 py-3'}>
+      {!isCompact && (
+        <AppText variant="caption" tone="secondary" className="px-4" aria-hidden>
+          Note
+        </AppText>
+      )}
       <TextInput
         multiline
+        dense
         accessibilityLabel="Note"
         placeholder="What was the day like?"
         value={note}
@@ -37,20 +44,19 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
         autoFocus={hasAutoFocus}
         // Android's full-screen editor in landscape would cover the counter and Save.
         disableFullscreenUI
-        style={INPUT_STYLE}
-        contentStyle={CONTENT_STYLE}
+        style={[INPUT_STYLE, isCompact && { flex: 1 }]}
+        contentStyle={isCompact ? COMPACT_CONTENT_STYLE : CONTENT_STYLE}
         underlineStyle={{ display: 'none' }}
       />
-      <View className="items-end px-4">
-        <AppText
-          variant="caption"
-          tone={noteLength === MAX_NOTE_LENGTH ? 'foreground' : 'secondary'}
-          isTabular
-          aria-label={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
-        >
-          {noteLength} / {MAX_NOTE_LENGTH}
-        </AppText>
-      </View>
+      <AppText
+        variant="caption"
+        tone={noteLength === MAX_NOTE_LENGTH ? 'foreground' : 'secondary'}
+        isTabular
+        className="pr-4 text-right"
+        aria-label={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
+      >
+        {noteLength} / {MAX_NOTE_LENGTH}
+      </AppText>
     </Card>
   );
 }

@@ -13,7 +13,7 @@ export function NoteScrollView({ className, children }: NoteScrollViewProps): Re
   const scrollView = useRef<ScrollView>(null);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  function revealNote(): void {
+  function scrollToNote(): void {
     if (isKeyboardVisible) scrollView.current?.scrollToEnd({ animated: false });
   }
 
@@ -23,8 +23,8 @@ export function NoteScrollView({ className, children }: NoteScrollViewProps): Re
       className={className}
       contentContainerClassName="w-full max-w-content gap-3 self-center px-4 pb-1"
       keyboardShouldPersistTaps="handled"
-      onLayout={revealNote}
-      onContentSizeChange={revealNote}
+      onLayout={scrollToNote}
+      onContentSizeChange={scrollToNote}
     >
       {children}
     </ScrollView>

@@ -8,9 +8,9 @@ import { createOffers } from '@/domain/offer';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useProducts } from '@/hooks/useProducts';
 import { usePurchases } from '@/hooks/usePurchases';
+import { STORE_UNAVAILABLE_TEXT } from '@/messages/billingMessages';
 import { colors } from '@/theme/tokens';
 
-import { STORE_UNAVAILABLE_TEXT } from './billingMessages';
 import { OfferForm } from './OfferForm';
 
 interface PurchasePanelProps {

@@ -7,7 +7,7 @@ const FADE_DURATION_MS = 180;
 
 interface PhotoImageProps extends Pick<
   ImageProps,
-  'allowDownscaling' | 'onError' | 'recyclingKey'
+  'allowDownscaling' | 'enforceEarlyResizing' | 'onError' | 'recyclingKey'
 > {
   uri: string;
 }

@@ -15,6 +15,7 @@ import { calendarTheme } from '@/theme/paperTheme';
 const { locale } = new Intl.DateTimeFormat().resolvedOptions();
 registerTranslation(locale, en);
 
+const TITLE = 'Choose a date';
 const FIRST_SELECTABLE_YEAR = 1900;
 /** The library's fixed height for a month that spans six weeks. */
 const CALENDAR_HEIGHT_PT = 432;
@@ -44,6 +45,7 @@ export function DateDialog({
   return (
     <DialogFrame
       isVisible={isVisible}
+      title={TITLE}
       onDismiss={onDismiss}
       maxWidth={isLandscape ? LANDSCAPE_WIDTH_PT : undefined}
     >
@@ -53,7 +55,7 @@ export function DateDialog({
         maxFontSizeMultiplier={1.2}
         className={`px-6 pt-5 ${isLandscape ? 'absolute' : ''}`}
       >
-        Choose a date
+        {TITLE}
       </AppText>
       <View className={isLandscape ? 'flex-row-reverse items-end' : ''}>
         <View

@@ -10,8 +10,7 @@ import type { Analysis, DraftPhoto } from '@/domain/draft';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useViewport } from '@/hooks/useViewport';
-
-import { FAILURE_TEXT } from './failureText';
+import { ANALYSIS_FAILURE_TEXT } from '@/messages/analysisFailures';
 
 const RETRYABLE_STATUSES: Analysis['status'][] = ['error', 'timeout', 'storageFull'];
 
@@ -34,11 +33,11 @@ export function DraftActions({
   const context = useAppContext();
   const isSingleRow = useViewport().height < MIN_STACKED_VIEWPORT_HEIGHT;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { runTask } = useAsyncTask(FAILURE_TEXT.unreadable.title);
+  const { runTask } = useAsyncTask(ANALYSIS_FAILURE_TEXT.unreadable.title);
   const { status } = photo.analysis;
   const canSave = status === 'measured';
 
-  function chooseAnother(): void {
+  function replacePhoto(): void {
     void runTask(async () => {
       await pickPhoto(context, entryDate);
     });
@@ -50,7 +49,7 @@ export function DraftActions({
         <Button
           variant={status === 'measuring' ? 'text' : 'primary'}
           label="Choose another"
-          onPress={chooseAnother}
+          onPress={replacePhoto}
         />
       </ScreenFooter>
     );
@@ -70,7 +69,7 @@ export function DraftActions({
             variant="text"
             label="Choose another"
             isDisabled={isSaving}
-            onPress={chooseAnother}
+            onPress={replacePhoto}
           />
         )}
       </View>

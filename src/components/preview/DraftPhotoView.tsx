@@ -60,7 +60,8 @@ export function DraftPhotoView({ photo }: DraftPhotoViewProps): ReactElement {
           className="absolute"
           style={displaySize}
         >
-          <PhotoImage uri={storedSize ? storedUri : source.uri} />
+          {/* Without early resizing, iOS decodes the original at its full size. */}
+          <PhotoImage uri={storedSize ? storedUri : source.uri} enforceEarlyResizing />
           {analysis.status === 'measured' && (
             <HorizonOverlay size={displaySize} angleDeg={analysis.angleDeg} hasSweep />
           )}

@@ -11,7 +11,12 @@ import type { Measurement } from '@/domain/draft';
 import { isAdjusted } from '@/domain/entry';
 import { formatAdjustment } from '@/domain/entryLabel';
 import { formatTiltLabel } from '@/domain/tilt';
-import { CORRECTION_STEP_DEG, getCorrectionRange, stepAngle } from '@/domain/tiltCorrection';
+import {
+  CORRECTION_STEP_DEG,
+  getCorrectionRange,
+  getDisplayAngle,
+  stepAngle,
+} from '@/domain/tiltCorrection';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { directionIcons } from '@/theme/directionIcons';
 
@@ -35,7 +40,7 @@ export function TiltRuler({ measurement, onChange }: TiltRulerProps): ReactEleme
   function turnClockwise(stepCount: number, startAngleDeg = angleDeg): void {
     const steppedAngleDeg = stepAngle(startAngleDeg, -stepCount, rangeDeg);
     // An angle that reads the same as the measurement is not an adjustment.
-    const isUnchanged = formatTiltLabel(steppedAngleDeg) === formatTiltLabel(detectedAngleDeg);
+    const isUnchanged = getDisplayAngle(steppedAngleDeg) === getDisplayAngle(detectedAngleDeg);
     onChange(isUnchanged ? detectedAngleDeg : steppedAngleDeg);
   }
 

@@ -5,10 +5,10 @@ import { AppDialog } from '@/components/common/AppDialog';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { showSuccess } from '@/components/common/messages';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useEntries } from '@/hooks/useEntries';
+import { showSuccess } from '@/messages/flashMessages';
 
 import { SettingsRow } from './SettingsRow';
 

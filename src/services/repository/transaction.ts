@@ -1,3 +1,5 @@
+import { ignoreRejection } from '@/domain/ignoreRejection';
+
 import type { SqlConnection } from '../database.service';
 
 /**
@@ -13,7 +15,7 @@ export async function runTransaction(
     await task();
     await connection.execAsync('COMMIT');
   } catch (error) {
-    await Promise.allSettled([connection.execAsync('ROLLBACK')]);
+    await ignoreRejection(connection.execAsync('ROLLBACK'));
     throw error;
   }
 }

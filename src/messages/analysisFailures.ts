@@ -1,7 +1,11 @@
-import { STORAGE_FULL_TEXT } from '@/components/common/messages';
 import type { AnalysisFailure } from '@/domain/draft';
 
-export const FAILURE_TEXT: Record<AnalysisFailure, { title: string; description: string }> = {
+import { STORAGE_FULL_TEXT } from './flashMessages';
+
+export const ANALYSIS_FAILURE_TEXT: Record<
+  AnalysisFailure,
+  { title: string; description: string }
+> = {
   none: {
     title: 'No clear horizon found',
     description: 'Try a photo where the sky meets a coastline, ridge, skyline or rooftop.',

@@ -1,4 +1,3 @@
-import { STORAGE_FULL_TEXT } from '@/components/common/messages';
 import {
   type BackupProblem,
   InsufficientSpaceError,
@@ -8,7 +7,8 @@ import { MAX_BACKUP_ENTRY_COUNT, MAX_ITEM_BYTES } from '@/domain/backupManifest'
 import { formatByteCount } from '@/domain/backupStatus';
 import { StorageFullError } from '@/domain/errors';
 
-import { formatEntryCount } from './notices';
+import { formatEntryCount } from './backupNotices';
+import { STORAGE_FULL_TEXT } from './flashMessages';
 
 export interface FailureText {
   title: string;

@@ -1,6 +1,7 @@
 import type { PurchaseOutcome, RestoreOutcome } from '@/actions/purchases';
-import { showFailure, showInfo, showSuccess } from '@/components/common/messages';
 import type { Offer } from '@/domain/offer';
+
+import { showFailure, showInfo, showSuccess } from './flashMessages';
 
 export const STORE_UNAVAILABLE_TEXT = {
   title: 'Store unavailable, try again',
