@@ -16,8 +16,8 @@ export interface Cue {
 
 /** Accidental alignments in foliage and fur reach about this coverage. */
 const MIN_LINE_COVERAGE = 0.28;
-/** Randomly oriented segments put up to this share on their best vanishing point. */
-const MIN_ZENITH_INLIER_SHARE = 0.22;
+/** Inlier count × inlier share²: five verticals on their own, or fifty among 70% clutter. */
+const MIN_ZENITH_EVIDENCE = 4.5;
 /** A rough boundary steeper than this is more likely a hillside than a tilted camera. */
 const MAX_ROUGH_ANGLE_DEG = 22;
 /** Exact coverage that open water reaches and a hillside does not. */
@@ -70,7 +70,7 @@ function createLineCue(measurements: Measurements, scene: SceneFeatures): Cue | 
 /** The verticals of buildings. */
 function createZenithCue(measurements: Measurements, scene: SceneFeatures): Cue | null {
   const { zenith } = measurements;
-  if (!zenith || zenith.inlierShare < MIN_ZENITH_INLIER_SHARE) return null;
+  if (!zenith || zenith.inlierCount * zenith.inlierShare ** 2 < MIN_ZENITH_EVIDENCE) return null;
 
   return createCue('zenith', zenith.angleDeg, {
     ...scene,

@@ -1,12 +1,11 @@
-import type { Edgel } from './edgels';
-import { getInlierWeight } from './math';
+import type { Edgel } from './edgeMap';
 
 const BIN_WIDTH_DEG = 0.4;
 /** Covers ±48°, so that a direction just beyond the valid range is measured and not clamped. */
 const CENTER_BIN = 120;
 const BIN_COUNT = 2 * CENTER_BIN + 1;
 /** Added to the total, so that a handful of edgels never has a large share. */
-const PSEUDOCOUNT = 30;
+const PSEUDOCOUNT = 15;
 /** Ridges, clouds and field boundaries scatter this far around level. */
 const MODE_BANDWIDTH_DEG = 8;
 
@@ -34,7 +33,8 @@ export function getDirectionShare(
   const end = Math.min(BIN_COUNT, center + radius);
   let share = 0;
   for (let bin = Math.max(0, Math.ceil(center - radius)); bin < end; bin++) {
-    share += histogram[bin]! * getInlierWeight(bin - center, radius);
+    const distance = (bin - center) / radius;
+    share += histogram[bin]! * (1 - distance * distance);
   }
   return share;
 }

@@ -2,7 +2,8 @@ import { STRIP_WIDTH_PX, type Strips } from './strips';
 
 /** A sub-pixel maximum of the vertical colour gradient in one strip. */
 export interface EdgePoint {
-  /** Pixels below the image centre. */
+  /** Pixels to the right of the image centre, and below it. */
+  x: number;
   y: number;
   /** Mean channel step in 8-bit levels, negative when the lower side is darker. */
   contrast: number;
@@ -13,9 +14,6 @@ export interface EdgePoint {
   /** 0 to 1: how free of strong edges the strip is, from the top of the image to this point. */
   skyVisibility: number;
 }
-
-/** The points of each strip, from top to bottom. */
-export type EdgePoints = EdgePoint[][];
 
 /** Gradient of a step of one level: three channels, and two rows on each side. */
 const GRADIENT_PER_LEVEL = STRIP_WIDTH_PX * 3 * 2;
@@ -33,40 +31,17 @@ const BACKGROUND_WINDOW_PX = 10;
 /** The smoother side dominates the background, since a horizon has sky on one side only. */
 const SMOOTH_SIDE_WEIGHT = 0.75;
 /** Ratios of gradient to background at which a point is kept, and at which saliency is 1. */
-const MIN_BACKGROUND_RATIO = 1.3;
+const MIN_BACKGROUND_RATIO = 1.6;
 const LOG_FULL_BACKGROUND_RATIO = Math.log(4);
 
-export function findEdgePoints(strips: Strips): EdgePoints {
+/** Returns the points of each strip, from top to bottom. */
+export function findEdgePoints(strips: Strips): EdgePoint[][] {
   const gradients = new Int32Array(strips.height);
   const prefixSums = new Int32Array(strips.height + 1);
   return Array.from({ length: strips.count }, (_, strip) => {
     computeGradients(strips, strip, gradients, prefixSums);
     return findStripPoints(strips, strip, gradients, prefixSums);
   });
-}
-
-/** Returns the index of the first of `points` at or below `y`, by binary search. */
-export function findFirstIndexBelow(points: EdgePoint[], y: number): number {
-  let low = 0;
-  let high = points.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (points[middle]!.y < y) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-export function findNearestPoint(
-  points: EdgePoint[],
-  y: number,
-  maxDistance: number,
-): EdgePoint | null {
-  const index = findFirstIndexBelow(points, y);
-  const distanceAbove = index > 0 ? y - points[index - 1]!.y : maxDistance;
-  const distanceBelow = index < points.length ? points[index]!.y - y : maxDistance;
-  if (distanceAbove >= maxDistance && distanceBelow >= maxDistance) return null;
-  return points[distanceAbove < distanceBelow ? index - 1 : index]!;
 }
 
 function computeGradients(
@@ -76,13 +51,23 @@ function computeGradients(
   prefixSums: Int32Array,
 ): void {
   const { abs } = Math;
+  const offset = strip * height;
+  // The kernel [-1, -1, 0, 1, 1] is the sum of two consecutive three-row differences.
+  let previousRed = red[offset + 3]! - red[offset]!;
+  let previousGreen = green[offset + 3]! - green[offset]!;
+  let previousBlue = blue[offset + 3]! - blue[offset]!;
   let sum = 0;
   for (let row = KERNEL_RADIUS_PX; row < height - KERNEL_RADIUS_PX; row++) {
-    const i = strip * height + row;
+    const above = offset + row - 1;
+    const below = above + 3;
+    const redStep = red[below]! - red[above]!;
+    const greenStep = green[below]! - green[above]!;
+    const blueStep = blue[below]! - blue[above]!;
     const gradient =
-      abs(red[i + 2]! + red[i + 1]! - red[i - 1]! - red[i - 2]!) +
-      abs(green[i + 2]! + green[i + 1]! - green[i - 1]! - green[i - 2]!) +
-      abs(blue[i + 2]! + blue[i + 1]! - blue[i - 1]! - blue[i - 2]!);
+      abs(redStep + previousRed) + abs(greenStep + previousGreen) + abs(blueStep + previousBlue);
+    previousRed = redStep;
+    previousGreen = greenStep;
+    previousBlue = blueStep;
     gradients[row] = gradient;
     sum += gradient;
     prefixSums[row + 1] = sum;
@@ -90,7 +75,7 @@ function computeGradients(
 }
 
 function findStripPoints(
-  { green, height }: Strips,
+  { centers, green, height }: Strips,
   strip: number,
   gradients: Int32Array,
   prefixSums: Int32Array,
@@ -115,6 +100,7 @@ function findStripPoints(
       const index = strip * height + row;
       const parabolaVertex = (0.5 * (previous - next)) / (previous - 2 * gradient + next);
       points.push({
+        x: centers[strip]!,
         y: row + 0.5 + parabolaVertex - height / 2,
         contrast:
           (green[index + 1]! > green[index - 1]! ? gradient : -gradient) / GRADIENT_PER_LEVEL,

@@ -1,5 +1,5 @@
 import { getDirectionShare } from './directionHistogram';
-import type { EdgePoints } from './edgePoints';
+import type { EdgeMap } from './edgeMap';
 import { getLineAngleDeg, type Line } from './lineFit';
 import { type LineSupport, measureLineSupport } from './lineSupport';
 import { refineLine } from './refineLine';
@@ -28,15 +28,15 @@ const DUPLICATE_DISTANCE_PX = 1;
 /** Refines `houghLines` and returns the one most like a horizon, or null if none has support. */
 export function selectHorizonLine(
   strips: Strips,
-  edgePoints: EdgePoints,
+  edgeMap: EdgeMap,
   houghLines: Line[],
   directionHistogram: Float64Array,
 ): HorizonLine | null {
   const candidates: Candidate[] = [];
   for (const houghLine of houghLines) {
-    const line = refineLine(strips, edgePoints, houghLine);
+    const line = refineLine(strips, edgeMap, houghLine);
     if (candidates.some((other) => isDuplicate(line, other, strips.width))) continue;
-    const support = measureLineSupport(strips, edgePoints, line);
+    const support = measureLineSupport(strips, edgeMap, line);
     if (!support) continue;
     const angleDeg = getLineAngleDeg(line);
     const parallelShare = getDirectionShare(directionHistogram, angleDeg, PARALLEL_BANDWIDTH_DEG);

@@ -1,7 +1,6 @@
-import type { Edgel } from './edgels';
+import type { Edgel } from './edgeMap';
 import type { Line } from './lineFit';
 import { toRadians } from './math';
-import { getStripX, type Strips } from './strips';
 
 /** Half an angle step moves the end of a 640 px line by about half a distance step. */
 const ANGLE_STEP_DEG = 0.4;
@@ -9,10 +8,10 @@ const DISTANCE_STEP_PX = 2;
 /** Covers ±48°, so that a line just beyond the valid range is measured and not clamped. */
 const CENTER_ANGLE_BIN = 120;
 const ANGLE_BIN_COUNT = 2 * CENTER_ANGLE_BIN + 1;
-/** An edgel votes within 3° of its own direction, which is about its uncertainty. */
+/** An edgel votes within 6° of its own direction, which covers its uncertainty. */
 const VOTE_RADIUS_BINS = 15;
-/** Two clean edgels under open sky. */
-const MIN_VOTES = 4;
+/** The largest vote of a single edgel. */
+const MIN_VOTES = 2;
 /** Leaves room for the horizon behind the rails of a pier. */
 const MAX_LINE_COUNT = 8;
 
@@ -29,9 +28,9 @@ interface Peak {
 }
 
 /** Returns the strongest coarse lines through `edgels`, strongest first. */
-export function findHoughLines(strips: Strips, edgels: Edgel[]): Line[] {
-  const centerBin = Math.ceil(Math.hypot(strips.width, strips.height) / 2 / DISTANCE_STEP_PX) + 2;
-  const accumulator = castVotes(strips, edgels, centerBin);
+export function findHoughLines(edgels: Edgel[], diagonalPx: number): Line[] {
+  const centerBin = Math.ceil(diagonalPx / 2 / DISTANCE_STEP_PX) + 2;
+  const accumulator = castVotes(edgels, centerBin);
   const peaks = Array.from({ length: 2 * centerBin }, (_, bin) => findRowPeak(accumulator, bin));
   return peaks
     .filter(
@@ -49,10 +48,10 @@ export function findHoughLines(strips: Strips, edgels: Edgel[]): Line[] {
 }
 
 /** Returns an accumulator with one row for each signed distance from the image centre. */
-function castVotes(strips: Strips, edgels: Edgel[], centerBin: number): Float32Array {
+function castVotes(edgels: Edgel[], centerBin: number): Float32Array {
   const accumulator = new Float32Array(2 * centerBin * ANGLE_BIN_COUNT);
-  for (const { strip, point, angleDeg } of edgels) {
-    const x = getStripX(strips, strip) / DISTANCE_STEP_PX;
+  for (const { point, angleDeg } of edgels) {
+    const x = point.x / DISTANCE_STEP_PX;
     const y = point.y / DISTANCE_STEP_PX;
     const weight = point.saliency * (1 + point.skyVisibility);
     const ownBin = Math.round(angleDeg / ANGLE_STEP_DEG + CENTER_ANGLE_BIN);

@@ -39,7 +39,7 @@ export function measureLayers(grid: CellGrid, angleDeg: number): LayerFeatures {
   const layers = assignLayers(grid, angleDeg);
   const red = measureChannel(grid.red, layers);
   const blue = measureChannel(grid.blue, layers);
-  const texture = measureChannel(grid.texture.map(Math.sqrt), layers);
+  const texture = measureChannel(getSquareRoots(grid.texture), layers);
   return {
     colorLayering:
       (red.explainedVariance + blue.explainedVariance) /
@@ -48,6 +48,13 @@ export function measureLayers(grid: CellGrid, angleDeg: number): LayerFeatures {
     textureTrend: Math.tanh(texture.trend / TEXTURE_TREND_SCALE),
     blueTrend: Math.tanh((red.trend - blue.trend) / BLUE_TREND_SCALE),
   };
+}
+
+/** Compresses texture, so that a few sharp edges do not dominate its variance. */
+function getSquareRoots(values: Float32Array): Float32Array {
+  const roots = new Float32Array(values.length);
+  for (let cell = 0; cell < values.length; cell++) roots[cell] = Math.sqrt(values[cell]!);
+  return roots;
 }
 
 function assignLayers({ columnCount, rowCount }: CellGrid, angleDeg: number): Layers {

@@ -30,6 +30,13 @@ export class LineFit {
     this.sumXY += weight * x * y;
   }
 
+  /** Adds a point with Tukey's biweight: it counts less with distance from `line`, to `tolerance`. */
+  addInlier(x: number, y: number, weight: number, line: Line, tolerance: number): void {
+    const distance = (y - line.intercept - line.slope * x) / tolerance;
+    const closeness = 1 - distance * distance;
+    if (closeness > 0) this.addPoint(x, y, weight * closeness * closeness);
+  }
+
   /**
    * Returns null when the points determine no slope. `slopePenalty` is a ridge term: the inverse
    * variance of a zero-mean prior on the slope.

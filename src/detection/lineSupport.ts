@@ -1,7 +1,6 @@
-import { type EdgePoints, findNearestPoint } from './edgePoints';
+import type { EdgeMap } from './edgeMap';
 import type { Line } from './lineFit';
-import { getInlierWeight } from './math';
-import { getStripX, STRIP_WIDTH_PX, type Strips } from './strips';
+import { STRIP_WIDTH_PX, type Strips } from './strips';
 
 /** The evidence for a line. Every value is about 1 for a clean horizon, and at least 0. */
 export interface LineSupport {
@@ -29,20 +28,21 @@ const BORDER_PX = 4;
 /** Returns null when no edge point lies on `line`. */
 export function measureLineSupport(
   strips: Strips,
-  edgePoints: EdgePoints,
+  edgeMap: EdgeMap,
   line: Line,
 ): LineSupport | null {
   const { width, height } = strips;
   const sums = { weight: 0, exact: 0, x: 0, xx: 0, separation: 0, smoothness: 0 };
   let crossedStripCount = 0;
   for (let strip = 0; strip < strips.count; strip++) {
-    const x = getStripX(strips, strip);
+    const x = strips.centers[strip]!;
     const y = line.intercept + line.slope * x;
     if (Math.abs(y) > height / 2 - BORDER_PX) continue;
     crossedStripCount++;
-    const point = findNearestPoint(edgePoints[strip]!, y, INLIER_TOLERANCE_PX);
+    const point = edgeMap.findNearestPoint(strip, y, INLIER_TOLERANCE_PX);
     if (!point) continue;
-    const weight = point.saliency * getInlierWeight(point.y - y, INLIER_TOLERANCE_PX);
+    const distance = (point.y - y) / INLIER_TOLERANCE_PX;
+    const weight = point.saliency * (1 - distance * distance);
     const deviation = (point.y - y) / EXACT_SIGMA_PX;
     const sideContrast = getMinSideContrast(strips, strip, Math.floor(y + height / 2));
     sums.weight += weight;

@@ -15,9 +15,3 @@ export function toDegrees(radians: number): number {
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
-
-/** Epanechnikov kernel: 1 for a zero `residual`, falling to 0 at `tolerance`. */
-export function getInlierWeight(residual: number, tolerance: number): number {
-  const weight = 1 - (residual * residual) / (tolerance * tolerance);
-  return weight > 0 ? weight : 0;
-}

@@ -1,6 +1,6 @@
 import { type CellGrid, createCellGrid } from './cellGrid';
 import { createDirectionHistogram, findModeAngleDeg } from './directionHistogram';
-import { findEdgels } from './edgels';
+import { EdgeMap } from './edgeMap';
 import { findEdgePoints } from './edgePoints';
 import { type HorizonLine, selectHorizonLine } from './horizonLine';
 import { findHoughLines } from './houghLines';
@@ -32,16 +32,16 @@ export async function measureImage(
   const strips = createStrips(packedImage);
   await endStage();
 
-  const edgePoints = findEdgePoints(strips);
+  const edgeMap = new EdgeMap(findEdgePoints(strips));
   await endStage();
 
-  const edgels = findEdgels(edgePoints);
-  const houghLines = findHoughLines(strips, edgels);
+  const edgels = edgeMap.findEdgels();
+  const houghLines = findHoughLines(edgels, Math.hypot(image.width, image.height));
   await endStage();
 
   const directionHistogram = createDirectionHistogram(edgels);
   const modeAngleDeg = findModeAngleDeg(directionHistogram);
-  const line = selectHorizonLine(strips, edgePoints, houghLines, directionHistogram);
+  const line = selectHorizonLine(strips, edgeMap, houghLines, directionHistogram);
   await endStage();
 
   const segments = findVerticalSegments(packedImage);

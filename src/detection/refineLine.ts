@@ -1,8 +1,6 @@
-import { linkPoint } from './edgels';
-import { type EdgePoints, findFirstIndexBelow, findNearestPoint } from './edgePoints';
+import type { EdgeMap } from './edgeMap';
 import { type Line, LineFit } from './lineFit';
-import { getInlierWeight } from './math';
-import { getStripX, type Strips } from './strips';
+import type { Strips } from './strips';
 
 /** Tolerances of the fits that take a line from its Hough bin onto its edge. */
 const COARSE_TOLERANCES_PX = [3, 2];
@@ -35,12 +33,12 @@ interface Sample {
  * Fits a Hough line to sub-pixel accuracy. Least squares alone would bridge the horizon and a
  * nearly collinear coast, so a fine search first selects the points that agree best.
  */
-export function refineLine(strips: Strips, edgePoints: EdgePoints, houghLine: Line): Line {
+export function refineLine(strips: Strips, edgeMap: EdgeMap, houghLine: Line): Line {
   let line = houghLine;
   for (const tolerance of COARSE_TOLERANCES_PX) {
-    line = fitNearestPoints(strips, edgePoints, line, tolerance);
+    line = fitNearestPoints(strips, edgeMap, line, tolerance);
   }
-  const samples = collectSamples(strips, edgePoints, line);
+  const samples = collectSamples(strips, edgeMap, line);
   discountReversedPolarity(samples);
   let correction = searchCorrection(samples);
   for (const tolerance of FINE_TOLERANCES_PX) {
@@ -49,35 +47,24 @@ export function refineLine(strips: Strips, edgePoints: EdgePoints, houghLine: Li
   return { slope: line.slope + correction.slope, intercept: line.intercept + correction.intercept };
 }
 
-function fitNearestPoints(
-  strips: Strips,
-  edgePoints: EdgePoints,
-  line: Line,
-  tolerance: number,
-): Line {
+function fitNearestPoints(strips: Strips, edgeMap: EdgeMap, line: Line, tolerance: number): Line {
   const fit = new LineFit();
   for (let strip = 0; strip < strips.count; strip++) {
-    const x = getStripX(strips, strip);
-    const y = line.intercept + line.slope * x;
-    const point = findNearestPoint(edgePoints[strip]!, y, tolerance);
-    if (!point) continue;
-    const weight = getInlierWeight(point.y - y, tolerance);
-    fit.addPoint(x, point.y, point.saliency * weight * weight);
+    const y = line.intercept + line.slope * strips.centers[strip]!;
+    const point = edgeMap.findNearestPoint(strip, y, tolerance);
+    if (point) fit.addInlier(point.x, point.y, point.saliency, line, tolerance);
   }
   return fit.getLine() ?? line;
 }
 
 /** Weights favour what open water looks like: a straight edge under smooth, unobstructed sky. */
-function collectSamples(strips: Strips, edgePoints: EdgePoints, line: Line): Sample[] {
+function collectSamples(strips: Strips, edgeMap: EdgeMap, line: Line): Sample[] {
   const samples: Sample[] = [];
-  edgePoints.forEach((points, strip) => {
-    const x = getStripX(strips, strip);
+  for (let strip = 0; strip < strips.count; strip++) {
+    const x = strips.centers[strip]!;
     const y = line.intercept + line.slope * x;
-    const start = findFirstIndexBelow(points, y - BAND_RADIUS_PX);
-    for (let index = start; index < points.length; index++) {
-      const point = points[index]!;
-      if (point.y > y + BAND_RADIUS_PX) break;
-      const edgel = linkPoint(edgePoints, strip, point);
+    for (const point of edgeMap.findPointsNear(strip, y, BAND_RADIUS_PX)) {
+      const edgel = edgeMap.findEdgel(strip, point);
       const straightness = edgel ? 1 / (1 + edgel.curvature * edgel.curvature) : 0;
       const weight =
         point.saliency *
@@ -86,7 +73,7 @@ function collectSamples(strips: Strips, edgePoints: EdgePoints, line: Line): Sam
         (WEIGHT_FLOOR + point.skyVisibility);
       samples.push({ x, residual: point.y - y, weight, polarity: point.contrast > 0 ? 1 : -1 });
     }
-  });
+  }
   return samples;
 }
 
@@ -130,8 +117,7 @@ function searchCorrection(samples: Sample[]): Line {
 function fitSamples(samples: Sample[], line: Line, tolerance: number): Line {
   const fit = new LineFit();
   for (const { x, residual, weight } of samples) {
-    const inlierWeight = getInlierWeight(residual - line.intercept - line.slope * x, tolerance);
-    fit.addPoint(x, residual, weight * inlierWeight * inlierWeight);
+    fit.addInlier(x, residual, weight, line, tolerance);
   }
   return fit.getLine() ?? line;
 }

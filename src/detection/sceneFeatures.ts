@@ -1,14 +1,13 @@
 import type { CellGrid } from './cellGrid';
 import { getRamp } from './math';
+import { measureSkin, type SkinFeatures } from './skinFeatures';
 import type { Skyline } from './skyline';
 
 /**
  * What distinguishes an outdoor view from a portrait, a room or a document, at any tilt. An extent
  * is the square root of a share of area, so that a small patch already counts.
  */
-export interface SceneFeatures {
-  /** Extent of skin colours in the middle of the image. */
-  skinExtent: number;
+export interface SceneFeatures extends SkinFeatures {
   /** Extent of green in the lower half. */
   vegetationExtent: number;
   /** Extent of featureless surfaces in the lower half: paper, paint and screens. */
@@ -48,32 +47,11 @@ const MIN_VISIBILITY = 0.05;
 export function measureScene(grid: CellGrid, skyline: Skyline): SceneFeatures {
   return {
     saturation: measureSaturation(grid),
-    skinExtent: Math.sqrt(measureSkinShare(grid)),
     brightSkyExtent: Math.sqrt(measureBrightSkyShare(grid)),
+    ...measureSkin(grid),
     ...measureLowerHalf(grid),
     ...measureGround(grid, skyline),
   };
-}
-
-/** Skin of any tone has an orange hue, nearer red than yellow, and moderate saturation. */
-function isSkinColor(red: number, green: number, blue: number): boolean {
-  const isModeratelyRed = red > 1.1 * green && red < 1.9 * green;
-  return isModeratelyRed && green > 0.95 * blue && red - green > 0.8 * (green - blue);
-}
-
-/** Measures the region in which a portrait has its face. */
-function measureSkinShare({ columnCount, rowCount, red, green, blue }: CellGrid): number {
-  const margin = Math.floor(columnCount / 4);
-  let skinCount = 0;
-  let cellCount = 0;
-  for (let column = margin; column < columnCount - margin; column++) {
-    for (let row = Math.ceil(0.15 * rowCount); row < 0.75 * rowCount; row++) {
-      const cell = column * rowCount + row;
-      if (isSkinColor(red[cell]!, green[cell]!, blue[cell]!)) skinCount++;
-      cellCount++;
-    }
-  }
-  return skinCount / cellCount;
 }
 
 function measureLowerHalf(grid: CellGrid): Pick<SceneFeatures, 'vegetationExtent' | 'blankExtent'> {

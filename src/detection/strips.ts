@@ -9,6 +9,8 @@ export interface Strips {
   /** Image size in pixels. */
   width: number;
   height: number;
+  /** The x of each strip's centre, relative to the image centre. */
+  centers: Float64Array;
   /** Each value is the sum of `STRIP_WIDTH_PX` pixels. */
   red: Int16Array;
   green: Int16Array;
@@ -18,11 +20,6 @@ export interface Strips {
 /** Red and blue are 16 bits apart, so one addition sums both. */
 const RED_BLUE_MASK = 0xff00ff;
 const GREEN_MASK = 0xff00;
-
-/** Returns the x of a strip's centre, relative to the image centre. */
-export function getStripX({ width }: Strips, strip: number): number {
-  return (strip + 0.5) * STRIP_WIDTH_PX - width / 2;
-}
 
 export function createStrips({ pixels, width, height }: PackedImage): Strips {
   const count = Math.floor(width / STRIP_WIDTH_PX);
@@ -45,5 +42,8 @@ export function createStrips({ pixels, width, height }: PackedImage): Strips {
       blue[target] = redBlue >> 16;
     }
   }
-  return { count, width, height, red, green, blue };
+  const centers = new Float64Array(count).map(
+    (_, strip) => (strip + 0.5) * STRIP_WIDTH_PX - width / 2,
+  );
+  return { count, width, height, centers, red, green, blue };
 }

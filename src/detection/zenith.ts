@@ -1,5 +1,5 @@
 import { type Line, LineFit } from './lineFit';
-import { getInlierWeight, toDegrees } from './math';
+import { toDegrees } from './math';
 import type { Segment } from './verticalSegments';
 
 /** The vanishing point of the scene's verticals. */
@@ -64,7 +64,7 @@ export function findZenith(segments: Segment[], longSidePx: number): Zenith | nu
   let inlierLength = 0;
   let totalLength = 0;
   for (const point of points) {
-    const weight = getAgreement(point, model, SCORING_TOLERANCE);
+    const weight = getAgreement(point, model);
     inlierCount += weight;
     inlierLength += weight * point.lengthPx;
     totalLength += point.lengthPx;
@@ -73,8 +73,9 @@ export function findZenith(segments: Segment[], longSidePx: number): Zenith | nu
   return { angleDeg, inlierCount, inlierShare: inlierLength / totalLength };
 }
 
-function getAgreement({ x, y, error }: DualPoint, model: Line, tolerance: number): number {
-  return getInlierWeight(y - model.intercept - model.slope * x, error * tolerance);
+function getAgreement({ x, y, error }: DualPoint, model: Line): number {
+  const distance = (y - model.intercept - model.slope * x) / (error * SCORING_TOLERANCE);
+  return distance * distance < 1 ? 1 - distance * distance : 0;
 }
 
 /** Each point proposes parallel verticals, and each pair proposes converging ones. */
@@ -99,8 +100,7 @@ function selectProposal(points: DualPoint[]): Line | null {
   let bestScore = 0;
   for (const model of createProposals(points.slice(0, PROPOSAL_SEGMENT_COUNT))) {
     let votes = 0;
-    for (const point of voters)
-      votes += point.votes * getAgreement(point, model, SCORING_TOLERANCE);
+    for (const point of voters) votes += point.votes * getAgreement(point, model);
     // The prior for an upright camera rejects the vanishing point of road markings.
     const score = votes / (1 + model.slope ** 2 + model.intercept ** 2);
     if (score <= bestScore) continue;
@@ -112,9 +112,8 @@ function selectProposal(points: DualPoint[]): Line | null {
 
 function fitInliers(points: DualPoint[], model: Line): Line {
   const fit = new LineFit();
-  for (const point of points) {
-    const precision = getAgreement(point, model, FIT_TOLERANCE) / point.error;
-    fit.addPoint(point.x, point.y, precision * precision);
+  for (const { x, y, error } of points) {
+    fit.addInlier(x, y, 1 / (error * error), model, error * FIT_TOLERANCE);
   }
   return fit.getLine(1 / CONVERGENCE_SIGMA ** 2) ?? model;
 }
