@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { chooseBackup, deleteAllEntries, downloadBackup } from './support/backup';
-import { getButton, getVisibleText, openPreview } from './support/preview';
+import { getButton, getVisibleText, openApp } from './support/preview';
 
 /** Each record includes the checksum of its photo. */
 function readRecords(zipBytes) {
@@ -10,7 +10,7 @@ function readRecords(zipBytes) {
 }
 
 test('a backup restores a deleted journal', async ({ page }) => {
-  await openPreview(page, '/settings?entryCount=5');
+  await openApp(page, '/settings?entryCount=5');
   const zipBytes = await downloadBackup(page);
   await getButton(page, 'OK').click();
   await deleteAllEntries(page);
@@ -19,6 +19,6 @@ test('a backup restores a deleted journal', async ({ page }) => {
   await getButton(page, 'Import').click();
   await expect(getVisibleText(page, '5 entries added')).toBeVisible();
 
-  await openPreview(page, '/settings');
+  await openApp(page, '/settings');
   expect(readRecords(await downloadBackup(page))).toEqual(readRecords(zipBytes));
 });

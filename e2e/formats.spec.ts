@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from '@playwright/test';
 import { load as loadExif } from 'exifreader';
 import sharp from 'sharp';
 
 import { renderScene } from '../dev/scenes/renderScene';
-import { chooseFile, getButton, getVisibleText, openPreview } from './support/preview';
+import { chooseFile, downloadFile, getButton, getVisibleText, openApp } from './support/preview';
 
 const PHOTO_SIZE = { width: 640, height: 480 };
 const TILT_LABEL = 'Tilted 2.3 degrees clockwise';
@@ -41,7 +39,7 @@ let page;
 
 test.beforeAll(async ({ browser }) => {
   page = await browser.newPage({ reducedMotion: 'reduce' });
-  await openPreview(page, '/?purchased=lifetime');
+  await openApp(page, '/?purchased=lifetime');
 });
 
 test.afterAll(() => page.close());
@@ -161,9 +159,7 @@ test('no stored or shared file holds the EXIF or GPS data of the original', asyn
 
   const { photo, thumbnail } = await saveEntry(original);
   await getButton(page, /^Latest entry/).click();
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share').click();
-  const sharedImage = await readFile(await (await download).path());
+  const sharedImage = await downloadFile(page, 'Share');
   await getButton(page, 'Back').click();
 
   expect([photo, thumbnail, sharedImage].flatMap(listMetadataGroups)).toEqual([]);

@@ -1,21 +1,21 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getVisibleText, openPreview } from './support/preview';
+import { getButton, getVisibleText, openApp } from './support/preview';
 
 const PHOTO_CENTER = { x: 195, y: 330 };
 
 async function openNewestEntry(page) {
-  await openPreview(page, '/?entryCount=2');
+  await openApp(page, '/?entryCount=2');
   await getButton(page, /^Latest entry/).click();
   await expect.poll(() => getOverlayWidth(page)).toBe(390);
 }
 
+function getOverlayBounds(page) {
+  return page.getByTestId('photo-viewer').getByTestId('horizon-overlay').boundingBox();
+}
+
 async function getOverlayWidth(page) {
-  const { width } = await page
-    .getByTestId('photo-viewer')
-    .getByTestId('horizon-overlay')
-    .boundingBox();
-  return Math.round(width);
+  return Math.round((await getOverlayBounds(page)).width);
 }
 
 async function zoomByDoubleTap(page) {
@@ -37,11 +37,13 @@ test('a swipe shows the older entry', async ({ page }) => {
   await expect(getVisibleText(page, 'First walk after the storm')).toBeVisible();
 });
 
-test('a swipe on a photo zoomed by double tap stays on the entry', async ({ page }) => {
+test('a swipe on a photo zoomed by double tap pans it and stays on the entry', async ({ page }) => {
   await openNewestEntry(page);
   await zoomByDoubleTap(page);
   await swipeLeft(page);
 
+  // The drag pans the photo from its centred position at x = -390.
+  await expect.poll(async () => (await getOverlayBounds(page)).x).toBeLessThan(-500);
   await expect(getButton(page, 'Newer entry')).toBeDisabled();
 });
 
@@ -67,7 +69,7 @@ test('the overlay follows a pinch', async ({ page, context }) => {
 
 test('the wall is still at the chosen month after a visit to an entry', async ({ page }) => {
   await page.clock.setSystemTime(new Date(2027, 0, 10, 12));
-  await openPreview(page, '/wall?entryCount=150');
+  await openApp(page, '/wall?entryCount=150');
   await getButton(page, 'Jump to a month').click();
   await getButton(page, 'October 2026').click();
   await getButton(page, /^29 October 2026/).click();

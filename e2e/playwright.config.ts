@@ -2,4 +2,4 @@ import { defineConfig } from '@playwright/test';
 
 import { baseConfig } from './support/baseConfig';
 
-export default defineConfig(baseConfig, { testIgnore: 'screenshots/**' });
+export default defineConfig(baseConfig, { testIgnore: 'screenshots/**', workers: 2 });

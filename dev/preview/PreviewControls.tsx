@@ -73,6 +73,12 @@ export function PreviewControls({
         onSelect={(decoder) => conditions.setState({ decoder })}
       />
       <OptionGroup
+        title="Backup file"
+        options={schemas.archive.options}
+        selectedOption={current.archive}
+        onSelect={(archive) => conditions.setState({ archive })}
+      />
+      <OptionGroup
         title="Fill an empty journal with samples"
         options={['3', '40', '400', '3650']}
         onSelect={(entryCount) => location.assign(`/?entryCount=${entryCount}`)}

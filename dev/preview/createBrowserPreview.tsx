@@ -15,6 +15,7 @@ import { createBrowserImages } from '../standIns/browserImages';
 import { createBrowserPicker } from '../standIns/browserPicker';
 import { createBrowserSharing } from '../standIns/browserSharing';
 import { createMemoryWidget } from '../standIns/memoryWidget';
+import { createFaultyServices } from './launchFaults';
 import { createPhoneConditions } from './phoneConditions';
 import { createPreviewBilling } from './previewBilling';
 import { PreviewControls } from './PreviewControls';
@@ -28,7 +29,7 @@ export async function createBrowserPreview(): Promise<ComponentType> {
   const widget = createMemoryWidget();
   const cache = await createBrowserFiles('cache', conditions);
   const services: Services = {
-    archive: createBrowserArchive(cache),
+    archive: createBrowserArchive(cache, conditions),
     billing,
     cache,
     database: createDatabaseService(),
@@ -47,6 +48,7 @@ export async function createBrowserPreview(): Promise<ComponentType> {
     widget,
   };
   await seedJournal(services, Number(parameters.get('entryCount')));
+  Object.assign(services, createFaultyServices(services, parameters.get('launchFault')));
 
   return function BrowserPreview() {
     return (

@@ -6,6 +6,7 @@ export const phoneConditionsSchema = v.object({
   photoAccess: v.fallback(v.picklist(['granted', 'limited', 'denied']), 'granted'),
   storage: v.fallback(v.picklist(['available', 'full']), 'available'),
   decoder: v.fallback(v.picklist(['working', 'hanging', 'failing']), 'working'),
+  archive: v.fallback(v.picklist(['working', 'paused', 'pausedAtSave', 'failing']), 'working'),
 });
 
 /** States of a phone that a browser does not reach by itself. The stand-ins read them. */

@@ -2,6 +2,10 @@ import { getFileName } from '@/domain/storagePaths';
 import type { ArchiveService } from '@/services/archive.service';
 import type { FileService } from '@/services/files.service';
 
+import type { PhoneConditions } from '../preview/phoneConditions';
+
+const POLL_INTERVAL_MS = 100;
+
 function chooseZipFile(): Promise<File | null> {
   const input = document.createElement('input');
   input.type = 'file';
@@ -18,11 +22,23 @@ async function fetchBlob(uri: string): Promise<Blob> {
 }
 
 /** Picks with the browser's file chooser, and downloads in place of a directory picker. */
-export function createBrowserArchive(cache: FileService): ArchiveService {
+export function createBrowserArchive(
+  cache: FileService,
+  conditions: PhoneConditions,
+): ArchiveService {
   const pickedUris: string[] = [];
 
   async function writeBlob(path: string, blob: Blob): Promise<void> {
     await cache.writeBytes(path, new Uint8Array(await blob.arrayBuffer()));
+  }
+
+  /** Waits while the `archive` condition is `pausingValue`, and rejects if it is `failing`. */
+  async function applyCondition(pausingValue: 'paused' | 'pausedAtSave'): Promise<void> {
+    while (conditions.getState().archive === pausingValue) {
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+    if (conditions.getState().archive === 'failing')
+      throw new Error('Preview condition archive is "failing"');
   }
 
   return {
@@ -36,6 +52,7 @@ export function createBrowserArchive(cache: FileService): ArchiveService {
     },
     transferToCache: async (pickedUri, path) => writeBlob(path, await fetchBlob(pickedUri)),
     async moveToDirectory(path) {
+      await applyCondition('pausedAtSave');
       const link = document.createElement('a');
       link.href = cache.getUri(path);
       link.download = getFileName(path);
@@ -45,7 +62,10 @@ export function createBrowserArchive(cache: FileService): ArchiveService {
     async openWriter(path) {
       const chunks: Blob[] = [];
       return {
-        writeBytes: async (bytes) => void chunks.push(new Blob([bytes.slice()])),
+        async writeBytes(bytes) {
+          await applyCondition('paused');
+          chunks.push(new Blob([bytes.slice()]));
+        },
         close: () => writeBlob(path, new Blob(chunks)),
       };
     },
@@ -53,8 +73,10 @@ export function createBrowserArchive(cache: FileService): ArchiveService {
       const blob = await fetchBlob(cache.getUri(path));
       return {
         byteCount: blob.size,
-        readBytes: async (offset, length) =>
-          new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+        async readBytes(offset, length) {
+          await applyCondition('paused');
+          return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+        },
         close: async () => undefined,
       };
     },

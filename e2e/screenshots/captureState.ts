@@ -22,6 +22,9 @@ export async function captureState(page, name, prepareState) {
     await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     const fileName = `${name}-${viewport.width}x${viewport.height}.png`;
-    await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'output/screenshots', fileName) });
+    await page.screenshot({
+      path: path.join(ROOT_DIRECTORY, 'output/screenshots', fileName),
+      animations: 'disabled',
+    });
   }
 }

@@ -1,17 +1,11 @@
 import { test } from '@playwright/test';
 
-import {
-  chooseFile,
-  createPhotoFile,
-  getButton,
-  getNoteInput,
-  openPreview,
-} from '../support/preview';
+import { chooseFile, createPhotoFile, getButton, getNoteInput, openApp } from '../support/preview';
 import { captureState } from './captureState';
 import { LONG_NOTE } from './longNote';
 
 async function openNewEntry(page, sceneOptions, note) {
-  await openPreview(page);
+  await openApp(page);
   await chooseFile(page, await createPhotoFile(sceneOptions));
   await getNoteInput(page).fill(note);
   await getButton(page, 'Save').click();
@@ -19,7 +13,7 @@ async function openNewEntry(page, sceneOptions, note) {
 }
 
 test('paid entry', async ({ page }) => {
-  await openPreview(page, '/wall?entryCount=6&purchased=annual');
+  await openApp(page, '/wall?entryCount=6&purchased=annual');
   await page.getByTestId('wall-tile').nth(4).click();
   await captureState(page, 'entry');
   await page.getByRole('switch', { name: 'Straighten' }).click();
@@ -44,6 +38,6 @@ test('panorama without a note', async ({ page }) => {
 });
 
 test('unknown id', async ({ page }) => {
-  await openPreview(page, '/entry/unknown');
+  await openApp(page, '/entry/unknown');
   await captureState(page, 'entry-unknown');
 });

@@ -1,21 +1,21 @@
 import { test } from '@playwright/test';
 
-import { getButton, openPreview } from '../support/preview';
+import { getButton, openApp } from '../support/preview';
 import { captureState } from './captureState';
 
 test('first launch', async ({ page }) => {
-  await openPreview(page, '/?photoAccess=denied');
+  await openApp(page, '/?photoAccess=denied');
   await captureState(page, 'home-empty');
   await getButton(page, "Today's horizon").click();
   await captureState(page, 'home-access-denied');
 });
 
 test('free journal', async ({ page }) => {
-  await openPreview(page, '/?entryCount=1');
+  await openApp(page, '/?entryCount=1');
   await captureState(page, 'home-free');
 });
 
 test('paid journal', async ({ page }) => {
-  await openPreview(page, '/?entryCount=400&purchased=annual');
+  await openApp(page, '/?entryCount=400&purchased=annual');
   await captureState(page, 'home-paid');
 });

@@ -1,15 +1,15 @@
 import { test } from '@playwright/test';
 
-import { getButton, openPreview } from '../support/preview';
+import { getButton, openApp } from '../support/preview';
 import { captureState } from './captureState';
 
 test('one entry', async ({ page }) => {
-  await openPreview(page, '/insights?entryCount=1');
+  await openApp(page, '/insights?entryCount=1');
   await captureState(page, 'insights-one-entry');
 });
 
 test('three years', async ({ page }) => {
-  await openPreview(page, '/insights?entryCount=1050&purchased=annual');
+  await openApp(page, '/insights?entryCount=1050&purchased=annual');
   await getButton(page, 'Previous year').click();
   await captureState(page, 'insights', () => page.getByRole('tablist').scrollIntoViewIfNeeded());
   await page.getByRole('tab', { name: 'All' }).click();

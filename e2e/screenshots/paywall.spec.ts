@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getButton, getVisibleText, openPreview } from '../support/preview';
+import { getButton, getVisibleText, openApp } from '../support/preview';
 import { captureState } from './captureState';
 
 /** The preview shows its controls only in a wide window. */
@@ -19,7 +19,7 @@ const INITIAL_STATES = [
 
 for (const { name, query, expectedText } of INITIAL_STATES) {
   test(`paywall-${name}`, async ({ page }) => {
-    await openPreview(page, `/settings?${query}`);
+    await openApp(page, `/settings?${query}`);
     await getButton(page, 'Upgrade').click();
     await expect(getVisibleText(page, expectedText)).toBeVisible();
     await captureState(page, `paywall-${name}`);
@@ -34,7 +34,7 @@ const MESSAGES = [
 
 for (const { state, buttonName, expectedText } of MESSAGES) {
   test(`paywall-message-${state}`, async ({ page }) => {
-    await openPreview(page, `/paywall?billingState=${state}`);
+    await openApp(page, `/paywall?billingState=${state}`);
     await captureState(page, `paywall-message-${state}`, async () => {
       await getButton(page, buttonName).click();
       await expect(getVisibleText(page, expectedText)).toBeVisible();
@@ -43,7 +43,7 @@ for (const { state, buttonName, expectedText } of MESSAGES) {
 }
 
 test('paywall-purchasing', async ({ page }) => {
-  await openPreview(page, '/paywall');
+  await openApp(page, '/paywall');
   await expect(getButton(page, 'Start free trial')).toBeVisible();
   await setBillingState(page, 'slow');
   await getButton(page, 'Start free trial').click();
@@ -52,7 +52,7 @@ test('paywall-purchasing', async ({ page }) => {
 });
 
 test('paywall-restoring', async ({ page }) => {
-  await openPreview(page, '/paywall');
+  await openApp(page, '/paywall');
   await expect(getButton(page, 'Start free trial')).toBeVisible();
   await setBillingState(page, 'slow');
   await getButton(page, 'Restore').click();
@@ -61,16 +61,16 @@ test('paywall-restoring', async ({ page }) => {
 });
 
 test('paywall-pending', async ({ page }) => {
-  await openPreview(page, '/paywall?billingState=pending');
+  await openApp(page, '/paywall?billingState=pending');
   await getButton(page, 'Start free trial').click();
   await expect(getVisibleText(page, 'Purchase pending')).toBeVisible();
   await captureState(page, 'paywall-pending');
 });
 
 test('paywall-lifetime-owner', async ({ page }) => {
-  await openPreview(page, '/settings?purchased=lifetime');
+  await openApp(page, '/settings?purchased=lifetime');
   await expect(getVisibleText(page, 'Lifetime, active')).toBeVisible();
-  await openPreview(page, '/paywall');
+  await openApp(page, '/paywall');
   await expect(getVisibleText(page, 'You have it all')).toBeVisible();
   await captureState(page, 'paywall-lifetime-owner');
 });

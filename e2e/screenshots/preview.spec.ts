@@ -6,13 +6,13 @@ import {
   getButton,
   getNoteInput,
   getVisibleText,
-  openPreview,
+  openApp,
 } from '../support/preview';
 import { captureState } from './captureState';
 import { LONG_NOTE } from './longNote';
 
 test('result', async ({ page }) => {
-  await openPreview(page);
+  await openApp(page);
   await chooseFile(page, await createPhotoFile({ angleDeg: -4.8, seed: 4 }));
   await getNoteInput(page).fill('Windy');
   await captureState(page, 'preview-result');
@@ -25,7 +25,7 @@ test('result', async ({ page }) => {
 
 test('portrait photo with a correction, a photo date and a full note', async ({ page }) => {
   const exif = { IFD2: { DateTimeOriginal: '2025:09:28 07:15:00' } };
-  await openPreview(page);
+  await openApp(page);
   await chooseFile(page, await createPhotoFile({ angleDeg: 12.4, width: 900, height: 1600, exif }));
   await getButton(page, 'Turn the line clockwise').click();
   await captureState(page, 'preview-portrait-adjusted');
@@ -36,7 +36,7 @@ test('portrait photo with a correction, a photo date and a full note', async ({ 
 });
 
 test('panorama on a full disk', async ({ page }) => {
-  await openPreview(page, '/?storage=full');
+  await openApp(page, '/?storage=full');
   await chooseFile(page, await createPhotoFile({ angleDeg: 0, width: 3000, height: 600 }));
   await getButton(page, 'Save').waitFor();
   await captureState(page, 'preview-panorama');
@@ -44,7 +44,7 @@ test('panorama on a full disk', async ({ page }) => {
 });
 
 test('no horizon and unreadable file', async ({ page }) => {
-  await openPreview(page);
+  await openApp(page);
   await chooseFile(page, await createPhotoFile({ kind: 'face' }));
   await getVisibleText(page, 'No clear horizon found').waitFor();
   await captureState(page, 'preview-no-horizon');
@@ -54,7 +54,7 @@ test('no horizon and unreadable file', async ({ page }) => {
 });
 
 test('spinner and timeout', async ({ page }) => {
-  await openPreview(page, '/?decoder=hanging');
+  await openApp(page, '/?decoder=hanging');
   await chooseFile(page, await createPhotoFile());
   await captureState(page, 'preview-measuring');
   await getButton(page, 'Try again').waitFor();
@@ -62,7 +62,7 @@ test('spinner and timeout', async ({ page }) => {
 });
 
 test('error', async ({ page }) => {
-  await openPreview(page, '/?decoder=failing');
+  await openApp(page, '/?decoder=failing');
   await chooseFile(page, await createPhotoFile());
   await captureState(page, 'preview-error');
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getVisibleText, openPreview } from '../support/preview';
+import { getButton, getVisibleText, openApp } from '../support/preview';
 import { captureState } from './captureState';
 
 const INITIAL_STATES = [
@@ -21,14 +21,14 @@ const INITIAL_STATES = [
 
 for (const { name, url, expectedText } of INITIAL_STATES) {
   test(name, async ({ page }) => {
-    await openPreview(page, url);
+    await openApp(page, url);
     await expect(getVisibleText(page, expectedText)).toBeVisible();
     await captureState(page, name);
   });
 }
 
 test('settings-trial', async ({ page }) => {
-  await openPreview(page, '/settings');
+  await openApp(page, '/settings');
   await getButton(page, 'Upgrade').click();
   await getButton(page, 'Start free trial').click();
   await expect(getVisibleText(page, 'Free trial, active')).toBeVisible();
@@ -37,35 +37,35 @@ test('settings-trial', async ({ page }) => {
 });
 
 test('settings-cancelled', async ({ page }) => {
-  await openPreview(page, '/settings?purchased=monthly');
+  await openApp(page, '/settings?purchased=monthly');
   await expect(getVisibleText(page, 'Monthly, active')).toBeVisible();
   // The fake store always renews, so this state comes from the cached entitlement.
   await page.evaluate(() => {
     const entitlement = JSON.parse(localStorage.getItem('entitlement') ?? '{}');
     localStorage.setItem('entitlement', JSON.stringify({ ...entitlement, willRenew: false }));
   });
-  await openPreview(page, '/settings?billingState=offline');
+  await openApp(page, '/settings?billingState=offline');
   await expect(page.getByText("Won't renew")).toBeVisible();
   await captureState(page, 'settings-cancelled');
 });
 
 test('settings-lapsed', async ({ page }) => {
-  await openPreview(page, '/settings?purchased=annual');
+  await openApp(page, '/settings?purchased=annual');
   await expect(getVisibleText(page, 'Annual, active')).toBeVisible();
-  await openPreview(page, '/settings?purchased=none');
+  await openApp(page, '/settings?purchased=none');
   await expect(page.getByText('Your annual plan has ended')).toBeVisible();
   await captureState(page, 'settings-lapsed');
 });
 
 test('settings-restoring', async ({ page }) => {
-  await openPreview(page, '/settings?billingState=slow');
+  await openApp(page, '/settings?billingState=slow');
   await getButton(page, 'Restore purchases').click();
   await expect(getButton(page, 'Restore purchases')).toBeDisabled();
   await captureState(page, 'settings-restoring');
 });
 
 test('settings-no-mail-app', async ({ page }) => {
-  await openPreview(page, '/settings');
+  await openApp(page, '/settings');
   // In a browser, expo-mail-composer opens its draft with window.open.
   await page.evaluate(() => {
     window.open = () => {
@@ -78,7 +78,7 @@ test('settings-no-mail-app', async ({ page }) => {
 });
 
 test('settings-delete-all', async ({ page }) => {
-  await openPreview(page, '/settings?entryCount=3');
+  await openApp(page, '/settings?entryCount=3');
   await getButton(page, 'Delete all entries').click();
   await captureState(page, 'settings-delete-first');
   await getButton(page, 'Continue').click();

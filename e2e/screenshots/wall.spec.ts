@@ -1,15 +1,15 @@
 import { test } from '@playwright/test';
 
-import { getButton, openPreview } from '../support/preview';
+import { getButton, openApp } from '../support/preview';
 import { captureState } from './captureState';
 
 test('empty wall', async ({ page }) => {
-  await openPreview(page, '/wall');
+  await openApp(page, '/wall');
   await captureState(page, 'wall-empty');
 });
 
 test('full wall', async ({ page }) => {
-  await openPreview(page, '/wall?entryCount=400&purchased=annual');
+  await openApp(page, '/wall?entryCount=400&purchased=annual');
   await captureState(page, 'wall');
   await getButton(page, 'Jump to a month').click();
   await captureState(page, 'wall-months');

@@ -1,12 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
-import { chooseFile, getButton } from './preview';
+import { chooseFile, downloadFile, getButton } from './preview';
 
 /** Presses Export backup, and returns the bytes of the download. The report stays open. */
-export async function downloadBackup(page) {
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export backup').click();
-  return readFile(await (await download).path());
+export function downloadBackup(page) {
+  return downloadFile(page, 'Export backup');
 }
 
 export function chooseBackup(page, zipBytes) {

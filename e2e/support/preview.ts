@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import sharp from 'sharp';
 
 import { renderScene } from '../../dev/scenes/renderScene';
@@ -14,7 +16,7 @@ export async function createPhotoFile({ exif, ...sceneOptions } = {}) {
 }
 
 /** Opens `url`, which may carry preview parameters, and waits for the first screen. */
-export async function openPreview(page, url = '/') {
+export async function openApp(page, url = '/') {
   // Disconnects Fast Refresh, so that an edit during a run cannot reload the page.
   await page.routeWebSocket('**/hot', () => undefined);
   await page.goto(url);
@@ -39,4 +41,11 @@ export async function chooseFile(page, file, buttonName = "Today's horizon") {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
   await (await fileChooser).setFiles(file);
+}
+
+/** Returns the bytes of the download that `buttonName` starts. */
+export async function downloadFile(page, buttonName) {
+  const download = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  return readFile(await (await download).path());
 }

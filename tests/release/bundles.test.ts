@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT, runCommand } from './expoCli';
@@ -51,7 +52,7 @@ beforeAll(async () => {
     '--platform=android',
     '--platform=ios',
     '--source-maps',
-    '--max-workers=1',
+    `--max-workers=${availableParallelism()}`,
     `--output-dir=${EXPORT_DIRECTORY}`,
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ]);

@@ -27,7 +27,7 @@ export function IconButton({ icon, label, onPress }: IconButtonProps): ReactElem
       accessibilityLabel={label}
       onPress={onPress}
       disabled={!onPress}
-      style={BUTTON_STYLE}
+      style={[BUTTON_STYLE, !onPress && { opacity: 0.4 }]}
     />
   );
 }
