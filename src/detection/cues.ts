@@ -1,3 +1,4 @@
+import type { HorizonLine } from './horizonLine';
 import { type LayerFeatures, measureLayers } from './layerFeatures';
 import { clamp, getRamp, toRadians } from './math';
 import type { Measurements } from './measureImage';
@@ -12,16 +13,20 @@ export interface Cue {
   kind: CueKind;
   angleDeg: number;
   features: Record<string, number>;
+  /** Evidence that is added to the weighted features, and is not fitted. */
+  priorLogOdds: number;
 }
 
 /** Accidental alignments in foliage and fur reach about this coverage. */
 const MIN_LINE_COVERAGE = 0.28;
+/** Slats and ruled paper exceed this many complete competing lines; a pier's rails do not. */
+const MAX_COMPETING_COVERAGE = 4;
 /** Inlier count × inlier share²: five verticals on their own, or fifty among 70% clutter. */
 const MIN_ZENITH_EVIDENCE = 4.5;
 /** A rough boundary steeper than this is more likely a hillside than a tilted camera. */
 const MAX_ROUGH_ANGLE_DEG = 22;
 /** Exact coverage that open water reaches and a hillside does not. */
-const MIN_STEEP_EXACT_COVERAGE = 0.4;
+const MIN_STEEP_EXACT_COVERAGE = 0.35;
 /** Land meets the sky across the whole image with at least this contrast; clouds do not. */
 const SKYLINE_CONTRAST = 0.1;
 const MIN_SKYLINE_COVERAGE = 0.8;
@@ -29,6 +34,8 @@ const MIN_SKYLINE_COVERAGE = 0.8;
 const MAX_DIRECTION_GAP_DEG = 8;
 /** Typical difference between a skyline's trend and the coarse direction. */
 const SKYLINE_SCATTER_DEG = 3;
+/** Enough to accept a drawing of two plain regions, which has no other sign of being outdoors. */
+const ISOLATED_LINE_LOG_ODDS = 8;
 /** Coverages over which a line becomes complete, and over which its competitors vanish. */
 const COMPLETE_COVERAGE_RANGE = [0.6, 0.9] as const;
 const UNCONTESTED_COVERAGE_RANGE = [0.8, 0.2] as const;
@@ -46,11 +53,11 @@ export function createCues(measurements: Measurements): Cue[] {
 /** A straight horizon: sea, a waterline or a plain. */
 function createLineCue(measurements: Measurements, scene: SceneFeatures): Cue | null {
   const { line, skyline, heightPx } = measurements;
-  if (!line || line.coverage < MIN_LINE_COVERAGE) return null;
+  if (!line || line.coverage < MIN_LINE_COVERAGE || isStriped(measurements)) return null;
   const isSteep = Math.abs(line.angleDeg) > MAX_ROUGH_ANGLE_DEG;
   if (isSteep && line.exactCoverage < MIN_STEEP_EXACT_COVERAGE) return null;
 
-  return createCue('line', line.angleDeg, {
+  const cue = createCue('line', line.angleDeg, {
     ...scene,
     ...measureAtAngle(measurements, line.angleDeg),
     lineScore: line.score,
@@ -58,13 +65,18 @@ function createLineCue(measurements: Measurements, scene: SceneFeatures): Cue | 
     smoothnessAbove: line.smoothnessAbove,
     centerOffset: getRamp(Math.abs(line.intercept), 0, heightPx / 2),
     competition: Math.sqrt(line.competingCoverage),
-    // 1 for a drawing of two plain regions, which has no other sign of being outdoors.
-    isolation:
-      line.separation *
-      getRamp(line.coverage, ...COMPLETE_COVERAGE_RANGE) *
-      getRamp(line.competingCoverage, ...UNCONTESTED_COVERAGE_RANGE),
     skylineCoverage: getSkylineCoverage(skyline),
   });
+  return { ...cue, priorLogOdds: ISOLATED_LINE_LOG_ODDS * getIsolation(line) };
+}
+
+/** Returns 1 for a complete boundary that is the only straight edge in the image. */
+function getIsolation({ separation, coverage, competingCoverage }: HorizonLine): number {
+  return (
+    separation *
+    getRamp(coverage, ...COMPLETE_COVERAGE_RANGE) *
+    getRamp(competingCoverage, ...UNCONTESTED_COVERAGE_RANGE)
+  );
 }
 
 /** The verticals of buildings. */
@@ -83,7 +95,7 @@ function createZenithCue(measurements: Measurements, scene: SceneFeatures): Cue 
 function createTerrainCue(measurements: Measurements, scene: SceneFeatures): Cue | null {
   const { line, skyline, orientation } = measurements;
   const angleDeg = getTerrainAngleDeg(measurements);
-  if (Math.abs(angleDeg) > MAX_ROUGH_ANGLE_DEG) return null;
+  if (Math.abs(angleDeg) > MAX_ROUGH_ANGLE_DEG || isStriped(measurements)) return null;
   if (getSkylineCoverage(skyline) < MIN_SKYLINE_COVERAGE) return null;
 
   const layers = measureAtAngle(measurements, angleDeg);
@@ -104,7 +116,7 @@ function createCue<Kind extends CueKind>(
   angleDeg: number,
   features: Omit<(typeof CUE_WEIGHTS)[Kind], 'bias'>,
 ): Cue {
-  return { kind, angleDeg, features: { ...features, bias: 1 } };
+  return { kind, angleDeg, features: { ...features, bias: 1 }, priorLogOdds: 0 };
 }
 
 /** The mean of the fine and coarse directions. When they disagree, the skyline decides. */
@@ -113,6 +125,10 @@ function getTerrainAngleDeg({ modeAngleDeg, orientation, skyline }: Measurements
   const upper = Math.max(modeAngleDeg, orientation.angleDeg);
   if (upper - lower < MAX_DIRECTION_GAP_DEG) return (lower + upper) / 2;
   return clamp(skyline.angleDeg, lower, upper);
+}
+
+function isStriped({ line }: Measurements): boolean {
+  return line !== null && line.competingCoverage > MAX_COMPETING_COVERAGE;
 }
 
 function getSkylineCoverage({ contrasts }: Skyline): number {

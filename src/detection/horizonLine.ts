@@ -2,6 +2,7 @@ import { getDirectionShare } from './directionHistogram';
 import type { EdgeMap } from './edgeMap';
 import { getLineAngleDeg, type Line } from './lineFit';
 import { type LineSupport, measureLineSupport } from './lineSupport';
+import { alignWithLuma } from './lumaAlignment';
 import { refineLine } from './refineLine';
 import type { Strips } from './strips';
 
@@ -24,6 +25,8 @@ const SHARE_FLOOR = 0.02;
 const PARALLEL_BANDWIDTH_DEG = 2;
 /** Lines that stay this close across the image are the same edge. */
 const DUPLICATE_DISTANCE_PX = 1;
+/** Coverage of a complete edge, even one with the residuals of a staircase. */
+const UNBROKEN_COVERAGE = 0.88;
 
 /** Refines `houghLines` and returns the one most like a horizon, or null if none has support. */
 export function selectHorizonLine(
@@ -45,7 +48,9 @@ export function selectHorizonLine(
   const [best, ...others] = candidates.sort((first, second) => second.score - first.score);
   if (!best) return null;
   const competingCoverage = others.reduce((sum, { exactCoverage }) => sum + exactCoverage, 0);
-  return { ...best, competingCoverage };
+  // Only an unbroken line is free of outliers, which the luma fit does not reject.
+  const line = best.coverage >= UNBROKEN_COVERAGE ? alignWithLuma(strips, edgeMap, best) : best;
+  return { ...best, ...line, angleDeg: getLineAngleDeg(line), competingCoverage };
 }
 
 function isDuplicate(first: Line, second: Line, width: number): boolean {

@@ -14,8 +14,8 @@ const MAX_ANGLE_DEG = 45;
 const AGREEMENT_DEG = 1;
 
 /** Returns the odds that `cue` is right, against the image having no horizon. */
-export function getCueOdds({ kind, features }: Cue, weights: CueWeights): number {
-  let logOdds = 0;
+function getCueOdds({ kind, features, priorLogOdds }: Cue, weights: CueWeights): number {
+  let logOdds = priorLogOdds;
   for (const [name, weight] of Object.entries(weights[kind])) logOdds += weight * features[name]!;
   return Math.exp(logOdds);
 }
