@@ -1,7 +1,19 @@
 const { createAppProject, logicProject } = require('./tests/setup/projects');
 
+/** The suites that also run under the Android preset: the numbered checks and `Platform` branches. */
+const ANDROID_TEST_MATCH = [
+  '<rootDir>/tests/acceptance/*.test.tsx',
+  '<rootDir>/tests/features/platform.test.tsx',
+];
+
 module.exports = {
-  projects: [logicProject, createAppProject('ios'), createAppProject('android')],
+  projects: [
+    logicProject,
+    createAppProject('ios'),
+    { ...createAppProject('android'), testMatch: ANDROID_TEST_MATCH },
+  ],
+  // Jest's default is one worker on two cores. More workers repeat the transforms of a cold cache.
+  maxWorkers: 2,
   // The first test of a run transforms every route.
   testTimeout: 180_000,
 };

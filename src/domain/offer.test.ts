@@ -51,6 +51,30 @@ describe('createOffers', () => {
     expect(upgrades.map(({ name }) => name)).toEqual(expectedNames);
   });
 
+  describe.each([
+    {
+      product: createProduct('monthly', 300, { unit: 'week', count: 1 }),
+      actionLabel: 'Start free trial',
+      terms: /^7 days free, then ¥300 a month\. Renews automatically\. Cancel any time/,
+    },
+    {
+      product: createProduct('annual', 2000),
+      actionLabel: 'Subscribe',
+      terms: /^¥2000 a year\. Renews automatically\. Cancel any time/,
+    },
+    { product: LIFETIME, actionLabel: 'Buy lifetime', terms: /^One payment of ¥4500\./ },
+  ])('for the $product.plan product', ({ product, actionLabel, terms }) => {
+    const [offer] = createOffers([product], FREE_ENTITLEMENT);
+
+    test(`labels the action "${actionLabel}"`, () => {
+      expect(offer?.actionLabel).toBe(actionLabel);
+    });
+
+    test('states the price and the renewal terms', () => {
+      expect(offer?.terms).toMatch(terms);
+    });
+  });
+
   test.each([true, false])('sets requiresCancellation of lifetime to willRenew %s', (willRenew) => {
     const [offer] = createOffers([LIFETIME], createSubscriber('monthly', { willRenew }));
 

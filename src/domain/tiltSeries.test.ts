@@ -17,6 +17,17 @@ test('30 days have one bar a day, and omit older entries', () => {
   ]);
 });
 
+test.each([
+  ['month', 1],
+  ['year', 2],
+  ['all', 3],
+] as const)('the range "%s" holds %d of three entries', (range, expectedCount) => {
+  const entryDates = ['2027-01-09', '2026-06-01', '2020-06-01'];
+  const entries = entryDates.map((entryDate) => createEntry({ entryDate }));
+
+  expect(createTiltSeries(entries, range, TODAY).entries).toHaveLength(expectedCount);
+});
+
 test("a year's bar is the median of a week", () => {
   const entries = [
     createEntry({ entryDate: TODAY, angleDeg: 1 }),

@@ -1,18 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { createFile } from '../../tests/support/nativeFiles';
 import { createArchiveService } from './archive.service';
 import { deleteIfExists } from './files.service';
 
 const PATH = 'exports/backup.zip';
 const archive = createArchiveService();
 const destination = new Directory(Paths.cache, 'destination');
-
-function createFile(...pathSegments) {
-  const file = new File(...pathSegments);
-  file.create({ intermediates: true, overwrite: true });
-  file.write('PK');
-  return file;
-}
 
 beforeEach(() => {
   deleteIfExists(new Directory(Paths.cache, 'exports'));

@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
+import { createFile } from '../../tests/support/nativeFiles';
 import { createPickerService } from './picker.service';
 
 jest.mock('expo-image-picker', () => ({
@@ -14,12 +15,6 @@ jest.mock('expo-image-picker', () => ({
 const picker = createPickerService();
 const ASSET = { uri: 'file:///cache/ImagePicker/a.heic', width: 4032, height: 3024 };
 const CANCELLED_RESULT = { canceled: true, assets: null };
-
-function createFile(...pathSegments) {
-  const file = new File(...pathSegments);
-  file.create({ intermediates: true, overwrite: true });
-  return file;
-}
 
 describe('pickPhoto', () => {
   test('requests one image with the options under which it is copied and not decoded', async () => {

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickPhoto, pressButton, relaunchApp, renderApp, typeNote } from '../support/app';
-import { createPhoto, readStoredEntries, storeEntries } from '../support/journal';
-import { createTestServices } from '../support/testServices';
+import {
+  pickPhoto,
+  pressButton,
+  relaunchApp,
+  renderApp,
+  renderJournal,
+  typeNote,
+} from '../support/app';
+import { createPhoto, readStoredEntries } from '../support/journal';
 
 async function saveWindyEntry() {
   const services = await renderApp();
@@ -80,9 +86,7 @@ test('check 4: a face has no horizon and creates no entry', async () => {
 });
 
 test('check 6: deleting one of three entries lets the picker open', async () => {
-  const services = createTestServices();
-  await storeEntries(services, [{}, {}, {}]);
-  await renderApp(services);
+  const services = await renderJournal([{}, {}, {}]);
   await pressButton(/^Latest entry/);
   await pressButton('Delete');
   await pressButton('Delete entry');
@@ -95,13 +99,8 @@ test('check 6: deleting one of three entries lets the picker open', async () => 
 
 describe('check 7: wall order', () => {
   test('the newest date comes first', async () => {
-    const services = createTestServices();
     const entryDates = ['2026-03-01', '2026-03-05', '2026-03-03'];
-    await storeEntries(
-      services,
-      entryDates.map((entryDate) => ({ entryDate, angleDeg: 0 })),
-    );
-    await renderApp(services);
+    await renderJournal(entryDates.map((entryDate) => ({ entryDate, angleDeg: 0 })));
     await pressButton('Year wall');
 
     expect(getTileLabels()).toEqual([
@@ -112,12 +111,13 @@ describe('check 7: wall order', () => {
   });
 
   test('the newest creation time breaks a tie', async () => {
-    const services = createTestServices();
-    await storeEntries(services, [
-      { createdAt: 1, angleDeg: -2.3 },
-      { createdAt: 2, angleDeg: 0 },
-    ]);
-    await renderApp(services, '/wall');
+    await renderJournal(
+      [
+        { createdAt: 1, angleDeg: -2.3 },
+        { createdAt: 2, angleDeg: 0 },
+      ],
+      '/wall',
+    );
 
     expect(getTileLabels()).toEqual([
       'March 5, 2026, Level',

@@ -7,17 +7,17 @@ import { runMaintenance } from '@/actions/launch/launchApp';
 import { saveEntry } from '@/actions/saveEntry';
 import { updateNote } from '@/actions/updateNote';
 
-import { expectConsistentJournal } from '../support/appProcess';
-import { FAULT_KINDS } from '../support/faults';
 import {
-  cacheFirstDetection,
-  choosePhoto,
+  expectConsistentJournal,
   getDraft,
   getEntries,
   launchJournal,
-  relaunchJournal,
+  relaunchProcess,
   runWithFault,
-} from './journalScenario';
+} from '../support/appProcess';
+import { cacheFirstDetection, choosePhoto } from '../support/draft';
+import { FAULT_KINDS } from '../support/faults';
+import { TWO_ENTRIES } from '../support/scenarios';
 
 const SEED = 20270110;
 const SEQUENCE_COUNT = 40;
@@ -83,14 +83,14 @@ async function runCommand(appProcess, notesById, command) {
 }
 
 async function runSequence(commands) {
-  let appProcess = await launchJournal();
+  let appProcess = await launchJournal(TWO_ENTRIES);
   const notesById = indexNotes(getEntries(appProcess));
 
   for (const [index, command] of commands.entries()) {
     await runCommand(appProcess, notesById, command);
     const isLastCommand = index === commands.length - 1;
     if (isLastCommand || command.isFollowedByRelaunch || appProcess.injector.isKilled) {
-      appProcess = await relaunchJournal(appProcess);
+      appProcess = await relaunchProcess(appProcess);
       expect(indexNotes(await expectConsistentJournal(appProcess))).toEqual(notesById);
     }
   }

@@ -1,36 +1,28 @@
-import { createAppContext } from '@/actions/context';
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteOrphans } from '@/actions/launch/deleteOrphans';
-import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
+import { runMaintenance } from '@/actions/launch/launchApp';
 import { rebuildMissingThumbnails } from '@/actions/rebuildThumbnails';
 import { saveEntry } from '@/actions/saveEntry';
 import { yieldToEventLoop } from '@/actions/yieldToEventLoop';
 import { PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
+import { DATABASE_VERSION } from '@/services/repository/migrations';
 
-import { expectConsistentJournal, launchProcess } from '../support/appProcess';
-import { createFaultInjector, FAULT_KINDS, runAtEveryStep } from '../support/faults';
-import { listAllFiles, storeEntries } from '../support/journal';
-import { createSqliteDatabase } from '../support/sqliteDatabase';
-import { createDatabaseFile, hideLastIndexedRow } from './databaseFile';
 import {
-  createJournalServices,
+  expectConsistentJournal,
   getEntries,
   launchJournal,
-  launchWithDraft,
-  listNotes,
-  relaunchJournal,
+  launchProcess,
+  relaunchProcess,
   runWithFault,
-  suspendNextCall,
-} from './journalScenario';
+} from '../support/appProcess';
+import { createDatabaseFile, hideLastIndexedRow } from '../support/databaseFile';
+import { launchWithDraft } from '../support/draft';
+import { FAULT_KINDS, runAtEveryStep, suspendNextCall } from '../support/faults';
+import { listAllFiles, listNotes, storeEntries } from '../support/journal';
+import { createJournalServices, TWO_ENTRIES } from '../support/scenarios';
+import { createSqliteDatabase } from '../support/sqliteDatabase';
 
-async function launchWithFault(services, fault) {
-  const injector = createFaultInjector(services);
-  const context = createAppContext(injector.services);
-  injector.injectFault(fault);
-  await launchApp(context);
-  if (context.stores.launch.getState().status === 'ready') await runMaintenance(context);
-  return { context, injector, services };
-}
+const PAGE_BYTES = 4096;
 
 describe('orphan cleanup', () => {
   test('deletes the files that neither an entry nor the draft refers to', async () => {
@@ -46,7 +38,7 @@ describe('orphan cleanup', () => {
   });
 
   test('keeps the files of a row that was inserted after the entries were loaded', async () => {
-    const { context, services } = await launchJournal();
+    const { context, services } = await launchJournal(TWO_ENTRIES);
     const [{ photoPath }] = await storeEntries(services, [{ photoWidth: 8, photoHeight: 6 }]);
 
     await deleteOrphans(context);
@@ -73,7 +65,7 @@ describe('orphan cleanup', () => {
 
   test('keeps the photo of a row that a damaged index omits', async () => {
     const databaseFile = createDatabaseFile();
-    const services = await createJournalServices(undefined, { database: databaseFile.open() });
+    const services = await createJournalServices(TWO_ENTRIES, { database: databaseFile.open() });
     hideLastIndexedRow(databaseFile, 'entries_wall_order');
     services.database = databaseFile.open();
 
@@ -88,7 +80,7 @@ test.each([
   ['launch maintenance', runMaintenance],
   ['Delete all', deleteAllEntries],
 ])("%s deletes temporary archives and the file picker's copy", async (_name, runAction) => {
-  const { context, services } = await launchJournal([]);
+  const { context, services } = await launchJournal();
   await services.cache.writeBytes('exports/backup.zip', new Uint8Array(1));
   services.archive.selections.push(new Uint8Array(1));
   await services.archive.pickArchive();
@@ -98,12 +90,50 @@ test.each([
   expect(listAllFiles(services)).toEqual([]);
 });
 
+test.each([
+  {
+    condition: 'has a damaged header',
+    damageFile: (file) => file.writeBytes(file.readBytes().fill(7, 0, 100)),
+    expectedStatus: 'unreadable',
+  },
+  {
+    condition: 'is truncated',
+    damageFile: (file) => file.writeBytes(file.readBytes().subarray(0, PAGE_BYTES)),
+    expectedStatus: 'unreadable',
+  },
+  {
+    condition: 'has damaged tables',
+    damageFile: (file) => file.writeBytes(file.readBytes().fill(7, PAGE_BYTES)),
+    expectedStatus: 'unreadable',
+  },
+  {
+    condition: 'is from a newer version',
+    damageFile: (file) => file.open().sqlite.exec(`PRAGMA user_version = ${DATABASE_VERSION + 1}`),
+    expectedStatus: 'newerVersion',
+  },
+])(
+  'a launch on a database that $condition ends as $expectedStatus and changes nothing on disk',
+  async ({ damageFile, expectedStatus }) => {
+    const databaseFile = createDatabaseFile();
+    const services = await createJournalServices(TWO_ENTRIES, { database: databaseFile.open() });
+    damageFile(databaseFile);
+    const expectedBytes = databaseFile.readBytes();
+    const expectedPaths = listAllFiles(services);
+
+    const { context } = await launchProcess({ ...services, database: databaseFile.open() });
+
+    expect(context.stores.launch.getState().status).toBe(expectedStatus);
+    expect(databaseFile.readBytes().equals(expectedBytes)).toBe(true);
+    expect(listAllFiles(services)).toEqual(expectedPaths);
+  },
+);
+
 describe.each(FAULT_KINDS)('%s at every step', (kind) => {
   test('of a launch loses no entry', async () => {
     const stepNames = await runAtEveryStep(kind, async (fault) => {
-      const appProcess = await launchWithFault(await createJournalServices(), fault);
+      const appProcess = await launchProcess(await createJournalServices(TWO_ENTRIES), fault);
 
-      const entries = await expectConsistentJournal(await relaunchJournal(appProcess));
+      const entries = await expectConsistentJournal(await relaunchProcess(appProcess));
       expect(listNotes(entries)).toEqual(['First', 'Second']);
       return appProcess.injector;
     });
@@ -113,11 +143,11 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
 
   test('of a launch without the database leaves every photo in recovery on later launches', async () => {
     const stepNames = await runAtEveryStep(kind, async (fault) => {
-      const services = await createJournalServices();
+      const services = await createJournalServices(TWO_ENTRIES);
       services.database = createSqliteDatabase();
-      const appProcess = await launchWithFault(services, fault);
+      const appProcess = await launchProcess(services, fault);
 
-      const { context } = await relaunchJournal(await relaunchJournal(appProcess));
+      const { context } = await relaunchProcess(await relaunchProcess(appProcess));
 
       expect(await services.files.listFiles(RECOVERY_DIRECTORY)).toHaveLength(2);
       expect(context.stores.launch.getState().recoveredPhotoCount).toBe(2);
@@ -129,11 +159,11 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
 
   test('of a thumbnail rebuild is repaired by the next launch', async () => {
     const stepNames = await runAtEveryStep(kind, async (fault) => {
-      const appProcess = await launchJournal();
+      const appProcess = await launchJournal(TWO_ENTRIES);
       await appProcess.services.files.deleteFile(getEntries(appProcess)[0].thumbPath);
       await runWithFault(appProcess, fault, rebuildMissingThumbnails);
 
-      await expectConsistentJournal(await relaunchJournal(appProcess));
+      await expectConsistentJournal(await relaunchProcess(appProcess));
       return appProcess.injector;
     });
 

@@ -7,21 +7,19 @@ import { launchApp } from '@/actions/launch/launchApp';
 import { saveEntry } from '@/actions/saveEntry';
 import { yieldToEventLoop } from '@/actions/yieldToEventLoop';
 
-import { expectConsistentJournal } from '../support/appProcess';
-import { listAllFiles } from '../support/journal';
 import {
-  choosePhoto,
-  createSmallPhoto,
+  expectConsistentJournal,
   getDraft,
   getEntries,
   launchJournal,
-  launchWithDraft,
-  listNotes,
-  relaunchJournal,
+  relaunchProcess,
   runWithFault,
-  suspendNextCall,
   waitUntilIdle,
-} from './journalScenario';
+} from '../support/appProcess';
+import { choosePhoto, createSmallPhoto, launchWithDraft } from '../support/draft';
+import { suspendNextCall } from '../support/faults';
+import { listAllFiles, listNotes } from '../support/journal';
+import { TWO_ENTRIES } from '../support/scenarios';
 
 describe('a relaunch', () => {
   test('does not bring a deleted entry back as a draft', async () => {
@@ -30,16 +28,56 @@ describe('a relaunch', () => {
     await saveEntry(appProcess.context);
     await deleteEntry(appProcess.context, getEntries(appProcess)[0]);
 
-    expect(getDraft(await relaunchJournal(appProcess))).toBeNull();
+    expect(getDraft(await relaunchProcess(appProcess))).toBeNull();
   });
 
   test('keeps the corrected angle of a photo that is not stored yet', async () => {
-    const appProcess = await launchJournal();
+    const appProcess = await launchJournal(TWO_ENTRIES);
     const fault = { kind: 'failure', stepPattern: /^files\.writeBytes/ };
     await runWithFault(appProcess, fault, () => choosePhoto(appProcess));
     correctDraftAngle(appProcess.context, 4.5);
 
-    expect(getDraft(await relaunchJournal(appProcess)).photo.analysis.angleDeg).toBe(4.5);
+    expect(getDraft(await relaunchProcess(appProcess)).photo.analysis.angleDeg).toBe(4.5);
+  });
+
+  test('repeats an unfinished analysis', async () => {
+    const appProcess = await launchJournal();
+    suspendNextCall(appProcess.services.images, 'decodeImage');
+    appProcess.services.picker.selections.push(createSmallPhoto());
+    await pickPhoto(appProcess.context, '2026-03-06');
+    await yieldToEventLoop();
+
+    expect(getDraft(await relaunchProcess(appProcess)).photo.analysis.status).toBe('measured');
+  });
+});
+
+describe('a pick that outlives the activity', () => {
+  async function relaunchDuringPick(appProcess, pendingSelections) {
+    suspendNextCall(appProcess.services.picker, 'pickPhoto');
+    void pickPhoto(appProcess.context, '2026-03-06');
+    await yieldToEventLoop();
+    appProcess.services.picker.pendingSelections = pendingSelections;
+    return relaunchProcess(appProcess);
+  }
+
+  test('becomes a draft for the day on which it began', async () => {
+    const appProcess = await relaunchDuringPick(await launchJournal(), [createSmallPhoto()]);
+
+    expect(appProcess.context.stores.launch.getState().hasRestoredDraft).toBe(true);
+    expect(getDraft(appProcess).entryDate).toBe('2026-03-06');
+  });
+
+  test("replaces a draft's photo and keeps its note", async () => {
+    const photo = createSmallPhoto({ angleDeg: 5 });
+    const appProcess = await relaunchDuringPick(await launchWithDraft(), [photo]);
+    await saveEntry(appProcess.context);
+
+    const [entry] = await expectConsistentJournal(appProcess);
+    expect(entry).toMatchObject({ note: 'Draft', direction: 'counterclockwise' });
+  });
+
+  test('leaves no draft if it has no result', async () => {
+    expect(getDraft(await relaunchDuringPick(await launchJournal(), []))).toBeNull();
   });
 });
 
@@ -103,7 +141,7 @@ describe("the picker's copy, which holds the EXIF data, is deleted", () => {
   });
 
   test('when the file cannot be decoded', async () => {
-    const appProcess = await launchJournal([]);
+    const appProcess = await launchJournal();
 
     await choosePhoto(appProcess, { bytes: new TextEncoder().encode('Not an image') });
 
@@ -112,7 +150,7 @@ describe("the picker's copy, which holds the EXIF data, is deleted", () => {
   });
 
   test('when a photo without a horizon is discarded', async () => {
-    const appProcess = await launchJournal([]);
+    const appProcess = await launchJournal();
     await choosePhoto(appProcess, createSmallPhoto({ kind: 'face' }));
 
     await discardDraft(appProcess.context);
@@ -121,7 +159,7 @@ describe("the picker's copy, which holds the EXIF data, is deleted", () => {
   });
 
   test('when the picker rejects after it has started to copy', async () => {
-    const appProcess = await launchJournal([]);
+    const appProcess = await launchJournal();
     const { cache, picker } = appProcess.services;
     picker.pickPhoto.mockImplementationOnce(async () => {
       await cache.writeBytes('ImagePicker/partial.jpg', new Uint8Array(1));

@@ -5,18 +5,17 @@ import { saveEntry } from '@/actions/saveEntry';
 import { updateNote } from '@/actions/updateNote';
 import { StorageFullError } from '@/domain/errors';
 
-import { expectConsistentJournal } from '../support/appProcess';
-import { FAULT_KINDS, runAtEveryStep } from '../support/faults';
 import {
-  cacheFirstDetection,
-  choosePhoto,
+  expectConsistentJournal,
   getEntries,
   launchJournal,
-  launchWithDraft,
-  listNotes,
-  relaunchJournal,
+  relaunchProcess,
   runWithFault,
-} from './journalScenario';
+} from '../support/appProcess';
+import { cacheFirstDetection, choosePhoto, launchWithDraft } from '../support/draft';
+import { FAULT_KINDS, runAtEveryStep } from '../support/faults';
+import { listNotes } from '../support/journal';
+import { TWO_ENTRIES } from '../support/scenarios';
 
 const INITIAL_NOTES = ['First', 'Second'];
 const SAVED_NOTES = ['Draft', ...INITIAL_NOTES];
@@ -25,7 +24,7 @@ beforeAll(cacheFirstDetection);
 
 /** The background write of this draft's photo failed, so Save has to encode and write it. */
 async function launchWithUnstoredDraft() {
-  const appProcess = await launchJournal();
+  const appProcess = await launchJournal(TWO_ENTRIES);
   const fault = { kind: 'failure', stepPattern: /^files\.writeBytes/ };
   await runWithFault(appProcess, fault, () => choosePhoto(appProcess));
   appProcess.context.stores.draft.getState().setNote('Draft');
@@ -33,7 +32,7 @@ async function launchWithUnstoredDraft() {
 }
 
 async function expectNotesAfterRelaunch(appProcess, expectedNotes) {
-  const entries = await expectConsistentJournal(await relaunchJournal(appProcess));
+  const entries = await expectConsistentJournal(await relaunchProcess(appProcess));
   expect(listNotes(entries)).toEqual(expectedNotes);
 }
 
@@ -57,7 +56,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
     '$name takes effect if it resolves, and otherwise changes nothing',
     async ({ runAction, completedNotes }) => {
       const stepNames = await runAtEveryStep(kind, async (fault) => {
-        const appProcess = await launchJournal();
+        const appProcess = await launchJournal(TWO_ENTRIES);
         const [entry] = getEntries(appProcess);
         const error = await runWithFault(appProcess, fault, (context) => runAction(context, entry));
 
@@ -77,7 +76,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
       const stepNames = await runAtEveryStep(kind, async (fault) => {
         const appProcess = await launchApp();
         const error = await runWithFault(appProcess, fault, saveEntry);
-        const nextProcess = await relaunchJournal(appProcess);
+        const nextProcess = await relaunchProcess(appProcess);
 
         const entries = await expectConsistentJournal(nextProcess);
         expect(listNotes(entries)).toEqual(error ? INITIAL_NOTES : SAVED_NOTES);
@@ -106,7 +105,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
     const stepNames = await runAtEveryStep(kind, async (fault) => {
       const appProcess = await launchWithDraft();
       await runWithFault(appProcess, fault, () => choosePhoto(appProcess));
-      const nextProcess = await relaunchJournal(appProcess);
+      const nextProcess = await relaunchProcess(appProcess);
 
       expect(await saveEntry(nextProcess.context)).toBe('saved');
       await expectNotesAfterRelaunch(nextProcess, SAVED_NOTES);
@@ -137,7 +136,7 @@ describe('a full disk', () => {
   );
 
   test.each(ENTRY_ACTIONS)('rejects $name with a StorageFullError', async ({ runAction }) => {
-    const appProcess = await launchJournal();
+    const appProcess = await launchJournal(TWO_ENTRIES);
     const [entry] = getEntries(appProcess);
     appProcess.injector.injectFault({ kind: 'diskFull', stepPattern: /^database/ });
 

@@ -10,9 +10,17 @@ function setTimeZone(timeZone = INITIAL_TIME_ZONE) {
 
 /** Provides CanvasKit, on which Skia's Jest set-up runs the real drawing and codec calls. */
 module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    // Babel inlines this variable, but does not transform Expo Router.
+    Object.assign(this.global.process.env, { EXPO_OS: config.projectConfig.haste.defaultPlatform });
+  }
+
   async setup() {
     await super.setup();
     this.global.CanvasKit = await initializeCanvasKit();
+    // React's development build creates an `Error` for each element, and Jest's limit is 100.
+    this.global.Error.stackTraceLimit = 10;
     this.global.setTimeZone = setTimeZone;
   }
 

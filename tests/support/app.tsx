@@ -4,10 +4,11 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/AppProviders';
 
 import { createPhoto, storeEntries } from './journal';
+import { type BillingScenario, createBillingServices } from './scenarios';
 import { createTestServices } from './testServices';
 
 /** Local noon on Sunday 10 January 2027. */
-export const TEST_START_TIME = new Date(2027, 0, 10, 12);
+const TEST_START_TIME = new Date(2027, 0, 10, 12);
 
 // In fake time, so a long timeout costs nothing.
 configure({ asyncUtilTimeout: 5000 });
@@ -74,4 +75,21 @@ export async function openPreview(photo = createPhoto()) {
 export async function renderJournal(fieldSets, initialUrl = '/', services = createTestServices()) {
   await storeEntries(services, fieldSets);
   return renderApp(services, initialUrl);
+}
+
+/** Launches the app on Settings. */
+export async function openSettings(scenario?: BillingScenario) {
+  return renderApp(await createBillingServices(scenario), '/settings');
+}
+
+/** Opens the Paywall above Settings. */
+export async function openPaywall(scenario?: BillingScenario) {
+  const services = await openSettings(scenario);
+  await pressButton('Upgrade');
+  return services;
+}
+
+/** Launches the app on the detail screen of its only entry, whose id is "first". */
+export function openEntry(fields = {}, services = createTestServices()) {
+  return renderJournal([{ id: 'first', note: 'Windy', ...fields }], '/entry/first', services);
 }

@@ -1,28 +1,64 @@
 import { createAppContext } from '@/actions/context';
 import { startDraftPersistence } from '@/actions/draft/restoreDraft';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
+import { yieldToEventLoop } from '@/actions/yieldToEventLoop';
 import { getDraftPaths, listImagePaths, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
 
 import { createFaultInjector } from './faults';
 import { readStoredEntries } from './journal';
+import { createJournalServices } from './scenarios';
 
 /**
  * Launches the app on `services` without React, and runs launch maintenance. Actions take the
- * result's `context`, and its `injector` fails or kills this process.
+ * result's `context`, and its `injector` fails or kills this process. `fault` applies to the launch.
  */
-export async function launchProcess(services, extraServiceNames = []) {
-  const injector = createFaultInjector(services, extraServiceNames);
+export async function launchProcess(services, fault = null) {
+  const injector = createFaultInjector(services);
+  if (fault) injector.injectFault(fault);
   const context = createAppContext(injector.services);
   startDraftPersistence(context);
   await launchApp(context);
   if (context.stores.launch.getState().status === 'ready') await runMaintenance(context);
-  return { context, injector, services, extraServiceNames };
+  return { context, injector, services };
 }
 
 /** Kills `appProcess` and launches another on the same services. */
-export function relaunchProcess({ injector, services, extraServiceNames }) {
+export async function relaunchProcess({ injector, services }) {
   injector.killProcess();
-  return launchProcess(services, extraServiceNames);
+  const nextProcess = await launchProcess(services);
+  await waitUntilIdle(nextProcess);
+  return nextProcess;
+}
+
+/** Launches a process on a journal that holds one entry for each set of fields. */
+export async function launchJournal(fieldSets = []) {
+  return launchProcess(await createJournalServices(fieldSets));
+}
+
+export function getDraft({ context }) {
+  return context.stores.draft.getState().draft;
+}
+
+export function getEntries({ context }) {
+  return context.stores.entries.getState().entries;
+}
+
+/** Waits for the analysis and the writes that an action started without awaiting them. */
+export async function waitUntilIdle(appProcess) {
+  const isBusy = () =>
+    getDraft(appProcess)?.photo?.analysis.status === 'measuring' ||
+    appProcess.context.journalMutex.isLocked();
+  do await yieldToEventLoop();
+  while (isBusy());
+}
+
+/** Runs `action` under `fault`, and returns the error with which it rejected, or null. */
+export async function runWithFault(appProcess, fault, action) {
+  appProcess.injector.injectFault(fault);
+  const [{ reason = null }] = await Promise.allSettled([action(appProcess.context)]);
+  await waitUntilIdle(appProcess);
+  appProcess.injector.clearFault();
+  return reason;
 }
 
 function isWholeJpeg(bytes) {

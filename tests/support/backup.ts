@@ -4,35 +4,7 @@ import { exportBackup } from '@/actions/backup/exportBackup';
 import { importBackup } from '@/actions/backup/importBackup';
 import { MANIFEST_NAME } from '@/domain/backupManifest';
 
-import { launchProcess } from './appProcess';
-import { storeEntries } from './journal';
-import { createTestServices } from './testServices';
-
-/** Returns services whose journal has one entry, with a small photo, for each set of fields. */
-export async function createJournalServices(fieldSets = []) {
-  const services = createTestServices();
-  await storeEntries(
-    services,
-    // Each photo is distinct, and the wall order is the order of `fieldSets`.
-    fieldSets.map((fields, index) => ({
-      photoWidth: 64,
-      photoHeight: 48,
-      angleDeg: index - 2.25,
-      createdAt: 1000 - index,
-      ...fields,
-    })),
-  );
-  return services;
-}
-
-/** Launches the app, without React, on such a journal. */
-export async function launchJournal(fieldSets) {
-  return launchProcess(await createJournalServices(fieldSets), ['archive']);
-}
-
-export function getEntries({ context }) {
-  return context.stores.entries.getState().entries;
-}
+import { getEntries, launchJournal } from './appProcess';
 
 export function createTransferOptions(overrides = {}) {
   return {

@@ -5,7 +5,7 @@
  */
 export const FAULT_KINDS = ['failure', 'diskFull', 'kill'];
 
-const IO_SERVICE_NAMES = ['files', 'cache', 'storage', 'database', 'picker', 'images'];
+const IO_SERVICE_NAMES = ['archive', 'cache', 'database', 'files', 'images', 'picker', 'storage'];
 const SYNCHRONOUS_METHOD_NAMES = ['getUri', 'getAvailableBytes', 'release'];
 const WRITE_STEP_PATTERN = /\.(write\w*|moveFile|setItem|runAsync|encodeJpeg)\b|COMMIT/;
 
@@ -21,10 +21,10 @@ function isHandle(value) {
 }
 
 /**
- * Wraps `services` for one process of the app. Each asynchronous call of an I/O service, or of one
- * in `extraServiceNames`, is a step. `services` itself is not changed, and stands for the disk.
+ * Wraps `services` for one process of the app. Each asynchronous call of an I/O service is a step.
+ * `services` itself is not changed, and stands for the disk.
  */
-export function createFaultInjector(services, extraServiceNames = []) {
+export function createFaultInjector(services) {
   let fault = null;
   let isDiskFull = false;
 
@@ -98,7 +98,7 @@ export function createFaultInjector(services, extraServiceNames = []) {
       if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
     },
   };
-  for (const name of [...IO_SERVICE_NAMES, ...extraServiceNames]) {
+  for (const name of IO_SERVICE_NAMES) {
     injector.services[name] = wrapMethods(name, services[name]);
   }
   return injector;
@@ -119,4 +119,17 @@ export async function runAtEveryStep(kind, runCase) {
     if (faultedStepName === null) return faultedStepNames;
     faultedStepNames.push(faultedStepName);
   }
+}
+
+/** Suspends the next call of `target[methodName]`, until the returned function is called. */
+export function suspendNextCall(target, methodName) {
+  const method = target[methodName];
+  let resumeCall;
+  const resumed = new Promise((resolve) => (resumeCall = resolve));
+  target[methodName] = async (...parameters) => {
+    target[methodName] = method;
+    await resumed;
+    return method(...parameters);
+  };
+  return resumeCall;
 }

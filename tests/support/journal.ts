@@ -3,6 +3,9 @@ import { createEntryRepository } from '@/services/repository/entryRepository';
 import { getSceneJpeg } from '../../dev/samples/seedJournal';
 import { createEntry } from './createEntry';
 
+/** Small, because rendering a scene is slow and few tests read a stored photo's pixels. */
+const STORED_PHOTO_FIELDS = { photoWidth: 64, photoHeight: 48 };
+
 /** Returns a photo for `picker.selections`: by default a sea tilted 2.3° clockwise. */
 export function createPhoto({ takenDate = null, ...sceneOptions } = {}) {
   const scene = { kind: 'sea', angleDeg: -2.3, width: 640, height: 480, seed: 1, ...sceneOptions };
@@ -11,7 +14,7 @@ export function createPhoto({ takenDate = null, ...sceneOptions } = {}) {
 
 /** Stores one entry, with its files, for each set of fields, before the app launches. */
 export async function storeEntries(services, fieldSets) {
-  const entries = fieldSets.map((fields) => createEntry(fields));
+  const entries = fieldSets.map((fields) => createEntry({ ...STORED_PHOTO_FIELDS, ...fields }));
   for (const { angleDeg, photoWidth, photoHeight, photoPath, thumbPath } of entries) {
     const { bytes } = createPhoto({ angleDeg, width: photoWidth, height: photoHeight });
     await services.files.writeBytes(photoPath, bytes);
@@ -31,4 +34,18 @@ export function readStoredEntries(services) {
 /** Lists the paths under the documents and cache directories. */
 export function listAllFiles({ files, cache }) {
   return [...files.contents.keys(), ...cache.contents.keys()].sort();
+}
+
+export function listNotes(entries) {
+  return entries.map(({ note }) => note);
+}
+
+/** Returns the content of the last file that was handed to the share sheet. */
+export function readSharedBytes({ cache, sharing }) {
+  const [uri] = sharing.shareFile.mock.lastCall;
+  return cache.contents.get(uri.slice(cache.rootUri.length + 1));
+}
+
+export function getWidgetSnapshot({ widget }) {
+  return widget.store.getState().snapshot;
 }

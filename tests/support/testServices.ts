@@ -5,15 +5,15 @@ import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 
 import { createFakeBilling } from '../../dev/fakeBilling';
-import { createMemoryMail } from '../../dev/standIns/memoryMail';
 import { createMemoryWidget } from '../../dev/standIns/memoryWidget';
 import { createMemoryArchive } from './memoryArchive';
 import { createMemoryFiles } from './memoryFiles';
+import { createMemoryMail } from './memoryMail';
 import { createMemoryPicker } from './memoryPicker';
 import { createSkiaImages } from './skiaImages';
 import { createSqliteDatabase } from './sqliteDatabase';
 
-export const DEVICE_INFO = {
+const DEVICE_INFO = {
   appVersion: '1.0.0',
   osName: 'TestOS',
   osVersion: '27.1',
@@ -30,7 +30,6 @@ const FONT_MODULES = {
 function createMemoryStorage() {
   const items = new Map();
   return {
-    items,
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
   };

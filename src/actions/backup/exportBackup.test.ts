@@ -2,14 +2,11 @@ import { unzipSync } from 'fflate';
 
 import { InsufficientSpaceError } from '@/domain/backupErrors';
 
-import { launchProcess } from '../../../tests/support/appProcess';
+import { getEntries, launchJournal } from '../../../tests/support/appProcess';
 import {
   createBackup,
   createCancellingOptions,
-  createJournalServices,
-  getEntries,
   getSavedZip,
-  launchJournal,
   readManifest,
   runExport,
 } from '../../../tests/support/backup';
@@ -59,9 +56,8 @@ test('each photo is written before the next is read', async () => {
 });
 
 test('cancelling the directory picker exports nothing', async () => {
-  const services = await createJournalServices([{}]);
-  services.archive.directoryUri = null;
-  const app = await launchProcess(services);
+  const app = await launchJournal([{}]);
+  app.services.archive.directoryUri = null;
 
   expect(await runExport(app)).toBeNull();
   expectNothingExported(app);

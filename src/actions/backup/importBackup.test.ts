@@ -1,12 +1,14 @@
 import { InsufficientSpaceError } from '@/domain/backupErrors';
 
-import { expectConsistentJournal } from '../../../tests/support/appProcess';
+import {
+  expectConsistentJournal,
+  getEntries,
+  launchJournal,
+} from '../../../tests/support/appProcess';
 import {
   createBackup,
   createCancellingOptions,
-  getEntries,
   getSavedZip,
-  launchJournal,
   runExport,
   runImport,
 } from '../../../tests/support/backup';

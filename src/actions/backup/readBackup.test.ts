@@ -2,15 +2,12 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { getBackupPhotoName, MANIFEST_NAME } from '@/domain/backupManifest';
 
-import { expectConsistentJournal } from '../../../tests/support/appProcess';
 import {
-  createBackup,
-  editItems,
-  editManifest,
+  expectConsistentJournal,
   getEntries,
   launchJournal,
-  runImport,
-} from '../../../tests/support/backup';
+} from '../../../tests/support/appProcess';
+import { createBackup, editItems, editManifest, runImport } from '../../../tests/support/backup';
 import { listAllFiles } from '../../../tests/support/journal';
 
 let backup;

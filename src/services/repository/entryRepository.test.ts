@@ -1,7 +1,7 @@
 import { compareWallOrder } from '@/domain/entry';
 
-import { createDatabaseFile } from '../../../tests/faults/databaseFile';
 import { createEntry } from '../../../tests/support/createEntry';
+import { createDatabaseFile } from '../../../tests/support/databaseFile';
 import { createSqliteDatabase } from '../../../tests/support/sqliteDatabase';
 import { createEntryRepository } from './entryRepository';
 import { DATABASE_VERSION } from './migrations';

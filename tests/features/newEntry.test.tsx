@@ -9,7 +9,9 @@ import {
   renderApp,
   typeNote,
 } from '../support/app';
+import { createFaultInjector } from '../support/faults';
 import { createPhoto, listAllFiles, readStoredEntries } from '../support/journal';
+import { createTestServices } from '../support/testServices';
 
 const UNREADABLE_FILE = { bytes: new TextEncoder().encode('not an image') };
 
@@ -106,8 +108,9 @@ describe('analysis', () => {
   });
 
   test('Try again after an error measures the same photo', async () => {
-    const services = await renderApp();
-    jest.spyOn(services.images, 'decodeImage').mockRejectedValueOnce(new Error('Out of memory'));
+    const injector = createFaultInjector(createTestServices());
+    const services = await renderApp(injector.services);
+    injector.injectFault({ kind: 'failure', stepPattern: /^images\.encodeJpeg/ });
     await pickPhoto(services);
     await pressButton('Try again');
 

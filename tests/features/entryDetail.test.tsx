@@ -1,13 +1,20 @@
 import { Line } from '@shopify/react-native-skia';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, fireLayout, pressButton, renderJournal, typeNote } from '../support/app';
-import { listAllFiles, readStoredEntries } from '../support/journal';
+import { renderStraightenedImage } from '@/rendering/shareImages';
 
-function openEntry(fields = {}) {
-  return renderJournal([{ id: 'first', note: 'Windy', ...fields }], '/entry/first');
-}
+import {
+  advanceTime,
+  fireLayout,
+  openEntry,
+  pressButton,
+  relaunchApp,
+  renderJournal,
+  typeNote,
+} from '../support/app';
+import { listAllFiles, readSharedBytes, readStoredEntries } from '../support/journal';
+import { createPaidServices, createTestServices } from '../support/testServices';
 
 describe('content', () => {
   test('it shows the label, the date and the note', async () => {
@@ -157,5 +164,74 @@ describe('adjacent entries', () => {
     await pressButton('Older entry');
 
     expect(screen.getByText('March 5, 2026')).toBeVisible();
+  });
+});
+
+describe('Share', () => {
+  async function shareEntry() {
+    const services = await openEntry({}, createPaidServices());
+    await pressButton('Share');
+    return services;
+  }
+
+  test('a purchase resumes the share', async () => {
+    const { sharing } = await openEntry();
+    await pressButton('Share');
+    await pressButton('Start free trial');
+
+    expect(sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('progress shows while the image renders', async () => {
+    await openEntry({}, createPaidServices());
+    fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+
+    expect(screen.getByLabelText('Preparing the image')).toBeVisible();
+    await advanceTime(500);
+  });
+
+  test('the next launch deletes the shared image', async () => {
+    const services = await shareEntry();
+    await relaunchApp(services);
+
+    expect(services.cache.contents.size).toBe(0);
+  });
+
+  test('deleting the entry deletes its shared image', async () => {
+    const { cache } = await shareEntry();
+    await pressButton('Delete');
+    await pressButton('Delete entry');
+
+    expect(cache.contents.size).toBe(0);
+  });
+
+  test('a full disk shows "Not enough storage"', async () => {
+    const { cache } = await openEntry({}, createPaidServices());
+    jest.spyOn(cache, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+    await pressButton('Share');
+
+    expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
+  });
+});
+
+describe('Share straightened', () => {
+  async function shareStraightened(services) {
+    await openEntry({ angleDeg: 17 }, services);
+    await pressButton('Straighten', 'switch');
+    await pressButton('Share straightened');
+    return services;
+  }
+
+  test('it opens the Paywall for a free user', async () => {
+    await shareStraightened(createTestServices());
+
+    expect(screen).toHavePathname('/paywall');
+  });
+
+  test('it shares the photo rotated by the stored angle', async () => {
+    const services = await shareStraightened(createPaidServices());
+
+    const photoBytes = await services.files.readBytes('photos/first.jpg');
+    expect(readSharedBytes(services)).toEqual(renderStraightenedImage(photoBytes, 17));
   });
 });

@@ -56,7 +56,7 @@ describe('wall search', () => {
     await advanceTime(100);
   }
 
-  test('it ignores case and accents', async () => {
+  test('it shows only the matching tiles', async () => {
     await searchNotes('CAFE');
 
     expect(screen.getByTestId('wall-tile')).toHaveAccessibleName(/^March 1, 2026/);
@@ -115,20 +115,16 @@ describe('Insights', () => {
     expect(screen.getByText('You lean clockwise')).toBeVisible();
   });
 
-  test.each([
-    ['30 days', 1],
-    ['Year', 2],
-    ['All', 3],
-  ])('the chart summary of "%s" counts %d entries', async (tabName, expectedCount) => {
+  test('a range tab changes the entries in the chart', async () => {
     const entryDates = ['2027-01-09', '2026-06-01', '2020-06-01'];
     await renderJournal(
       entryDates.map((entryDate) => ({ entryDate })),
       '/insights',
     );
-    await pressButton(tabName, 'tab');
+    await pressButton('Year', 'tab');
 
     expect(screen.getByLabelText(/^Chart/)).toHaveAccessibleName(
-      `Chart of tilt over time: ${expectedCount} clockwise, 0 counter-clockwise, 0 level`,
+      'Chart of tilt over time: 2 clockwise, 0 counter-clockwise, 0 level',
     );
   });
 
@@ -138,5 +134,15 @@ describe('Insights', () => {
     await pressButton('September 2026, 30 days logged');
 
     expect(screen.getByLabelText(/^September 30, 2026/)).toBeOnTheScreen();
+  });
+
+  test('the calendar leaves a year that has lost its entries', async () => {
+    await renderJournal([{ entryDate: '2027-01-09' }, { entryDate: '2026-03-05' }], '/insights');
+    await pressButton('Previous year');
+    await pressButton('March 2026, 1 day logged');
+    for (const name of [/^March 5, 2026/, 'Delete', 'Delete entry', 'Back'])
+      await pressButton(name);
+
+    expect(screen.getByRole('button', { name: 'January 2027, 1 day logged' })).toBeVisible();
   });
 });

@@ -14,6 +14,8 @@ export interface BillingScenario extends FakeBillingOptions {
   cached?: { plan: Plan; expiresAt: number | null };
 }
 
+export const TWO_ENTRIES = [{ note: 'First' }, { note: 'Second' }];
+
 export async function createBillingServices({
   entryCount = 0,
   cached,
@@ -31,5 +33,24 @@ export async function createBillingServices({
     const json = JSON.stringify(deriveEntitlement([purchase], 0));
     await services.storage.setItem(ENTITLEMENT_STORAGE_KEY, json);
   }
+  return services;
+}
+
+/** Returns the services of a phone on the lifetime plan, with one entry for each set of fields. */
+export async function createJournalServices(fieldSets = [], overrides = {}): Promise<TestServices> {
+  const services = await createBillingServices({
+    purchased: 'lifetime',
+    cached: { plan: 'lifetime', expiresAt: null },
+  });
+  Object.assign(services, overrides);
+  await storeEntries(
+    services,
+    // Each photo is distinct, and the wall order is the order of `fieldSets`.
+    fieldSets.map((fields, index) => ({
+      angleDeg: index - 2.25,
+      createdAt: 1000 - index,
+      ...fields,
+    })),
+  );
   return services;
 }

@@ -1,0 +1,88 @@
+import { FREE_ENTITLEMENT } from '@/domain/entitlement';
+
+import { type BillingScenario, createBillingServices } from '../../tests/support/scenarios';
+import { createAppContext } from './context';
+import {
+  BILLING_TIMEOUT_MS,
+  ENTITLEMENT_STORAGE_KEY,
+  loadEntitlement,
+  reconcileEntitlement,
+} from './entitlement';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+jest.useFakeTimers();
+
+async function loadContext(scenario: BillingScenario) {
+  const context = createAppContext(await createBillingServices(scenario));
+  await loadEntitlement(context);
+  return context;
+}
+
+function getEntitlement({ stores }) {
+  return stores.entitlement.getState().entitlement;
+}
+
+function createExpiredCache(elapsedMs: number) {
+  return { plan: 'monthly', expiresAt: Date.now() - elapsedMs } as const;
+}
+
+describe('cache', () => {
+  test.each(['{"tier":"life', 'null', '{"tier":"lifetime","active":true}'])(
+    'the corrupt value %s reads as free',
+    async (json) => {
+      const context = await loadContext({ cached: { plan: 'lifetime', expiresAt: null } });
+      await context.services.storage.setItem(ENTITLEMENT_STORAGE_KEY, json);
+      await loadEntitlement(context);
+
+      expect(getEntitlement(context)).toEqual(FREE_ENTITLEMENT);
+    },
+  );
+
+  test('the store repairs a corrupt value', async () => {
+    const context = await loadContext({ purchased: 'annual' });
+    const { storage } = context.services;
+    await storage.setItem(ENTITLEMENT_STORAGE_KEY, '{');
+    await reconcileEntitlement(context);
+
+    const json = await storage.getItem(ENTITLEMENT_STORAGE_KEY);
+    expect(JSON.parse(json)).toMatchObject({ tier: 'annual', active: true });
+  });
+});
+
+describe('offline', () => {
+  test.each([
+    [3 * DAY_MS - 1, 'monthly'],
+    [3 * DAY_MS, 'free'],
+  ])('%i ms after the expiry the tier is %s', async (elapsedMs, expectedTier) => {
+    const context = await loadContext({ state: 'offline', cached: createExpiredCache(elapsedMs) });
+    await reconcileEntitlement(context);
+
+    expect(getEntitlement(context).tier).toBe(expectedTier);
+  });
+
+  test('a store that times out counts as offline', async () => {
+    const cached = createExpiredCache(4 * DAY_MS);
+    const context = await loadContext({ purchased: 'monthly', state: 'slow', cached });
+    void reconcileEntitlement(context);
+    await jest.advanceTimersByTimeAsync(BILLING_TIMEOUT_MS);
+
+    expect(getEntitlement(context).tier).toBe('free');
+  });
+
+  test("an empty answer from the store's own cache is not a downgrade", async () => {
+    const cached = { plan: 'lifetime', expiresAt: null } as const;
+    const context = await loadContext({ state: 'offline', cached });
+    jest.spyOn(context.services.billing, 'getActiveEntitlements').mockResolvedValue([]);
+    await reconcileEntitlement(context);
+
+    expect(getEntitlement(context).tier).toBe('lifetime');
+  });
+});
+
+test('online, an expired subscription gets no grace period', async () => {
+  const context = await loadContext({ cached: createExpiredCache(1) });
+  await reconcileEntitlement(context);
+
+  expect(getEntitlement(context).tier).toBe('free');
+});
