@@ -24,12 +24,12 @@ const COMMONJS_DIRECTORIES = [
   'react-native-[^/]+/lib/commonjs/',
 ];
 
-/** Omits NativeWind's Babel preset, which only the app's components need. */
+/** Omits the slow NativeWind and worklet transforms, which only the app and its zoom view need. */
 const PLAIN_BABEL_OPTIONS = {
   babelrc: false,
   configFile: false,
   inputSourceMap: false,
-  presets: ['babel-preset-expo'],
+  presets: [['babel-preset-expo', { reanimated: false, worklets: false }]],
 };
 
 const sharedOptions = {
@@ -67,7 +67,10 @@ function createAppProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: '<rootDir>/tests/setup/resolver.js',
     transform: {
-      '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { ...PLAIN_BABEL_OPTIONS, caller }],
+      '/node_modules/(?!@likashefqet/).+\\.[jt]sx?$': [
+        'babel-jest',
+        { ...PLAIN_BABEL_OPTIONS, caller },
+      ],
     },
     testEnvironment: '<rootDir>/tests/setup/skiaEnvironment.js',
     setupFiles: [...sharedOptions.setupFiles, '<rootDir>/tests/setup/nativeViews.js'],
