@@ -19,7 +19,7 @@ export interface Cue {
 
 /** Accidental alignments in foliage and fur reach about this coverage. */
 const MIN_LINE_COVERAGE = 0.28;
-/** Slats and ruled paper exceed this many complete competing lines; a pier's rails do not. */
+/** Slats and ruled paper exceed this many complete straight lines; terrain does not. */
 const MAX_COMPETING_COVERAGE = 4;
 /** Inlier count × inlier share²: five verticals on their own, or fifty among 70% clutter. */
 const MIN_ZENITH_EVIDENCE = 4.5;
@@ -53,7 +53,7 @@ export function createCues(measurements: Measurements): Cue[] {
 /** A straight horizon: sea, a waterline or a plain. */
 function createLineCue(measurements: Measurements, scene: SceneFeatures): Cue | null {
   const { line, skyline, heightPx } = measurements;
-  if (!line || line.coverage < MIN_LINE_COVERAGE || isStriped(measurements)) return null;
+  if (!line || line.coverage < MIN_LINE_COVERAGE) return null;
   const isSteep = Math.abs(line.angleDeg) > MAX_ROUGH_ANGLE_DEG;
   if (isSteep && line.exactCoverage < MIN_STEEP_EXACT_COVERAGE) return null;
 
@@ -94,8 +94,9 @@ function createZenithCue(measurements: Measurements, scene: SceneFeatures): Cue 
 /** The common direction of ridges, clouds and ground under a skyline. */
 function createTerrainCue(measurements: Measurements, scene: SceneFeatures): Cue | null {
   const { line, skyline, orientation } = measurements;
+  if (line && (line.isDominant || line.competingCoverage > MAX_COMPETING_COVERAGE)) return null;
   const angleDeg = getTerrainAngleDeg(measurements);
-  if (Math.abs(angleDeg) > MAX_ROUGH_ANGLE_DEG || isStriped(measurements)) return null;
+  if (Math.abs(angleDeg) > MAX_ROUGH_ANGLE_DEG) return null;
   if (getSkylineCoverage(skyline) < MIN_SKYLINE_COVERAGE) return null;
 
   const layers = measureAtAngle(measurements, angleDeg);
@@ -125,10 +126,6 @@ function getTerrainAngleDeg({ modeAngleDeg, orientation, skyline }: Measurements
   const upper = Math.max(modeAngleDeg, orientation.angleDeg);
   if (upper - lower < MAX_DIRECTION_GAP_DEG) return (lower + upper) / 2;
   return clamp(skyline.angleDeg, lower, upper);
-}
-
-function isStriped({ line }: Measurements): boolean {
-  return line !== null && line.competingCoverage > MAX_COMPETING_COVERAGE;
 }
 
 function getSkylineCoverage({ contrasts }: Skyline): number {

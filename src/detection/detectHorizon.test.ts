@@ -72,6 +72,19 @@ describe('drawings', () => {
     expect(await getErrorDeg(image, 9)).toBeLessThan(3);
   });
 
+  test('follows the verticals of a street and not its sloping roof line', async () => {
+    const image = createTiltedImage(
+      -3,
+      (x, y) => {
+        const depthPx = y + 90 - 0.2 * x;
+        const windowDistancePx = Math.min(6 * Math.sin(x / 6), -7 * Math.sin(depthPx / 7));
+        return blendAtEdge(SKY, blendAtEdge(130, 40, windowDistancePx), depthPx);
+      },
+      { width: 640, height: 480 },
+    );
+    expect(await getErrorDeg(image, -3)).toBeLessThan(0.2);
+  });
+
   test('refuses a single steep slope', async () => {
     const image = createImage((x, y) =>
       blendAtEdge(getSkyColor(y), LAND, y + 0.6 * x + getRidgeHeight(x) / 2),

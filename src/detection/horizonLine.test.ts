@@ -47,6 +47,14 @@ test('follows the luma edge when chroma has half the resolution', () => {
   expect(line?.slope).toBeCloseTo(slope, 3);
 });
 
+test('a lone complete line is dominant', () => {
+  expect(findLine((_, y) => blendAtEdge(SKY, SEA, y))?.isDominant).toBe(true);
+});
+
+test('one of several complete lines is not dominant', () => {
+  expect(findLine((_, y) => (Math.floor(y / 50) % 2 ? SKY : SEA))?.isDominant).toBe(false);
+});
+
 test('finds no line in a flat image', () => {
   expect(findLine(() => SKY)).toBeNull();
 });

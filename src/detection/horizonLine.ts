@@ -15,6 +15,8 @@ interface Candidate extends Line, LineSupport {
 export interface HorizonLine extends Candidate {
   /** Total exact coverage of the other lines. Walls and documents have many straight edges. */
   competingCoverage: number;
+  /** The line is nearly complete and has little competition, so no other cue can improve on it. */
+  isDominant: boolean;
 }
 
 /** Rounded from a logistic ranking of the candidate lines in photos with a known horizon. */
@@ -27,6 +29,9 @@ const PARALLEL_BANDWIDTH_DEG = 2;
 const DUPLICATE_DISTANCE_PX = 1;
 /** Coverage of a complete edge, even one with the residuals of a staircase. */
 const UNBROKEN_COVERAGE = 0.88;
+/** A roof can be as straight as the sea, but a building has other straight edges too. */
+const DOMINANT_MIN_EXACT_COVERAGE = 0.75;
+const DOMINANT_MAX_COMPETING_COVERAGE = 1.5;
 
 /** Refines `houghLines` and returns the one most like a horizon, or null if none has support. */
 export function selectHorizonLine(
@@ -48,9 +53,12 @@ export function selectHorizonLine(
   const [best, ...others] = candidates.sort((first, second) => second.score - first.score);
   if (!best) return null;
   const competingCoverage = others.reduce((sum, { exactCoverage }) => sum + exactCoverage, 0);
+  const isDominant =
+    best.exactCoverage >= DOMINANT_MIN_EXACT_COVERAGE &&
+    competingCoverage <= DOMINANT_MAX_COMPETING_COVERAGE;
   // Only an unbroken line is free of outliers, which the luma fit does not reject.
   const line = best.coverage >= UNBROKEN_COVERAGE ? alignWithLuma(strips, edgeMap, best) : best;
-  return { ...best, ...line, angleDeg: getLineAngleDeg(line), competingCoverage };
+  return { ...best, ...line, angleDeg: getLineAngleDeg(line), competingCoverage, isDominant };
 }
 
 function isDuplicate(first: Line, second: Line, width: number): boolean {

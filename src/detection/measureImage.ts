@@ -44,7 +44,7 @@ export async function measureImage(
   const line = selectHorizonLine(strips, edgeMap, houghLines, directionHistogram);
   await endStage();
 
-  const segments = findVerticalSegments(packedImage);
+  const segments = line?.isDominant ? [] : findVerticalSegments(packedImage);
   await endStage();
 
   const zenith = findZenith(segments, Math.max(image.width, image.height));
