@@ -48,7 +48,7 @@ const NATIVE_IO_PACKAGES = [
 ];
 
 module.exports = defineConfig(
-  globalIgnores(['**/.expo', 'android', 'ios', 'dist', 'output', 'dev/public']),
+  globalIgnores(['**/.expo', 'android', 'ios', '**/dist', 'output', 'dev/public']),
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },

@@ -33,10 +33,9 @@ function readMetadata(platform: Platform): PlatformMetadata {
   return fileMetadata[platform];
 }
 
-/** Returns the bundle's source paths, which start with "/" at the repository root. */
-function listSources(platform: Platform): string[] {
-  const sourceMap = readText(EXPORT_DIRECTORY, `${readMetadata(platform).bundle}.map`);
-  return (JSON.parse(sourceMap) as { sources: string[] }).sources;
+/** The paths in `sources` start with "/" at the repository root. */
+function readSourceMap(platform: Platform): { sources: string[]; sourcesContent: string[] } {
+  return JSON.parse(readText(EXPORT_DIRECTORY, `${readMetadata(platform).bundle}.map`));
 }
 
 /** An exported asset is named by the MD5 hash of its content. */
@@ -60,7 +59,7 @@ beforeAll(async () => {
 
 describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platform) => {
   test('contains the production entry, the routes and the billing module', () => {
-    expect(listSources(platform)).toEqual(
+    expect(readSourceMap(platform).sources).toEqual(
       expect.arrayContaining(['/index.tsx', '/app/index.tsx', '/modules/store-billing/index.ts']),
     );
   });
@@ -68,7 +67,18 @@ describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platfor
   test('contains nothing from dev/ and no test code', () => {
     const forbiddenPattern = /^\/(dev|tests|e2e|benchmarks)\/|evenline-dev|\.test\.tsx?$/;
 
-    expect(listSources(platform).filter((source) => forbiddenPattern.test(source))).toEqual([]);
+    expect(
+      readSourceMap(platform).sources.filter((source) => forbiddenPattern.test(source)),
+    ).toEqual([]);
+  });
+
+  test("contains NativeWind's compiled styles", () => {
+    const { sources, sourcesContent } = readSourceMap(platform);
+    const index = sources.findIndex((source) =>
+      source.endsWith(`css-interop/.cache/${platform}.js`),
+    );
+
+    expect(sourcesContent[index]).toContain('bg-background');
   });
 
   test('is at most 6 MB', () => {
