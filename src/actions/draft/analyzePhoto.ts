@@ -11,10 +11,12 @@ import type { DecodedImage } from '@/services/images.service';
 import type { AppContext } from '../context';
 import { isStorageFull, runJournalWrite } from '../journalWrite';
 import { runWithDecodedImage } from '../photoFiles';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import { createTimeSlicedYield, yieldToEventLoop } from '../yieldToEventLoop';
 import { deletePickerCopy, storeDraftPhoto } from './draftFiles';
 
 const WORKING_COPY_QUALITY = 0.95;
+/** Two frames: a touch on Cancel waits no longer than this plus one stage. */
+const DETECTION_SLICE_MS = 32;
 
 function toAnalysis(result: DetectionResult): Analysis {
   if (result.status !== 'ok') return { status: result.status };
@@ -23,7 +25,8 @@ function toAnalysis(result: DetectionResult): Analysis {
     status: 'measured',
     angleDeg,
     detectedAngleDeg: angleDeg,
-    confidence: result.confidence,
+    // SQLite's JSON output keeps 15 digits, so a longer value would not read back the same.
+    confidence: Number(result.confidence.toFixed(3)),
   };
 }
 
@@ -38,7 +41,13 @@ async function tryStoreDraftPhoto(
   photo: DraftPhoto,
   image: DecodedImage,
 ): Promise<void> {
-  await ignoreRejection(runJournalWrite(context, () => storeDraftPhoto(context, photo, image)));
+  await ignoreRejection(
+    runJournalWrite(context, async () => {
+      // The badge renders before the encode starts.
+      await yieldToEventLoop();
+      await storeDraftPhoto(context, photo, image);
+    }),
+  );
 }
 
 /**
@@ -62,7 +71,8 @@ export async function analyzePhoto(context: AppContext, photo: DraftPhoto): Prom
   try {
     await runWithDecodedImage(context, photo.source, async (image) => {
       const workingCopy = await image.encodeJpeg(getWorkingSize(image), WORKING_COPY_QUALITY);
-      const options = { deadlineMs, isCancelled, yieldControl: yieldToEventLoop };
+      const yieldControl = createTimeSlicedYield(DETECTION_SLICE_MS);
+      const options = { deadlineMs, isCancelled, yieldControl };
       const result = await detectHorizon(readPixels(workingCopy), options);
       if (isCancelled()) return;
       finishAnalysis(toAnalysis(result));

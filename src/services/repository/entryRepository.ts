@@ -37,7 +37,10 @@ const COLUMNS = [
 
 const COLUMN_LIST = COLUMNS.join(', ');
 const INSERT_SQL = `INSERT INTO entries (${COLUMN_LIST}) VALUES (${COLUMNS.map(() => '?').join(', ')})`;
-const SELECT_SQL = `SELECT ${COLUMN_LIST} FROM entries ORDER BY entryDate DESC, createdAt DESC`;
+const JSON_FIELDS = COLUMNS.map((column) => `'${column}', ${column}`).join(', ');
+/** One JSON string crosses from native code far faster than a value for each column of each row. */
+const SELECT_SQL = `SELECT json_group_array(json_object(${JSON_FIELDS})) AS json
+  FROM (SELECT * FROM entries ORDER BY entryDate DESC, createdAt DESC)`;
 
 async function openConnection(database: DatabaseService): Promise<SqlConnection> {
   const connection = await database.openConnection();
@@ -84,7 +87,11 @@ export function createEntryRepository(database: DatabaseService): EntryRepositor
       const [row] = await queryRows<{ integrity_check: string }>('PRAGMA integrity_check(1)');
       return row?.integrity_check === 'ok';
     },
-    listEntries: () => queryRows<Entry>(SELECT_SQL),
+    async listEntries() {
+      const [row] = await queryRows<{ json: string }>(SELECT_SQL);
+      if (!row) throw new Error('json_group_array returned no row');
+      return JSON.parse(row.json) as Entry[];
+    },
     insertEntries: (entries) => runExclusive((connection) => insertEntries(connection, entries)),
     updateNote: (id, note, updatedAt) =>
       runStatement('UPDATE entries SET note = ?, updatedAt = ? WHERE id = ?', note, updatedAt, id),
