@@ -53,13 +53,14 @@ function fitSegment(image: PackedImage, chain: Chain, first: number, last: numbe
   let columnSum = 0;
   let covariance = 0;
   let variance = 0;
-  for (let index = first; index <= last; index++) {
+  // The end points are left out: they curl into the corner at which the edge stops.
+  for (let index = first + 1; index < last; index++) {
     columnSum += chain.columns[index]!;
     covariance += chain.columns[index]! * (index - middle);
     variance += (index - middle) * (index - middle);
   }
   const slope = covariance / variance / SCANLINE_HEIGHT_PX;
-  const x = columnSum / count - image.width / 2;
+  const x = columnSum / (count - 2) - image.width / 2;
   const y = (chain.firstScanline + middle + 0.5) * SCANLINE_HEIGHT_PX - image.height / 2;
   const lengthPx = count * SCANLINE_HEIGHT_PX * Math.sqrt(1 + slope * slope);
   return { slope, intercept: x - slope * y, lengthPx };
