@@ -27,6 +27,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone keeps a covered screen laid out, and with it the scroll position of its list. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script src="/canvaskit.js"></script>
   </head>

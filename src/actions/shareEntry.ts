@@ -1,12 +1,12 @@
 import type { Entry } from '@/domain/entry';
 import { SHARED_IMAGE_DIRECTORY } from '@/domain/storagePaths';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { renderMeasuredImage, renderStraightenedImage } from '@/rendering/shareImages';
 import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 
 import type { AppContext } from './context';
 import { runJournalWrite } from './journalWrite';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 export type ShareVariant = 'measured' | 'straightened';
 

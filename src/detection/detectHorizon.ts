@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+
 import { createCues } from './cues';
 import { toRadians } from './math';
 import { measureImage } from './measureImage';
@@ -57,10 +59,6 @@ export async function detectHorizon(
     const message = error instanceof Error ? error.message : String(error);
     return { status: 'error', angleRad: null, confidence: null, message };
   }
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function validateImage({ data, width, height }: PixelImage): void {

@@ -1,3 +1,5 @@
+import { MAX_TILT_DEG } from '@/domain/tilt';
+
 import type { Cue, CueKind } from './cues';
 import { CUE_WEIGHTS } from './weights';
 
@@ -9,7 +11,6 @@ export interface Selection {
 }
 
 const MIN_CONFIDENCE = 0.3;
-const MAX_ANGLE_DEG = 45;
 /** Cues this close confirm each other. */
 const AGREEMENT_DEG = 1;
 
@@ -29,7 +30,7 @@ export function selectCue(cues: Cue[], weights: CueWeights = CUE_WEIGHTS): Selec
     .map((cue) => ({ angleDeg: cue.angleDeg, odds: getCueOdds(cue, weights) }))
     .sort((first, second) => second.odds - first.odds);
   const [best] = scoredCues;
-  if (!best || Math.abs(best.angleDeg) > MAX_ANGLE_DEG) return null;
+  if (!best || Math.abs(best.angleDeg) > MAX_TILT_DEG) return null;
 
   let agreeingOdds = 0;
   let totalOdds = 1;

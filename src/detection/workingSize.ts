@@ -1,3 +1,5 @@
+import type { Size } from '@/domain/photoSize';
+
 /** A sub-pixel fit over this length resolves 0.01°; more pixels only cost time. */
 const LONG_SIDE_PX = 640;
 /** A panorama keeps this short side, so that a steep horizon is still long enough to fit. */
@@ -7,10 +9,8 @@ const PANORAMA_LONG_SIDE_PX = 1280;
 /** Number of short sides, 1 px apart, that are tried for the closest aspect ratio. */
 const ASPECT_CANDIDATE_COUNT = 8;
 
-interface Size {
-  width: number;
-  height: number;
-}
+/** JPEG quality, from 0 to 1, of the reduced copy. */
+export const WORKING_COPY_QUALITY = 0.95;
 
 /**
  * Returns the size to which a photo is reduced for detection. It never enlarges.

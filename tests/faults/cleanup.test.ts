@@ -3,8 +3,8 @@ import { deleteOrphans } from '@/actions/launch/deleteOrphans';
 import { runMaintenance } from '@/actions/launch/launchApp';
 import { rebuildMissingThumbnails } from '@/actions/rebuildThumbnails';
 import { saveEntry } from '@/actions/saveEntry';
-import { yieldToEventLoop } from '@/actions/yieldToEventLoop';
 import { PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { DATABASE_VERSION } from '@/services/repository/migrations';
 
 import {

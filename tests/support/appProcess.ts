@@ -1,8 +1,8 @@
 import { createAppContext } from '@/actions/context';
 import { startDraftPersistence } from '@/actions/draft/restoreDraft';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
-import { yieldToEventLoop } from '@/actions/yieldToEventLoop';
 import { getDraftPaths, listImagePaths, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 
 import { createFaultInjector } from './faults';
 import { readStoredEntries } from './journal';

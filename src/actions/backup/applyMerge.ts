@@ -1,12 +1,12 @@
 import { hasChange, type MergeStep } from '@/domain/backupMerge';
 import { compareWallOrder, type Entry } from '@/domain/entry';
 import { UnreadableImageError } from '@/domain/errors';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';
 import { deleteImageFiles, writeFileAtomically } from '../photoFiles';
 import { writeThumbnail } from '../rebuildThumbnails';
-import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { Backup } from './readBackup';
 import type { TransferOptions } from './transfer';
 

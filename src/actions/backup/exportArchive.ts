@@ -2,10 +2,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { ignoreRejection } from '@/domain/ignoreRejection';
 import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';
-import { yieldToEventLoop } from '../yieldToEventLoop';
 import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
 import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 

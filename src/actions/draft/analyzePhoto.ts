@@ -1,20 +1,19 @@
 import { detectHorizon, DETECTION_TIMEOUT_MS } from '@/detection/detectHorizon';
 import type { DetectionResult } from '@/detection/types';
-import { getWorkingSize } from '@/detection/workingSize';
+import { getWorkingSize, WORKING_COPY_QUALITY } from '@/detection/workingSize';
 import type { Analysis, AnalysisFailure, DraftPhoto } from '@/domain/draft';
 import { UnreadableImageError } from '@/domain/errors';
 import { ignoreRejection } from '@/domain/ignoreRejection';
 import { convertToAngleDeg } from '@/domain/tilt';
+import { createTimeSlicedYield, yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { readPixels } from '@/rendering/skiaImage';
 import type { DecodedImage } from '@/services/images.service';
 
 import type { AppContext } from '../context';
 import { isStorageFull, runJournalWrite } from '../journalWrite';
 import { runWithDecodedImage } from '../photoFiles';
-import { createTimeSlicedYield, yieldToEventLoop } from '../yieldToEventLoop';
 import { deletePickerCopy, storeDraftPhoto } from './draftFiles';
 
-const WORKING_COPY_QUALITY = 0.95;
 /** Two frames: a touch on Cancel waits no longer than this plus one stage. */
 const DETECTION_SLICE_MS = 32;
 
