@@ -17,7 +17,8 @@ const LAYERS = [
   ['src/stores', 'src/services', 'src/widget'],
   ['src/rendering'],
   ['src/theme'],
-  ['src/domain', 'src/detection'],
+  ['src/domain', 'src/detection', 'src/zip'],
+  ['src/utils'],
 ];
 
 const layerZones = LAYERS.slice(1).map((target, index) => ({
@@ -104,7 +105,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['src/{domain,detection}/**'],
+    files: ['src/{domain,detection,utils,zip}/**'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { addPeriod, type Period } from '@/domain/period';
-import { type Plan, PLANS, type Product, PRODUCT_IDS, type Purchase } from '@/domain/product';
+import {
+  type Plan,
+  PLANS,
+  type Product,
+  PRODUCT_IDS,
+  type Purchase,
+} from '@/domain/billing/product';
+import { addPeriod, type Period } from '@/domain/calendar/period';
 import type { BillingService, PurchaseResult } from '@/services/billing.service';
 import { RestoreCancelledError } from '@/services/billing/errors';
 

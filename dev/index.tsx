@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { registerWidgetTask } from '@/widget/registerWidgetTask';
 
-import { loadCanvasKit } from './preview/loadCanvasKit';
+import { loadCanvasKit } from './browser/loadCanvasKit';
 
 async function loadRoot(): Promise<{ default: ComponentType }> {
   if (Platform.OS !== 'web') {
@@ -15,8 +15,8 @@ async function loadRoot(): Promise<{ default: ComponentType }> {
   }
   // Skia binds to CanvasKit when it is imported, so the app is imported afterwards.
   await loadCanvasKit();
-  const { createBrowserPreview } = await import('./preview/createBrowserPreview');
-  return { default: await createBrowserPreview() };
+  const { createBrowserApp } = await import('./browser/createBrowserApp');
+  return { default: await createBrowserApp() };
 }
 
 const Root = lazy(loadRoot);

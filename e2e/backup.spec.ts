@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { getButton, getVisibleText, openApp } from './support/app';
 import { chooseBackup, deleteAllEntries, downloadBackup } from './support/backup';
-import { getButton, getVisibleText, openApp } from './support/preview';
 
 /** Each record includes the checksum of its photo. */
 function readRecords(zipBytes) {

@@ -3,7 +3,7 @@ import { load as loadExif } from 'exifreader';
 import sharp from 'sharp';
 
 import { renderScene } from '../dev/scenes/renderScene';
-import { chooseFile, downloadFile, getButton, getVisibleText, openApp } from './support/preview';
+import { chooseFile, downloadFile, getButton, getVisibleText, openApp } from './support/app';
 
 const PHOTO_SIZE = { width: 640, height: 480 };
 const TILT_LABEL = 'Tilted 2.3 degrees clockwise';

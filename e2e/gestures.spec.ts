@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getVisibleText, openApp } from './support/preview';
+import { getButton, getVisibleText, openApp } from './support/app';
 
 const PHOTO_CENTER = { x: 195, y: 330 };
 

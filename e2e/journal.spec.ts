@@ -7,7 +7,7 @@ import {
   getNoteInput,
   getVisibleText,
   openApp,
-} from './support/preview';
+} from './support/app';
 
 const TILT_LABEL = 'Tilted 2.3 degrees clockwise';
 

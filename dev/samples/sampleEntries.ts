@@ -1,7 +1,7 @@
-import type { Entry } from '@/domain/entry';
-import { parseEntryDate, shiftEntryDate } from '@/domain/entryDate';
-import { getEntryPaths } from '@/domain/storagePaths';
-import { getDirection, roundAngleDeg } from '@/domain/tilt';
+import { parseEntryDate, shiftEntryDate } from '@/domain/calendar/entryDate';
+import type { Entry } from '@/domain/journal/entry';
+import { getEntryPaths } from '@/domain/journal/storagePaths';
+import { getDirection, roundAngleDeg } from '@/domain/tilt/tilt';
 
 import { createRandomGenerator } from '../scenes/random';
 import type { SceneOptions } from '../scenes/renderScene';

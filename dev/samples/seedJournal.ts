@@ -1,5 +1,5 @@
-import { getToday } from '@/domain/entryDate';
-import { getThumbnailSize } from '@/domain/photoSize';
+import { getToday } from '@/domain/calendar/entryDate';
+import { getThumbnailSize } from '@/domain/photo/photoSize';
 import { createEntryRepository } from '@/services/repository/entryRepository';
 import type { Services } from '@/services/services';
 

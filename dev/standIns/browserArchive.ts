@@ -1,8 +1,8 @@
-import { getFileName } from '@/domain/storagePaths';
+import { getFileName } from '@/domain/journal/storagePaths';
 import type { ArchiveService } from '@/services/archive.service';
 import type { FileService } from '@/services/files.service';
 
-import type { PhoneConditions } from '../preview/phoneConditions';
+import type { PhoneConditions } from '../browser/phoneConditions';
 
 const POLL_INTERVAL_MS = 100;
 

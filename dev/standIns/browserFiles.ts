@@ -1,9 +1,9 @@
 import { createStore, del, delMany, entries, set } from 'idb-keyval';
 
-import { getFileName } from '@/domain/storagePaths';
+import { getFileName } from '@/domain/journal/storagePaths';
 import type { FileService } from '@/services/files.service';
 
-import type { PhoneConditions } from '../preview/phoneConditions';
+import type { PhoneConditions } from '../browser/phoneConditions';
 
 /** Fails to load without making a request. */
 const MISSING_FILE_URI = 'data:,';

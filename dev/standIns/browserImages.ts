@@ -1,8 +1,8 @@
-import { UnreadableImageError } from '@/domain/errors';
-import { getBoundedSize, type Size } from '@/domain/photoSize';
+import { UnreadableImageError } from '@/domain/journal/errors';
+import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
 import type { ImageService } from '@/services/images.service';
 
-import type { PhoneConditions } from '../preview/phoneConditions';
+import type { PhoneConditions } from '../browser/phoneConditions';
 
 async function loadBitmap(uri: string): Promise<ImageBitmap> {
   try {

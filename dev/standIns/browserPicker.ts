@@ -1,9 +1,9 @@
 import { load as loadExif } from 'exifreader';
 
-import { parseExifDate } from '@/domain/exifDate';
+import { parseExifDate } from '@/domain/photo/exifDate';
 import { createPickerService, type PickerService } from '@/services/picker.service';
 
-import type { PhoneConditions } from '../preview/phoneConditions';
+import type { PhoneConditions } from '../browser/phoneConditions';
 
 async function readTakenDate(uri: string): Promise<string | null> {
   const response = await fetch(uri);

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { WidgetSnapshot } from '@/domain/widgetSnapshot';
+import type { WidgetSnapshot } from '@/domain/journal/widgetSnapshot';
 import type { WidgetService } from '@/services/widget.service';
 
 export interface MemoryWidgetState {

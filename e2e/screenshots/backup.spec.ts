@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { getButton, getVisibleText, openApp } from '../support/app';
 import { chooseBackup, deleteAllEntries, downloadBackup } from '../support/backup';
-import { getButton, getVisibleText, openApp } from '../support/preview';
 import { captureState } from './captureState';
 
 const SETTINGS_URL = '/settings?purchased=monthly&entryCount=6';

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { chooseFile, createPhotoFile, getButton, getNoteInput, openApp } from '../support/preview';
+import { chooseFile, createPhotoFile, getButton, getNoteInput, openApp } from '../support/app';
 import { captureState } from './captureState';
 import { LONG_NOTE } from './longNote';
 

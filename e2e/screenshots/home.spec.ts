@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { getButton, openApp } from '../support/preview';
+import { getButton, openApp } from '../support/app';
 import { captureState } from './captureState';
 
 test('first launch', async ({ page }) => {

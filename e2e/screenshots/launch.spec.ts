@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { openApp } from '../support/preview';
+import { openApp } from '../support/app';
 import { captureState } from './captureState';
 
 for (const fault of ['unreadable', 'newerVersion', 'storageFull', 'crash']) {

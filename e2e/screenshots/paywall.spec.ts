@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getButton, getVisibleText, openApp } from '../support/preview';
+import { getButton, getVisibleText, openApp } from '../support/app';
 import { captureState } from './captureState';
 
 /** The preview shows its controls only in a wide window. */

@@ -7,7 +7,7 @@ import {
   getNoteInput,
   getVisibleText,
   openApp,
-} from '../support/preview';
+} from '../support/app';
 import { captureState } from './captureState';
 import { LONG_NOTE } from './longNote';
 

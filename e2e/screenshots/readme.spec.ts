@@ -3,8 +3,8 @@ import path from 'node:path';
 import { test } from '@playwright/test';
 import sharp from 'sharp';
 
+import { chooseFile, createPhotoFile, getButton, getNoteInput, openApp } from '../support/app';
 import { ROOT_DIRECTORY } from '../support/baseConfig';
-import { chooseFile, createPhotoFile, getButton, getNoteInput, openApp } from '../support/preview';
 
 const IMAGE_LOAD_DURATION_MS = 1500;
 

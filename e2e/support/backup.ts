@@ -1,4 +1,4 @@
-import { chooseFile, downloadFile, getButton } from './preview';
+import { chooseFile, downloadFile, getButton } from './app';
 
 /** Presses Export backup, and returns the bytes of the download. The report stays open. */
 export function downloadBackup(page) {

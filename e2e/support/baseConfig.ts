@@ -4,7 +4,8 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const PREVIEW_URL = 'http://localhost:8081';
+/** Expo CLI reads its port from the same variable. */
+const SERVER_URL = `http://localhost:${process.env.RCT_METRO_PORT ?? 8081}`;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
@@ -27,7 +28,7 @@ export const baseConfig = defineConfig({
   timeout: 300_000,
   expect: { timeout: 20_000 },
   use: {
-    baseURL: PREVIEW_URL,
+    baseURL: SERVER_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 30_000,
@@ -36,7 +37,7 @@ export const baseConfig = defineConfig({
   webServer: {
     command: 'npm run dev',
     cwd: ROOT_DIRECTORY,
-    url: `${PREVIEW_URL}/status`,
+    url: `${SERVER_URL}/status`,
     reuseExistingServer: true,
     timeout: 120_000,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },

@@ -1,4 +1,8 @@
-import { EXPORT_DIRECTORY, PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/domain/storagePaths';
+import {
+  EXPORT_DIRECTORY,
+  PHOTO_DIRECTORY,
+  THUMBNAIL_DIRECTORY,
+} from '@/domain/journal/storagePaths';
 
 import type { AppContext } from './context';
 import { returnFilesToDraft } from './draft/draftFiles';

@@ -1,5 +1,5 @@
-import type { Entry } from '@/domain/entry';
-import { SHARED_IMAGE_DIRECTORY } from '@/domain/storagePaths';
+import type { Entry } from '@/domain/journal/entry';
+import { SHARED_IMAGE_DIRECTORY } from '@/domain/journal/storagePaths';
 
 import type { AppContext } from './context';
 import { runJournalWrite } from './journalWrite';

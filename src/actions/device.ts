@@ -1,4 +1,4 @@
-import { ignoreRejection } from '@/domain/ignoreRejection';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from './context';
 

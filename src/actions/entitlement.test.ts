@@ -1,4 +1,4 @@
-import { FREE_ENTITLEMENT } from '@/domain/entitlement';
+import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 
 import { type BillingScenario, createBillingServices } from '../../tests/support/scenarios';
 import { createAppContext } from './context';

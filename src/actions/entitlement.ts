@@ -11,8 +11,8 @@ import {
   getHigherEntitlement,
   requiresReachableStore,
   TIERS,
-} from '@/domain/entitlement';
-import type { Product } from '@/domain/product';
+} from '@/domain/billing/entitlement';
+import type { Product } from '@/domain/billing/product';
 
 import type { AppContext } from './context';
 import { readStoredValue, writeStoredValue } from './storedValues';

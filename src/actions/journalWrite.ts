@@ -1,4 +1,4 @@
-import { StorageFullError } from '@/domain/errors';
+import { StorageFullError } from '@/domain/journal/errors';
 
 import type { AppContext } from './context';
 

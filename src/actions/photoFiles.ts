@@ -1,13 +1,13 @@
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import { getThumbnailSize, type Size } from '@/domain/photoSize';
 import {
   DRAFT_DIRECTORY,
   getFileName,
   type ImagePaths,
   listImagePaths,
-} from '@/domain/storagePaths';
-import { getSubsampledBound } from '@/domain/subsampling';
+} from '@/domain/journal/storagePaths';
+import { getThumbnailSize, type Size } from '@/domain/photo/photoSize';
+import { getSubsampledBound } from '@/domain/photo/subsampling';
 import type { DecodedImage } from '@/services/images.service';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from './context';
 

@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { FREE_ENTITLEMENT } from '@/domain/entitlement';
-import { LOCKED_SNAPSHOT } from '@/domain/widgetSnapshot';
+import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
+import { LOCKED_SNAPSHOT } from '@/domain/journal/widgetSnapshot';
 
 import { storeEntries } from '../../tests/support/journal';
 import { createTestServices } from '../../tests/support/testServices';

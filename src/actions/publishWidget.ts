@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 import {
   deriveWidgetSnapshot,
   WIDGET_IMAGE_PATH,
   type WidgetSnapshot,
-} from '@/domain/widgetSnapshot';
+} from '@/domain/journal/widgetSnapshot';
 import { renderWidgetImage } from '@/rendering/renderWidgetImage';
 
 import type { AppContext } from './context';

@@ -1,4 +1,8 @@
-import { deriveEntitlement, type Entitlement, getHigherEntitlement } from '@/domain/entitlement';
+import {
+  deriveEntitlement,
+  type Entitlement,
+  getHigherEntitlement,
+} from '@/domain/billing/entitlement';
 import type { PurchaseResult } from '@/services/billing.service';
 import { RestoreCancelledError } from '@/services/billing/errors';
 import type { BillingOperation } from '@/stores/entitlement.store';

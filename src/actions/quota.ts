@@ -1,4 +1,4 @@
-import { isWithinQuota } from '@/domain/quota';
+import { isWithinQuota } from '@/domain/billing/quota';
 import { selectIsPaid } from '@/stores/entitlement.store';
 
 import type { AppContext } from './context';

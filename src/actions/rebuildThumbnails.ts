@@ -1,7 +1,7 @@
-import { type Entry, getPhotoSize } from '@/domain/entry';
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import { THUMBNAIL_DIRECTORY } from '@/domain/storagePaths';
+import { type Entry, getPhotoSize } from '@/domain/journal/entry';
+import { THUMBNAIL_DIRECTORY } from '@/domain/journal/storagePaths';
 import { selectEntry } from '@/stores/entries.store';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from './context';
 import { runJournalWrite } from './journalWrite';

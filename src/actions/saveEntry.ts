@@ -1,8 +1,8 @@
-import type { Entry } from '@/domain/entry';
-import { isFutureDate } from '@/domain/entryDate';
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import { getDraftPaths, getEntryPaths } from '@/domain/storagePaths';
-import { getDirection } from '@/domain/tilt';
+import { isFutureDate } from '@/domain/calendar/entryDate';
+import type { Entry } from '@/domain/journal/entry';
+import { getDraftPaths, getEntryPaths } from '@/domain/journal/storagePaths';
+import { getDirection } from '@/domain/tilt/tilt';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from './context';
 import { deletePickerCopy, returnFilesToDraft, storeDraftPhoto } from './draft/draftFiles';

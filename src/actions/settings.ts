@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/journal/settings';
 
 import type { AppContext } from './context';
 import { readStoredValue, writeStoredValue } from './storedValues';

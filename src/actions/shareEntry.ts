@@ -1,9 +1,9 @@
-import type { Entry } from '@/domain/entry';
-import { SHARED_IMAGE_DIRECTORY } from '@/domain/storagePaths';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import type { Entry } from '@/domain/journal/entry';
+import { SHARED_IMAGE_DIRECTORY } from '@/domain/journal/storagePaths';
 import { renderMeasuredImage, renderStraightenedImage } from '@/rendering/shareImages';
 import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from './context';
 import { runJournalWrite } from './journalWrite';

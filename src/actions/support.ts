@@ -1,4 +1,4 @@
-import { getPlanStatus } from '@/domain/planStatus';
+import { getPlanStatus } from '@/domain/billing/planStatus';
 import type { MailDraft } from '@/services/mail.service';
 
 import type { AppContext } from './context';

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { createCues } from './cues';
 import { toRadians } from './math';

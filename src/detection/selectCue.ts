@@ -1,4 +1,4 @@
-import { MAX_TILT_DEG } from '@/domain/tilt';
+import { MAX_TILT_DEG } from '@/domain/tilt/tilt';
 
 import type { Cue, CueKind } from './cues';
 import { CUE_WEIGHTS } from './weights';

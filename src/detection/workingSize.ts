@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 
 /** A sub-pixel fit over this length resolves 0.01°; more pixels only cost time. */
 const LONG_SIDE_PX = 640;

@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 import { layout } from '@/theme/tokens';
 
 import { useViewport } from './useViewport';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { discardDraft } from '@/actions/draft/editDraft';
-import type { Draft } from '@/domain/draft';
+import type { Draft } from '@/domain/journal/draft';
 
 import { useAppContext } from './useAppContext';
 import { useLastDefined } from './useLastDefined';

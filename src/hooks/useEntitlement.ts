@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/billing/entitlement';
 
 import { useAppContext } from './useAppContext';
 

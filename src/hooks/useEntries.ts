@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 
 import { useAppContext } from './useAppContext';
 

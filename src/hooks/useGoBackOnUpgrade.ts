@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { isHigherTier } from '@/domain/entitlement';
+import { isHigherTier } from '@/domain/billing/entitlement';
 
 import { useEntitlement } from './useEntitlement';
 import { useGoBack } from './useGoBack';

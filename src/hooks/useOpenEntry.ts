@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 
 /** The returned function is stable, so that memoized tiles do not render again. */
 export function useOpenEntry(): (entry: Entry) => void {

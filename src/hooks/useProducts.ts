@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { fetchProducts } from '@/actions/entitlement';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/billing/product';
 
 import { useAppContext } from './useAppContext';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { purchaseProduct, restorePurchases } from '@/actions/purchases';
-import type { Offer } from '@/domain/offer';
+import type { Offer } from '@/domain/billing/offer';
 import { showPurchaseOutcome, showRestoreOutcome } from '@/messages/billingMessages';
 import type { BillingOperation } from '@/stores/entitlement.store';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { shareEntry, type ShareVariant } from '@/actions/shareEntry';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 
 import { useAppContext } from './useAppContext';
 import { useAsyncTask } from './useAsyncTask';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { getToday } from '@/domain/entryDate';
+import { getToday } from '@/domain/calendar/entryDate';
 
 /** Polling also notices a change of time zone or clock, which a timer set for midnight misses. */
 const POLL_INTERVAL_MS = 15_000;

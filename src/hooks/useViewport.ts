@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 
 export interface Viewport extends Size {
   isLandscape: boolean;

@@ -1,4 +1,4 @@
-import type { AnalysisFailure } from '@/domain/draft';
+import type { AnalysisFailure } from '@/domain/journal/draft';
 
 import { STORAGE_FULL_TEXT } from './flashMessages';
 

@@ -1,4 +1,4 @@
-import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backupErrors';
+import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backup/backupErrors';
 
 import { describeFailure, EXPORT_FAILURE_TEXT, IMPORT_FAILURE_TEXT } from './backupFailures';
 

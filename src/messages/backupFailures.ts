@@ -2,10 +2,10 @@ import {
   type BackupProblem,
   InsufficientSpaceError,
   InvalidBackupError,
-} from '@/domain/backupErrors';
-import { MAX_BACKUP_ENTRY_COUNT, MAX_ITEM_BYTES } from '@/domain/backupManifest';
-import { formatByteCount } from '@/domain/backupStatus';
-import { StorageFullError } from '@/domain/errors';
+} from '@/domain/backup/backupErrors';
+import { MAX_BACKUP_ENTRY_COUNT, MAX_ITEM_BYTES } from '@/domain/backup/backupManifest';
+import { formatByteCount } from '@/domain/backup/backupStatus';
+import { StorageFullError } from '@/domain/journal/errors';
 
 import { formatEntryCount } from './backupNotices';
 import { STORAGE_FULL_TEXT } from './flashMessages';

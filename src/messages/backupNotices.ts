@@ -1,7 +1,7 @@
 import type { ExportReport } from '@/actions/backup/exportBackup';
 import type { ImportReport } from '@/actions/backup/importBackup';
-import type { ImportCounts } from '@/domain/backupMerge';
-import { formatCount } from '@/domain/plural';
+import type { ImportCounts } from '@/domain/backup/backupMerge';
+import { formatCount } from '@/utils/plural';
 
 export interface NoticeLine {
   kind: 'planned' | 'completed' | 'skipped' | 'warning' | 'file';

@@ -1,5 +1,5 @@
 import type { PurchaseOutcome, RestoreOutcome } from '@/actions/purchases';
-import type { Offer } from '@/domain/offer';
+import type { Offer } from '@/domain/billing/offer';
 
 import { showFailure, showInfo, showSuccess } from './flashMessages';
 

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { type MessageType, showMessage } from 'react-native-flash-message';
 
-import { StorageFullError } from '@/domain/errors';
+import { StorageFullError } from '@/domain/journal/errors';
 
 export const STORAGE_FULL_TEXT = {
   title: 'Not enough storage',

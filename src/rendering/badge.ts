@@ -1,7 +1,7 @@
 import { type SkCanvas, type SkFont, Skia } from '@shopify/react-native-skia';
 
-import type { Size } from '@/domain/photoSize';
-import { formatTiltLabel, getDirection } from '@/domain/tilt';
+import type { Size } from '@/domain/photo/photoSize';
+import { formatTiltLabel, getDirection } from '@/domain/tilt/tilt';
 import { getDirectionGlyph } from '@/theme/directionIcons';
 import { colors, radii, typeScale } from '@/theme/tokens';
 

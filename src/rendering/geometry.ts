@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 
 export interface Point {
   x: number;

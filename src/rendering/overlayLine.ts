@@ -1,6 +1,6 @@
 import { type SkCanvas, Skia } from '@shopify/react-native-skia';
 
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 import { colors } from '@/theme/tokens';
 
 import { getOverlayLine } from './geometry';

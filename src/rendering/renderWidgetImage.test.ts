@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { WIDGET_IMAGE_SIZE } from '@/domain/widgetSnapshot';
+import { WIDGET_IMAGE_SIZE } from '@/domain/journal/widgetSnapshot';
 
 import { renderWidgetImage } from './renderWidgetImage';
 import { readPixels, renderJpeg } from './skiaImage';

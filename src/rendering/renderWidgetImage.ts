@@ -1,6 +1,6 @@
 import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 
-import { WIDGET_IMAGE_SIZE } from '@/domain/widgetSnapshot';
+import { WIDGET_IMAGE_SIZE } from '@/domain/journal/widgetSnapshot';
 
 import { getContainedSize } from './geometry';
 import { drawOverlayLine } from './overlayLine';

@@ -1,5 +1,5 @@
 import { detectHorizon } from '@/detection/detectHorizon';
-import { convertToAngleDeg } from '@/domain/tilt';
+import { convertToAngleDeg } from '@/domain/tilt/tilt';
 import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 

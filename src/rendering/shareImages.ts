@@ -1,6 +1,6 @@
 import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 
 import { type BadgeFonts, drawBadge } from './badge';
 import { getStraighteningScale } from './geometry';

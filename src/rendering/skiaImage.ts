@@ -8,7 +8,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { PixelImage } from '@/detection/types';
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 
 /** Runs `task` and then frees `resource`, whose native memory the garbage collector frees late. */
 export function runAndDispose<Resource extends { dispose(): void }, Result>(

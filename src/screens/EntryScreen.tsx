@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { StatusMessage } from '@/components/common/StatusMessage';
 import { EntryDetail } from '@/components/entry/EntryDetail';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useEntries } from '@/hooks/useEntries';

@@ -10,9 +10,9 @@ import { CalendarCard } from '@/components/insights/CalendarCard';
 import { RangeTabs } from '@/components/insights/RangeTabs';
 import { Readout } from '@/components/insights/Readout';
 import { TiltCard } from '@/components/insights/TiltCard';
-import { countByDirection, getStreak, getTypicalTilt } from '@/domain/statistics';
-import { formatDegrees } from '@/domain/tilt';
-import { createTiltSeries, type TimeRange } from '@/domain/tiltSeries';
+import { countByDirection, getStreak, getTypicalTilt } from '@/domain/insights/statistics';
+import { createTiltSeries, type TimeRange } from '@/domain/insights/tiltSeries';
+import { formatDegrees } from '@/domain/tilt/tilt';
 import { useEntries } from '@/hooks/useEntries';
 import { useToday } from '@/hooks/useToday';
 

@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { StatusMessage } from '@/components/common/StatusMessage';
-import { PHOTO_DIRECTORY } from '@/domain/storagePaths';
+import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { STORAGE_FULL_TEXT } from '@/messages/flashMessages';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 
-import type { Product, Purchase } from '@/domain/product';
+import type { Product, Purchase } from '@/domain/billing/product';
 
 import { requirePlayBillingModule, requireStoreKitModule } from '../../modules/store-billing';
 import { createAppStoreBilling } from './billing/appStoreBilling';

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { StorageFullError } from '@/domain/errors';
+import { StorageFullError } from '@/domain/journal/errors';
 
 import { createFileService, deleteIfExists } from './files.service';
 

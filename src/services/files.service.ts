@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { StorageFullError } from '@/domain/errors';
+import { StorageFullError } from '@/domain/journal/errors';
 
 /** File I/O under one root directory. Paths are relative, and parents are created as needed. */
 export interface FileService {

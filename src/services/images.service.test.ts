@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { encodePhoto, encodeThumbnail, runWithDecodedImage } from '@/actions/photoFiles';
-import { UnreadableImageError } from '@/domain/errors';
-import { scaleSize } from '@/domain/photoSize';
+import { UnreadableImageError } from '@/domain/journal/errors';
+import { scaleSize } from '@/domain/photo/photoSize';
 
 import { createImageService } from './images.service';
 

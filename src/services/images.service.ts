@@ -2,9 +2,9 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
-import { UnreadableImageError } from '@/domain/errors';
-import { isTruncatedImage } from '@/domain/imageTruncation';
-import { getBoundedSize, scaleSize, type Size } from '@/domain/photoSize';
+import { UnreadableImageError } from '@/domain/journal/errors';
+import { isTruncatedImage } from '@/domain/photo/imageTruncation';
+import { getBoundedSize, scaleSize, type Size } from '@/domain/photo/photoSize';
 
 import { deleteIfExists } from './files.service';
 

@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PickedPhoto } from '@/domain/draft';
-import { parseExifDate } from '@/domain/exifDate';
-import { getFileName, PICKER_DIRECTORY } from '@/domain/storagePaths';
+import type { PickedPhoto } from '@/domain/journal/draft';
+import { getFileName, PICKER_DIRECTORY } from '@/domain/journal/storagePaths';
+import { parseExifDate } from '@/domain/photo/exifDate';
 
 import { deleteIfExists } from './files.service';
 

@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
-import { FREE_ENTITLEMENT } from '@/domain/entitlement';
-import { deriveWidgetSnapshot, LOCKED_SNAPSHOT } from '@/domain/widgetSnapshot';
+import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
+import { deriveWidgetSnapshot, LOCKED_SNAPSHOT } from '@/domain/journal/widgetSnapshot';
 import identifiers from '@/widget/identifiers.json';
 import { registerWidgetTask } from '@/widget/registerWidgetTask';
 

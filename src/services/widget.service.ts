@@ -4,8 +4,8 @@ import { createElement, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { requestWidgetUpdate } from 'react-native-android-widget';
 
-import type { Size } from '@/domain/photoSize';
-import { LOCKED_SNAPSHOT, type WidgetSnapshot } from '@/domain/widgetSnapshot';
+import { LOCKED_SNAPSHOT, type WidgetSnapshot } from '@/domain/journal/widgetSnapshot';
+import type { Size } from '@/domain/photo/photoSize';
 import { HorizonWidget } from '@/widget/HorizonWidget';
 import identifiers from '@/widget/identifiers.json';
 

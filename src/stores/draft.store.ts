@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Analysis, Draft, DraftPhoto } from '@/domain/draft';
-import type { Size } from '@/domain/photoSize';
+import type { Analysis, Draft, DraftPhoto } from '@/domain/journal/draft';
+import type { Size } from '@/domain/photo/photoSize';
 
 export interface DraftState {
   draft: Draft | null;

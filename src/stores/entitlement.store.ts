@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Entitlement, FREE_ENTITLEMENT } from '@/domain/entitlement';
+import { type Entitlement, FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 
 export type BillingOperation = 'purchase' | 'restore';
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { compareWallOrder, type Entry } from '@/domain/entry';
+import { compareWallOrder, type Entry } from '@/domain/journal/entry';
 
 export interface EntriesState {
   /** In wall order. An unchanged entry keeps its object identity. */

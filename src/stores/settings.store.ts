@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/journal/settings';
 
 export interface SettingsState {
   settings: Settings;

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import type { Direction } from '@/domain/tilt';
+import type { Direction } from '@/domain/tilt/tilt';
 
 /** Direction always has an icon as well as a colour. The names are MaterialCommunityIcons glyphs. */
 export const directionIcons = {

@@ -1,7 +1,7 @@
 import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
 
-import { FREE_ENTITLEMENT } from '@/domain/entitlement';
-import { deriveWidgetSnapshot, WIDGET_IMAGE_SIZE } from '@/domain/widgetSnapshot';
+import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
+import { deriveWidgetSnapshot, WIDGET_IMAGE_SIZE } from '@/domain/journal/widgetSnapshot';
 
 import { createEntry } from '../../tests/support/createEntry';
 import { HorizonWidget } from './HorizonWidget';

@@ -4,8 +4,12 @@
 import type { ReactElement } from 'react';
 import { OverlapWidget } from 'react-native-android-widget';
 
-import type { Size } from '@/domain/photoSize';
-import { applyLockDeadline, getWidgetUrl, type WidgetSnapshot } from '@/domain/widgetSnapshot';
+import {
+  applyLockDeadline,
+  getWidgetUrl,
+  type WidgetSnapshot,
+} from '@/domain/journal/widgetSnapshot';
+import type { Size } from '@/domain/photo/photoSize';
 import { colors, radii } from '@/theme/tokens';
 
 import { WidgetBadge } from './WidgetBadge';

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, IconWidget, TextWidget } from 'react-native-android-widget';
 
-import type { Direction } from '@/domain/tilt';
+import type { Direction } from '@/domain/tilt/tilt';
 import { getDirectionGlyph } from '@/theme/directionIcons';
 import { colors, fontFamilies, radii, typeScale } from '@/theme/tokens';
 

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 import { colors, fontFamilies, typeScale } from '@/theme/tokens';
 
 import { createIllustrationSvg } from './illustration';

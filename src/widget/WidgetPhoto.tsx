@@ -3,8 +3,8 @@
 import type { ReactElement } from 'react';
 import { ImageWidget, type ImageWidgetSource } from 'react-native-android-widget';
 
-import type { Size } from '@/domain/photoSize';
-import { WIDGET_IMAGE_SIZE } from '@/domain/widgetSnapshot';
+import { WIDGET_IMAGE_SIZE } from '@/domain/journal/widgetSnapshot';
+import type { Size } from '@/domain/photo/photoSize';
 
 interface WidgetPhotoProps {
   uri: string;

@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 import { colors, illustrationColors } from '@/theme/tokens';
 
 const TILT_DEG = 4;

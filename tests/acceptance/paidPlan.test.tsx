@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { Skia } from '@shopify/react-native-skia';
 import { screen } from '@testing-library/react-native';
 
-import { convertToAngleDeg } from '@/domain/tilt';
+import { convertToAngleDeg } from '@/domain/tilt/tilt';
 import { renderWidgetImage } from '@/rendering/renderWidgetImage';
 import { readPixels, renderJpeg } from '@/rendering/skiaImage';
 

@@ -3,9 +3,9 @@ import { deleteOrphans } from '@/actions/launch/deleteOrphans';
 import { runMaintenance } from '@/actions/launch/launchApp';
 import { rebuildMissingThumbnails } from '@/actions/rebuildThumbnails';
 import { saveEntry } from '@/actions/saveEntry';
-import { PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { DATABASE_VERSION } from '@/services/repository/migrations';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import {
   expectConsistentJournal,

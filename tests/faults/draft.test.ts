@@ -5,7 +5,7 @@ import { correctDraftAngle, discardDraft } from '@/actions/draft/editDraft';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 import { launchApp } from '@/actions/launch/launchApp';
 import { saveEntry } from '@/actions/saveEntry';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import {
   expectConsistentJournal,

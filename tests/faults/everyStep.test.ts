@@ -3,7 +3,7 @@ import { deleteEntry } from '@/actions/deleteEntry';
 import { discardDraft } from '@/actions/draft/editDraft';
 import { saveEntry } from '@/actions/saveEntry';
 import { updateNote } from '@/actions/updateNote';
-import { StorageFullError } from '@/domain/errors';
+import { StorageFullError } from '@/domain/journal/errors';
 
 import {
   expectConsistentJournal,

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { getToday, isFutureDate } from '@/domain/entryDate';
+import { getToday, isFutureDate } from '@/domain/calendar/entryDate';
 
 import {
   advanceTime,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { shiftEntryDate } from '@/domain/entryDate';
+import { shiftEntryDate } from '@/domain/calendar/entryDate';
 
 import { advanceTime, pickPhoto, pressButton, renderJournal } from '../support/app';
 import { createPhoto, readStoredEntries } from '../support/journal';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { getWidgetUrl } from '@/domain/widgetSnapshot';
+import { getWidgetUrl } from '@/domain/journal/widgetSnapshot';
 
 import {
   advanceTime,

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { LOCKED_SNAPSHOT } from '@/domain/widgetSnapshot';
+import { LOCKED_SNAPSHOT } from '@/domain/journal/widgetSnapshot';
 import identifiers from '@/widget/identifiers.json';
 
 import { RELEASE_ENVIRONMENT, setUpPrebuild } from './expoCli';

@@ -1,7 +1,14 @@
 const path = require('node:path');
 
 /** Directories whose tests need no React Native runtime, and so run once. */
-const LOGIC_DIRECTORIES = ['src/domain', 'src/detection', 'dev/scenes', 'benchmarks'];
+const LOGIC_DIRECTORIES = [
+  'src/domain',
+  'src/detection',
+  'src/utils',
+  'src/zip',
+  'dev/scenes',
+  'benchmarks',
+];
 
 /** Package name prefixes that are published as ES modules or untransformed source. */
 const TRANSFORMED_PACKAGES = [

@@ -1,8 +1,8 @@
 import { createAppContext } from '@/actions/context';
 import { startDraftPersistence } from '@/actions/draft/restoreDraft';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
-import { getDraftPaths, listImagePaths, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { getDraftPaths, listImagePaths, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { createFaultInjector } from './faults';
 import { readStoredEntries } from './journal';

@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { exportBackup } from '@/actions/backup/exportBackup';
 import { importBackup } from '@/actions/backup/importBackup';
-import { MANIFEST_NAME } from '@/domain/backupManifest';
+import { MANIFEST_NAME } from '@/domain/backup/backupManifest';
 
 import { getEntries, launchJournal } from './appProcess';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { getEntryPaths } from '@/domain/storagePaths';
-import { getDirection } from '@/domain/tilt';
+import { getEntryPaths } from '@/domain/journal/storagePaths';
+import { getDirection } from '@/domain/tilt/tilt';
 
 /** Returns a consistent `Entry` in which `fields` override the defaults. */
 export function createEntry({ id = randomUUID(), angleDeg = -2.3, ...fields } = {}) {

@@ -1,4 +1,4 @@
-import { getFileName } from '@/domain/storagePaths';
+import { getFileName } from '@/domain/journal/storagePaths';
 
 /** Stands for the directory to which iOS copies a picked file. */
 const INBOX_DIRECTORY = 'Inbox';

@@ -1,6 +1,6 @@
 import { ENTITLEMENT_STORAGE_KEY } from '@/actions/entitlement';
-import { deriveEntitlement } from '@/domain/entitlement';
-import { type Plan, PRODUCT_IDS } from '@/domain/product';
+import { deriveEntitlement } from '@/domain/billing/entitlement';
+import { type Plan, PRODUCT_IDS } from '@/domain/billing/product';
 
 import { createFakeBilling, type FakeBillingOptions } from '../../dev/fakeBilling';
 import { storeEntries } from './journal';

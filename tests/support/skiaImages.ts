@@ -1,7 +1,7 @@
 import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 
-import { UnreadableImageError } from '@/domain/errors';
-import { getBoundedSize } from '@/domain/photoSize';
+import { UnreadableImageError } from '@/domain/journal/errors';
+import { getBoundedSize } from '@/domain/photo/photoSize';
 import { decodeJpeg, renderJpeg } from '@/rendering/skiaImage';
 
 function encodeJpeg(image, size, quality) {

@@ -1,7 +1,7 @@
-import { hasChange, type MergeStep } from '@/domain/backupMerge';
-import { compareWallOrder, type Entry } from '@/domain/entry';
-import { UnreadableImageError } from '@/domain/errors';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { hasChange, type MergeStep } from '@/domain/backup/backupMerge';
+import { compareWallOrder, type Entry } from '@/domain/journal/entry';
+import { UnreadableImageError } from '@/domain/journal/errors';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';

@@ -1,8 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
+import { ignoreRejection } from '@/utils/ignoreRejection';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';

@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 
-import { InsufficientSpaceError } from '@/domain/backupErrors';
+import { InsufficientSpaceError } from '@/domain/backup/backupErrors';
 
 import { getEntries, launchJournal } from '../../../tests/support/appProcess';
 import {

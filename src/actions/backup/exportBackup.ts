@@ -5,9 +5,9 @@ import {
   getBackupPhotoName,
   MANIFEST_NAME,
   toBackupRecord,
-} from '@/domain/backupManifest';
-import type { Entry } from '@/domain/entry';
-import { PHOTO_DIRECTORY } from '@/domain/storagePaths';
+} from '@/domain/backup/backupManifest';
+import type { Entry } from '@/domain/journal/entry';
+import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
 
 import type { AppContext } from '../context';
 import { updateSettings } from '../settings';

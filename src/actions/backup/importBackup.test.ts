@@ -1,4 +1,4 @@
-import { InsufficientSpaceError } from '@/domain/backupErrors';
+import { InsufficientSpaceError } from '@/domain/backup/backupErrors';
 
 import {
   expectConsistentJournal,

@@ -4,9 +4,9 @@ import {
   type ImportCounts,
   type MergeStep,
   planMerge,
-} from '@/domain/backupMerge';
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import { EXPORT_DIRECTORY, PHOTO_DIRECTORY } from '@/domain/storagePaths';
+} from '@/domain/backup/backupMerge';
+import { EXPORT_DIRECTORY, PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from '../context';
 import { applyMerge } from './applyMerge';

@@ -1,4 +1,4 @@
-import { PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/domain/storagePaths';
+import { PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/domain/journal/storagePaths';
 
 import type { AppContext } from '../context';
 

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { getBackupPhotoName, MANIFEST_NAME } from '@/domain/backupManifest';
+import { getBackupPhotoName, MANIFEST_NAME } from '@/domain/backup/backupManifest';
 
 import {
   expectConsistentJournal,

@@ -1,12 +1,12 @@
-import { InvalidBackupError } from '@/domain/backupErrors';
+import { InvalidBackupError } from '@/domain/backup/backupErrors';
 import {
   type BackupPhoto,
   type BackupRecord,
   decodeManifest,
   type Manifest,
   MANIFEST_NAME,
-} from '@/domain/backupManifest';
-import { getFileName } from '@/domain/storagePaths';
+} from '@/domain/backup/backupManifest';
+import { getFileName } from '@/domain/journal/storagePaths';
 import type { ArchiveReader } from '@/services/archive.service';
 
 import type { ZipItem } from './zip/centralDirectory';

@@ -1,4 +1,4 @@
-import { getFileName, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
+import { getFileName, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';

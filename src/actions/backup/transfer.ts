@@ -1,4 +1,4 @@
-import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backupErrors';
+import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backup/backupErrors';
 
 import type { AppContext } from '../context';
 import { classifyWriteError } from '../journalWrite';

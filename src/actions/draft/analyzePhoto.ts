@@ -1,13 +1,13 @@
 import { detectHorizon, DETECTION_TIMEOUT_MS } from '@/detection/detectHorizon';
 import type { DetectionResult } from '@/detection/types';
 import { getWorkingSize, WORKING_COPY_QUALITY } from '@/detection/workingSize';
-import type { Analysis, AnalysisFailure, DraftPhoto } from '@/domain/draft';
-import { UnreadableImageError } from '@/domain/errors';
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import { convertToAngleDeg } from '@/domain/tilt';
-import { createTimeSlicedYield, yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import type { Analysis, AnalysisFailure, DraftPhoto } from '@/domain/journal/draft';
+import { UnreadableImageError } from '@/domain/journal/errors';
+import { convertToAngleDeg } from '@/domain/tilt/tilt';
 import { readPixels } from '@/rendering/skiaImage';
 import type { DecodedImage } from '@/services/images.service';
+import { ignoreRejection } from '@/utils/ignoreRejection';
+import { createTimeSlicedYield, yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from '../context';
 import { isStorageFull, runJournalWrite } from '../journalWrite';

@@ -1,8 +1,13 @@
-import type { Draft, DraftPhoto } from '@/domain/draft';
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import type { Size } from '@/domain/photoSize';
-import { getDraftPaths, getEntryPaths, getFileName, PICKER_DIRECTORY } from '@/domain/storagePaths';
+import type { Draft, DraftPhoto } from '@/domain/journal/draft';
+import {
+  getDraftPaths,
+  getEntryPaths,
+  getFileName,
+  PICKER_DIRECTORY,
+} from '@/domain/journal/storagePaths';
+import type { Size } from '@/domain/photo/photoSize';
 import type { DecodedImage } from '@/services/images.service';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';

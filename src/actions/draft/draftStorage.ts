@@ -1,4 +1,4 @@
-import { type Draft, draftSchema } from '@/domain/draft';
+import { type Draft, draftSchema } from '@/domain/journal/draft';
 
 import type { AppContext } from '../context';
 import { readStoredValue, writeStoredValue } from '../storedValues';

@@ -1,4 +1,4 @@
-import type { DraftPhoto, PickedPhoto } from '@/domain/draft';
+import type { DraftPhoto, PickedPhoto } from '@/domain/journal/draft';
 import type { PhotoAccess } from '@/services/picker.service';
 
 import type { AppContext } from '../context';

@@ -1,7 +1,7 @@
-import type { Draft, DraftPhoto } from '@/domain/draft';
-import { isAdjusted } from '@/domain/entry';
-import { getToday } from '@/domain/entryDate';
-import { getDraftPaths } from '@/domain/storagePaths';
+import { getToday } from '@/domain/calendar/entryDate';
+import type { Draft, DraftPhoto } from '@/domain/journal/draft';
+import { isAdjusted } from '@/domain/journal/entry';
+import { getDraftPaths } from '@/domain/journal/storagePaths';
 import { selectEntry } from '@/stores/entries.store';
 
 import type { AppContext } from '../context';

@@ -1,4 +1,4 @@
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 import {
   DRAFT_DIRECTORY,
   getDraftPaths,
@@ -6,7 +6,7 @@ import {
   listImagePaths,
   PHOTO_DIRECTORY,
   THUMBNAIL_DIRECTORY,
-} from '@/domain/storagePaths';
+} from '@/domain/journal/storagePaths';
 
 import type { AppContext } from '../context';
 import { runJournalWrite } from '../journalWrite';

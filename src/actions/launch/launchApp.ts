@@ -1,6 +1,6 @@
-import { ignoreRejection } from '@/domain/ignoreRejection';
-import { EXPORT_DIRECTORY } from '@/domain/storagePaths';
+import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
 import type { LaunchStatus } from '@/stores/launch.store';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from '../context';
 import { restoreDraft } from '../draft/restoreDraft';

@@ -1,4 +1,4 @@
-import { getFileName, PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/storagePaths';
+import { getFileName, PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { DATABASE_VERSION } from '@/services/repository/migrations';
 import type { LaunchStatus } from '@/stores/launch.store';
 

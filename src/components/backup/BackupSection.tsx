@@ -6,7 +6,7 @@ import { importBackup } from '@/actions/backup/importBackup';
 import { AppText } from '@/components/common/AppText';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
-import { formatByteCount } from '@/domain/backupStatus';
+import { formatByteCount } from '@/domain/backup/backupStatus';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useEntries } from '@/hooks/useEntries';
 import { useJournalBytes } from '@/hooks/useJournalBytes';

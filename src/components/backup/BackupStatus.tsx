@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
-import { isBackupOld } from '@/domain/backupStatus';
-import { formatCompactDate } from '@/domain/dateFormat';
-import { toEntryDate } from '@/domain/entryDate';
+import { isBackupOld } from '@/domain/backup/backupStatus';
+import { formatCompactDate } from '@/domain/calendar/dateFormat';
+import { toEntryDate } from '@/domain/calendar/entryDate';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToday } from '@/hooks/useToday';
 

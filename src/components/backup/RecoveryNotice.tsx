@@ -8,11 +8,11 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Icon } from '@/components/common/Icon';
-import { formatCount } from '@/domain/plural';
-import { RECOVERY_DIRECTORY } from '@/domain/storagePaths';
+import { RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { colors } from '@/theme/tokens';
+import { formatCount } from '@/utils/plural';
 
 import { ExportPhotosButton } from './ExportPhotosButton';
 

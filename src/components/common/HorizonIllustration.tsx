@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Rect, Stop } from 'react-native-svg';
 
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { getOverlayLine } from '@/rendering/geometry';
 import { colors, illustrationColors } from '@/theme/tokens';

@@ -10,8 +10,8 @@ import Animated, {
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { HorizonOverlay } from '@/components/tilt/HorizonOverlay';
-import type { Entry } from '@/domain/entry';
-import type { Size } from '@/domain/photoSize';
+import type { Entry } from '@/domain/journal/entry';
+import type { Size } from '@/domain/photo/photoSize';
 import { useFileUri } from '@/hooks/useFileUri';
 import { getStraighteningScale } from '@/rendering/geometry';
 

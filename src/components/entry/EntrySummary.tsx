@@ -5,9 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { DirectionIcon } from '@/components/tilt/DirectionIcon';
-import { type Entry, isAdjusted } from '@/domain/entry';
-import { formatAdjustment } from '@/domain/entryLabel';
-import { formatDegrees, formatTiltLabel } from '@/domain/tilt';
+import { type Entry, isAdjusted } from '@/domain/journal/entry';
+import { formatAdjustment } from '@/domain/journal/entryLabel';
+import { formatDegrees, formatTiltLabel } from '@/domain/tilt/tilt';
 
 /** The readout is large already, and shares its row with two buttons. */
 const MAX_READOUT_FONT_SCALE = 1.2;

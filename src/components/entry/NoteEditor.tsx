@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { NoteField } from '@/components/note/NoteField';
 import { NoteScrollView } from '@/components/note/NoteScrollView';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

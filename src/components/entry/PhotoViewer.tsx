@@ -5,7 +5,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/common/AppText';
-import { type Entry, getPhotoSize } from '@/domain/entry';
+import { type Entry, getPhotoSize } from '@/domain/journal/entry';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { getContainedSize } from '@/rendering/geometry';
 

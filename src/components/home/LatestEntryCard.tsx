@@ -7,10 +7,10 @@ import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { HorizonOverlay } from '@/components/tilt/HorizonOverlay';
 import { TiltBadge } from '@/components/tilt/TiltBadge';
-import { formatRelativeDate } from '@/domain/dateFormat';
-import type { Entry } from '@/domain/entry';
-import { getFirstLine } from '@/domain/note';
-import { formatTiltLabel } from '@/domain/tilt';
+import { formatRelativeDate } from '@/domain/calendar/dateFormat';
+import type { Entry } from '@/domain/journal/entry';
+import { getFirstLine } from '@/domain/journal/note';
+import { formatTiltLabel } from '@/domain/tilt/tilt';
 import { useFileUri } from '@/hooks/useFileUri';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 

@@ -5,10 +5,10 @@ import { AppText } from '@/components/common/AppText';
 import { CARD_CLASSES } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
-import type { Entry } from '@/domain/entry';
-import { formatMemoryAge, type Memory } from '@/domain/memories';
-import { getFirstLine } from '@/domain/note';
-import { formatTiltLabel } from '@/domain/tilt';
+import { formatMemoryAge, type Memory } from '@/domain/browsing/memories';
+import type { Entry } from '@/domain/journal/entry';
+import { getFirstLine } from '@/domain/journal/note';
+import { formatTiltLabel } from '@/domain/tilt/tilt';
 import { colors } from '@/theme/tokens';
 
 interface MemoryCardProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { FREE_ENTRY_LIMIT, getRemainingFreeEntries } from '@/domain/quota';
+import { FREE_ENTRY_LIMIT, getRemainingFreeEntries } from '@/domain/billing/quota';
 
 interface QuotaChipProps {
   entryCount: number;

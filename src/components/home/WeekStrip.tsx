@@ -4,10 +4,10 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
-import { formatDayAndMonth, formatWeekdayInitial } from '@/domain/dateFormat';
-import type { Entry } from '@/domain/entry';
-import { formatEntryLabel } from '@/domain/entryLabel';
-import { getRecentDays } from '@/domain/memories';
+import { getRecentDays } from '@/domain/browsing/memories';
+import { formatDayAndMonth, formatWeekdayInitial } from '@/domain/calendar/dateFormat';
+import type { Entry } from '@/domain/journal/entry';
+import { formatEntryLabel } from '@/domain/journal/entryLabel';
 import { colors } from '@/theme/tokens';
 
 interface EmptyDayProps {

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
-import type { Entry } from '@/domain/entry';
-import { getEntryYear } from '@/domain/entryDate';
-import { formatCount } from '@/domain/plural';
-import { createYearCalendar } from '@/domain/yearCalendar';
+import { getEntryYear } from '@/domain/calendar/entryDate';
+import { createYearCalendar } from '@/domain/insights/yearCalendar';
+import type { Entry } from '@/domain/journal/entry';
+import { formatCount } from '@/utils/plural';
 
 import { MonthGrid } from './MonthGrid';
 

@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
-import { formatMonthAndYear, formatShortMonth } from '@/domain/dateFormat';
-import { formatCount } from '@/domain/plural';
-import type { CalendarMonth } from '@/domain/yearCalendar';
+import { formatMonthAndYear, formatShortMonth } from '@/domain/calendar/dateFormat';
+import type { CalendarMonth } from '@/domain/insights/yearCalendar';
 import { colors } from '@/theme/tokens';
+import { formatCount } from '@/utils/plural';
 
 const COLUMN_COUNT = 7;
 const ROW_COUNT = 6;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { TIME_RANGES, type TimeRange } from '@/domain/tiltSeries';
+import { TIME_RANGES, type TimeRange } from '@/domain/insights/tiltSeries';
 
 const RANGE_LABELS: Record<TimeRange, string> = { month: '30 days', year: 'Year', all: 'All' };
 

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { formatCompactDate } from '@/domain/dateFormat';
-import { formatCount } from '@/domain/plural';
-import { countByDirection, getLean, type Lean } from '@/domain/statistics';
-import { formatDegrees, formatDirection, getDirection } from '@/domain/tilt';
-import type { TiltSeries } from '@/domain/tiltSeries';
+import { formatCompactDate } from '@/domain/calendar/dateFormat';
+import { countByDirection, getLean, type Lean } from '@/domain/insights/statistics';
+import type { TiltSeries } from '@/domain/insights/tiltSeries';
+import { formatDegrees, formatDirection, getDirection } from '@/domain/tilt/tilt';
 import { colors } from '@/theme/tokens';
+import { formatCount } from '@/utils/plural';
 
 import { TiltChart } from './TiltChart';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/common/AppText';
-import { getDirection } from '@/domain/tilt';
+import { getDirection } from '@/domain/tilt/tilt';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { colors } from '@/theme/tokens';
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { FREE_ENTRY_LIMIT } from '@/domain/quota';
+import { FREE_ENTRY_LIMIT } from '@/domain/billing/quota';
 
 export interface LegalSection {
   heading: string;

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { getNoteLength, limitNoteEdit, MAX_NOTE_LENGTH } from '@/domain/note';
+import { getNoteLength, limitNoteEdit, MAX_NOTE_LENGTH } from '@/domain/journal/note';
 import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { colors, typeScale } from '@/theme/tokens';
 

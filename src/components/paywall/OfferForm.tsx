@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StatusMessage } from '@/components/common/StatusMessage';
-import type { Offer } from '@/domain/offer';
+import type { Offer } from '@/domain/billing/offer';
 import type { BillingOperation } from '@/stores/entitlement.store';
 
 import { OfferOption } from './OfferOption';

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import type { Offer } from '@/domain/offer';
+import type { Offer } from '@/domain/billing/offer';
 import { colors } from '@/theme/tokens';
 
 interface OfferOptionProps {

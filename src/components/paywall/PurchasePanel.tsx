@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StatusMessage } from '@/components/common/StatusMessage';
-import { createOffers } from '@/domain/offer';
+import { createOffers } from '@/domain/billing/offer';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useProducts } from '@/hooks/useProducts';
 import { usePurchases } from '@/hooks/usePurchases';

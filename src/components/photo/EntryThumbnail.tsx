@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 import { useFileUri } from '@/hooks/useFileUri';
 import { colors } from '@/theme/tokens';
 

@@ -6,7 +6,7 @@ import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { DialogFrame } from '@/components/common/DialogFrame';
-import { getEntryYear, parseEntryDate, toEntryDate } from '@/domain/entryDate';
+import { getEntryYear, parseEntryDate, toEntryDate } from '@/domain/calendar/entryDate';
 import { useDialogBounds } from '@/hooks/useDialogBounds';
 import { useViewport } from '@/hooks/useViewport';
 import { calendarTheme } from '@/theme/paperTheme';

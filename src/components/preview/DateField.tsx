@@ -4,7 +4,7 @@ import { Keyboard, Pressable } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { formatCompactDate, formatRelativeDate } from '@/domain/dateFormat';
+import { formatCompactDate, formatRelativeDate } from '@/domain/calendar/dateFormat';
 import { useToday } from '@/hooks/useToday';
 import { colors } from '@/theme/tokens';
 

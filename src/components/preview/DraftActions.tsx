@@ -6,7 +6,7 @@ import { analyzePhoto } from '@/actions/draft/analyzePhoto';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
-import type { Analysis, DraftPhoto } from '@/domain/draft';
+import type { Analysis, DraftPhoto } from '@/domain/journal/draft';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useViewport } from '@/hooks/useViewport';

@@ -3,8 +3,8 @@ import { type ReactElement, useEffect } from 'react';
 import { playHapticTick } from '@/actions/device';
 import { correctDraftAngle } from '@/actions/draft/editDraft';
 import { NoteField } from '@/components/note/NoteField';
-import type { Draft, Measurement } from '@/domain/draft';
-import { formatTiltLabel } from '@/domain/tilt';
+import type { Draft, Measurement } from '@/domain/journal/draft';
+import { formatTiltLabel } from '@/domain/tilt/tilt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppContext } from '@/hooks/useAppContext';
 

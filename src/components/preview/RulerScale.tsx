@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { getDirection } from '@/domain/tilt';
+import { getDirection } from '@/domain/tilt/tilt';
 import { colors } from '@/theme/tokens';
 
 const TICKS_PER_SIDE = 10;

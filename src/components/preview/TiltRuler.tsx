@@ -7,16 +7,16 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
-import type { Measurement } from '@/domain/draft';
-import { isAdjusted } from '@/domain/entry';
-import { formatAdjustment } from '@/domain/entryLabel';
-import { formatTiltLabel } from '@/domain/tilt';
+import type { Measurement } from '@/domain/journal/draft';
+import { isAdjusted } from '@/domain/journal/entry';
+import { formatAdjustment } from '@/domain/journal/entryLabel';
+import { formatTiltLabel } from '@/domain/tilt/tilt';
 import {
   CORRECTION_STEP_DEG,
   getCorrectionRange,
   getDisplayAngle,
   stepAngle,
-} from '@/domain/tiltCorrection';
+} from '@/domain/tilt/tiltCorrection';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { directionIcons } from '@/theme/directionIcons';
 

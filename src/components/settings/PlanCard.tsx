@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import type { Entitlement } from '@/domain/entitlement';
-import { getPlanStatus } from '@/domain/planStatus';
+import type { Entitlement } from '@/domain/billing/entitlement';
+import { getPlanStatus } from '@/domain/billing/planStatus';
 import { colors } from '@/theme/tokens';
 
 interface PlanCardProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/common/Icon';
-import type { Direction } from '@/domain/tilt';
+import type { Direction } from '@/domain/tilt/tilt';
 import { directionIcons } from '@/theme/directionIcons';
 import { colors } from '@/theme/tokens';
 

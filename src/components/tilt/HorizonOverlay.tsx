@@ -9,7 +9,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/photo/photoSize';
 import { getOverlayLine } from '@/rendering/geometry';
 import { OVERLAY_STROKES } from '@/rendering/overlayLine';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { formatTiltLabel, getDirection } from '@/domain/tilt';
+import { formatTiltLabel, getDirection } from '@/domain/tilt/tilt';
 import { BADGE_METRICS } from '@/rendering/badge';
 
 import { DirectionIcon } from './DirectionIcon';

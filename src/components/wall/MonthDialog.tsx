@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 import { AppDialog } from '@/components/common/AppDialog';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { formatMonthAndYear, formatShortMonth } from '@/domain/dateFormat';
-import { getEntryYear, listMonths } from '@/domain/entryDate';
+import { formatMonthAndYear, formatShortMonth } from '@/domain/calendar/dateFormat';
+import { getEntryYear, listMonths } from '@/domain/calendar/entryDate';
 
 interface YearMonthsProps {
   year: number;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { formatMonthAndYear } from '@/domain/dateFormat';
-import type { Entry } from '@/domain/entry';
-import { formatCount } from '@/domain/plural';
-import type { WallRow } from '@/domain/wallRows';
+import type { WallRow } from '@/domain/browsing/wallRows';
+import { formatMonthAndYear } from '@/domain/calendar/dateFormat';
+import type { Entry } from '@/domain/journal/entry';
 import { useViewport } from '@/hooks/useViewport';
+import { formatCount } from '@/utils/plural';
 
 import { WallTile } from './WallTile';
 

@@ -5,10 +5,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
 import { DirectionIcon } from '@/components/tilt/DirectionIcon';
-import type { Entry } from '@/domain/entry';
-import { getDayOfMonth } from '@/domain/entryDate';
-import { formatEntryLabel } from '@/domain/entryLabel';
-import { formatShortTiltLabel } from '@/domain/tilt';
+import { getDayOfMonth } from '@/domain/calendar/entryDate';
+import type { Entry } from '@/domain/journal/entry';
+import { formatEntryLabel } from '@/domain/journal/entryLabel';
+import { formatShortTiltLabel } from '@/domain/tilt/tilt';
 import { colors } from '@/theme/tokens';
 
 const SCRIM_COLORS = [colors.transparent, colors.scrim, colors.scrim] as const;

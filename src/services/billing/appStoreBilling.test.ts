@@ -1,4 +1,4 @@
-import { PRODUCT_IDS } from '@/domain/product';
+import { PRODUCT_IDS } from '@/domain/billing/product';
 
 import type {
   StoreKitModule,

@@ -1,5 +1,5 @@
-import type { Period } from '@/domain/period';
-import { PLANS, type Product, PRODUCT_IDS, type Purchase } from '@/domain/product';
+import { PLANS, type Product, PRODUCT_IDS, type Purchase } from '@/domain/billing/product';
+import type { Period } from '@/domain/calendar/period';
 
 import type {
   StoreKitModule,

@@ -1,7 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
-import { addPeriod, type Period } from '@/domain/period';
-import { PLANS, type Product, PRODUCT_IDS, type Purchase } from '@/domain/product';
+import { PLANS, type Product, PRODUCT_IDS, type Purchase } from '@/domain/billing/product';
+import { addPeriod, type Period } from '@/domain/calendar/period';
 
 import type {
   PlayBillingFlowOptions,

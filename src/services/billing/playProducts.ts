@@ -1,5 +1,5 @@
-import type { Period } from '@/domain/period';
-import { type Plan, type Product, PRODUCT_IDS } from '@/domain/product';
+import { type Plan, type Product, PRODUCT_IDS } from '@/domain/billing/product';
+import type { Period } from '@/domain/calendar/period';
 
 import type {
   PlayOffer,

@@ -1,4 +1,4 @@
-import { PRODUCT_IDS } from '@/domain/product';
+import { PRODUCT_IDS } from '@/domain/billing/product';
 
 import type { PlayPurchase } from '../../../modules/store-billing';
 import { convertPurchase } from './playPurchases';

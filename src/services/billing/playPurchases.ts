@@ -1,5 +1,5 @@
-import { addPeriod, type Period } from '@/domain/period';
-import { findPlan, type Purchase } from '@/domain/product';
+import { findPlan, type Purchase } from '@/domain/billing/product';
+import { addPeriod, type Period } from '@/domain/calendar/period';
 
 import type { PlayPurchase } from '../../../modules/store-billing';
 

@@ -1,4 +1,4 @@
-import { compareWallOrder } from '@/domain/entry';
+import { compareWallOrder } from '@/domain/journal/entry';
 
 import { createEntry } from '../../../tests/support/createEntry';
 import { createDatabaseFile } from '../../../tests/support/databaseFile';

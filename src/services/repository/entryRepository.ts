@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 
 import type { DatabaseService, SqlConnection, SqlValue } from '../database.service';
 import { applyMigrations, getDatabaseVersion } from './migrations';

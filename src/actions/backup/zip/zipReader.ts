@@ -1,8 +1,8 @@
 import { buf as computeSignedCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
-import { InvalidBackupError } from '@/domain/backupErrors';
-import { MAX_ITEM_BYTES } from '@/domain/backupManifest';
+import { InvalidBackupError } from '@/domain/backup/backupErrors';
+import { MAX_ITEM_BYTES } from '@/domain/backup/backupManifest';
 import type { ArchiveReader } from '@/services/archive.service';
 
 import {

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ComponentType } from 'react';
+
+import { App } from '@/App';
+import { createDatabaseService } from '@/services/database.service';
+import { createDeviceService } from '@/services/device.service';
+import { createMailService } from '@/services/mail.service';
+import type { Services } from '@/services/services';
+
+import { seedJournal } from '../samples/seedJournal';
+import { createBrowserArchive } from '../standIns/browserArchive';
+import { createBrowserFiles } from '../standIns/browserFiles';
+import { createBrowserFonts } from '../standIns/browserFonts';
+import { createBrowserImages } from '../standIns/browserImages';
+import { createBrowserPicker } from '../standIns/browserPicker';
+import { createBrowserSharing } from '../standIns/browserSharing';
+import { createMemoryWidget } from '../standIns/memoryWidget';
+import { createBrowserBilling } from './browserBilling';
+import { BrowserControls } from './BrowserControls';
+import { createFaultyServices } from './launchFaults';
+import { createPhoneConditions } from './phoneConditions';
+import { PhoneFrame } from './PhoneFrame';
+
+/** Hands `App` the real services that work in a browser, and stand-ins for the others. */
+export async function createBrowserApp(): Promise<ComponentType> {
+  const parameters = new URLSearchParams(location.search);
+  const conditions = createPhoneConditions(parameters);
+  const billing = createBrowserBilling(parameters);
+  const widget = createMemoryWidget();
+  const cache = await createBrowserFiles('cache', conditions);
+  const services: Services = {
+    archive: createBrowserArchive(cache, conditions),
+    billing,
+    cache,
+    database: createDatabaseService(),
+    device: {
+      ...createDeviceService(),
+      // Stands for a visit to the system settings in which the user allows photo access.
+      openSystemSettings: async () => conditions.setState({ photoAccess: 'granted' }),
+    },
+    files: await createBrowserFiles('documents', conditions),
+    fonts: createBrowserFonts(),
+    images: createBrowserImages(conditions),
+    mail: createMailService(),
+    picker: createBrowserPicker(conditions),
+    sharing: createBrowserSharing(),
+    storage: AsyncStorage,
+    widget,
+  };
+  await seedJournal(services, Number(parameters.get('entryCount')));
+  Object.assign(services, createFaultyServices(services, parameters.get('launchFault')));
+
+  return function BrowserApp() {
+    return (
+      <PhoneFrame
+        controls={<BrowserControls billing={billing} conditions={conditions} widget={widget} />}
+      >
+        <App services={services} />
+      </PhoneFrame>
+    );
+  };
+}

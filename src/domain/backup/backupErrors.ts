@@ -1,0 +1,25 @@
+import { StorageFullError } from '../journal/errors';
+
+export type BackupProblem = 'foreign' | 'damaged' | 'newerVersion' | 'tooLarge' | 'unsupported';
+
+/** The content of an archive prevents its import. An I/O error is never one of these. */
+export class InvalidBackupError extends Error {
+  override name = 'InvalidBackupError';
+  readonly problem: BackupProblem;
+
+  constructor(problem: BackupProblem, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.problem = problem;
+  }
+}
+
+/** The free-space check refused an export or import before it wrote anything. */
+export class InsufficientSpaceError extends StorageFullError {
+  override name = 'InsufficientSpaceError';
+  readonly missingBytes: number;
+
+  constructor(missingBytes: number) {
+    super(`Available space is ${missingBytes} bytes below the required space`);
+    this.missingBytes = missingBytes;
+  }
+}
