@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { App } from '@/App';
 import { createDatabaseService } from '@/services/database.service';
 import { createDeviceService } from '@/services/device.service';
+import { createLoggerService } from '@/services/logger.service';
 import { createMailService } from '@/services/mail.service';
 import type { Services } from '@/services/services';
 
@@ -28,6 +29,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
   const billing = createBrowserBilling(parameters);
   const widget = createMemoryWidget();
   const cache = await createBrowserFiles('cache', conditions);
+  const files = await createBrowserFiles('documents', conditions);
   const services: Services = {
     archive: createBrowserArchive(cache, conditions),
     billing,
@@ -38,9 +40,10 @@ export async function createBrowserApp(): Promise<ComponentType> {
       // Stands for a visit to the system settings in which the user allows photo access.
       openSystemSettings: async () => conditions.setState({ photoAccess: 'granted' }),
     },
-    files: await createBrowserFiles('documents', conditions),
+    files,
     fonts: createBrowserFonts(),
     images: createBrowserImages(conditions),
+    logger: createLoggerService(files),
     mail: createMailService(),
     picker: createBrowserPicker(conditions),
     sharing: createBrowserSharing(),

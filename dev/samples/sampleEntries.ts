@@ -57,5 +57,9 @@ export function createSampleEntry(index: number, today: string): Entry {
     direction: getDirection(angleDeg),
     confidence: 1,
     note: NOTES[index % NOTES.length] ?? '',
+    isFavorite: false,
+    horizonY: 0.5,
+    horizonVisibleX: 0.5,
+    fingerprint: null,
   };
 }

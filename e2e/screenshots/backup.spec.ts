@@ -120,7 +120,7 @@ test('backup-refused', async ({ page }) => {
   for (const [name, bytes, expectedTitle] of [
     ['foreign', strToU8('Not a zip'), /isn't an Evenline backup/],
     ['damaged', zipBytes.subarray(0, 1000), /incomplete or damaged/],
-    ['newer', setFields({ version: 2 }), /newer Evenline/],
+    ['newer', setFields({ version: 3 }), /newer Evenline/],
     ['too-large', setFields({ entries: Array(50_001).fill(0) }), /too large/],
     ['unsupported', encryptedBytes, /can't be opened/],
   ]) {

@@ -1,6 +1,5 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
-
 import type { AppContext } from './context';
+import { logRejection } from './errorLog';
 
 export function openSystemSettings({ services }: AppContext): Promise<void> {
   return services.device.openSystemSettings();
@@ -8,5 +7,5 @@ export function openSystemSettings({ services }: AppContext): Promise<void> {
 
 /** Feedback only, so a device without a vibrator is not an error. */
 export function playHapticTick({ services }: AppContext): void {
-  void ignoreRejection(services.device.playHapticTick());
+  void logRejection({ services }, 'playHapticTick', services.device.playHapticTick());
 }

@@ -7,9 +7,9 @@ import {
 import { getThumbnailSize, type Size } from '@/domain/photo/photoSize';
 import { getSubsampledBound } from '@/domain/photo/subsampling';
 import type { DecodedImage } from '@/services/images.service';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from './context';
+import { logRejection } from './errorLog';
 
 const PHOTO_QUALITY = 0.9;
 const THUMBNAIL_QUALITY = 0.8;
@@ -27,7 +27,7 @@ export async function runWithDecodedImage<Result>(
   } finally {
     image?.release();
     // The next launch clears the cache again.
-    await ignoreRejection(services.images.clearDecoderCache());
+    await logRejection({ services }, 'clearDecoderCache', services.images.clearDecoderCache());
   }
 }
 
@@ -57,16 +57,17 @@ export async function deleteImageFiles({ services }: AppContext, paths: ImagePat
 
 /** A partial file at `path` would never be replaced, so only a complete one is moved there. */
 export async function writeFileAtomically(
-  { services: { files } }: AppContext,
+  context: AppContext,
   path: string,
   bytes: Uint8Array,
 ): Promise<void> {
+  const { files } = context.services;
   const temporaryPath = `${DRAFT_DIRECTORY}/${getFileName(path)}.partial`;
   try {
     await files.writeBytes(temporaryPath, bytes);
     await files.moveFile(temporaryPath, path);
   } catch (error) {
-    await ignoreRejection(files.deleteFile(temporaryPath));
+    await logRejection(context, 'deletePartialFile', files.deleteFile(temporaryPath));
     throw error;
   }
 }

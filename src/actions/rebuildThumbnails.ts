@@ -1,9 +1,9 @@
 import { type Entry, getPhotoSize } from '@/domain/journal/entry';
 import { THUMBNAIL_DIRECTORY } from '@/domain/journal/storagePaths';
 import { selectEntry } from '@/stores/entries.store';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from './context';
+import { logRejection } from './errorLog';
 import { runJournalWrite } from './journalWrite';
 import { encodeThumbnail, runWithDecodedImage, writeFileAtomically } from './photoFiles';
 
@@ -31,6 +31,7 @@ export async function rebuildMissingThumbnails(context: AppContext): Promise<voi
   const { entries } = context.stores.entries.getState();
   const existingPaths = new Set(await context.services.files.listFiles(THUMBNAIL_DIRECTORY));
   for (const { id, thumbPath } of entries) {
-    if (!existingPaths.has(thumbPath)) await ignoreRejection(rebuildThumbnail(context, id));
+    if (!existingPaths.has(thumbPath))
+      await logRejection(context, 'rebuildThumbnail', rebuildThumbnail(context, id));
   }
 }

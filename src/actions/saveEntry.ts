@@ -2,10 +2,10 @@ import { isFutureDate } from '@/domain/calendar/entryDate';
 import type { Entry } from '@/domain/journal/entry';
 import { getDraftPaths, getEntryPaths } from '@/domain/journal/storagePaths';
 import { getDirection } from '@/domain/tilt/tilt';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from './context';
 import { deletePickerCopy, returnFilesToDraft, storeDraftPhoto } from './draft/draftFiles';
+import { logRejection } from './errorLog';
 import { runJournalWrite } from './journalWrite';
 import { moveImageFiles, runWithDecodedImage } from './photoFiles';
 import { canAddEntry } from './quota';
@@ -23,7 +23,7 @@ async function commitEntry(context: AppContext, entry: Entry): Promise<void> {
     }
     await context.repository.insertEntries([entry]);
   } catch (error) {
-    await ignoreRejection(returnFilesToDraft(context, entry.id));
+    await logRejection(context, 'returnFilesToDraft', returnFilesToDraft(context, entry.id));
     throw error;
   }
 }
@@ -57,6 +57,10 @@ export function saveEntry(context: AppContext): Promise<SaveResult> {
       direction: getDirection(angleDeg),
       confidence,
       note: draft.note.trim(),
+      isFavorite: false,
+      horizonY: null,
+      horizonVisibleX: null,
+      fingerprint: null,
     };
     await commitEntry(context, entry);
     context.stores.entries.getState().addEntry(entry);

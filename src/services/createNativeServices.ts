@@ -8,6 +8,7 @@ import { createDeviceService } from './device.service';
 import { createFileService } from './files.service';
 import { createFontService } from './fonts.service';
 import { createImageService } from './images.service';
+import { createLoggerService } from './logger.service';
 import { createMailService } from './mail.service';
 import { createPickerService } from './picker.service';
 import type { Services } from './services';
@@ -16,15 +17,17 @@ import { createWidgetService } from './widget.service';
 
 /** `billing` is a parameter because a development build uses every other service as it is. */
 export function createNativeServices(billing: BillingService): Services {
+  const files = createFileService(Paths.document);
   return {
     archive: createArchiveService(),
     billing,
     cache: createFileService(Paths.cache),
     database: createDatabaseService(),
     device: createDeviceService(),
-    files: createFileService(Paths.document),
+    files,
     fonts: createFontService(),
     images: createImageService(),
+    logger: createLoggerService(files),
     mail: createMailService(),
     picker: createPickerService(),
     sharing: createSharingService(),

@@ -7,6 +7,7 @@ import type { DeviceService } from './device.service';
 import type { FileService } from './files.service';
 import type { FontService } from './fonts.service';
 import type { ImageService } from './images.service';
+import type { LoggerService } from './logger.service';
 import type { MailService } from './mail.service';
 import type { PickerService } from './picker.service';
 import type { SharingService } from './sharing.service';
@@ -26,6 +27,7 @@ export interface Services {
   files: FileService;
   fonts: FontService;
   images: ImageService;
+  logger: LoggerService;
   mail: MailService;
   picker: PickerService;
   sharing: SharingService;

@@ -19,7 +19,9 @@ export function createEntriesStore(): StoreApi<EntriesState> {
       set(({ entries }) => ({ entries: [entry, ...entries].sort(compareWallOrder) })),
     replaceEntry: (replacement) =>
       set(({ entries }) => ({
-        entries: entries.map((entry) => (entry.id === replacement.id ? replacement : entry)),
+        entries: entries
+          .map((entry) => (entry.id === replacement.id ? replacement : entry))
+          .sort(compareWallOrder),
       })),
     removeEntry: (id) =>
       set(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) })),

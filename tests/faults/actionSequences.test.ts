@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteEntry } from '@/actions/deleteEntry';
 import { discardDraft } from '@/actions/draft/editDraft';
+import { editEntry } from '@/actions/editEntry';
 import { runMaintenance } from '@/actions/launch/launchApp';
 import { saveEntry } from '@/actions/saveEntry';
-import { updateNote } from '@/actions/updateNote';
 
 import {
   expectConsistentJournal,
@@ -36,7 +36,7 @@ const ACTIONS = {
   discard: ({ appProcess }) => discardDraft(appProcess.context),
   async edit({ appProcess, notesById, entry, note }) {
     if (!entry) return;
-    await updateNote(appProcess.context, entry.id, note);
+    await editEntry(appProcess.context, entry.id, { note });
     notesById.set(entry.id, note.trim());
   },
   async delete({ appProcess, notesById, entry }) {

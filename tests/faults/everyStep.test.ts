@@ -1,8 +1,8 @@
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteEntry } from '@/actions/deleteEntry';
 import { discardDraft } from '@/actions/draft/editDraft';
+import { editEntry } from '@/actions/editEntry';
 import { saveEntry } from '@/actions/saveEntry';
-import { updateNote } from '@/actions/updateNote';
 import { StorageFullError } from '@/domain/journal/errors';
 
 import {
@@ -39,7 +39,7 @@ async function expectNotesAfterRelaunch(appProcess, expectedNotes) {
 const ENTRY_ACTIONS = [
   {
     name: 'edit',
-    runAction: (context, entry) => updateNote(context, entry.id, 'Edited'),
+    runAction: (context, entry) => editEntry(context, entry.id, { note: 'Edited' }),
     completedNotes: ['Edited', 'Second'],
   },
   { name: 'delete', runAction: deleteEntry, completedNotes: ['Second'] },

@@ -18,6 +18,10 @@ export function createEntry({ id = randomUUID(), angleDeg = -2.3, ...fields } = 
     direction: getDirection(angleDeg),
     confidence: 0.9,
     note: '',
+    isFavorite: false,
+    horizonY: null,
+    horizonVisibleX: null,
+    fingerprint: null,
     ...fields,
   };
 }

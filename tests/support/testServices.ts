@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { createLoggerService } from '@/services/logger.service';
 import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 
@@ -61,6 +62,7 @@ export function createTestServices(overrides = {}) {
         new Uint8Array(readFileSync(require.resolve(FONT_MODULES[fontFamily]))),
     },
     images: createSkiaImages(readUri),
+    logger: createLoggerService(createMemoryFiles('file:///logs')),
     mail: createMemoryMail(),
     picker: createMemoryPicker(cache),
     sharing: { shareFile: jest.fn(async () => undefined) },

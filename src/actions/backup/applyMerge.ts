@@ -32,7 +32,7 @@ async function applyStep(context: AppContext, backup: Backup, step: MergeStep): 
   try {
     if (photoBytes) await writeImageFiles(context, entry, photoBytes);
     if (rowChange === 'insert') await repository.insertEntries([entry]);
-    if (rowChange === 'update') await repository.updateNote(entry.id, entry.note, entry.updatedAt);
+    if (rowChange === 'update') await repository.updateEntry(entry);
   } catch (error) {
     if (rowChange === 'insert') await deleteImageFiles(context, entry);
     throw error;

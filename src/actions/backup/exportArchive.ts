@@ -1,10 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from '../context';
+import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
 import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
 import { createZipWriter, type ZipWriter } from './zip/zipWriter';
@@ -75,6 +75,6 @@ export async function exportArchive<Source>(
     throw classifyTransferError(context, error);
   } finally {
     // The next launch empties the directory if this fails.
-    await ignoreRejection(cache.deleteFile(path));
+    await logRejection(context, 'deleteTemporaryArchive', cache.deleteFile(path));
   }
 }

@@ -33,7 +33,7 @@ test('the manifest is versioned and holds every stored field except the paths', 
 
   expect(readManifest(zipBytes)).toEqual({
     format: 'evenline-backup',
-    version: 1,
+    version: 2,
     exportedAt: expect.any(String),
     entries: [{ ...expectedRecord, photo: expect.any(Object) }],
   });

@@ -6,9 +6,9 @@ import {
   planMerge,
 } from '@/domain/backup/backupMerge';
 import { EXPORT_DIRECTORY, PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from '../context';
+import { logRejection } from '../errorLog';
 import { applyMerge } from './applyMerge';
 import { type Backup, readBackup } from './readBackup';
 import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
@@ -65,7 +65,7 @@ async function importCachedArchive(
   try {
     return await mergeBackup(context, await readBackup(file), options);
   } finally {
-    await ignoreRejection(file.close());
+    await logRejection(context, 'closeArchive', file.close());
   }
 }
 

@@ -86,7 +86,7 @@ test.each([
   [
     'version 2',
     'newerVersion',
-    (zipBytes) => setManifestFields(zipBytes, { version: 2, entries: null }),
+    (zipBytes) => setManifestFields(zipBytes, { version: 3, entries: null }),
   ],
   [
     '50,001 entries',

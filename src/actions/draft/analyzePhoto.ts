@@ -6,10 +6,10 @@ import { UnreadableImageError } from '@/domain/journal/errors';
 import { convertToAngleDeg } from '@/domain/tilt/tilt';
 import { readPixels } from '@/rendering/skiaImage';
 import type { DecodedImage } from '@/services/images.service';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { createTimeSlicedYield, yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from '../context';
+import { logRejection } from '../errorLog';
 import { isStorageFull, runJournalWrite } from '../journalWrite';
 import { runWithDecodedImage } from '../photoFiles';
 import { deletePickerCopy, storeDraftPhoto } from './draftFiles';
@@ -40,7 +40,9 @@ async function tryStoreDraftPhoto(
   photo: DraftPhoto,
   image: DecodedImage,
 ): Promise<void> {
-  await ignoreRejection(
+  await logRejection(
+    context,
+    'storeDraftPhoto',
     runJournalWrite(context, async () => {
       // The badge renders before the encode starts.
       await yieldToEventLoop();

@@ -7,9 +7,9 @@ import {
 } from '@/domain/journal/storagePaths';
 import type { Size } from '@/domain/photo/photoSize';
 import type { DecodedImage } from '@/services/images.service';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from '../context';
+import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
 import { deleteImageFiles, encodePhoto, encodeThumbnail, moveImageFiles } from '../photoFiles';
 import { persistDraft } from './draftStorage';
@@ -47,7 +47,9 @@ async function deleteOtherPickerCopies(
 
 /** Keeps the copy of the photo of `draft` while that photo is not stored. Never rejects. */
 export async function clearPickerCache(context: AppContext, draft: Draft | null): Promise<void> {
-  await ignoreRejection(
+  await logRejection(
+    context,
+    'clearPickerCache',
     draft?.photo?.storedSize === null
       ? deleteOtherPickerCopies(context, draft.photo)
       : context.services.picker.clearCache(),
@@ -56,7 +58,11 @@ export async function clearPickerCache(context: AppContext, draft: Draft | null)
 
 /** Never rejects: the next launch empties the picker's cache. */
 export async function deletePickerCopy({ services }: AppContext, photo: DraftPhoto): Promise<void> {
-  await ignoreRejection(services.picker.deleteCachedCopy(photo.source.uri));
+  await logRejection(
+    { services },
+    'deletePickerCopy',
+    services.picker.deleteCachedCopy(photo.source.uri),
+  );
 }
 
 export function deleteDraftPhoto(context: AppContext, photo: DraftPhoto): Promise<void> {

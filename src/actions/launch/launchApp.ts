@@ -1,10 +1,10 @@
 import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
 import type { LaunchStatus } from '@/stores/launch.store';
-import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import type { AppContext } from '../context';
 import { restoreDraft } from '../draft/restoreDraft';
 import { loadEntitlement } from '../entitlement';
+import { logRejection } from '../errorLog';
 import { rebuildMissingThumbnails } from '../rebuildThumbnails';
 import { loadSettings } from '../settings';
 import { deleteOrphans } from './deleteOrphans';
@@ -13,7 +13,7 @@ import { openJournal } from './openJournal';
 async function loadJournalAndDraft(context: AppContext): Promise<LaunchStatus> {
   const status = await openJournal(context);
   // Before `restoreDraft`, which can start an encode.
-  await ignoreRejection(context.services.images.clearEncoderCache());
+  await logRejection(context, 'clearEncoderCache', context.services.images.clearEncoderCache());
   if (status === 'ready') await restoreDraft(context);
   return status;
 }

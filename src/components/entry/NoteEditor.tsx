@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { updateNote } from '@/actions/updateNote';
+import { editEntry } from '@/actions/editEntry';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { NoteField } from '@/components/note/NoteField';
@@ -32,7 +32,7 @@ export function NoteEditor({ entry, onClose }: NoteEditorProps): ReactElement {
   const leaveGuard = useLeaveGuard(hasChanges);
 
   async function saveNote(): Promise<void> {
-    await updateNote(context, entry.id, note);
+    await editEntry(context, entry.id, { note });
     onClose();
   }
 

@@ -14,7 +14,7 @@ export const MAX_BACKUP_ENTRY_COUNT = 50_000;
 export const MAX_ITEM_BYTES = 64_000_000;
 
 const BACKUP_FORMAT = 'evenline-backup';
-const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 2;
 
 const timestampSchema = v.pipe(v.number(), v.safeInteger());
 const pixelCountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
@@ -24,6 +24,8 @@ const angleSchema = v.pipe(
   v.maxValue(MAX_TILT_DEG),
   v.transform(roundAngleDeg),
 );
+
+const shareSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
 const photoSchema = v.object({
   /** Relative to the manifest. Only ever a key into the archive's index, never a file path. */
@@ -48,11 +50,16 @@ const recordSchema = v.object({
   angleDeg: angleSchema,
   detectedAngleDeg: angleSchema,
   direction: v.picklist(DIRECTIONS),
-  confidence: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+  confidence: shareSchema,
   note: v.pipe(
     v.string(),
     v.check((note) => getNoteLength(note) <= MAX_NOTE_LENGTH),
   ),
+  // Version 1 lacks these four.
+  isFavorite: v.optional(v.boolean(), false),
+  horizonY: v.nullish(shareSchema, null),
+  horizonVisibleX: v.nullish(shareSchema, null),
+  fingerprint: v.nullish(v.string(), null),
   /** Null if the photo file was missing at export. */
   photo: v.nullable(photoSchema),
 });
@@ -91,12 +98,20 @@ export function toBackupRecord(entry: Entry, photo: BackupPhoto | null): BackupR
     updatedAt: entry.updatedAt,
     photoWidth: entry.photoWidth,
     photoHeight: entry.photoHeight,
+    isFavorite: entry.isFavorite,
+    horizonY: entry.horizonY,
+    horizonVisibleX: entry.horizonVisibleX,
+    fingerprint: entry.fingerprint,
     photo,
   };
 }
 
 export function toEntry(fields: Omit<BackupRecord, 'photo'>): Entry {
-  return { ...fields, ...getEntryPaths(fields.id), direction: getDirection(fields.angleDeg) };
+  return {
+    ...fields,
+    ...getEntryPaths(fields.id),
+    direction: getDirection(fields.angleDeg),
+  };
 }
 
 export function encodeManifest(records: BackupRecord[], exportedAt: Date): Uint8Array {

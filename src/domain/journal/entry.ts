@@ -1,3 +1,5 @@
+import { MIN_MEASUREMENT_CONFIDENCE } from '@/detection/confidence';
+
 import type { Size } from '../photo/photoSize';
 import type { Direction } from '../tilt/tilt';
 
@@ -18,7 +20,19 @@ export interface Entry {
   direction: Direction;
   confidence: number;
   note: string;
+  isFavorite: boolean;
+  /** The horizon's height at the centre column, as a share of `photoHeight` from the top. */
+  horizonY: number | null;
+  /** Where the horizon is least obstructed, as a share of `photoWidth` from the left. */
+  horizonVisibleX: number | null;
+  /** Identifies the photo by its pixels. Null, like the two above, until the photo is analysed. */
+  fingerprint: string | null;
 }
+
+/** What the user can change on a saved entry. */
+export type EntryEdit = Partial<
+  Pick<Entry, 'entryDate' | 'note' | 'angleDeg' | 'horizonY' | 'horizonVisibleX' | 'isFavorite'>
+>;
 
 /** Newest date first, then newest creation time. Matches the `entries_wall_order` index. */
 export function compareWallOrder(left: Entry, right: Entry): number {
@@ -28,6 +42,13 @@ export function compareWallOrder(left: Entry, right: Entry): number {
 
 export function isAdjusted(entry: Pick<Entry, 'angleDeg' | 'detectedAngleDeg'>): boolean {
   return entry.angleDeg !== entry.detectedAngleDeg;
+}
+
+/** An angle that the user has corrected is no longer an estimate. */
+export function isEstimate(
+  entry: Pick<Entry, 'angleDeg' | 'detectedAngleDeg' | 'confidence'>,
+): boolean {
+  return entry.confidence < MIN_MEASUREMENT_CONFIDENCE && !isAdjusted(entry);
 }
 
 export function getPhotoSize(entry: Entry): Size {

@@ -14,7 +14,8 @@ export interface EntryRepository {
   listEntries(): Promise<Entry[]>;
   /** Inserts all of `entries` or none. */
   insertEntries(entries: Entry[]): Promise<void>;
-  updateNote(id: string, note: string, updatedAt: number): Promise<void>;
+  /** Overwrites the row that has the id of `entry`. */
+  updateEntry(entry: Entry): Promise<void>;
   deleteEntry(id: string): Promise<void>;
   deleteAllEntries(): Promise<void>;
 }
@@ -33,14 +34,27 @@ const COLUMNS = [
   'direction',
   'confidence',
   'note',
+  'isFavorite',
+  'horizonY',
+  'horizonVisibleX',
+  'fingerprint',
 ] as const satisfies (keyof Entry)[];
 
 const COLUMN_LIST = COLUMNS.join(', ');
 const INSERT_SQL = `INSERT INTO entries (${COLUMN_LIST}) VALUES (${COLUMNS.map(() => '?').join(', ')})`;
+const UPDATE_SQL = `UPDATE entries SET ${COLUMNS.map((column) => `${column} = ?`).join(', ')} WHERE id = ?`;
 const JSON_FIELDS = COLUMNS.map((column) => `'${column}', ${column}`).join(', ');
 /** One JSON string crosses from native code far faster than a value for each column of each row. */
 const SELECT_SQL = `SELECT json_group_array(json_object(${JSON_FIELDS})) AS json
   FROM (SELECT * FROM entries ORDER BY entryDate DESC, createdAt DESC)`;
+
+/** SQLite has no boolean type. */
+type EntryRow = Omit<Entry, 'isFavorite'> & { isFavorite: number };
+
+function toSqlValues(entry: Entry): SqlValue[] {
+  const row: EntryRow = { ...entry, isFavorite: Number(entry.isFavorite) };
+  return COLUMNS.map((column) => row[column]);
+}
 
 async function openConnection(database: DatabaseService): Promise<SqlConnection> {
   const connection = await database.openConnection();
@@ -52,8 +66,7 @@ async function openConnection(database: DatabaseService): Promise<SqlConnection>
 async function insertEntries(connection: SqlConnection, entries: Entry[]): Promise<void> {
   await runTransaction(connection, async () => {
     for (const entry of entries) {
-      const values = COLUMNS.map((column) => entry[column]);
-      await connection.runAsync(INSERT_SQL, values);
+      await connection.runAsync(INSERT_SQL, toSqlValues(entry));
     }
   });
 }
@@ -90,11 +103,11 @@ export function createEntryRepository(database: DatabaseService): EntryRepositor
     async listEntries() {
       const [row] = await queryRows<{ json: string }>(SELECT_SQL);
       if (!row) throw new Error('json_group_array returned no row');
-      return JSON.parse(row.json) as Entry[];
+      const entryRows = JSON.parse(row.json) as EntryRow[];
+      return entryRows.map((entryRow) => ({ ...entryRow, isFavorite: entryRow.isFavorite === 1 }));
     },
     insertEntries: (entries) => runExclusive((connection) => insertEntries(connection, entries)),
-    updateNote: (id, note, updatedAt) =>
-      runStatement('UPDATE entries SET note = ?, updatedAt = ? WHERE id = ?', note, updatedAt, id),
+    updateEntry: (entry) => runStatement(UPDATE_SQL, ...toSqlValues(entry), entry.id),
     deleteEntry: (id) => runStatement('DELETE FROM entries WHERE id = ?', id),
     deleteAllEntries: () => runStatement('DELETE FROM entries'),
   };

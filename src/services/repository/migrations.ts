@@ -19,6 +19,10 @@ const MIGRATIONS = [
      note TEXT NOT NULL
    );
    CREATE INDEX entries_wall_order ON entries (entryDate DESC, createdAt DESC);`,
+  `ALTER TABLE entries ADD COLUMN isFavorite INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE entries ADD COLUMN horizonY REAL;
+   ALTER TABLE entries ADD COLUMN horizonVisibleX REAL;
+   ALTER TABLE entries ADD COLUMN fingerprint TEXT;`,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

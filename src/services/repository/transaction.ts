@@ -1,5 +1,3 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
-
 import type { SqlConnection } from '../database.service';
 
 /**
@@ -15,7 +13,7 @@ export async function runTransaction(
     await task();
     await connection.execAsync('COMMIT');
   } catch (error) {
-    await ignoreRejection(connection.execAsync('ROLLBACK'));
+    await Promise.allSettled([connection.execAsync('ROLLBACK')]);
     throw error;
   }
 }
