@@ -7,6 +7,7 @@ interface RasterOptions {
   width: number;
   height: number;
   angleDeg: number;
+  horizonY: number;
   pixelSize: number;
 }
 
@@ -30,7 +31,7 @@ function interpolatePixel(pixels: Uint8ClampedArray, offset: number, stride: num
  * and interpolate the others. Edges shade every pixel, so they stay exact.
  */
 export function rasterizeShader(shader: Shader, options: RasterOptions): PixelImage {
-  const { width, height, angleDeg, pixelSize } = options;
+  const { width, height, angleDeg, horizonY, pixelSize } = options;
   const cosine = Math.cos((angleDeg * Math.PI) / 180);
   const sine = Math.sin((angleDeg * Math.PI) / 180);
   const color = createColor(0x808080);
@@ -38,7 +39,7 @@ export function rasterizeShader(shader: Shader, options: RasterOptions): PixelIm
 
   function shadePixel(column: number, row: number): void {
     const x = (column + 0.5 - width / 2) * pixelSize;
-    const y = (height / 2 - row - 0.5) * pixelSize;
+    const y = (height * horizonY - row - 0.5) * pixelSize;
     shader(color, x * cosine + y * sine, y * cosine - x * sine);
     const offset = (row * width + column) * 4;
     pixels[offset] = color.red * 255;

@@ -60,3 +60,9 @@ test('keeps the angle in a portrait image with odd dimensions', () => {
 
   expect(measureAngleDeg(image, 4.8)).toBeCloseTo(4.8, 2);
 });
+
+test.each([0.25, 0.8])('puts the horizon at horizonY %d in the centre column', (horizonY) => {
+  const image = renderScene({ ...DEFAULT_OPTIONS, angleDeg: 5, horizonY, width: 301, height: 400 });
+
+  expect(locateEdge(image, 150, horizonY * 400)).toBeCloseTo(horizonY * 400, 0);
+});

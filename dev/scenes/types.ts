@@ -5,8 +5,8 @@ import type { RandomGenerator } from './random';
 /**
  * Writes the colour at (x, y) into `output`, so that rendering allocates nothing per pixel.
  *
- * Scene coordinates have their origin at the image centre, x along the horizon and y upwards.
- * One unit is the geometric mean of the image's width and height.
+ * Scene coordinates have their origin where the horizon crosses the centre column, x along the
+ * horizon and y upwards. One unit is the geometric mean of the image's width and height.
  */
 export type Shader = (output: Color, x: number, y: number) => void;
 

@@ -1,10 +1,12 @@
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
+import { MIN_MEASUREMENT_CONFIDENCE } from './confidence';
 import { createCues } from './cues';
+import { locateHorizon } from './horizonPosition';
 import { toRadians } from './math';
 import { measureImage } from './measureImage';
-import { selectCue } from './selectCue';
-import type { DetectionResult, PixelImage } from './types';
+import { selectCue, selectHintedLine } from './selectCue';
+import type { DetectionResult, ImagePoint, PixelImage } from './types';
 
 export const DETECTION_TIMEOUT_MS = 10_000;
 
@@ -13,6 +15,8 @@ const MIN_SIDE_PX = 32;
 const BYTES_PER_PIXEL = 4;
 
 export interface DetectionOptions {
+  /** A point on the horizon. Only edges through it are considered, whatever the scene shows. */
+  hint?: ImagePoint;
   /** A `Date.now()` value. Defaults to `DETECTION_TIMEOUT_MS` from now. */
   deadlineMs?: number;
   /** Polled between stages. */
@@ -31,6 +35,7 @@ export interface DetectionOptions {
 export async function detectHorizon(
   image: PixelImage,
   {
+    hint,
     deadlineMs = Date.now() + DETECTION_TIMEOUT_MS,
     isCancelled,
     yieldControl = yieldToEventLoop,
@@ -46,15 +51,24 @@ export async function detectHorizon(
     validateImage(image);
     if (Math.min(image.width, image.height) < MIN_SIDE_PX) return createNoHorizonResult();
 
-    const measurements = await measureImage(image, async () => {
+    const measurements = await measureImage(image, hint, async () => {
       await yieldControl();
       throwIfInterrupted();
     });
-    const selection = selectCue(createCues(measurements));
+    const selection = hint
+      ? selectHintedLine(measurements.line)
+      : selectCue(createCues(measurements));
     if (!selection) return createNoHorizonResult();
 
     const { angleDeg, confidence } = selection;
-    return { status: 'ok', angleRad: toRadians(angleDeg), confidence, message: null };
+    return {
+      status: 'ok',
+      angleRad: toRadians(angleDeg),
+      confidence,
+      isEstimate: confidence < MIN_MEASUREMENT_CONFIDENCE,
+      ...locateHorizon(measurements, angleDeg),
+      message: null,
+    };
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);
     return { status: 'error', angleRad: null, confidence: null, message };

@@ -14,6 +14,8 @@ const VOTE_RADIUS_BINS = 15;
 const MIN_VOTES = 2;
 /** Leaves room for the horizon behind the rails of a pier. */
 const MAX_LINE_COUNT = 8;
+/** A fingertip's error, as a share of the image's diagonal. */
+const HINT_RADIUS_SHARE = 0.02;
 
 const ANGLES_RAD = Float64Array.from({ length: ANGLE_BIN_COUNT }, (_, bin) =>
   toRadians((bin - CENTER_ANGLE_BIN) * ANGLE_STEP_DEG),
@@ -28,9 +30,21 @@ interface Peak {
 }
 
 /** Returns the strongest coarse lines through `edgels`, strongest first. */
-export function findHoughLines(edgels: Edgel[], diagonalPx: number): Line[] {
+export function findHoughLines(
+  edgels: Edgel[],
+  diagonalPx: number,
+  hintPx?: { x: number; y: number },
+): Line[] {
   const centerBin = Math.ceil(diagonalPx / 2 / DISTANCE_STEP_PX) + 2;
   const accumulator = castVotes(edgels, centerBin);
+  if (hintPx) {
+    accumulator.forEach((_, index) => {
+      const angleBin = index % ANGLE_BIN_COUNT;
+      const distancePx = (Math.floor(index / ANGLE_BIN_COUNT) - centerBin) * DISTANCE_STEP_PX;
+      const offsetPx = hintPx.y * COSINES[angleBin]! + hintPx.x * SINES[angleBin]! - distancePx;
+      if (Math.abs(offsetPx) > HINT_RADIUS_SHARE * diagonalPx) accumulator[index] = 0;
+    });
+  }
   const peaks = Array.from({ length: 2 * centerBin }, (_, bin) => findRowPeak(accumulator, bin));
   return peaks
     .filter(

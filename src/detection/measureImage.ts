@@ -8,7 +8,7 @@ import { measureOrientation, type Orientation } from './orientation';
 import { packImage } from './packedImage';
 import { findSkyline, type Skyline } from './skyline';
 import { createStrips } from './strips';
-import type { PixelImage } from './types';
+import type { ImagePoint, PixelImage } from './types';
 import { findVerticalSegments } from './verticalSegments';
 import { findZenith, type Zenith } from './zenith';
 
@@ -26,6 +26,7 @@ export interface Measurements {
 /** Runs the pixel stages, and awaits `endStage` after each. A rejection there ends the run. */
 export async function measureImage(
   image: PixelImage,
+  hint: ImagePoint | undefined,
   endStage: () => Promise<void>,
 ): Promise<Measurements> {
   const packedImage = packImage(image);
@@ -36,7 +37,11 @@ export async function measureImage(
   await endStage();
 
   const edgels = edgeMap.findEdgels();
-  const houghLines = findHoughLines(edgels, Math.hypot(image.width, image.height));
+  const houghLines = findHoughLines(
+    edgels,
+    Math.hypot(image.width, image.height),
+    hint && { x: (hint.x - 0.5) * image.width, y: (hint.y - 0.5) * image.height },
+  );
   await endStage();
 
   const directionHistogram = createDirectionHistogram(edgels);

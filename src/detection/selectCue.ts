@@ -1,6 +1,7 @@
 import { MAX_TILT_DEG } from '@/domain/tilt/tilt';
 
 import type { Cue, CueKind } from './cues';
+import type { HorizonLine } from './horizonLine';
 import { CUE_WEIGHTS } from './weights';
 
 export type CueWeights = Record<CueKind, Record<string, number>>;
@@ -40,4 +41,13 @@ export function selectCue(cues: Cue[], weights: CueWeights = CUE_WEIGHTS): Selec
   }
   const confidence = agreeingOdds / totalOdds;
   return confidence >= MIN_CONFIDENCE ? { angleDeg: best.angleDeg, confidence } : null;
+}
+
+/** Accidental alignments in texture stay below this coverage. */
+const MIN_HINTED_COVERAGE = 0.15;
+
+export function selectHintedLine(line: HorizonLine | null): Selection | null {
+  if (!line || line.coverage < MIN_HINTED_COVERAGE) return null;
+  if (Math.abs(line.angleDeg) > MAX_TILT_DEG) return null;
+  return { angleDeg: line.angleDeg, confidence: Math.min(1, MIN_CONFIDENCE + line.coverage) };
 }

@@ -5,8 +5,28 @@ export interface PixelImage {
   height: number;
 }
 
-/** `angleRad` is positive when the horizon's right end is higher. `confidence` is from 0 to 1. */
+/** A position as shares of the image's width and height, from its top left corner. */
+export interface ImagePoint {
+  x: number;
+  y: number;
+}
+
+export interface DetectedHorizon {
+  status: 'ok';
+  /** Positive when the horizon's right end is higher. */
+  angleRad: number;
+  /** From 0 to 1: the probability that `angleRad` is correct. */
+  confidence: number;
+  /** True when `confidence` is below `MIN_MEASUREMENT_CONFIDENCE`. */
+  isEstimate: boolean;
+  /** The horizon's height at the centre column, as a share of the image's height from the top. */
+  horizonY: number;
+  /** Where the horizon is least obstructed, as a share of the image's width from the left. */
+  horizonVisibleX: number;
+  message: null;
+}
+
 export type DetectionResult =
-  | { status: 'ok'; angleRad: number; confidence: number; message: null }
+  | DetectedHorizon
   | { status: 'none'; angleRad: null; confidence: null; message: string }
   | { status: 'error'; angleRad: null; confidence: null; message: string };
