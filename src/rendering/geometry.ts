@@ -5,9 +5,17 @@ export interface Point {
   y: number;
 }
 
+export interface Rect extends Point, Size {}
+
 export interface LineSegment {
   start: Point;
   end: Point;
+}
+
+/** Returns the change in screen y per unit of x along a horizon tilted by `angleDeg`. */
+export function getSlope(angleDeg: number): number {
+  'worklet';
+  return -Math.tan((angleDeg * Math.PI) / 180);
 }
 
 /**
@@ -24,6 +32,27 @@ export function getOverlayLine({ width, height }: Size, angleDeg: number): LineS
     start: { x: width / 2 - offsetX, y: height / 2 - offsetY },
     end: { x: width / 2 + offsetX, y: height / 2 + offsetY },
   };
+}
+
+/** Returns the points where the horizon leaves an image of `size`, or null if it is outside. */
+export function getHorizonSegment(
+  { width, height }: Size,
+  angleDeg: number,
+  horizonY: number,
+): LineSegment | null {
+  'worklet';
+  const slope = getSlope(angleDeg);
+  const centerY = horizonY * height;
+  const leftY = centerY - (slope * width) / 2;
+  const rightY = centerY + (slope * width) / 2;
+  if (Math.max(leftY, rightY) < 0 || Math.min(leftY, rightY) > height) return null;
+
+  function clipEnd(x: number, y: number): Point {
+    const clippedY = Math.min(height, Math.max(0, y));
+    return clippedY === y ? { x, y } : { x: x + (clippedY - y) / slope, y: clippedY };
+  }
+
+  return { start: clipEnd(0, leftY), end: clipEnd(width, rightY) };
 }
 
 /** Returns the largest size with the aspect ratio of `content` that fits inside `bounds`. */

@@ -18,6 +18,7 @@ export function drawOverlayLine(
   angleDeg: number,
   pixelsPerPoint: number,
 ): void {
+  'worklet';
   const { start, end } = getOverlayLine(size, angleDeg);
   const paint = Skia.Paint();
   for (const { color, width } of OVERLAY_STROKES) {

@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { editEntry } from '@/actions/editEntry';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { NoteField } from '@/components/note/NoteField';
 import { NoteScrollView } from '@/components/note/NoteScrollView';
@@ -45,7 +46,7 @@ export function NoteEditor({ entry, onClose }: NoteEditorProps): ReactElement {
   return (
     <>
       <NoteScrollView className="shrink grow-0">
-        <NoteField note={note} onChange={setNote} hasAutoFocus />
+        <Card><NoteField note={note} onChange={setNote} hasAutoFocus /></Card>
       </NoteScrollView>
       <View className="flex-row items-center gap-2 px-4 pb-2">
         <Button variant="text" label="Cancel" onPress={cancelEdit} />

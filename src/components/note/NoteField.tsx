@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
 import { getNoteLength, limitNoteEdit, MAX_NOTE_LENGTH } from '@/domain/journal/note';
 import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { colors, typeScale } from '@/theme/tokens';
 
 const { lineHeight } = typeScale.body;
-const INPUT_STYLE = { ...typeScale.body, backgroundColor: colors.transparent };
+const INPUT_STYLE = { ...typeScale.body, flex: 1, paddingHorizontal: 12, backgroundColor: colors.transparent };
 const CONTENT_STYLE = {
-  minHeight: 3 * lineHeight,
+  minHeight: 2 * lineHeight,
   maxHeight: 5 * lineHeight,
   paddingTop: 0,
   paddingBottom: 0,
@@ -24,30 +25,31 @@ interface NoteFieldProps {
   hasAutoFocus?: boolean;
 }
 
+/** A row without a surface of its own: the caller puts it in a `Card`. */
 export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): ReactElement {
   const isCompact = useIsCompactEditor();
   const noteLength = getNoteLength(note);
   return (
-    <Card className={isCompact ? 'flex-row items-center' : 'gap-1 py-3'}>
-      {!isCompact && (
-        <AppText variant="caption" tone="secondary" className="px-4" aria-hidden>
-          Note
-        </AppText>
-      )}
-      <TextInput
-        multiline
-        dense
-        accessibilityLabel="Note"
-        placeholder="What was the day like?"
-        value={note}
-        onChangeText={(editedNote) => onChange(limitNoteEdit(note, editedNote))}
-        autoFocus={hasAutoFocus}
-        // Android's full-screen editor in landscape would cover the counter and Save.
-        disableFullscreenUI
-        style={[INPUT_STYLE, isCompact && { flex: 1 }]}
-        contentStyle={isCompact ? COMPACT_CONTENT_STYLE : CONTENT_STYLE}
-        underlineStyle={{ display: 'none' }}
-      />
+    <View className={isCompact ? 'flex-row items-center' : 'gap-1 py-3'}>
+      <View className={`flex-row pl-4 ${isCompact ? 'flex-1 items-center' : ''}`}>
+        <View className="h-6 justify-center">
+          <Icon name="text" size={22} color={colors.secondary} />
+        </View>
+        <TextInput
+          multiline
+          dense
+          accessibilityLabel="Note"
+          placeholder="What was the day like?"
+          value={note}
+          onChangeText={(editedNote) => onChange(limitNoteEdit(note, editedNote))}
+          autoFocus={hasAutoFocus}
+          // Android's full-screen editor in landscape would cover the counter and Save.
+          disableFullscreenUI
+          style={INPUT_STYLE}
+          contentStyle={isCompact ? COMPACT_CONTENT_STYLE : CONTENT_STYLE}
+          underlineStyle={{ display: 'none' }}
+        />
+      </View>
       <AppText
         variant="caption"
         tone={noteLength === MAX_NOTE_LENGTH ? 'foreground' : 'secondary'}
@@ -57,6 +59,6 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
       >
         {noteLength} / {MAX_NOTE_LENGTH}
       </AppText>
-    </Card>
+    </View>
   );
 }

@@ -2,21 +2,27 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { TileLine } from '@/components/tilt/TileLine';
 import type { Entry } from '@/domain/journal/entry';
 import { useFileUri } from '@/hooks/useFileUri';
+import { getFocalPoint, type PhotoHorizon } from '@/rendering/horizonCrop';
 import { colors } from '@/theme/tokens';
 
 import { PhotoImage } from './PhotoImage';
 
+/** An entry, or the same fields of a photo that is not saved yet. */
+export type ThumbnailSource = PhotoHorizon & Pick<Entry, 'thumbPath'>;
+
 interface EntryThumbnailProps {
-  entry: Entry;
+  entry: ThumbnailSource;
+  hasLine?: boolean;
 }
 
-/** Fills its parent with the thumbnail, or with an icon while the file is missing. */
-export function EntryThumbnail({ entry }: EntryThumbnailProps): ReactElement {
+/** Fills its parent with a crop that keeps the horizon, or with an icon while the file is missing. */
+export function EntryThumbnail({ entry, hasLine = false }: EntryThumbnailProps): ReactElement {
   const uri = useFileUri(entry.thumbPath);
   // Holds the entry, not a flag, because a list recycles this component for other entries.
-  const [failedEntry, setFailedEntry] = useState<Entry | null>(null);
+  const [failedEntry, setFailedEntry] = useState<ThumbnailSource | null>(null);
 
   if (failedEntry === entry) {
     return (
@@ -25,5 +31,15 @@ export function EntryThumbnail({ entry }: EntryThumbnailProps): ReactElement {
       </View>
     );
   }
-  return <PhotoImage uri={uri} recyclingKey={entry.id} onError={() => setFailedEntry(entry)} />;
+  return (
+    <>
+      <PhotoImage
+        uri={uri}
+        focalPoint={getFocalPoint(entry)}
+        recyclingKey={entry.thumbPath}
+        onError={() => setFailedEntry(entry)}
+      />
+      {hasLine && <TileLine angleDeg={entry.angleDeg} />}
+    </>
+  );
 }

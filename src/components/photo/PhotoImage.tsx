@@ -3,21 +3,32 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { Point } from '@/rendering/geometry';
+
 const FADE_DURATION_MS = 180;
+const CENTER: Point = { x: 0.5, y: 0.5 };
 
 interface PhotoImageProps extends Pick<
   ImageProps,
-  'allowDownscaling' | 'enforceEarlyResizing' | 'onError' | 'recyclingKey'
+  'allowDownscaling' | 'blurRadius' | 'enforceEarlyResizing' | 'onError' | 'recyclingKey'
 > {
-  uri: string;
+  /** A file's URI, or a bundled image's module id. */
+  uri: string | number;
+  /** From `getFocalPoint`. The crop is then that of `getHorizonCrop`. */
+  focalPoint?: Point;
 }
 
 /** Fills its parent by cropping. Stretching would change the visible angle. */
-export function PhotoImage({ uri, ...imageProps }: PhotoImageProps): ReactElement {
+export function PhotoImage({
+  uri,
+  focalPoint = CENTER,
+  ...imageProps
+}: PhotoImageProps): ReactElement {
   return (
     <Image
-      source={{ uri }}
+      source={typeof uri === 'string' ? { uri } : uri}
       contentFit="cover"
+      contentPosition={{ left: `${focalPoint.x * 100}%`, top: `${focalPoint.y * 100}%` }}
       // A disk cache would keep the original's EXIF data, and a photo after its entry is deleted.
       cachePolicy="memory"
       transition={useReducedMotion() ? 0 : FADE_DURATION_MS}
