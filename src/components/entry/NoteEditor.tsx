@@ -46,7 +46,9 @@ export function NoteEditor({ entry, onClose }: NoteEditorProps): ReactElement {
   return (
     <>
       <NoteScrollView className="shrink grow-0">
-        <Card><NoteField note={note} onChange={setNote} hasAutoFocus /></Card>
+        <Card>
+          <NoteField note={note} onChange={setNote} hasAutoFocus />
+        </Card>
       </NoteScrollView>
       <View className="flex-row items-center gap-2 px-4 pb-2">
         <Button variant="text" label="Cancel" onPress={cancelEdit} />

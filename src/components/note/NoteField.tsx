@@ -9,7 +9,12 @@ import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { colors, typeScale } from '@/theme/tokens';
 
 const { lineHeight } = typeScale.body;
-const INPUT_STYLE = { ...typeScale.body, flex: 1, paddingHorizontal: 12, backgroundColor: colors.transparent };
+const INPUT_STYLE = {
+  ...typeScale.body,
+  flex: 1,
+  paddingHorizontal: 12,
+  backgroundColor: colors.transparent,
+};
 const CONTENT_STYLE = {
   minHeight: 2 * lineHeight,
   maxHeight: 5 * lineHeight,
