@@ -10,6 +10,8 @@ import {
 import type { PixelImage } from '@/detection/types';
 import type { Size } from '@/domain/photo/photoSize';
 
+import { type ColorProfile, replaceColorProfile } from './colorProfile';
+
 /** Runs `task` and then frees `resource`, whose native memory the garbage collector frees late. */
 export function runAndDispose<Resource extends { dispose(): void }, Result>(
   resource: Resource,
@@ -22,9 +24,13 @@ export function runAndDispose<Resource extends { dispose(): void }, Result>(
   }
 }
 
-/** The caller disposes the image. `jpegBytes` must not be a view into a larger buffer. */
+/**
+ * The caller disposes the image. It has the stored pixel values and no colour profile, so that
+ * every Skia backend draws them unconverted. Pass `readColorProfile(jpegBytes)` to `renderJpeg`.
+ */
 export function decodeJpeg(jpegBytes: Uint8Array): SkImage {
-  const image = runAndDispose(Skia.Data.fromBytes(jpegBytes), (data) =>
+  const untaggedBytes = replaceColorProfile(jpegBytes, null);
+  const image = runAndDispose(Skia.Data.fromBytes(untaggedBytes), (data) =>
     Skia.Image.MakeImageFromEncoded(data),
   );
   if (!image) throw new Error(`Skia cannot decode jpegBytes of length ${jpegBytes.length}`);
@@ -47,12 +53,14 @@ export function readPixels(jpegBytes: Uint8Array): PixelImage {
 
 /**
  * Encodes what `drawContent` draws as a JPEG of `size`, with `quality` from 0 to 1. The surface is
- * a CPU raster, because a photo can exceed the GPU's texture size.
+ * a CPU raster, because a photo can exceed the GPU's texture size. A raster surface has no colour
+ * space, so `colorProfile` states how to interpret the result. Null means sRGB.
  */
 export function renderJpeg(
   size: Size,
   quality: number,
   drawContent: (canvas: SkCanvas) => void,
+  colorProfile: ColorProfile | null = null,
 ): Uint8Array {
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(`Cannot allocate a ${size.width}x${size.height} surface`);
@@ -62,6 +70,6 @@ export function renderJpeg(
       snapshot.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100)),
     );
     if (!bytes) throw new Error(`Cannot encode a ${size.width}x${size.height} JPEG`);
-    return bytes;
+    return replaceColorProfile(bytes, colorProfile);
   });
 }
