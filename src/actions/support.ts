@@ -2,18 +2,30 @@ import { getPlanStatus } from '@/domain/billing/planStatus';
 import type { MailDraft } from '@/services/mail.service';
 
 import type { AppContext } from './context';
+import { logError, logRejection } from './errorLog';
+
+/** Short enough to read, and for a mail app to accept in a `mailto:` URL. */
+const MAX_DRAFT_LOG_BYTES = 3000;
+const LOG_HEADING = 'Recent errors, without your notes or photos. You can delete these lines:';
 
 export function getAppVersion({ services }: AppContext): string {
   return services.device.getInfo().appVersion;
 }
 
-export function createSupportDraft({ services, stores }: AppContext): MailDraft {
+export async function createSupportDraft(context: AppContext): Promise<MailDraft> {
+  const { services, stores } = context;
   const { appVersion, osName, osVersion, modelName, supportAddress } = services.device.getInfo();
+  const logLines = await logRejection(
+    context,
+    'readErrorLog',
+    services.logger.readLines(MAX_DRAFT_LOG_BYTES),
+  );
   const details = [
     `App version: ${appVersion}`,
     `System: ${osName} ${osVersion}`,
     `Device: ${modelName}`,
     `Plan: ${getPlanStatus(stores.entitlement.getState().entitlement).title}`,
+    ...(logLines?.length ? ['', LOG_HEADING, ...logLines] : []),
   ];
   // The leading blank lines leave room for the user's message.
   return {
@@ -23,12 +35,13 @@ export function createSupportDraft({ services, stores }: AppContext): MailDraft 
   };
 }
 
-/** Resolves with false if no mail app could open the draft. */
-export async function openSupportDraft(context: AppContext): Promise<boolean> {
+/** Resolves with false if no mail app could open `draft`. */
+export async function openSupportDraft(context: AppContext, draft: MailDraft): Promise<boolean> {
   try {
-    await context.services.mail.openDraft(createSupportDraft(context));
+    await context.services.mail.openDraft(draft);
     return true;
-  } catch {
+  } catch (error) {
+    logError(context, 'openSupportDraft', error);
     return false;
   }
 }

@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 
+import { logError } from '@/actions/errorLog';
 import { showError } from '@/messages/flashMessages';
+
+import { useAppContext } from './useAppContext';
 
 interface AsyncTask {
   isRunning: boolean;
@@ -8,8 +11,12 @@ interface AsyncTask {
   runTask: (task: () => Promise<void>) => Promise<void>;
 }
 
-/** Runs what a button started, and shows `failureMessage` if it rejects. */
+/**
+ * Runs what a button started. A rejection shows `failureMessage` and is logged under it, so it must
+ * contain no user input.
+ */
 export function useAsyncTask(failureMessage: string): AsyncTask {
+  const context = useAppContext();
   const [isRunning, setIsRunning] = useState(false);
   // State alone is too late for two taps that arrive before the next render.
   const isLocked = useRef(false);
@@ -21,6 +28,7 @@ export function useAsyncTask(failureMessage: string): AsyncTask {
     try {
       await task();
     } catch (error) {
+      logError(context, failureMessage, error);
       showError(error, failureMessage);
     } finally {
       isLocked.current = false;

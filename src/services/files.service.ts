@@ -18,8 +18,7 @@ export interface FileService {
   /** Does nothing if `directory` does not exist. */
   deleteDirectory(directory: string): Promise<void>;
   getDirectoryBytes(directory: string): Promise<number>;
-  /** Null when the system does not report it. */
-  getAvailableBytes(): number | null;
+  getAvailableBytes(): number;
 }
 
 export function createFileService(root: Directory): FileService {

@@ -87,6 +87,24 @@ describe('Contact support', () => {
     ]);
   });
 
+  test('the draft ends with an error that the user saw', async () => {
+    const { mail } = await openSettings({ state: 'offline' });
+    await pressButton('Manage subscription');
+    await pressButton('Contact support');
+
+    expect(mail.drafts[0].body).toMatch(
+      /Recent errors[^]*Your subscriptions couldn't be opened: Error: .*\n {2}at /,
+    );
+  });
+
+  test('an unreadable error log does not block the draft', async () => {
+    const { logger, mail } = await openSettings();
+    jest.spyOn(logger, 'readLines').mockRejectedValue(new Error('EIO'));
+    await pressButton('Contact support');
+
+    expect(mail.drafts).toHaveLength(1);
+  });
+
   test('without a mail app the address and details can be copied', async () => {
     const { mail } = await openSettings();
     mail.setHasMailApp(false);

@@ -42,8 +42,12 @@ export const PRIVACY_POLICY: LegalDocument = {
       text: `Payments are handled by ${STORE_NAME}, under its own privacy policy. Evenline asks the store for prices and whether you have a plan, and never sees your name or payment details.`,
     },
     {
+      heading: 'Error log',
+      text: 'When something goes wrong, Evenline records the time, the step that failed and the technical error in a small file on this device. The log never holds a note, a photo or the name of a file you picked. Older errors make way for new ones, and Delete all entries clears it.',
+    },
+    {
       heading: 'Support',
-      text: 'Contact support opens an email with your app version, system version, device model and plan. Nothing is sent until you send it, and we use it only to answer you.',
+      text: 'Contact support opens an email with your app version, system version, device model, plan and the latest lines of the error log. You can read or delete any of it first. Nothing is sent until you send it, and we use it only to answer you.',
     },
     {
       heading: 'Deleting your data',
