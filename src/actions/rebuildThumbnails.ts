@@ -21,6 +21,7 @@ function rebuildThumbnail(context: AppContext, id: string): Promise<void> {
     const entry = selectEntry(entriesState, id);
     if (!entry) return;
     await writeThumbnail(context, entry);
+    entriesState.incrementImageRevisions([id]);
     // A new object makes an image that failed to load try again.
     entriesState.replaceEntry({ ...entry });
   });
