@@ -1,16 +1,26 @@
 import * as v from 'valibot';
 
 import type { AppContext } from './context';
+import { logError, logRejection } from './errorLog';
 
 /** Returns null if the value at `key` is missing, unreadable or does not match `schema`. */
 export async function readStoredValue<Value>(
-  { services }: AppContext,
+  context: AppContext,
   key: string,
   schema: v.GenericSchema<unknown, Value>,
 ): Promise<Value | null> {
-  const json = await services.storage.getItem(key).catch(() => null);
+  const json = await logRejection(
+    context,
+    'readStoredValue',
+    context.services.storage.getItem(key),
+  );
+  // A cleared value is written as JSON's null.
+  if (json === null || json === 'null') return null;
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
-  return result.success ? result.output : null;
+  if (result.success) return result.output;
+  // Valibot's issues quote the value, which can be a note.
+  logError(context, 'readStoredValue', new Error(`Value at key ${key} does not match its schema`));
+  return null;
 }
 
 /**
@@ -18,14 +28,15 @@ export async function readStoredValue<Value>(
  * and a full disk must not fail the action that changed it.
  */
 export async function writeStoredValue(
-  { services }: AppContext,
+  context: AppContext,
   key: string,
   value: unknown,
 ): Promise<boolean> {
   try {
-    await services.storage.setItem(key, JSON.stringify(value));
+    await context.services.storage.setItem(key, JSON.stringify(value));
     return true;
-  } catch {
+  } catch (error) {
+    logError(context, 'writeStoredValue', error);
     return false;
   }
 }

@@ -2,8 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ImportOptions } from '@/actions/backup/importBackup';
 import type { TransferProgress } from '@/actions/backup/transfer';
+import { logError } from '@/actions/errorLog';
 import { describeFailure, type FailureText } from '@/messages/backupFailures';
 import { describeImportPlan, type Notice } from '@/messages/backupNotices';
+
+import { useAppContext } from './useAppContext';
 
 export type TransferState =
   | { kind: 'progress'; progress: TransferProgress; cancelTransfer: () => void }
@@ -11,8 +14,13 @@ export type TransferState =
   | { kind: 'confirmation'; notice: Notice; submitAnswer: (isConfirmed: boolean) => void }
   | { kind: 'result'; notice: Notice; closeDialog: () => void };
 
+interface TransferResult extends Notice {
+  /** Called when the user closes the dialog. */
+  onClose?: () => void;
+}
+
 /** Resolves with what to tell the user, or null after a cancellation that needs no message. */
-type TransferTask = (options: ImportOptions) => Promise<Notice | null>;
+type TransferTask = (options: ImportOptions) => Promise<TransferResult | null>;
 
 interface Transfer {
   /** Null while no dialog shows, which includes the time in the system's picker. */
@@ -23,6 +31,7 @@ interface Transfer {
 
 /** Runs one export or import at a time, and holds the state of its `TransferDialog`. */
 export function useTransfer(): Transfer {
+  const context = useAppContext();
   const [state, setState] = useState<TransferState | null>(null);
   const activeController = useRef<AbortController | null>(null);
 
@@ -52,11 +61,18 @@ export function useTransfer(): Transfer {
   async function runTransfer(task: TransferTask, failureText: FailureText): Promise<void> {
     if (activeController.current) return;
     activeController.current = new AbortController();
-    const notice = await task(createOptions(activeController.current)).catch((error: unknown) =>
-      describeFailure(error, failureText),
+    const result = await task(createOptions(activeController.current)).catch(
+      (error: unknown): TransferResult => {
+        logError(context, 'transferBackup', error);
+        return describeFailure(error, failureText);
+      },
     );
     activeController.current = null;
-    setState(notice && { kind: 'result', notice, closeDialog: () => setState(null) });
+    function closeDialog(): void {
+      setState(null);
+      result?.onClose?.();
+    }
+    setState(result && { kind: 'result', notice: result, closeDialog });
   }
 
   return { state, startTransfer: (task, failureText) => void runTransfer(task, failureText) };

@@ -1,11 +1,12 @@
 import {
   type BackupProblem,
   InsufficientSpaceError,
-  InvalidBackupError,
+  isInvalidArchiveError,
 } from '@/domain/backup/backupErrors';
-import { MAX_BACKUP_ENTRY_COUNT, MAX_ITEM_BYTES } from '@/domain/backup/backupManifest';
+import { MAX_BACKUP_ENTRY_COUNT } from '@/domain/backup/backupManifest';
 import { formatByteCount } from '@/domain/backup/backupStatus';
 import { StorageFullError } from '@/domain/journal/errors';
+import { MAX_ITEM_BYTES } from '@/zip/zipReader';
 
 import { formatEntryCount } from './backupNotices';
 import { STORAGE_FULL_TEXT } from './flashMessages';
@@ -51,7 +52,7 @@ const PROBLEM_TEXT: Record<BackupProblem, FailureText> = {
 
 /** Names the cause of `error` if it is known, and otherwise returns `fallbackText`. */
 export function describeFailure(error: unknown, fallbackText: FailureText): FailureText {
-  if (error instanceof InvalidBackupError) return PROBLEM_TEXT[error.problem];
+  if (isInvalidArchiveError(error)) return PROBLEM_TEXT[error.problem];
   if (error instanceof InsufficientSpaceError) {
     const description = `Free up at least ${formatByteCount(error.missingBytes)} on this phone, then try again.`;
     return { title: STORAGE_FULL_TEXT.title, description };

@@ -1,17 +1,15 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import type { ZipInput } from '@/zip/zipReader';
+import type { ZipOutput } from '@/zip/zipWriter';
+
 import { prepareFile } from './files.service';
 
-export interface ArchiveWriter {
-  /** Appends `bytes`. */
-  writeBytes(bytes: Uint8Array): Promise<void>;
+export interface ArchiveWriter extends ZipOutput {
   close(): Promise<void>;
 }
 
-export interface ArchiveReader {
-  byteCount: number;
-  /** Returns fewer than `length` bytes at the end of the file. */
-  readBytes(offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+export interface ArchiveReader extends ZipInput {
   close(): Promise<void>;
 }
 

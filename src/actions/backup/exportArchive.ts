@@ -2,12 +2,12 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+import { createZipWriter, type ZipWriter } from '@/zip/zipWriter';
 
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
 import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
-import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 
 /** Covers the zip headers and the manifest record of one source. */
 const OVERHEAD_BYTES_PER_SOURCE = 2000;
@@ -19,7 +19,7 @@ interface ArchiveContent<Source> {
   sourceDirectory: string;
   addSource(zip: ZipWriter, source: Source): Promise<void>;
   /** Runs after the last source. */
-  addManifest?(zip: ZipWriter): Promise<void>;
+  addManifest?(zip: ZipWriter): Promise<unknown>;
 }
 
 /** Returns early, with an incomplete file at `path`, if `signal` aborts. */
@@ -31,7 +31,7 @@ async function writeArchive<Source>(
 ): Promise<void> {
   const output = await services.archive.openWriter(path);
   try {
-    const zip = createZipWriter(output);
+    const zip = createZipWriter(output, new Date());
     for (const [index, source] of sources.entries()) {
       onProgress({ stage: 'exporting', completedCount: index, totalCount: sources.length });
       await yieldToEventLoop();
@@ -60,7 +60,7 @@ export async function exportArchive<Source>(
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
   try {
     const sourceBytes = await files.getDirectoryBytes(sourceDirectory);
-    assertAvailableSpace(context, sourceBytes + sources.length * OVERHEAD_BYTES_PER_SOURCE);
+    await assertAvailableSpace(context, sourceBytes + sources.length * OVERHEAD_BYTES_PER_SOURCE);
     const directoryUri = await archive.pickDirectory();
     if (directoryUri === null) return null;
 
@@ -72,7 +72,7 @@ export async function exportArchive<Source>(
       return fileName;
     });
   } catch (error) {
-    throw classifyTransferError(context, error);
+    throw await classifyTransferError(context, error);
   } finally {
     // The next launch empties the directory if this fails.
     await logRejection(context, 'deleteTemporaryArchive', cache.deleteFile(path));

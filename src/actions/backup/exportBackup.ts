@@ -1,3 +1,4 @@
+import { toVersions } from '@/domain/backup/backupCoverage';
 import {
   type BackupPhoto,
   type BackupRecord,
@@ -8,12 +9,12 @@ import {
 } from '@/domain/backup/backupManifest';
 import type { Entry } from '@/domain/journal/entry';
 import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+import type { ZipWriter } from '@/zip/zipWriter';
 
 import type { AppContext } from '../context';
 import { updateSettings } from '../settings';
 import { exportArchive } from './exportArchive';
 import type { TransferOptions } from './transfer';
-import type { ZipWriter } from './zip/zipWriter';
 
 export interface ExportReport {
   fileName: string;
@@ -39,12 +40,13 @@ export async function exportBackup(
   context: AppContext,
   options: TransferOptions,
 ): Promise<ExportReport | null> {
+  const { entries } = context.stores.entries.getState();
   const records: BackupRecord[] = [];
   const fileName = await exportArchive(
     context,
     {
       fileNamePrefix: 'Evenline-backup',
-      sources: context.stores.entries.getState().entries,
+      sources: entries,
       sourceDirectory: PHOTO_DIRECTORY,
       async addSource(zip, entry) {
         records.push(toBackupRecord(entry, await addPhoto(context, zip, entry)));
@@ -55,7 +57,10 @@ export async function exportBackup(
   );
   if (fileName === null) return null;
 
-  await updateSettings(context, { lastBackupAt: Date.now() });
+  await updateSettings(context, {
+    lastBackupAt: Date.now(),
+    backedUpVersions: toVersions(entries),
+  });
   const missingPhotoCount = records.filter(({ photo }) => photo === null).length;
   return { fileName, entryCount: records.length, missingPhotoCount };
 }

@@ -45,7 +45,7 @@ async function mergeBackup(
   const plannedCounts = countSteps(steps, backup.invalidCount);
   if (pendingSteps.length === 0) return { status: 'unchanged', ...plannedCounts };
 
-  assertAvailableSpace(context, getRequiredBytes(backup, pendingSteps));
+  await assertAvailableSpace(context, getRequiredBytes(backup, pendingSteps));
   if (!(await options.confirmImport(plannedCounts))) return null;
 
   const appliedSteps = await applyMerge(context, backup, pendingSteps, options);
@@ -84,12 +84,12 @@ export async function importBackup(
     if (!pickedArchive) return null;
 
     const { uri, transferBytes } = pickedArchive;
-    if (transferBytes > 0) assertAvailableSpace(context, transferBytes);
+    if (transferBytes > 0) await assertAvailableSpace(context, transferBytes);
     options.onProgress({ stage: 'reading' });
     await archive.transferToCache(uri, path);
     return await importCachedArchive(context, path, options);
   } catch (error) {
-    throw classifyTransferError(context, error);
+    throw await classifyTransferError(context, error);
   } finally {
     // The next launch repeats a deletion that fails.
     await Promise.allSettled([cache.deleteFile(path), archive.clearPickerCopies()]);

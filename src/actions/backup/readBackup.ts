@@ -8,9 +8,9 @@ import {
 } from '@/domain/backup/backupManifest';
 import { getFileName } from '@/domain/journal/storagePaths';
 import type { ArchiveReader } from '@/services/archive.service';
-
-import type { ZipItem } from './zip/centralDirectory';
-import { assertReadableItem, readZipIndex, readZipItem } from './zip/zipReader';
+import { InvalidZipError } from '@/zip/zipErrors';
+import type { ZipItem } from '@/zip/zipFormat';
+import { assertReadableItem, readZipIndex, readZipItem } from '@/zip/zipReader';
 
 /** An open backup. In `records`, `photo` is null unless the archive has a matching item. */
 export interface Backup extends Manifest {
@@ -35,7 +35,7 @@ async function readIntactItem(file: ArchiveReader, item: ZipItem): Promise<Uint8
   try {
     return await readZipItem(file, item);
   } catch (error) {
-    if (error instanceof InvalidBackupError) return null;
+    if (error instanceof InvalidZipError) return null;
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backup/backupErrors';
+import { InsufficientSpaceError, isInvalidArchiveError } from '@/domain/backup/backupErrors';
 
 import type { AppContext } from '../context';
 import { classifyWriteError } from '../journalWrite';
@@ -17,16 +17,17 @@ export interface TransferOptions {
   onProgress: (progress: TransferProgress) => void;
 }
 
-export function assertAvailableSpace({ services }: AppContext, requiredBytes: number): void {
-  const availableBytes = services.files.getAvailableBytes();
-  if (availableBytes === null) return;
+export async function assertAvailableSpace(
+  { services }: AppContext,
+  requiredBytes: number,
+): Promise<void> {
+  const availableBytes = await services.files.getAvailableBytes();
   const missingBytes = requiredBytes + RESERVED_BYTES - availableBytes;
   if (missingBytes > 0) throw new InsufficientSpaceError(missingBytes);
 }
 
 /** Call it before the temporary archive is deleted, while a full disk is still full. */
-export function classifyTransferError(context: AppContext, error: unknown): unknown {
-  const hasKnownCause =
-    error instanceof InsufficientSpaceError || error instanceof InvalidBackupError;
+export async function classifyTransferError(context: AppContext, error: unknown): Promise<unknown> {
+  const hasKnownCause = error instanceof InsufficientSpaceError || isInvalidArchiveError(error);
   return hasKnownCause ? error : classifyWriteError(context, error);
 }

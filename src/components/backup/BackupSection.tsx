@@ -1,21 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { exportBackup } from '@/actions/backup/exportBackup';
-import { importBackup } from '@/actions/backup/importBackup';
 import { AppText } from '@/components/common/AppText';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { formatByteCount } from '@/domain/backup/backupStatus';
-import { useAppContext } from '@/hooks/useAppContext';
+import { useBackupTransfer } from '@/hooks/useBackupTransfer';
 import { useEntries } from '@/hooks/useEntries';
-import { useJournalBytes } from '@/hooks/useJournalBytes';
-import { useTransfer } from '@/hooks/useTransfer';
-import { EXPORT_FAILURE_TEXT, IMPORT_FAILURE_TEXT } from '@/messages/backupFailures';
-import { describeExport, describeImport, formatEntryCount } from '@/messages/backupNotices';
+import { formatEntryCount } from '@/messages/backupNotices';
 
 import { BackupStatus } from './BackupStatus';
 import { TransferDialog } from './TransferDialog';
+import { useJournalBytes } from './useJournalBytes';
 
 function formatJournalSize(entryCount: number, byteCount: number | null): string {
   if (entryCount === 0) return 'No entries';
@@ -24,24 +20,9 @@ function formatJournalSize(entryCount: number, byteCount: number | null): string
 }
 
 export function BackupSection(): ReactElement {
-  const context = useAppContext();
   const entryCount = useEntries().length;
   const byteCount = useJournalBytes();
-  const { state, startTransfer } = useTransfer();
-
-  function startExport(): void {
-    startTransfer(async (options) => {
-      const report = await exportBackup(context, options);
-      return report && describeExport(report);
-    }, EXPORT_FAILURE_TEXT);
-  }
-
-  function startImport(): void {
-    startTransfer(async (options) => {
-      const report = await importBackup(context, options);
-      return report && describeImport(report);
-    }, IMPORT_FAILURE_TEXT);
-  }
+  const { state, startExport, startImport } = useBackupTransfer();
 
   return (
     <View className="gap-2 py-1">
@@ -57,7 +38,7 @@ export function BackupSection(): ReactElement {
         />
         <SettingsRow icon="tray-arrow-down" label="Import backup" onPress={startImport} />
       </SettingsGroup>
-      <BackupStatus hasEntries={entryCount > 0} />
+      <BackupStatus entryCount={entryCount} />
       <TransferDialog state={state} />
     </View>
   );

@@ -1,6 +1,8 @@
+import { InvalidZipError, type ZipProblem } from '@/zip/zipErrors';
+
 import { StorageFullError } from '../journal/errors';
 
-export type BackupProblem = 'foreign' | 'damaged' | 'newerVersion' | 'tooLarge' | 'unsupported';
+export type BackupProblem = ZipProblem | 'newerVersion';
 
 /** The content of an archive prevents its import. An I/O error is never one of these. */
 export class InvalidBackupError extends Error {
@@ -11,6 +13,12 @@ export class InvalidBackupError extends Error {
     super(message, options);
     this.problem = problem;
   }
+}
+
+export function isInvalidArchiveError(
+  error: unknown,
+): error is InvalidBackupError | InvalidZipError {
+  return error instanceof InvalidBackupError || error instanceof InvalidZipError;
 }
 
 /** The free-space check refused an export or import before it wrote anything. */

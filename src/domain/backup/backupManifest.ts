@@ -10,8 +10,6 @@ import { InvalidBackupError } from './backupErrors';
 
 export const MANIFEST_NAME = 'journal.json';
 export const MAX_BACKUP_ENTRY_COUNT = 50_000;
-/** Bounds what is in memory at once: a photo, the manifest or the zip's central directory. */
-export const MAX_ITEM_BYTES = 64_000_000;
 
 const BACKUP_FORMAT = 'evenline-backup';
 const BACKUP_VERSION = 2;

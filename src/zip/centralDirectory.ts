@@ -3,40 +3,30 @@
  * reads them only from an archive that is entirely in memory. Malformed input throws `RangeError`.
  */
 
-const END_RECORD = { signature: 0x06054b50, length: 22 };
-const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 };
-const ZIP64_LOCATOR_LENGTH = 20;
-const ITEM_HEADER = { signature: 0x02014b50, length: 46 };
-const MAX_COMMENT_LENGTH = 0xffff;
+import { createView } from '@/utils/bytes';
 
-const ZIP64_EXTRA_FIELD_ID = 1;
-/** A 32-bit field with this value has its real value in the Zip64 extra field. */
-const ZIP64_MARKER = 0xffffffff;
-const UINT32_RANGE = 2 ** 32;
+import {
+  DIRECTORY_HEADER,
+  END_RECORD,
+  UINT32_RANGE,
+  ZIP64_END_RECORD,
+  ZIP64_EXTRA_FIELD_ID,
+  ZIP64_LOCATOR,
+  ZIP64_MARKER,
+  type ZipItem,
+} from './zipFormat';
+
+const MAX_COMMENT_LENGTH = 0xffff;
+const nameDecoder = new TextDecoder();
 
 /** The most bytes that can follow the central directory. */
 export const MAX_TRAILER_LENGTH =
-  ZIP64_END_RECORD.length + ZIP64_LOCATOR_LENGTH + END_RECORD.length + MAX_COMMENT_LENGTH;
+  ZIP64_END_RECORD.length + ZIP64_LOCATOR.length + END_RECORD.length + MAX_COMMENT_LENGTH;
 
 export interface DirectoryLocation {
   offset: number;
   length: number;
   isZip64: boolean;
-}
-
-export interface ZipItem {
-  name: string;
-  isEncrypted: boolean;
-  compressionMethod: number;
-  crc32: number;
-  compressedSize: number;
-  size: number;
-  /** The offset of the item's local header in the file. */
-  offset: number;
-}
-
-export function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
 function getUint64(view: DataView, offset: number): number {
@@ -50,7 +40,7 @@ export function locateDirectory(trailer: Uint8Array, trailerOffset: number): Dir
   while (endIndex >= 0 && view.getUint32(endIndex, true) !== END_RECORD.signature) endIndex -= 1;
   if (endIndex < 0) throw new RangeError('trailer has no end of central directory record');
 
-  const zip64Index = endIndex - ZIP64_LOCATOR_LENGTH - ZIP64_END_RECORD.length;
+  const zip64Index = endIndex - ZIP64_LOCATOR.length - ZIP64_END_RECORD.length;
   const isZip64 =
     zip64Index >= 0 && view.getUint32(zip64Index, true) === ZIP64_END_RECORD.signature;
   const length = isZip64 ? getUint64(view, zip64Index + 40) : view.getUint32(endIndex + 12, true);
@@ -78,13 +68,13 @@ function applyZip64Field(item: ZipItem, extraFields: DataView): ZipItem {
 /** Decodes the header at the start of `bytes`. */
 function parseItemHeader(bytes: Uint8Array): { item: ZipItem; headerLength: number } {
   const view = createView(bytes);
-  if (view.getUint32(0, true) !== ITEM_HEADER.signature) {
+  if (view.getUint32(0, true) !== DIRECTORY_HEADER.signature) {
     throw new RangeError('bytes does not start with a central directory header');
   }
-  const nameEnd = ITEM_HEADER.length + view.getUint16(28, true);
+  const nameEnd = DIRECTORY_HEADER.length + view.getUint16(28, true);
   const extraFieldsEnd = nameEnd + view.getUint16(30, true);
   const item: ZipItem = {
-    name: new TextDecoder().decode(bytes.subarray(ITEM_HEADER.length, nameEnd)),
+    name: nameDecoder.decode(bytes.subarray(DIRECTORY_HEADER.length, nameEnd)),
     isEncrypted: (view.getUint16(8, true) & 1) === 1,
     compressionMethod: view.getUint16(10, true),
     crc32: view.getUint32(16, true),

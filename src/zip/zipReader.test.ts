@@ -1,4 +1,4 @@
-import { strToU8, Zip, zipSync } from 'fflate';
+import { deflateSync, strToU8, Zip, zipSync } from 'fflate';
 
 import { readZipIndex, readZipItem } from './zipReader';
 
@@ -7,7 +7,7 @@ const GIBIBYTE = 2 ** 30;
 /** Offsets in a central directory header. */
 const FIELD_OFFSETS = { flags: 8, compressionMethod: 10, crc32: 16, size: 24, offset: 42 };
 
-/** An `ArchiveReader` of a file that starts with "PK" and has `bytes` at `startOffset`. */
+/** A `ZipInput` of a file that starts with "PK" and has `bytes` at `startOffset`. */
 function createReader(bytes, startOffset = 0) {
   const getByte = (offset) => bytes[offset - startOffset] ?? [0x50, 0x4b][offset] ?? 0;
   const byteCount = startOffset + bytes.length;
@@ -20,10 +20,10 @@ function createReader(bytes, startOffset = 0) {
   };
 }
 
-async function readOnlyItem(zipBytes) {
+async function readOnlyItem(zipBytes, inspectChunk) {
   const file = createReader(zipBytes);
   const [item] = (await readZipIndex(file)).values();
-  return readZipItem(file, item);
+  return readZipItem(file, item, inspectChunk);
 }
 
 async function listOffsets(file) {
@@ -58,8 +58,26 @@ test('a central directory above the size limit is refused', async () => {
   await expect(readOnlyItem(zipBytes)).rejects.toMatchObject({ problem: 'tooLarge' });
 });
 
+test('a deflate stream that ends long before its item is refused where it stalls', async () => {
+  const data = Buffer.concat([deflateSync(CONTENT), Buffer.alloc(500_000)]);
+  const zipBytes = Buffer.from(zipSync({ a: data }, { level: 0 }));
+  zipBytes.writeUInt16LE(8, zipBytes.indexOf('PK\x01\x02') + FIELD_OFFSETS.compressionMethod);
+
+  await expect(readOnlyItem(zipBytes)).rejects.toThrow('no output after offset 8192');
+});
+
+test('an error from inspectChunk ends the inflation', async () => {
+  const zipBytes = zipSync({ a: new Uint8Array(20_000_000) });
+  const inspectChunk = jest.fn(() => {
+    throw new Error('Refused');
+  });
+
+  await expect(readOnlyItem(zipBytes, inspectChunk)).rejects.toThrow('Refused');
+  expect(inspectChunk.mock.lastCall[0].length).toBeLessThan(10_000_000);
+});
+
 describe('above 4 GiB', () => {
-  test('reads the Zip64 offsets that fflate writes', async () => {
+  test('reads the Zip64 fields of a version 1 backup, which fflate wrote', async () => {
     const chunks = [];
     const zip = new Zip((_error, chunk) => chunks.push(chunk));
     for (const filename of ['a', 'b', 'c']) {

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { getJournalBytes } from '@/actions/backup/journalSize';
-
-import { useAppContext } from './useAppContext';
-import { useEntries } from './useEntries';
+import { logRejection } from '@/actions/errorLog';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useEntries } from '@/hooks/useEntries';
 
 /** Returns the size of the photos and thumbnails, or null while it is unknown. */
 export function useJournalBytes(): number | null {
@@ -12,7 +12,7 @@ export function useJournalBytes(): number | null {
   const [byteCount, setByteCount] = useState<number | null>(null);
 
   useEffect(() => {
-    getJournalBytes(context).then(setByteCount, () => setByteCount(null));
+    void logRejection(context, 'getJournalBytes', getJournalBytes(context)).then(setByteCount);
   }, [context, entries]);
 
   return byteCount;
