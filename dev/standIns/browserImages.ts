@@ -1,6 +1,8 @@
 import { UnreadableImageError } from '@/domain/journal/errors';
+import { toByteSource } from '@/domain/photo/imageTruncation';
 import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
-import type { ImageService } from '@/services/images.service';
+import { getResizeSteps } from '@/domain/photo/resizeSteps';
+import type { Bitmap, ImageService } from '@/services/images.service';
 
 import type { PhoneConditions } from '../browser/phoneConditions';
 
@@ -9,37 +11,55 @@ async function loadBitmap(uri: string): Promise<ImageBitmap> {
     const response = await fetch(uri);
     return await createImageBitmap(await response.blob());
   } catch (cause) {
-    throw new UnreadableImageError(`Cannot decode ${uri}`, { cause });
+    throw new UnreadableImageError('createImageBitmap failed', { cause });
   }
 }
 
-async function encodeJpeg(bitmap: ImageBitmap, size: Size, quality: number): Promise<Uint8Array> {
-  const canvas = document.createElement('canvas');
-  canvas.width = size.width;
-  canvas.height = size.height;
+/** One bilinear pass, as on Android. */
+function resizeImage(source: CanvasImageSource, size: Size): OffscreenCanvas {
+  const canvas = new OffscreenCanvas(size.width, size.height);
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`Cannot create a ${size.width}x${size.height} canvas`);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(bitmap, 0, 0, size.width, size.height);
-  const response = await fetch(canvas.toDataURL('image/jpeg', quality));
-  return new Uint8Array(await response.arrayBuffer());
+  context.drawImage(source, 0, 0, size.width, size.height);
+  return canvas;
+}
+
+async function encodeJpeg(
+  bitmap: ImageBitmap,
+  [firstSize, ...laterSizes]: Size[],
+  quality: number,
+): Promise<Uint8Array> {
+  const canvas = laterSizes.reduce(resizeImage, resizeImage(bitmap, firstSize ?? bitmap));
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 /** A browser has neither expo-image's bounded decode nor files for the manipulator's output. */
 export function createBrowserImages(conditions: PhoneConditions): ImageService {
-  return {
-    async decodeImage(uri, maxSidePx) {
-      const { decoder } = conditions.getState();
-      if (decoder === 'hanging') return new Promise(() => undefined);
-      if (decoder === 'failing') throw new Error('Preview condition decoder is "failing"');
+  async function decodeImage(uri: string, maxSidePx: number): Promise<Bitmap> {
+    const { decoder } = conditions.getState();
+    if (decoder === 'hanging') return new Promise(() => undefined);
 
-      const bitmap = await loadBitmap(uri);
-      return {
-        ...getBoundedSize(bitmap, maxSidePx),
-        encodeJpeg: (size, quality) => encodeJpeg(bitmap, size, quality),
-        release: () => bitmap.close(),
-      };
+    const bitmap = await loadBitmap(uri);
+    const size = getBoundedSize(bitmap, maxSidePx);
+    const boundingSteps = getResizeSteps(bitmap, size);
+    return {
+      ...size,
+      async encodeJpeg(resizeSteps, quality) {
+        if (decoder === 'failing') throw new Error('The decoder condition is "failing"');
+        return encodeJpeg(bitmap, [...boundingSteps, ...resizeSteps], quality);
+      },
+      release: () => bitmap.close(),
+    };
+  }
+
+  return {
+    async inspectFile(uri, inspect) {
+      const response = await fetch(uri);
+      return inspect(toByteSource(new Uint8Array(await response.arrayBuffer())));
     },
+    decodeImage,
+    decodeFirstFrame: (uri) => decodeImage(uri, Infinity),
     clearDecoderCache: async () => undefined,
     clearEncoderCache: async () => undefined,
   };

@@ -1,27 +1,37 @@
 import { load as loadExif } from 'exifreader';
 
-import { parseExifDate } from '@/domain/photo/exifDate';
+import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
+import { parseExifTimestamp } from '@/domain/photo/exifDate';
 import { createPickerService, type PickerService } from '@/services/picker.service';
 
 import type { PhoneConditions } from '../browser/phoneConditions';
 
-async function readTakenDate(uri: string): Promise<string | null> {
-  const response = await fetch(uri);
-  return parseExifDate(loadExif(await response.arrayBuffer()).DateTimeOriginal?.description);
+async function addTakenTimestamp(photo: PickedPhoto): Promise<PickedPhoto> {
+  try {
+    const response = await fetch(photo.uri);
+    const { DateTimeOriginal } = loadExif(await response.arrayBuffer());
+    return { ...photo, ...parseExifTimestamp(DateTimeOriginal?.description) };
+  } catch {
+    // The EXIF reader rejects a file that is not an image, which the decoder reports later.
+    return photo;
+  }
 }
 
-/** The real picker, plus what it lacks in a browser: a permission, EXIF data and a cache. */
+/** The real picker, plus what it lacks in a browser: a permission, a limit, EXIF data and a cache. */
 export function createBrowserPicker(conditions: PhoneConditions): PickerService {
   const picker = createPickerService();
+
+  async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
+    const photos = await picker.pickPhotos(limit);
+    return Promise.all(photos.slice(0, limit).map(addTakenTimestamp));
+  }
+
   return {
     getAccess: async () => conditions.getState().photoAccess,
     requestAccess: async () => conditions.getState().photoAccess,
-    async pickPhoto() {
-      const photo = await picker.pickPhoto();
-      // The EXIF reader rejects a file that is not an image, which the decoder reports later.
-      return photo && { ...photo, takenDate: await readTakenDate(photo.uri).catch(() => null) };
-    },
-    getPendingPhoto: picker.getPendingPhoto,
+    pickPhoto: async () => (await pickPhotos(1))[0] ?? null,
+    pickPhotos,
+    getPendingPhotos: picker.getPendingPhotos,
     deleteCachedCopy: async (uri) => URL.revokeObjectURL(uri),
     clearCache: async () => undefined,
   };

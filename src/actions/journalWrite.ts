@@ -1,4 +1,4 @@
-import { StorageFullError } from '@/domain/journal/errors';
+import { StorageFullError, UnreadableImageError } from '@/domain/journal/errors';
 
 import type { AppContext } from './context';
 
@@ -7,7 +7,8 @@ const MIN_AVAILABLE_BYTES = 16 * 1024 * 1024;
 const STORAGE_FULL_PATTERN = /database or disk is full|ENOSPC|No space left/;
 
 /** File errors have no disk-full code and iOS localizes them, so free space is checked too. */
-export function isStorageFull({ services }: AppContext, error: unknown): boolean {
+export function isStorageFull({ services }: Pick<AppContext, 'services'>, error: unknown): boolean {
+  if (error instanceof UnreadableImageError) return false;
   if (error instanceof StorageFullError || STORAGE_FULL_PATTERN.test(String(error))) return true;
   const availableBytes = services.files.getAvailableBytes();
   return availableBytes !== null && availableBytes < MIN_AVAILABLE_BYTES;
@@ -32,7 +33,7 @@ export function runJournalWrite<Result>(
     try {
       return await task();
     } catch (error) {
-      throw classifyWriteError(context, error);
+      throw await classifyWriteError(context, error);
     }
   });
 }

@@ -4,32 +4,16 @@ import {
   type ImagePaths,
   listImagePaths,
 } from '@/domain/journal/storagePaths';
-import { getThumbnailSize, type Size } from '@/domain/photo/photoSize';
-import { getSubsampledBound } from '@/domain/photo/subsampling';
-import type { DecodedImage } from '@/services/images.service';
+import { getThumbnailSize } from '@/domain/photo/photoSize';
 
 import type { AppContext } from './context';
 import { logRejection } from './errorLog';
+import type { DecodedImage } from './photo/decodeImage';
 
 const PHOTO_QUALITY = 0.9;
 const THUMBNAIL_QUALITY = 0.8;
 
-/** Decodes `source` within the stored limits, runs `task`, and frees the bitmap and its cache. */
-export async function runWithDecodedImage<Result>(
-  { services }: AppContext,
-  source: Size & { uri: string },
-  task: (image: DecodedImage) => Promise<Result>,
-): Promise<Result> {
-  let image: DecodedImage | undefined;
-  try {
-    image = await services.images.decodeImage(source.uri, getSubsampledBound(source));
-    return await task(image);
-  } finally {
-    image?.release();
-    // The next launch clears the cache again.
-    await logRejection({ services }, 'clearDecoderCache', services.images.clearDecoderCache());
-  }
-}
+export { runWithDecodedImage } from './photo/decodeImage';
 
 export function encodePhoto(image: DecodedImage): Promise<Uint8Array> {
   return image.encodeJpeg(image, PHOTO_QUALITY);
@@ -51,8 +35,10 @@ export async function moveImageFiles(
 }
 
 /** Never rejects: no row refers to these files, so launch cleanup deletes any that remain. */
-export async function deleteImageFiles({ services }: AppContext, paths: ImagePaths): Promise<void> {
-  await Promise.allSettled(listImagePaths(paths).map((path) => services.files.deleteFile(path)));
+export async function deleteImageFiles(context: AppContext, paths: ImagePaths): Promise<void> {
+  for (const path of listImagePaths(paths)) {
+    await logRejection(context, 'deleteImageFile', context.services.files.deleteFile(path));
+  }
 }
 
 /** A partial file at `path` would never be replaced, so only a complete one is moved there. */

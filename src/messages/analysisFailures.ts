@@ -1,4 +1,4 @@
-import type { AnalysisFailure } from '@/domain/journal/draft';
+import type { AnalysisFailure } from '@/domain/journal/unsavedPhoto';
 
 import { STORAGE_FULL_TEXT } from './flashMessages';
 

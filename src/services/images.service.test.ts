@@ -2,7 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { encodePhoto, encodeThumbnail, runWithDecodedImage } from '@/actions/photoFiles';
+import { runWithDecodedImage } from '@/actions/photo/decodeImage';
+import { encodePhoto, encodeThumbnail } from '@/actions/photoFiles';
 import { UnreadableImageError } from '@/domain/journal/errors';
 import { scaleSize } from '@/domain/photo/photoSize';
 
@@ -60,7 +61,7 @@ async function writeOutput(bytes) {
 }
 
 function runWithSource(task) {
-  return runWithDecodedImage({ services: { images } }, SOURCE, task);
+  return runWithDecodedImage({ services: { images, logger: { logError: jest.fn() } } }, SOURCE, task);
 }
 
 function expectAllReleasedOnce() {

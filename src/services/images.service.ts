@@ -3,21 +3,28 @@ import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { UnreadableImageError } from '@/domain/journal/errors';
-import { isTruncatedImage } from '@/domain/photo/imageTruncation';
-import { getBoundedSize, scaleSize, type Size } from '@/domain/photo/photoSize';
+import type { ByteSource } from '@/domain/photo/imageTruncation';
+import type { Size } from '@/domain/photo/photoSize';
 
 import { deleteIfExists } from './files.service';
 
-/** An upright bitmap in native memory. The caller must release it. */
-export interface DecodedImage extends Size {
-  /** Encodes from pixels, so the result holds no metadata of the source. `quality` is 0 to 1. */
-  encodeJpeg(size: Size, quality: number): Promise<Uint8Array>;
+/** Upright pixels in native memory. The caller must release them. */
+export interface Bitmap extends Size {
+  /** Resizes to each of `resizeSteps` in one bilinear pass, and encodes. `quality` is 0 to 1. */
+  encodeJpeg(resizeSteps: Size[], quality: number): Promise<Uint8Array>;
   release(): void;
 }
 
 export interface ImageService {
-  /** Decodes `uri` with neither side above `maxSidePx`, or rejects with `UnreadableImageError`. */
-  decodeImage(uri: string, maxSidePx: number): Promise<DecodedImage>;
+  /** Calls `inspect` with random access to the bytes of the file at `uri`. */
+  inspectFile<Result>(uri: string, inspect: (source: ByteSource) => Result): Promise<Result>;
+  /**
+   * Decodes `uri` with neither side above `maxSidePx`. Rejects with `UnreadableImageError` if the
+   * platform cannot load it, and with another error if it loads as something other than a bitmap.
+   */
+  decodeImage(uri: string, maxSidePx: number): Promise<Bitmap>;
+  /** Decodes the first frame of `uri` at its full size. */
+  decodeFirstFrame(uri: string): Promise<Bitmap>;
   /** Deletes the decoder's disk cache, which keeps original files with their EXIF data. */
   clearDecoderCache(): Promise<void>;
   /** Deletes encoder output that an interrupted run left behind. */
@@ -25,14 +32,6 @@ export interface ImageService {
 }
 
 type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
-
-/** Android resizes in one bilinear pass, which aliases when it reduces by more than half. */
-function getResizeSteps(source: Size, target: Size): Size[] {
-  if (source.width === target.width && source.height === target.height) return [];
-  if (source.width <= target.width * 2) return [{ width: target.width, height: target.height }];
-  const halfSize = scaleSize(source, 0.5);
-  return [halfSize, ...getResizeSteps(halfSize, target)];
-}
 
 async function renderImage(source: ImageSource, resizeSteps: Size[]): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
@@ -44,67 +43,56 @@ async function renderImage(source: ImageSource, resizeSteps: Size[]): Promise<Im
   }
 }
 
-async function encodeJpeg(source: ImageRef, size: Size, quality: number): Promise<Uint8Array> {
-  const image = await renderImage(source, getResizeSteps(source, size));
+async function encodeJpeg(
+  source: ImageRef,
+  resizeSteps: Size[],
+  quality: number,
+): Promise<Uint8Array> {
+  const image = await renderImage(source, resizeSteps);
   try {
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     const file = new File(uri);
-    const bytes = await file.bytes().finally(() => deleteIfExists(file));
-    // Android ignores a failed write, so a full disk yields a file without the end marker.
-    if (bytes.at(-2) !== 0xff || bytes.at(-1) !== 0xd9) {
-      throw new Error(`Encoded JPEG is truncated at ${bytes.length} bytes`);
-    }
-    return bytes;
+    return await file.bytes().finally(() => deleteIfExists(file));
   } finally {
     image.release();
   }
 }
 
-function isTruncatedFile(uri: string): boolean {
-  const handle = new File(uri).open(FileMode.ReadOnly);
-  try {
-    return isTruncatedImage({
-      byteCount: handle.size ?? 0,
-      readRange(offset, length) {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      },
-    });
-  } finally {
-    handle.close();
-  }
-}
-
-async function loadUprightImage(uri: string, maxSidePx: number): Promise<ImageRef> {
-  // Phone decoders fill missing rows with one colour, whose edge would measure as a level horizon.
-  if (isTruncatedFile(uri)) throw new Error(`${uri} is truncated`);
-
-  // The manipulator decodes a URI at full size, whereas expo-image honours a bound.
-  const loadedImage = await Image.loadAsync(uri, { maxWidth: maxSidePx, maxHeight: maxSidePx });
-  try {
-    // Android's manipulator rejects an animated reference, but decodes the first frame of its URI.
-    // `isAnimated` is no help: it misses AVIF on Android, and decodes every frame on iOS.
-    return await renderImage(loadedImage, []).catch(() => renderImage(uri, []));
-  } finally {
-    loadedImage.release();
-  }
-}
-
-async function decodeImage(uri: string, maxSidePx: number): Promise<DecodedImage> {
-  const image = await loadUprightImage(uri, maxSidePx).catch((cause: unknown) => {
-    throw new UnreadableImageError(`Cannot decode ${uri}`, { cause });
-  });
+async function renderBitmap(source: ImageSource): Promise<Bitmap> {
+  const image = await renderImage(source, []);
   return {
-    // A frame that was decoded from its URI can exceed `maxSidePx`.
-    ...getBoundedSize(image, maxSidePx),
-    encodeJpeg: (size, quality) => encodeJpeg(image, size, quality),
+    width: image.width,
+    height: image.height,
+    encodeJpeg: (resizeSteps, quality) => encodeJpeg(image, resizeSteps, quality),
     release: () => image.release(),
   };
 }
 
 export function createImageService(): ImageService {
   return {
-    decodeImage,
+    async inspectFile(uri, inspect) {
+      const handle = new File(uri).open(FileMode.ReadOnly);
+      try {
+        return inspect({
+          byteCount: handle.size ?? 0,
+          readRange(offset, length) {
+            handle.offset = offset;
+            return handle.readBytes(length);
+          },
+        });
+      } finally {
+        handle.close();
+      }
+    },
+    async decodeImage(uri, maxSidePx) {
+      // The manipulator decodes a URI at full size, whereas expo-image honours a bound.
+      const bounds = { maxWidth: maxSidePx, maxHeight: maxSidePx };
+      const loadedImage = await Image.loadAsync(uri, bounds).catch((cause: unknown) => {
+        throw new UnreadableImageError('Image.loadAsync failed', { cause });
+      });
+      return renderBitmap(loadedImage).finally(() => loadedImage.release());
+    },
+    decodeFirstFrame: renderBitmap,
     async clearDecoderCache() {
       await Image.clearDiskCache();
     },

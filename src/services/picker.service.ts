@@ -1,11 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PickedPhoto } from '@/domain/journal/draft';
+import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
 import { getFileName, PICKER_DIRECTORY } from '@/domain/journal/storagePaths';
-import { parseExifDate } from '@/domain/photo/exifDate';
+import { parseExifTimestamp } from '@/domain/photo/exifDate';
 
 import { deleteIfExists } from './files.service';
+
+/** The most that Android's system picker accepts. A higher limit makes it throw. */
+export const MAX_PICK_COUNT = 100;
 
 export type PhotoAccess = 'granted' | 'limited' | 'denied';
 
@@ -14,8 +17,10 @@ export interface PickerService {
   requestAccess(): Promise<PhotoAccess>;
   /** Opens the system picker, which needs no permission. Null if the user cancels. */
   pickPhoto(): Promise<PickedPhoto | null>;
+  /** Opens it for up to `limit` photos, from 1 to `MAX_PICK_COUNT`. Empty if the user cancels. */
+  pickPhotos(limit: number): Promise<PickedPhoto[]>;
   /** Returns, once, a pick that finished after Android destroyed the activity. */
-  getPendingPhoto(): Promise<PickedPhoto | null>;
+  getPendingPhotos(): Promise<PickedPhoto[]>;
   deleteCachedCopy(uri: string): Promise<void>;
   clearCache(): Promise<void>;
 }
@@ -25,11 +30,28 @@ function toPhotoAccess(response: ImagePicker.MediaLibraryPermissionResponse): Ph
   return response.status === ImagePicker.PermissionStatus.DENIED ? 'denied' : 'granted';
 }
 
-function toPickedPhoto(result: ImagePicker.ImagePickerResult): PickedPhoto | null {
-  const asset = result.assets?.[0];
-  if (!asset) return null;
-  const { uri, width, height, exif } = asset;
-  return { uri, width, height, takenDate: parseExifDate(exif?.DateTimeOriginal) };
+function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map(({ uri, width, height, exif }) => ({
+    uri,
+    width,
+    height,
+    ...parseExifTimestamp(exif?.DateTimeOriginal),
+  }));
+}
+
+async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
+  const result = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    exif: true,
+    // With these three options the picker copies the file and does not re-encode it.
+    allowsEditing: false,
+    quality: 1,
+    preferredAssetRepresentationMode:
+      ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+  });
+  return toPickedPhotos(result);
 }
 
 export function createPickerService(): PickerService {
@@ -37,21 +59,11 @@ export function createPickerService(): PickerService {
     getAccess: async () => toPhotoAccess(await ImagePicker.getMediaLibraryPermissionsAsync()),
     requestAccess: async () =>
       toPhotoAccess(await ImagePicker.requestMediaLibraryPermissionsAsync()),
-    async pickPhoto() {
-      // With these options the picker copies the file and does not re-encode it.
-      const result = await ImagePicker.launchImageLibraryAsync({
-        mediaTypes: ['images'],
-        allowsEditing: false,
-        quality: 1,
-        preferredAssetRepresentationMode:
-          ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
-        exif: true,
-      });
-      return toPickedPhoto(result);
-    },
-    async getPendingPhoto() {
+    pickPhoto: async () => (await pickPhotos(1))[0] ?? null,
+    pickPhotos,
+    async getPendingPhotos() {
       const result = await ImagePicker.getPendingResultAsync();
-      return result && 'assets' in result ? toPickedPhoto(result) : null;
+      return result && 'assets' in result ? toPickedPhotos(result) : [];
     },
     async deleteCachedCopy(uri) {
       // Android returns the URI of the user's original for a file of unknown type, so only the

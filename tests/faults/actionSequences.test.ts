@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteEntry } from '@/actions/deleteEntry';
-import { discardDraft } from '@/actions/draft/editDraft';
+import { discardDraft, setDraftNote } from '@/actions/draft/editDraft';
 import { editEntry } from '@/actions/editEntry';
 import { runMaintenance } from '@/actions/launch/launchApp';
 import { saveEntry } from '@/actions/saveEntry';
@@ -28,7 +28,7 @@ beforeAll(cacheFirstDetection);
 const ACTIONS = {
   async save({ appProcess, notesById, note }) {
     if (getDraft(appProcess)?.photo.analysis.status !== 'measured') await choosePhoto(appProcess);
-    appProcess.context.stores.draft.getState().setNote(note);
+    await setDraftNote(appProcess.context, note);
     const { id } = getDraft(appProcess).photo;
     if ((await saveEntry(appProcess.context)) === 'saved') notesById.set(id, note.trim());
   },

@@ -1,7 +1,7 @@
 import { createAppContext } from '@/actions/context';
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteEntry } from '@/actions/deleteEntry';
-import { correctDraftAngle, discardDraft } from '@/actions/draft/editDraft';
+import { discardDraft, editDraftPhoto } from '@/actions/draft/editDraft';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 import { launchApp } from '@/actions/launch/launchApp';
 import { saveEntry } from '@/actions/saveEntry';
@@ -35,7 +35,8 @@ describe('a relaunch', () => {
     const appProcess = await launchJournal(TWO_ENTRIES);
     const fault = { kind: 'failure', stepPattern: /^files\.writeBytes/ };
     await runWithFault(appProcess, fault, () => choosePhoto(appProcess));
-    correctDraftAngle(appProcess.context, 4.5);
+    const { id, analysis } = getDraft(appProcess).photo;
+    await editDraftPhoto(appProcess.context, id, { analysis: { ...analysis, angleDeg: 4.5 } });
 
     expect(getDraft(await relaunchProcess(appProcess)).photo.analysis.angleDeg).toBe(4.5);
   });

@@ -1,6 +1,6 @@
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteEntry } from '@/actions/deleteEntry';
-import { discardDraft } from '@/actions/draft/editDraft';
+import { discardDraft, setDraftNote } from '@/actions/draft/editDraft';
 import { editEntry } from '@/actions/editEntry';
 import { saveEntry } from '@/actions/saveEntry';
 import { StorageFullError } from '@/domain/journal/errors';
@@ -27,7 +27,7 @@ async function launchWithUnstoredDraft() {
   const appProcess = await launchJournal(TWO_ENTRIES);
   const fault = { kind: 'failure', stepPattern: /^files\.writeBytes/ };
   await runWithFault(appProcess, fault, () => choosePhoto(appProcess));
-  appProcess.context.stores.draft.getState().setNote('Draft');
+  await setDraftNote(appProcess.context, 'Draft');
   return appProcess;
 }
 

@@ -1,7 +1,7 @@
 import { createAppContext } from '@/actions/context';
-import { startDraftPersistence } from '@/actions/draft/restoreDraft';
+import { listUnsavedPhotos } from '@/actions/photo/unsavedPhotos';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
-import { getDraftPaths, listImagePaths, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
+import { getEntryPaths, listImagePaths, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { createFaultInjector } from './faults';
@@ -16,7 +16,6 @@ export async function launchProcess(services, fault = null) {
   const injector = createFaultInjector(services);
   if (fault) injector.injectFault(fault);
   const context = createAppContext(injector.services);
-  startDraftPersistence(context);
   await launchApp(context);
   if (context.stores.launch.getState().status === 'ready') await runMaintenance(context);
   return { context, injector, services };
@@ -71,15 +70,17 @@ export async function expectConsistentJournal({ context, services }) {
   expect(context.stores.launch.getState().status).toBe('ready');
   expect(context.stores.entries.getState().entries).toEqual(entries);
 
-  const draftPhoto = context.stores.draft.getState().draft?.photo;
-  const owners = draftPhoto?.storedSize ? [...entries, getDraftPaths(draftPhoto.id)] : entries;
+  const unsavedPhotos = listUnsavedPhotos(context);
+  const storedPhotos = unsavedPhotos.filter(({ storedSize }) => storedSize);
+  const owners = [...entries, ...storedPhotos.map(({ id }) => getEntryPaths(id))];
   const { files, cache } = services;
   const paths = [...files.contents.keys()].filter((path) => !path.startsWith(RECOVERY_DIRECTORY));
   expect(paths.sort()).toEqual(owners.flatMap(listImagePaths).sort());
   expect(paths.filter((path) => !isWholeJpeg(files.contents.get(path)))).toEqual([]);
 
-  // The picker's copy is the only source of a draft photo that is not stored yet.
-  const sourceUri = draftPhoto?.storedSize ? undefined : draftPhoto?.source.uri;
-  expect([...cache.contents.keys()].filter((path) => cache.getUri(path) !== sourceUri)).toEqual([]);
+  // The picker's copy is the only source of a photo that is not stored yet.
+  const sourceUris = unsavedPhotos.filter(({ storedSize }) => !storedSize).map(({ source }) => source.uri);
+  const cachedUris = [...cache.contents.keys()].map(cache.getUri);
+  expect(cachedUris.filter((uri) => !sourceUris.includes(uri))).toEqual([]);
   return entries;
 }

@@ -1,3 +1,4 @@
+import { setDraftNote } from '@/actions/draft/editDraft';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 
 import { launchJournal, waitUntilIdle } from './appProcess';
@@ -33,6 +34,6 @@ export async function choosePhoto(
 export async function launchWithDraft() {
   const appProcess = await launchJournal(TWO_ENTRIES);
   await choosePhoto(appProcess);
-  appProcess.context.stores.draft.getState().setNote('Draft');
+  await setDraftNote(appProcess.context, 'Draft');
   return appProcess;
 }

@@ -1,9 +1,11 @@
 import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 
 import { UnreadableImageError } from '@/domain/journal/errors';
+import { toByteSource } from '@/domain/photo/imageTruncation';
 import { getBoundedSize } from '@/domain/photo/photoSize';
 import { decodeJpeg, renderJpeg } from '@/rendering/skiaImage';
 
+/** Mipmaps are the same successive halvings as the resize steps before `size`. */
 function encodeJpeg(image, size, quality) {
   return renderJpeg(size, quality, (canvas) => {
     canvas.scale(size.width / image.width(), size.height / image.height());
@@ -13,20 +15,23 @@ function encodeJpeg(image, size, quality) {
 
 /** An `ImageService` that decodes and resizes with Skia. `readUri` resolves with a file's bytes. */
 export function createSkiaImages(readUri) {
+  async function decodeImage(uri, maxSidePx) {
+    const image = await readUri(uri)
+      .then(decodeJpeg)
+      .catch((cause) => Promise.reject(new UnreadableImageError('Skia failed', { cause })));
+    const size = getBoundedSize({ width: image.width(), height: image.height() }, maxSidePx);
+    return {
+      ...size,
+      encodeJpeg: async (resizeSteps, quality) =>
+        encodeJpeg(image, resizeSteps.at(-1) ?? size, quality),
+      release: () => image.dispose(),
+    };
+  }
+
   return {
-    async decodeImage(uri, maxSidePx) {
-      const image = await readUri(uri)
-        .then(decodeJpeg)
-        .catch((cause) =>
-          Promise.reject(new UnreadableImageError(`Cannot decode ${uri}`, { cause })),
-        );
-      const size = { width: image.width(), height: image.height() };
-      return {
-        ...getBoundedSize(size, maxSidePx),
-        encodeJpeg: async (targetSize, quality) => encodeJpeg(image, targetSize, quality),
-        release: () => image.dispose(),
-      };
-    },
+    inspectFile: async (uri, inspect) => inspect(toByteSource(await readUri(uri))),
+    decodeImage,
+    decodeFirstFrame: (uri) => decodeImage(uri, Infinity),
     clearDecoderCache: jest.fn(async () => undefined),
     clearEncoderCache: jest.fn(async () => undefined),
   };

@@ -1,16 +1,34 @@
-import type { AppContext } from '../context';
-import { deleteDraftPhoto } from './draftFiles';
+import { changeDraftPhoto } from '@/domain/journal/draft';
+import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 
-/** Replaces the measured angle with the user's correction. The detected angle is kept. */
-export function correctDraftAngle({ stores }: AppContext, angleDeg: number): void {
-  const { draft, setAnalysis } = stores.draft.getState();
-  if (draft?.photo?.analysis.status !== 'measured') return;
-  setAnalysis(draft.photo.id, { ...draft.photo.analysis, angleDeg });
+import type { AppContext } from '../context';
+import { updateDraft, writeDraft } from './writeDraft';
+
+export function setDraftNote(context: AppContext, note: string): Promise<void> {
+  return updateDraft(context, (draft) => ({ ...draft, note }));
 }
 
-/** Clears the draft at once, which also cancels its analysis, and then deletes its files. */
-export async function discardDraft(context: AppContext): Promise<void> {
-  const { draft, setDraft } = context.stores.draft.getState();
-  setDraft(null);
-  if (draft?.photo) await deleteDraftPhoto(context, draft.photo);
+export function setDraftDate(context: AppContext, entryDate: string): Promise<void> {
+  return updateDraft(context, (draft) => ({ ...draft, entryDate }));
+}
+
+export function editDraftPhoto(
+  context: AppContext,
+  id: string,
+  changes: Partial<UnsavedPhoto>,
+): Promise<void> {
+  return updateDraft(context, (draft) => changeDraftPhoto(draft, id, changes));
+}
+
+/** Discards the draft's photo in favour of the measured one that it replaced. */
+export function returnToPreviousPhoto(context: AppContext): Promise<void> {
+  return updateDraft(context, (draft) => ({
+    ...draft,
+    photo: draft.previousPhoto ?? draft.photo,
+    previousPhoto: null,
+  }));
+}
+
+export function discardDraft(context: AppContext): Promise<void> {
+  return writeDraft(context, null);
 }

@@ -1,59 +1,86 @@
 import { getToday } from '@/domain/calendar/entryDate';
-import type { Draft, DraftPhoto } from '@/domain/journal/draft';
-import { isAdjusted } from '@/domain/journal/entry';
-import { getDraftPaths } from '@/domain/journal/storagePaths';
+import { createDraft, type Draft, listDraftPhotos } from '@/domain/journal/draft';
+import { getDraftPaths, getEntryPaths } from '@/domain/journal/storagePaths';
+import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { selectEntry } from '@/stores/entries.store';
 
 import type { AppContext } from '../context';
-import { analyzePhoto } from './analyzePhoto';
-import { clearPickerCache, returnFilesToDraft } from './draftFiles';
-import { persistDraft, readPersistedDraft } from './draftStorage';
-import { importPhoto } from './pickPhoto';
+import { logRejection } from '../errorLog';
+import { runJournalWrite } from '../journalWrite';
+import { writePhotoFiles } from '../photo/preparePhoto';
+import { clearPickerCache, deletePickerCopy, listUnsavedPhotos } from '../photo/unsavedPhotos';
+import { moveImageFiles } from '../photoFiles';
+import { analyzeDraftPhoto, importPhoto } from './analyzeDraftPhoto';
+import { discardDraft, editDraftPhoto } from './editDraft';
+import { readPersistedDraft } from './writeDraft';
 
-/** Persists every change of the draft, until the returned function is called. */
-export function startDraftPersistence(context: AppContext): () => void {
-  return context.stores.draft.subscribe(() => void persistDraft(context));
+/** Obsolete: `writeDraft` persists every change. */
+export function startDraftPersistence(_context: AppContext): () => void {
+  return () => undefined;
+}
+
+/** A stored photo is gone only if the user discarded the draft or deleted its entry. */
+async function isPhotoDeleted(context: AppContext, photo: UnsavedPhoto): Promise<boolean> {
+  if (!photo.storedSize) return false;
+  const paths = getEntryPaths(photo.id);
+  await moveImageFiles(context, getDraftPaths(photo.id), paths);
+  return !(await context.services.files.hasFile(paths.photoPath));
 }
 
 async function readUnsavedDraft(context: AppContext): Promise<Draft | null> {
   const draft = await readPersistedDraft(context);
+  // A save that was interrupted after its insert is complete.
+  const entriesState = context.stores.entries.getState();
+  if (listDraftPhotos(draft).some(({ id }) => selectEntry(entriesState, id))) return null;
   if (!draft?.photo) return draft;
+  const isDeleted = await logRejection(context, 'findDraft', isPhotoDeleted(context, draft.photo));
+  return isDeleted ? null : draft;
+}
 
-  const { id, storedSize } = draft.photo;
-  // A save that was interrupted after its insert is complete. One interrupted earlier is undone.
-  if (selectEntry(context.stores.entries.getState(), id)) return null;
-  try {
-    await returnFilesToDraft(context, id);
-    // A stored photo is gone only if the user discarded the draft or deleted its entry.
-    const hasPhotoFile = await context.services.files.hasFile(getDraftPaths(id).photoPath);
-    return storedSize && !hasPhotoFile ? null : draft;
-  } catch {
-    // Save finds the files at either location.
-    return draft;
+/** Skips the analysis, which would replace an angle that the user has corrected. */
+function storeMeasuredPhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
+  return runJournalWrite(context, async () => {
+    void editDraftPhoto(context, photo.id, { storedSize: await writePhotoFiles(context, photo) });
+  });
+}
+
+/** The picker's copy holds EXIF data, so it gets this one more attempt and is then deleted. */
+async function resumePhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
+  if (photo.analysis.status === 'measured') {
+    await logRejection(context, 'storeMeasuredPhoto', storeMeasuredPhoto(context, photo));
+  } else {
+    await analyzeDraftPhoto(context, photo);
+  }
+  if (listUnsavedPhotos(context).some(({ id, storedSize }) => id === photo.id && !storedSize)) {
+    await editDraftPhoto(context, photo.id, { analysis: { status: 'unreadable' } });
+    await deletePickerCopy(context, photo);
   }
 }
 
-/** The analysis also stores the photo, but would replace an angle that the user has corrected. */
-function requiresAnalysis({ storedSize, analysis }: DraftPhoto): boolean {
-  return storedSize === null && !(analysis.status === 'measured' && isAdjusted(analysis));
-}
-
-/** Reopens the draft, or the pick, that the previous run left unfinished. Never rejects. */
+/**
+ * Reopens the draft, or the pick, that the previous run left unfinished. Call it while holding
+ * `journalMutex`. Never rejects.
+ */
 export async function restoreDraft(context: AppContext): Promise<void> {
-  const { setDraft } = context.stores.draft.getState();
+  const { services, stores } = context;
   const draft = await readUnsavedDraft(context);
+  stores.draft.getState().setDraft(draft);
 
-  // The cache is cleared first, because `getPendingPhoto` copies its result there.
-  await clearPickerCache(context, draft);
-  const pendingPhoto = await context.services.picker.getPendingPhoto().catch(() => null);
+  // The cache is cleared first, because `getPendingPhotos` copies its result there.
+  await clearPickerCache(context);
+  const [pendingPhoto] =
+    (await logRejection(context, 'getPendingPhotos', services.picker.getPendingPhotos())) ?? [];
 
   if (pendingPhoto) {
-    setDraft(draft ?? { entryDate: getToday(), note: '', photo: null });
+    stores.draft.getState().setDraft(draft ?? createDraft(getToday()));
     void importPhoto(context, pendingPhoto);
-  } else {
-    setDraft(draft?.photo ? draft : null);
-    if (draft?.photo && requiresAnalysis(draft.photo)) void analyzePhoto(context, draft.photo);
+  } else if (!draft?.photo) {
+    void discardDraft(context);
   }
-  const hasRestoredDraft = context.stores.draft.getState().draft !== null;
-  context.stores.launch.getState().setHasRestoredDraft(hasRestoredDraft);
+  const unstoredPhotos = listDraftPhotos(draft).filter(({ storedSize }) => !storedSize);
+  for (const photo of unstoredPhotos) {
+    // A pending pick has replaced a photo that was not measured.
+    if (!pendingPhoto || photo.analysis.status === 'measured') void resumePhoto(context, photo);
+  }
+  stores.launch.getState().setHasRestoredDraft(stores.draft.getState().draft !== null);
 }

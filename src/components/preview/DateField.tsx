@@ -45,7 +45,7 @@ export function DateField({ entryDate, takenDate, onChange }: DateFieldProps): R
         <AppText className="flex-1">{formattedDate}</AppText>
         <Icon name="chevron-down" size={20} color={colors.secondary} />
       </Pressable>
-      {takenDate !== null && takenDate < today && takenDate !== entryDate && (
+      {takenDate !== null && takenDate <= today && takenDate !== entryDate && (
         <Pressable
           role="button"
           aria-label={`Use the photo's date, ${formatCompactDate(takenDate, today)}`}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { analyzePhoto } from '@/actions/draft/analyzePhoto';
+import { analyzeDraftPhoto } from '@/actions/draft/analyzeDraftPhoto';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
-import type { Analysis, DraftPhoto } from '@/domain/journal/draft';
+import type { Analysis, UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useViewport } from '@/hooks/useViewport';
@@ -19,7 +19,7 @@ const MIN_STACKED_VIEWPORT_HEIGHT = 700;
 
 interface DraftActionsProps {
   entryDate: string;
-  photo: DraftPhoto;
+  photo: UnsavedPhoto;
   isSaving: boolean;
   onSave: () => void;
 }
@@ -61,7 +61,7 @@ export function DraftActions({
           {canSave ? (
             <Button label="Save" isLoading={isSaving} onPress={onSave} />
           ) : (
-            <Button label="Try again" onPress={() => analyzePhoto(context, photo)} />
+            <Button label="Try again" onPress={() => analyzeDraftPhoto(context, photo)} />
           )}
         </View>
         {!isKeyboardVisible && (

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { playHapticTick } from '@/actions/device';
-import { correctDraftAngle } from '@/actions/draft/editDraft';
+import { editDraftPhoto, setDraftDate, setDraftNote } from '@/actions/draft/editDraft';
 import { NoteField } from '@/components/note/NoteField';
-import type { Draft, Measurement } from '@/domain/journal/draft';
+import type { Draft } from '@/domain/journal/draft';
+import type { Measurement } from '@/domain/journal/unsavedPhoto';
 import { formatTiltLabel } from '@/domain/tilt/tilt';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -19,7 +20,6 @@ interface DraftFormProps {
 /** Mounts when a measurement arrives, and signals it by speech and a haptic tick. */
 export function DraftForm({ draft, measurement }: DraftFormProps): ReactElement {
   const context = useAppContext();
-  const { setEntryDate, setNote } = context.stores.draft.getState();
   useAnnouncement(formatTiltLabel(measurement.detectedAngleDeg));
   useEffect(() => playHapticTick(context), [context]);
 
@@ -27,14 +27,14 @@ export function DraftForm({ draft, measurement }: DraftFormProps): ReactElement 
     <>
       <TiltRuler
         measurement={measurement}
-        onChange={(angleDeg) => correctDraftAngle(context, angleDeg)}
+        onChange={(angleDeg) => draft.photo && editDraftPhoto(context, draft.photo.id, { analysis: { ...measurement, angleDeg } })}
       />
       <DateField
         entryDate={draft.entryDate}
         takenDate={draft.photo?.source.takenDate ?? null}
-        onChange={setEntryDate}
+        onChange={(entryDate) => setDraftDate(context, entryDate)}
       />
-      <NoteField note={draft.note} onChange={setNote} />
+      <NoteField note={draft.note} onChange={(note) => setDraftNote(context, note)} />
     </>
   );
 }

@@ -6,8 +6,8 @@ import { Icon } from '@/components/common/Icon';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { HorizonOverlay } from '@/components/tilt/HorizonOverlay';
 import { TiltBadge } from '@/components/tilt/TiltBadge';
-import type { DraftPhoto } from '@/domain/journal/draft';
-import { getDraftPaths } from '@/domain/journal/storagePaths';
+import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
+import { getEntryPaths } from '@/domain/journal/storagePaths';
 import type { Size } from '@/domain/photo/photoSize';
 import { useFileUri } from '@/hooks/useFileUri';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -31,7 +31,7 @@ function getFrameHeight(photoSize: Size, viewport: Viewport): number {
 }
 
 interface DraftPhotoViewProps {
-  photo: DraftPhoto;
+  photo: UnsavedPhoto;
 }
 
 /** The whole photo, with the spinner or the result over it. In landscape it fills its parent. */
@@ -39,7 +39,7 @@ export function DraftPhotoView({ photo }: DraftPhotoViewProps): ReactElement {
   const { source, storedSize, analysis } = photo;
   const viewport = useViewport();
   const [frameSize, handleLayout] = useLayoutSize();
-  const storedUri = useFileUri(getDraftPaths(photo.id).photoPath);
+  const storedUri = useFileUri(getEntryPaths(photo.id).photoPath);
   const photoSize = storedSize ?? (source.width > 0 ? source : DEFAULT_SIZE);
   const displaySize = frameSize && getContainedSize(photoSize, frameSize);
   const isUnreadable = analysis.status === 'unreadable';

@@ -1,49 +1,49 @@
 import * as v from 'valibot';
 
-const sizeSchema = v.object({ width: v.number(), height: v.number() });
-
-const pickedPhotoSchema = v.object({
-  /** The picker's cached copy, which still holds the original EXIF data. */
-  uri: v.string(),
-  ...sizeSchema.entries,
-  /** The day on which the photo was taken, YYYY-MM-DD. */
-  takenDate: v.nullable(v.string()),
-});
-
-const measurementSchema = v.object({
-  status: v.literal('measured'),
-  angleDeg: v.number(),
-  detectedAngleDeg: v.number(),
-  confidence: v.number(),
-});
-
-const analysisFailureSchema = v.picklist(['none', 'timeout', 'error', 'unreadable', 'storageFull']);
-
-const analysisSchema = v.union([
-  measurementSchema,
-  v.object({ status: v.literal('measuring') }),
-  v.object({ status: analysisFailureSchema }),
-]);
-
-const draftPhotoSchema = v.object({
-  /** Becomes the entry's id. */
-  id: v.string(),
-  source: pickedPhotoSchema,
-  /** Set once the draft directory holds the photo and its thumbnail; `source.uri` is then deleted. */
-  storedSize: v.nullable(sizeSchema),
-  analysis: analysisSchema,
-});
+import { isAdjusted } from './entry';
+import { type UnsavedPhoto, unsavedPhotoSchema } from './unsavedPhoto';
 
 export const draftSchema = v.object({
   entryDate: v.pipe(v.string(), v.isoDate()),
   note: v.string(),
   /** Null while the first pick is in progress. */
-  photo: v.nullable(draftPhotoSchema),
+  photo: v.nullable(unsavedPhotoSchema),
+  /** The measured photo that `photo` replaced. It is kept until `photo` is measured too. */
+  previousPhoto: v.nullish(unsavedPhotoSchema, null),
 });
 
-export type PickedPhoto = v.InferOutput<typeof pickedPhotoSchema>;
-export type Measurement = v.InferOutput<typeof measurementSchema>;
-export type AnalysisFailure = v.InferOutput<typeof analysisFailureSchema>;
-export type Analysis = v.InferOutput<typeof analysisSchema>;
-export type DraftPhoto = v.InferOutput<typeof draftPhotoSchema>;
 export type Draft = v.InferOutput<typeof draftSchema>;
+
+export function createDraft(entryDate: string): Draft {
+  return { entryDate, note: '', photo: null, previousPhoto: null };
+}
+
+export function listDraftPhotos(draft: Draft | null): UnsavedPhoto[] {
+  return [draft?.photo, draft?.previousPhoto].filter((photo) => !!photo);
+}
+
+export function replaceDraftPhoto(draft: Draft, photo: UnsavedPhoto): Draft {
+  const isMeasured = draft.photo?.analysis.status === 'measured';
+  return { ...draft, photo, previousPhoto: isMeasured ? draft.photo : draft.previousPhoto };
+}
+
+/** Ignores `changes` to a photo that `draft` no longer holds. */
+export function changeDraftPhoto(draft: Draft, id: string, changes: Partial<UnsavedPhoto>): Draft {
+  if (draft.previousPhoto?.id === id) {
+    return { ...draft, previousPhoto: { ...draft.previousPhoto, ...changes } };
+  }
+  if (draft.photo?.id !== id) return draft;
+  const photo = { ...draft.photo, ...changes };
+  const isMeasured = photo.analysis.status === 'measured';
+  return { ...draft, photo, previousPhoto: isMeasured ? null : draft.previousPhoto };
+}
+
+/** True if discarding `draft` would lose a note or a corrected angle. */
+export function hasUserEdits(draft: Draft): boolean {
+  return (
+    draft.note.trim() !== '' ||
+    listDraftPhotos(draft).some(
+      ({ analysis }) => analysis.status === 'measured' && isAdjusted(analysis),
+    )
+  );
+}

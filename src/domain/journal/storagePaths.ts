@@ -3,6 +3,7 @@ import type { Entry } from './entry';
 /** Directories under the documents directory. */
 export const PHOTO_DIRECTORY = 'photos';
 export const THUMBNAIL_DIRECTORY = 'thumbnails';
+/** Holds partial files. Cleanup empties it. */
 export const DRAFT_DIRECTORY = 'draft';
 export const RECOVERY_DIRECTORY = 'recovery';
 
@@ -22,6 +23,7 @@ export function getEntryPaths(id: string): ImagePaths {
   };
 }
 
+/** Where version 1.0.0 kept a draft's files. A launch moves them to `getEntryPaths`. */
 export function getDraftPaths(id: string): ImagePaths {
   return {
     photoPath: `${DRAFT_DIRECTORY}/${id}.jpg`,

@@ -17,6 +17,13 @@ const PNG_END = encodeAscii('IEND');
 const WEBP_SIGNATURE = encodeAscii('WEBP');
 const SAMSUNG_TRAILER_END = encodeAscii('SEFT');
 
+export function toByteSource(bytes: Uint8Array): ByteSource {
+  return {
+    byteCount: bytes.length,
+    readRange: (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}
+
 function encodeAscii(text: string): number[] {
   return [...text].map((character) => character.charCodeAt(0));
 }

@@ -1,0 +1,48 @@
+import { type Draft, draftSchema, listDraftPhotos } from '@/domain/journal/draft';
+
+import type { AppContext } from '../context';
+import { deletePickerCopy, deleteUnsavedPhoto } from '../photo/unsavedPhotos';
+import { readStoredValue, writeStoredValue } from '../storedValues';
+
+const DRAFT_STORAGE_KEY = 'draft';
+
+export function readPersistedDraft(context: AppContext): Promise<Draft | null> {
+  return readStoredValue(context, DRAFT_STORAGE_KEY, draftSchema);
+}
+
+async function deleteUnneededFiles(
+  context: AppContext,
+  oldDraft: Draft | null,
+  newDraft: Draft | null,
+): Promise<void> {
+  for (const oldPhoto of listDraftPhotos(oldDraft)) {
+    const newPhoto = listDraftPhotos(newDraft).find(({ id }) => id === oldPhoto.id);
+    if (!newPhoto) await deleteUnsavedPhoto(context, oldPhoto);
+    else if (newPhoto.storedSize && !oldPhoto.storedSize) await deletePickerCopy(context, newPhoto);
+  }
+}
+
+/**
+ * The only way to change the draft. Sets it at once, persists it, and then deletes the files that
+ * it no longer needs. That waits for `journalMutex`, so do not await it in `runJournalWrite`. Never
+ * rejects.
+ */
+export async function writeDraft(context: AppContext, newDraft: Draft | null): Promise<void> {
+  const { draft: oldDraft, analysisController, setDraft } = context.stores.draft.getState();
+  if (newDraft?.photo?.id !== oldDraft?.photo?.id) analysisController?.abort();
+  setDraft(newDraft);
+
+  const isPersisted = await writeStoredValue(context, DRAFT_STORAGE_KEY, newDraft);
+  // Without the write, a relaunch restores `oldDraft`, which needs its files. A discarded draft
+  // loses them in any case, which is how a relaunch then knows that it was discarded.
+  if (isPersisted || newDraft === null) await deleteUnneededFiles(context, oldDraft, newDraft);
+}
+
+/** Does nothing without a draft. */
+export async function updateDraft(
+  context: AppContext,
+  update: (draft: Draft) => Draft,
+): Promise<void> {
+  const { draft } = context.stores.draft.getState();
+  if (draft) await writeDraft(context, update(draft));
+}

@@ -1,0 +1,60 @@
+import { listDraftPhotos } from '@/domain/journal/draft';
+import {
+  getDraftPaths,
+  getEntryPaths,
+  getFileName,
+  listImagePaths,
+  PICKER_DIRECTORY,
+} from '@/domain/journal/storagePaths';
+import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
+import { selectEntry } from '@/stores/entries.store';
+
+import type { AppContext } from '../context';
+import { logRejection } from '../errorLog';
+import { deleteImageFiles } from '../photoFiles';
+
+/** The photos that have files, or need the picker's copy, although no entry refers to them. */
+export function listUnsavedPhotos({ stores }: AppContext): UnsavedPhoto[] {
+  return listDraftPhotos(stores.draft.getState().draft);
+}
+
+/** The paths that cleanup must spare. A launch that cannot move a legacy draft leaves it in place. */
+export function listUnsavedPaths(context: AppContext): string[] {
+  return listUnsavedPhotos(context)
+    .flatMap(({ id }) => [getEntryPaths(id), getDraftPaths(id)])
+    .flatMap(listImagePaths);
+}
+
+async function deleteUnneededCopies(context: AppContext): Promise<void> {
+  const { cache, picker } = context.services;
+  const neededNames = listUnsavedPhotos(context)
+    .filter(({ storedSize }) => storedSize === null)
+    .map(({ source }) => getFileName(source.uri));
+  if (neededNames.length === 0) return picker.clearCache();
+  for (const path of await cache.listFiles(PICKER_DIRECTORY)) {
+    if (!neededNames.includes(getFileName(path))) await cache.deleteFile(path);
+  }
+}
+
+/** Deletes the picker's copies, except of unsaved photos that are not stored yet. Never rejects. */
+export async function clearPickerCache(context: AppContext): Promise<void> {
+  await logRejection(context, 'clearPickerCache', deleteUnneededCopies(context));
+}
+
+/** Never rejects: the next launch empties the picker's cache. */
+export async function deletePickerCopy(context: AppContext, photo: UnsavedPhoto): Promise<void> {
+  const deleting = context.services.picker.deleteCachedCopy(photo.source.uri);
+  await logRejection(context, 'deletePickerCopy', deleting);
+}
+
+/**
+ * Deletes the picker's copy of `photo`, and its files unless it has become an entry. It waits for
+ * `journalMutex`, so do not await it in `runJournalWrite`. Never rejects.
+ */
+export function deleteUnsavedPhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
+  return context.journalMutex.runExclusive(async () => {
+    await deletePickerCopy(context, photo);
+    if (selectEntry(context.stores.entries.getState(), photo.id)) return;
+    await deleteImageFiles(context, getEntryPaths(photo.id));
+  });
+}

@@ -1,0 +1,83 @@
+import * as v from 'valibot';
+
+import { getDirection } from '../tilt/tilt';
+import type { Entry } from './entry';
+import { getEntryPaths } from './storagePaths';
+
+const sizeSchema = v.object({ width: v.number(), height: v.number() });
+
+// A field with a default is absent from a draft that version 1.0.0 persisted.
+const pickedPhotoSchema = v.object({
+  /** The picker's cached copy, which still holds the original EXIF data. */
+  uri: v.string(),
+  ...sizeSchema.entries,
+  /** The local day on which the photo was taken, YYYY-MM-DD. */
+  takenDate: v.nullable(v.string()),
+  /** The local time on that day, HH:MM:SS. */
+  takenTime: v.nullish(v.string(), null),
+});
+
+const measurementSchema = v.object({
+  status: v.literal('measured'),
+  angleDeg: v.number(),
+  detectedAngleDeg: v.number(),
+  confidence: v.number(),
+  horizonY: v.nullish(v.number(), null),
+  horizonVisibleX: v.nullish(v.number(), null),
+});
+
+const analysisFailureSchema = v.picklist(['none', 'timeout', 'error', 'unreadable', 'storageFull']);
+
+const analysisSchema = v.union([
+  measurementSchema,
+  v.object({ status: v.literal('measuring') }),
+  v.object({ status: analysisFailureSchema }),
+]);
+
+export const unsavedPhotoSchema = v.object({
+  /** Becomes the entry's id, and names the photo's files. */
+  id: v.string(),
+  source: pickedPhotoSchema,
+  /** Set once the photo and its thumbnail are whole at their paths. `source.uri` is then deleted. */
+  storedSize: v.nullable(sizeSchema),
+  fingerprint: v.nullish(v.string(), null),
+  analysis: analysisSchema,
+});
+
+export type PickedPhoto = v.InferOutput<typeof pickedPhotoSchema>;
+export type Measurement = v.InferOutput<typeof measurementSchema>;
+export type AnalysisFailure = v.InferOutput<typeof analysisFailureSchema>;
+export type Analysis = v.InferOutput<typeof analysisSchema>;
+/** A picked photo that is not an entry yet. */
+export type UnsavedPhoto = v.InferOutput<typeof unsavedPhotoSchema>;
+
+export function createUnsavedPhoto(id: string, source: PickedPhoto): UnsavedPhoto {
+  return { id, source, storedSize: null, fingerprint: null, analysis: { status: 'measuring' } };
+}
+
+/** `photo` must be measured and stored. */
+export function buildEntry(
+  { id, storedSize, fingerprint, analysis }: UnsavedPhoto,
+  { entryDate, note, createdAt }: Pick<Entry, 'entryDate' | 'note' | 'createdAt'>,
+): Entry {
+  if (analysis.status !== 'measured') throw new Error(`Photo ${id} has status ${analysis.status}`);
+  if (!storedSize) throw new Error(`Photo ${id} has no storedSize`);
+  return {
+    id,
+    entryDate,
+    createdAt,
+    updatedAt: createdAt,
+    ...getEntryPaths(id),
+    photoWidth: storedSize.width,
+    photoHeight: storedSize.height,
+    angleDeg: analysis.angleDeg,
+    detectedAngleDeg: analysis.detectedAngleDeg,
+    direction: getDirection(analysis.angleDeg),
+    confidence: analysis.confidence,
+    note: note.trim(),
+    isFavorite: false,
+    horizonY: analysis.horizonY,
+    horizonVisibleX: analysis.horizonVisibleX,
+    fingerprint,
+  };
+}
