@@ -6,13 +6,13 @@ import type { Bitmap, ImageService } from '@/services/images.service';
 
 import type { PhoneConditions } from '../browser/phoneConditions';
 
-async function loadBitmap(uri: string): Promise<ImageBitmap> {
-  try {
-    const response = await fetch(uri);
-    return await createImageBitmap(await response.blob());
-  } catch (cause) {
-    throw new UnreadableImageError('createImageBitmap failed', { cause });
-  }
+function throwUnreadable(cause: unknown): never {
+  throw new UnreadableImageError('The file is missing, or the browser cannot decode it', { cause });
+}
+
+async function fetchBlob(uri: string): Promise<Blob> {
+  const response = await fetch(uri).catch(throwUnreadable);
+  return response.blob();
 }
 
 /** One bilinear pass, as on Android. */
@@ -40,7 +40,7 @@ export function createBrowserImages(conditions: PhoneConditions): ImageService {
     const { decoder } = conditions.getState();
     if (decoder === 'hanging') return new Promise(() => undefined);
 
-    const bitmap = await loadBitmap(uri);
+    const bitmap = await createImageBitmap(await fetchBlob(uri)).catch(throwUnreadable);
     const size = getBoundedSize(bitmap, maxSidePx);
     const boundingSteps = getResizeSteps(bitmap, size);
     return {
@@ -55,8 +55,8 @@ export function createBrowserImages(conditions: PhoneConditions): ImageService {
 
   return {
     async inspectFile(uri, inspect) {
-      const response = await fetch(uri);
-      return inspect(toByteSource(new Uint8Array(await response.arrayBuffer())));
+      const blob = await fetchBlob(uri);
+      return inspect(toByteSource(new Uint8Array(await blob.arrayBuffer())));
     },
     decodeImage,
     decodeFirstFrame: (uri) => decodeImage(uri, Infinity),

@@ -16,7 +16,7 @@ export interface Bitmap extends Size {
 }
 
 export interface ImageService {
-  /** Calls `inspect` with random access to the bytes of the file at `uri`. */
+  /** Gives `inspect` the file's bytes. Rejects with `UnreadableImageError` if it does not exist. */
   inspectFile<Result>(uri: string, inspect: (source: ByteSource) => Result): Promise<Result>;
   /**
    * Decodes `uri` with neither side above `maxSidePx`. Rejects with `UnreadableImageError` if the
@@ -71,7 +71,9 @@ async function renderBitmap(source: ImageSource): Promise<Bitmap> {
 export function createImageService(): ImageService {
   return {
     async inspectFile(uri, inspect) {
-      const handle = new File(uri).open(FileMode.ReadOnly);
+      const file = new File(uri);
+      if (!file.exists) throw new UnreadableImageError('The image file does not exist');
+      const handle = file.open(FileMode.ReadOnly);
       try {
         return inspect({
           byteCount: handle.size ?? 0,

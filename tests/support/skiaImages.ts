@@ -5,6 +5,10 @@ import { toByteSource } from '@/domain/photo/imageTruncation';
 import { getBoundedSize } from '@/domain/photo/photoSize';
 import { decodeJpeg, renderJpeg } from '@/rendering/skiaImage';
 
+function throwUnreadable(cause) {
+  throw new UnreadableImageError('The file is missing, or Skia cannot decode it', { cause });
+}
+
 /** Mipmaps are the same successive halvings as the resize steps before `size`. */
 function encodeJpeg(image, size, quality) {
   return renderJpeg(size, quality, (canvas) => {
@@ -16,9 +20,7 @@ function encodeJpeg(image, size, quality) {
 /** An `ImageService` that decodes and resizes with Skia. `readUri` resolves with a file's bytes. */
 export function createSkiaImages(readUri) {
   async function decodeImage(uri, maxSidePx) {
-    const image = await readUri(uri)
-      .then(decodeJpeg)
-      .catch((cause) => Promise.reject(new UnreadableImageError('Skia failed', { cause })));
+    const image = await readUri(uri).then(decodeJpeg).catch(throwUnreadable);
     const size = getBoundedSize({ width: image.width(), height: image.height() }, maxSidePx);
     return {
       ...size,
@@ -29,7 +31,7 @@ export function createSkiaImages(readUri) {
   }
 
   return {
-    inspectFile: async (uri, inspect) => inspect(toByteSource(await readUri(uri))),
+    inspectFile: async (uri, inspect) => inspect(toByteSource(await readUri(uri).catch(throwUnreadable))),
     decodeImage,
     decodeFirstFrame: (uri) => decodeImage(uri, Infinity),
     clearDecoderCache: jest.fn(async () => undefined),

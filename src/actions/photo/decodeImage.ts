@@ -22,10 +22,6 @@ export interface DecodedImage extends Size {
   encodeJpeg(size: Size, quality: number): Promise<Uint8Array>;
 }
 
-function throwUnreadable(cause: unknown): never {
-  throw new UnreadableImageError('Cannot read the image file', { cause });
-}
-
 async function decodeBitmap(
   context: ServicesContext,
   uri: string,
@@ -33,7 +29,7 @@ async function decodeBitmap(
 ): Promise<Bitmap> {
   const { images } = context.services;
   // Phone decoders fill missing rows with one colour, whose edge would measure as a level horizon.
-  if (await images.inspectFile(uri, isTruncatedImage).catch(throwUnreadable)) {
+  if (await images.inspectFile(uri, isTruncatedImage)) {
     throw new UnreadableImageError('The image file is truncated');
   }
   try {
@@ -43,7 +39,9 @@ async function decodeBitmap(
     // Android gives no bitmap for an animated image. expo-image's `isAnimated` cannot predict
     // that: it misses AVIF on Android, and decodes every frame on iOS.
     logError(context, 'decodeImage', error);
-    return images.decodeFirstFrame(uri).catch(throwUnreadable);
+    return images.decodeFirstFrame(uri).catch((cause: unknown) => {
+      throw new UnreadableImageError('decodeFirstFrame failed', { cause });
+    });
   }
 }
 
