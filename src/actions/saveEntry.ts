@@ -1,4 +1,5 @@
 import { isFutureDate } from '@/domain/calendar/entryDate';
+import { getDraftPaths } from '@/domain/journal/storagePaths';
 import { buildEntry } from '@/domain/journal/unsavedPhoto';
 
 import type { AppContext } from './context';
@@ -6,7 +7,6 @@ import { discardDraft, editDraftPhoto } from './draft/editDraft';
 import { runJournalWrite } from './journalWrite';
 import { writePhotoFiles } from './photo/preparePhoto';
 import { moveImageFiles } from './photoFiles';
-import { getDraftPaths } from '@/domain/journal/storagePaths';
 import { canAddEntry } from './quota';
 
 /** `noDraft` is what the second of two concurrent saves gets. */

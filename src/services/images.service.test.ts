@@ -61,7 +61,11 @@ async function writeOutput(bytes) {
 }
 
 function runWithSource(task) {
-  return runWithDecodedImage({ services: { images, logger: { logError: jest.fn() } } }, SOURCE, task);
+  return runWithDecodedImage(
+    { services: { images, logger: { logError: jest.fn() } } },
+    SOURCE,
+    task,
+  );
 }
 
 function expectAllReleasedOnce() {

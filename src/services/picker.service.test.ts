@@ -21,7 +21,11 @@ describe('pickPhoto', () => {
     const exif = { DateTimeOriginal: '2026:03:05 23:30:00', GPSLatitude: -36.85 };
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...ASSET, exif }] });
 
-    expect(await picker.pickPhoto()).toEqual({ ...ASSET, takenDate: '2026-03-05', takenTime: '23:30:00' });
+    expect(await picker.pickPhoto()).toEqual({
+      ...ASSET,
+      takenDate: '2026-03-05',
+      takenTime: '23:30:00',
+    });
   });
 
   test('resolves with null when the user cancels', async () => {
@@ -50,7 +54,11 @@ describe('with three photos tapped in the system picker', () => {
 });
 
 test.each([
-  ['a photo', { assets: [{ ...ASSET, exif: null }] }, [{ ...ASSET, takenDate: null, takenTime: null }]],
+  [
+    'a photo',
+    { assets: [{ ...ASSET, exif: null }] },
+    [{ ...ASSET, takenDate: null, takenTime: null }],
+  ],
   ['no result', null, []],
   ['an error result', { code: 'ERR_FAILED_TO_READ_FILE', message: 'Failed' }, []],
 ])('getPendingPhotos converts %s', async (_description, result, expectedPhotos) => {

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
 import { getFileName, PICKER_DIRECTORY } from '@/domain/journal/storagePaths';
+import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
 import { parseExifTimestamp } from '@/domain/photo/exifDate';
 
 import { deleteIfExists } from './files.service';

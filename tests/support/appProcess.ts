@@ -1,6 +1,6 @@
 import { createAppContext } from '@/actions/context';
-import { listUnsavedPhotos } from '@/actions/photo/unsavedPhotos';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
+import { listUnsavedPhotos } from '@/actions/photo/unsavedPhotos';
 import { getEntryPaths, listImagePaths, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
@@ -79,7 +79,9 @@ export async function expectConsistentJournal({ context, services }) {
   expect(paths.filter((path) => !isWholeJpeg(files.contents.get(path)))).toEqual([]);
 
   // The picker's copy is the only source of a photo that is not stored yet.
-  const sourceUris = unsavedPhotos.filter(({ storedSize }) => !storedSize).map(({ source }) => source.uri);
+  const sourceUris = unsavedPhotos
+    .filter(({ storedSize }) => !storedSize)
+    .map(({ source }) => source.uri);
   const cachedUris = [...cache.contents.keys()].map(cache.getUri);
   expect(cachedUris.filter((uri) => !sourceUris.includes(uri))).toEqual([]);
   return entries;

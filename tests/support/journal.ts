@@ -9,7 +9,13 @@ const STORED_PHOTO_FIELDS = { photoWidth: 64, photoHeight: 48 };
 /** Returns a photo for `picker.selections`: by default a sea tilted 2.3° clockwise. */
 export function createPhoto({ takenDate = null, takenTime = null, ...sceneOptions } = {}) {
   const scene = { kind: 'sea', angleDeg: -2.3, width: 480, height: 360, seed: 1, ...sceneOptions };
-  return { bytes: getSceneJpeg(scene), width: scene.width, height: scene.height, takenDate, takenTime };
+  return {
+    bytes: getSceneJpeg(scene),
+    width: scene.width,
+    height: scene.height,
+    takenDate,
+    takenTime,
+  };
 }
 
 /** Stores one entry, with its files, for each set of fields, before the app launches. */

@@ -31,7 +31,8 @@ export function createSkiaImages(readUri) {
   }
 
   return {
-    inspectFile: async (uri, inspect) => inspect(toByteSource(await readUri(uri).catch(throwUnreadable))),
+    inspectFile: async (uri, inspect) =>
+      inspect(toByteSource(await readUri(uri).catch(throwUnreadable))),
     decodeImage,
     decodeFirstFrame: (uri) => decodeImage(uri, Infinity),
     clearDecoderCache: jest.fn(async () => undefined),

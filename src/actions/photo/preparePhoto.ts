@@ -16,7 +16,11 @@ export interface PrepareOptions {
   onChange: (changes: Partial<UnsavedPhoto>) => void;
 }
 
-async function writeImageFiles(context: AppContext, id: string, image: DecodedImage): Promise<Size> {
+async function writeImageFiles(
+  context: AppContext,
+  id: string,
+  image: DecodedImage,
+): Promise<Size> {
   const { files } = context.services;
   const paths = getEntryPaths(id);
   try {

@@ -27,7 +27,10 @@ export function DraftForm({ draft, measurement }: DraftFormProps): ReactElement 
     <>
       <TiltRuler
         measurement={measurement}
-        onChange={(angleDeg) => draft.photo && editDraftPhoto(context, draft.photo.id, { analysis: { ...measurement, angleDeg } })}
+        onChange={(angleDeg) =>
+          draft.photo &&
+          editDraftPhoto(context, draft.photo.id, { analysis: { ...measurement, angleDeg } })
+        }
       />
       <DateField
         entryDate={draft.entryDate}

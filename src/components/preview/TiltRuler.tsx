@@ -7,9 +7,9 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
-import type { Measurement } from '@/domain/journal/unsavedPhoto';
 import { isAdjusted } from '@/domain/journal/entry';
 import { formatAdjustment } from '@/domain/journal/entryLabel';
+import type { Measurement } from '@/domain/journal/unsavedPhoto';
 import { formatTiltLabel } from '@/domain/tilt/tilt';
 import {
   CORRECTION_STEP_DEG,

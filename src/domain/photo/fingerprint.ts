@@ -64,7 +64,11 @@ export function computeFingerprint(image: PixelImage): string {
 }
 
 /** Counts the bits that differ, and stops once the count exceeds `maxDistance`. */
-export function getFingerprintDistance(left: string, right: string, maxDistance = Infinity): number {
+export function getFingerprintDistance(
+  left: string,
+  right: string,
+  maxDistance = Infinity,
+): number {
   let distance = 0;
   for (let index = 0; index < FINGERPRINT_LENGTH && distance <= maxDistance; index++) {
     const difference = parseInt(left.charAt(index), 16) ^ parseInt(right.charAt(index), 16);
