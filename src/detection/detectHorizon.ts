@@ -2,7 +2,7 @@ import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { MIN_MEASUREMENT_CONFIDENCE } from './confidence';
 import { createCues } from './cues';
-import { locateHorizon } from './horizonPosition';
+import { findHorizonPosition } from './horizonPosition';
 import { toRadians } from './math';
 import { measureImage } from './measureImage';
 import { selectCue, selectHintedLine } from './selectCue';
@@ -66,7 +66,7 @@ export async function detectHorizon(
       angleRad: toRadians(angleDeg),
       confidence,
       isEstimate: confidence < MIN_MEASUREMENT_CONFIDENCE,
-      ...locateHorizon(measurements, angleDeg),
+      ...findHorizonPosition(measurements, angleDeg),
       message: null,
     };
   } catch (error) {

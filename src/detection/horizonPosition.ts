@@ -5,7 +5,7 @@ import type { DetectedHorizon } from './types';
 /** A line this close to the result is the horizon. */
 const MAX_LINE_DIFFERENCE_DEG = 0.5;
 
-export function locateHorizon(
+export function findHorizonPosition(
   { line, skyline, grid, heightPx }: Measurements,
   angleDeg: number,
 ): Pick<DetectedHorizon, 'horizonY' | 'horizonVisibleX'> {

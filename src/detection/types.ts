@@ -11,7 +11,14 @@ export interface ImagePoint {
   y: number;
 }
 
-export interface DetectedHorizon {
+export interface HorizonPosition {
+  /** The horizon's height at the centre column, as a share of the image's height from the top. */
+  horizonY: number;
+  /** Where the horizon is least obstructed, as a share of the image's width from the left. */
+  horizonVisibleX: number;
+}
+
+export interface DetectedHorizon extends HorizonPosition {
   status: 'ok';
   /** Positive when the horizon's right end is higher. */
   angleRad: number;
@@ -19,10 +26,6 @@ export interface DetectedHorizon {
   confidence: number;
   /** True when `confidence` is below `MIN_MEASUREMENT_CONFIDENCE`. */
   isEstimate: boolean;
-  /** The horizon's height at the centre column, as a share of the image's height from the top. */
-  horizonY: number;
-  /** Where the horizon is least obstructed, as a share of the image's width from the left. */
-  horizonVisibleX: number;
   message: null;
 }
 
