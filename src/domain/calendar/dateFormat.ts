@@ -1,5 +1,10 @@
 import { getEntryYear, shiftEntryDate } from './entryDate';
 
+const [deviceLocale] = new Intl.DateTimeFormat().resolvedOptions().locale.split('-u-');
+
+/** The device's language and region with the Gregorian calendar, in which the journal counts days. */
+export const DATE_LOCALE = `${deviceLocale}-u-ca-gregory`;
+
 /**
  * Returns a formatter of YYYY-MM-DD or YYYY-MM strings in the device's locale.
  * An `Intl.DateTimeFormat` keeps the time zone that it was created in, so parsing and formatting
@@ -23,7 +28,15 @@ export const formatFullDate = createDateFormatter({
 });
 export const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'long' });
 export const formatMonthAndYear = createDateFormatter({ month: 'long', year: 'numeric' });
+export const formatLongMonth = createDateFormatter({ month: 'long' });
+export const formatShortMonthAndYear = createDateFormatter({ month: 'short', year: 'numeric' });
+export const formatWeekdayAndDate = createDateFormatter({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'long',
+});
 export const formatShortMonth = createDateFormatter({ month: 'short' });
+export const formatWeekday = createDateFormatter({ weekday: 'long' });
 export const formatWeekdayInitial = createDateFormatter({ weekday: 'narrow' });
 
 /** Omits the year when it is the year of `today`. */
