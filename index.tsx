@@ -1,12 +1,16 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
-import { createBillingService } from '@/services/billing.service';
+import { createBillingService } from '@/services/billing/createBillingService';
 import { createNativeServices } from '@/services/createNativeServices';
 import { captureUncaughtErrors } from '@/services/logger/captureUncaughtErrors';
+import type { Services } from '@/services/services';
 import { registerWidgetTask } from '@/widget/registerWidgetTask';
 
-const services = createNativeServices(createBillingService());
+const billing = createBillingService((operation, error) =>
+  services.logger.logError(operation, error),
+);
+const services: Services = createNativeServices(billing);
 
 captureUncaughtErrors(services.logger);
 registerRootComponent(() => <App services={services} />);

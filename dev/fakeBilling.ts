@@ -9,7 +9,7 @@ import {
 } from '@/domain/billing/product';
 import { addPeriod, type Period } from '@/domain/calendar/period';
 import type { BillingService, PurchaseResult } from '@/services/billing.service';
-import { RestoreCancelledError } from '@/services/billing/errors';
+import { OfflineError, RestoreCancelledError } from '@/services/billing/errors';
 
 /** `offline` and `slow` affect every request. The last three set the result of a purchase. */
 export const FAKE_BILLING_STATES = [
@@ -23,19 +23,19 @@ export const FAKE_BILLING_STATES = [
 
 export type FakeBillingState = (typeof FAKE_BILLING_STATES)[number];
 
-/** Longer than the app's 10 s store timeout. */
+/** Longer than the app's 10 s billing timeout. */
 export const SLOW_RESPONSE_DELAY_MS = 15_000;
 
 const PRICES: Record<Plan, number> = { monthly: 1.99, annual: 12.99, lifetime: 29.99 };
 const FREE_TRIAL: Period = { unit: 'day', count: 7 };
 
-/** JSON-serializable, so that the preview can persist it. */
+/** JSON-serializable, so that the browser build can persist it. */
 export interface FakeBillingData {
   state: FakeBillingState;
   purchasedProductIds: string[];
   pendingProductId: string | null;
   trialEndsAt: number | null;
-  /** As in the real stores, only a user who has never subscribed is offered the trial. */
+  /** As on the App Store and Play, only a user who has never subscribed is offered the trial. */
   hasSubscribed: boolean;
 }
 
@@ -51,6 +51,7 @@ export interface FakeBilling extends BillingService {
   setPurchased(plan: Plan | null): void;
   expireSubscription(): void;
   approvePending(): void;
+  declinePending(): void;
 }
 
 /** Returns the highest plan that the account owns. */
@@ -90,13 +91,13 @@ function addPurchase(data: FakeBillingData, productId: string): Partial<FakeBill
 /** A subscription renews until `expireSubscription`, so its expiry is always in the future. */
 function getPurchase({ trialEndsAt }: FakeBillingData, productId: string): Purchase {
   if (isLifetime(productId)) {
-    return { productId, isTrial: false, expiresAt: null, willRenew: false };
+    return { productId, isTrial: false, expiresAt: null, hasExactExpiry: true, willRenew: false };
   }
   const now = Date.now();
   const isTrial = trialEndsAt !== null && now < trialEndsAt;
   const unit = productId === PRODUCT_IDS.annual ? 'year' : 'month';
   const expiresAt = isTrial ? trialEndsAt : addPeriod(now, { unit, count: 1 });
-  return { productId, isTrial, expiresAt, willRenew: true };
+  return { productId, isTrial, expiresAt, hasExactExpiry: true, willRenew: true };
 }
 
 function listPurchases(data: FakeBillingData): Purchase[] {
@@ -128,7 +129,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
   /** Resolves with the data at the time of the request, so a slow response can be stale. */
   async function sendRequest(): Promise<FakeBillingData> {
     const data = store.getState();
-    if (data.state === 'offline') throw new Error('Fake billing state is "offline"');
+    if (data.state === 'offline') throw new OfflineError();
     if (data.state === 'slow') {
       await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
     }
@@ -174,6 +175,10 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
     purchase,
     restore,
     getActiveEntitlements: async () => listPurchases(await sendRequest()),
+    hasPurchaseEnded: async (productId) =>
+      !(await sendRequest()).purchasedProductIds.includes(productId),
+    isPurchasePending: async ({ productId }) =>
+      (await sendRequest()).pendingProductId === productId,
     openManageSubscriptions: async () => void (await sendRequest()),
     addChangeListener,
     store,
@@ -181,5 +186,6 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
     setPurchased: (plan) => applyExternalChange(createAccount(plan)),
     expireSubscription,
     approvePending,
+    declinePending: () => applyExternalChange({ pendingProductId: null }),
   };
 }

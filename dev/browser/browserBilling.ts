@@ -4,7 +4,7 @@ import { createFakeBilling, FAKE_BILLING_STATES, type FakeBilling } from '../fak
 
 const STORAGE_KEY = 'preview.billing';
 
-/** Purchases survive a reload, like a store account. The store's state comes from the URL alone. */
+/** Purchases survive a reload, like a real account's. The billing state comes from the URL alone. */
 export function createBrowserBilling(parameters: URLSearchParams): FakeBilling {
   const billing = createFakeBilling();
   billing.store.setState(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'));

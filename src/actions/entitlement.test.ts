@@ -1,13 +1,9 @@
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 
 import { type BillingScenario, createBillingServices } from '../../tests/support/scenarios';
+import { BILLING_TIMEOUT_MS } from './billing/queryBilling';
 import { createAppContext } from './context';
-import {
-  BILLING_TIMEOUT_MS,
-  ENTITLEMENT_STORAGE_KEY,
-  loadEntitlement,
-  reconcileEntitlement,
-} from './entitlement';
+import { ENTITLEMENT_STORAGE_KEY, loadEntitlement, reconcileEntitlement } from './entitlement';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -39,7 +35,17 @@ describe('cache', () => {
     },
   );
 
-  test('the store repairs a corrupt value', async () => {
+  test('a value without hasExactExpiry and isUnconfirmed keeps its tier', async () => {
+    const context = await loadContext({});
+    const json =
+      '{"tier":"annual","active":true,"expiresAt":5,"productId":"app.evenline.journal.annual","lastVerifiedAt":1,"willRenew":true}';
+    await context.services.storage.setItem(ENTITLEMENT_STORAGE_KEY, json);
+    await loadEntitlement(context);
+
+    expect(getEntitlement(context).tier).toBe('annual');
+  });
+
+  test('reconciliation repairs a corrupt value', async () => {
     const context = await loadContext({ purchased: 'annual' });
     const { storage } = context.services;
     await storage.setItem(ENTITLEMENT_STORAGE_KEY, '{');
@@ -61,7 +67,7 @@ describe('offline', () => {
     expect(getEntitlement(context).tier).toBe(expectedTier);
   });
 
-  test('a store that times out counts as offline', async () => {
+  test('a query that times out counts as offline', async () => {
     const cached = createExpiredCache(4 * DAY_MS);
     const context = await loadContext({ purchased: 'monthly', state: 'slow', cached });
     void reconcileEntitlement(context);
@@ -70,7 +76,7 @@ describe('offline', () => {
     expect(getEntitlement(context).tier).toBe('free');
   });
 
-  test("an empty answer from the store's own cache is not a downgrade", async () => {
+  test("an empty answer from the system's cache is not a downgrade", async () => {
     const cached = { plan: 'lifetime', expiresAt: null } as const;
     const context = await loadContext({ state: 'offline', cached });
     jest.spyOn(context.services.billing, 'getActiveEntitlements').mockResolvedValue([]);
@@ -78,6 +84,26 @@ describe('offline', () => {
 
     expect(getEntitlement(context).tier).toBe('lifetime');
   });
+});
+
+test('offline, an empty answer does not confirm that an unconfirmed plan has ended', async () => {
+  const context = await loadContext({ state: 'offline', cached: createExpiredCache(4 * DAY_MS) });
+  jest.spyOn(context.services.billing, 'getActiveEntitlements').mockResolvedValue([]);
+  await reconcileEntitlement(context);
+  await reconcileEntitlement(context);
+
+  expect(getEntitlement(context)).toMatchObject({ tier: 'free', isUnconfirmed: true });
+});
+
+test.each([
+  ['lifetime', null],
+  ['annual', Date.now() + 100 * DAY_MS],
+])('online, an empty answer does not remove a valid %s plan', async (plan, expiresAt) => {
+  const context = await loadContext({ purchased: plan, cached: { plan, expiresAt } });
+  jest.spyOn(context.services.billing, 'getActiveEntitlements').mockResolvedValue([]);
+  await reconcileEntitlement(context);
+
+  expect(getEntitlement(context).tier).toBe(plan);
 });
 
 test('online, an expired subscription gets no grace period', async () => {

@@ -1,14 +1,18 @@
 import {
   deriveEntitlement,
   type Entitlement,
-  getHigherEntitlement,
+  mergeEntitlements,
 } from '@/domain/billing/entitlement';
+import type { Product } from '@/domain/billing/product';
 import type { PurchaseResult } from '@/services/billing.service';
 import { RestoreCancelledError } from '@/services/billing/errors';
 import type { BillingOperation } from '@/stores/entitlement.store';
 
+import { persistPendingPurchase, reconcilePendingPurchase } from './billing/pendingPurchase';
+import { queryBilling } from './billing/queryBilling';
 import type { AppContext } from './context';
-import { reconcileEntitlement, saveEntitlement } from './entitlement';
+import { persistEntitlement, reconcileEntitlement } from './entitlement';
+import { logError } from './errorLog';
 
 export type PurchaseOutcome = PurchaseResult['status'] | 'busy';
 export type RestoreOutcome = 'restored' | 'empty' | 'cancelled' | 'unavailable' | 'busy';
@@ -30,9 +34,23 @@ async function runExclusiveOperation<Outcome>(
 }
 
 /** Never lowers the tier. Only `reconcileEntitlement` does. */
-function grantEntitlement(context: AppContext, granted: Entitlement): Promise<void> {
+async function grantEntitlement(context: AppContext, granted: Entitlement): Promise<void> {
   const { entitlement } = context.stores.entitlement.getState();
-  return saveEntitlement(context, getHigherEntitlement(granted, entitlement));
+  await persistEntitlement(context, mergeEntitlements(granted, entitlement));
+  await reconcilePendingPurchase(context);
+}
+
+/**
+ * Resolves with null if billing is unreachable. It also reconciles the entitlement, so that the
+ * Paywall never offers a plan that the user owns.
+ */
+export async function fetchProducts(context: AppContext): Promise<Product[] | null> {
+  const query = Promise.all([
+    context.services.billing.getProducts(),
+    reconcileEntitlement(context),
+  ]);
+  const [products] = (await queryBilling(context, 'fetchProducts', query)) ?? [null];
+  return products;
 }
 
 /** Has no timeout, because the user can keep the payment sheet open for any length of time. */
@@ -41,9 +59,14 @@ export function purchaseProduct(context: AppContext, productId: string): Promise
     const result = await context.services.billing.purchase(productId);
     if (result.status === 'purchased') {
       await grantEntitlement(context, deriveEntitlement([result.purchase], Date.now()));
+    } else if (result.status === 'pending') {
+      await persistPendingPurchase(context, { productId, startedAt: Date.now() });
     }
     return result.status;
-  }).catch(() => 'failed');
+  }).catch((error) => {
+    logError(context, 'purchaseProduct', error);
+    return 'failed';
+  });
 }
 
 /** Has no timeout, because the App Store prompts for sign-in. */
@@ -56,7 +79,11 @@ export function restorePurchases(context: AppContext): Promise<RestoreOutcome> {
     }
     await grantEntitlement(context, restored);
     return 'restored';
-  }).catch((error) => (error instanceof RestoreCancelledError ? 'cancelled' : 'unavailable'));
+  }).catch((error) => {
+    if (error instanceof RestoreCancelledError) return 'cancelled';
+    logError(context, 'restorePurchases', error);
+    return 'unavailable';
+  });
 }
 
 export async function openManageSubscriptions(context: AppContext): Promise<void> {

@@ -3,7 +3,7 @@ import type { Offer } from '@/domain/billing/offer';
 
 import { showFailure, showInfo, showSuccess } from './flashMessages';
 
-export const STORE_UNAVAILABLE_TEXT = {
+export const BILLING_UNAVAILABLE_TEXT = {
   title: 'Store unavailable, try again',
   description: 'Check your connection. Your journal works without one.',
 };
@@ -43,7 +43,7 @@ export function showRestoreOutcome(outcome: RestoreOutcome): void {
       showInfo('Restore cancelled', "Your plan hasn't changed.");
       break;
     case 'unavailable':
-      showFailure(STORE_UNAVAILABLE_TEXT.title, STORE_UNAVAILABLE_TEXT.description);
+      showFailure(BILLING_UNAVAILABLE_TEXT.title, BILLING_UNAVAILABLE_TEXT.description);
       break;
     case 'busy':
       break;

@@ -9,8 +9,8 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { LegalLinks } from '@/components/paywall/LegalLinks';
 import { PaywallIntro } from '@/components/paywall/PaywallIntro';
 import { PurchasePanel } from '@/components/paywall/PurchasePanel';
+import { useGoBackOnUpgrade } from '@/components/paywall/useGoBackOnUpgrade';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useGoBackOnUpgrade } from '@/hooks/useGoBackOnUpgrade';
 import { usePurchases } from '@/hooks/usePurchases';
 import { useViewport } from '@/hooks/useViewport';
 

@@ -1,14 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Entitlement, FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
+import { findPlan, type PendingPurchase, type Plan } from '@/domain/billing/product';
 
 export type BillingOperation = 'purchase' | 'restore';
 
 export interface EntitlementState {
   entitlement: Entitlement;
-  /** The user-initiated store request in progress. The stores accept one at a time. */
+  pendingPurchase: PendingPurchase | null;
+  /** The user's request in progress. The App Store and Play accept one at a time. */
   activeOperation: BillingOperation | null;
   setEntitlement: (entitlement: Entitlement) => void;
+  setPendingPurchase: (pendingPurchase: PendingPurchase | null) => void;
   setActiveOperation: (activeOperation: BillingOperation | null) => void;
 }
 
@@ -17,10 +20,16 @@ export type EntitlementStore = StoreApi<EntitlementState>;
 export function createEntitlementStore(): EntitlementStore {
   return createStore<EntitlementState>()((set) => ({
     entitlement: FREE_ENTITLEMENT,
+    pendingPurchase: null,
     activeOperation: null,
     setEntitlement: (entitlement) => set({ entitlement }),
+    setPendingPurchase: (pendingPurchase) => set({ pendingPurchase }),
     setActiveOperation: (activeOperation) => set({ activeOperation }),
   }));
+}
+
+export function selectPendingPlan({ pendingPurchase }: EntitlementState): Plan | null {
+  return pendingPurchase && findPlan(pendingPurchase.productId);
 }
 
 export function selectIsPaid(state: EntitlementState): boolean {

@@ -3,6 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import {
   advanceTime,
+  openPaywall,
   openSettings,
   pressButton,
   relaunchApp,
@@ -40,7 +41,7 @@ describe('cache', () => {
     expect(screen.getByText('Free trial, active')).toBeVisible();
   });
 
-  test('a subscriber with an outdated cache sees no free state while the store answers', async () => {
+  test('a subscriber with an outdated cache sees no free state while billing answers', async () => {
     const cached = { plan: 'monthly', expiresAt: Date.now() - 20 * DAY_MS } as const;
     await openSettings({ purchased: 'monthly', state: 'slow', cached });
 
@@ -65,6 +66,13 @@ describe('offline', () => {
     await foregroundAppAt(expiresAt + 3 * DAY_MS);
 
     expect(screen.getByText('Free')).toBeVisible();
+  });
+
+  test('past the grace period the plan is unconfirmed, not ended', async () => {
+    const cached = { plan: 'monthly', expiresAt: Date.now() - 4 * DAY_MS } as const;
+    await openSettings({ purchased: 'monthly', state: 'offline', cached });
+
+    expect(screen.getByText(/^Your monthly plan could not be confirmed/)).toBeVisible();
   });
 
   test('a renewed subscription returns at the first foreground online', async () => {
@@ -98,6 +106,33 @@ describe('online', () => {
     await advanceTime(5000);
 
     expect(screen.getByText('Free trial, active')).toBeVisible();
+  });
+});
+
+describe('Lifetime bought over a subscription', () => {
+  const RENEWAL_NOTICE = /^Your subscription still renews/;
+  let services: TestServices;
+
+  beforeEach(async () => {
+    services = await openPaywall({ purchased: 'annual' });
+    await pressButton('Buy lifetime');
+  });
+
+  test.each(['online', 'offline'])(
+    'Settings warns of the renewal after an %s relaunch',
+    async (state) => {
+      services.billing.setState(state);
+      await relaunchApp(services, '/settings');
+
+      expect(screen.getByText(RENEWAL_NOTICE)).toBeVisible();
+    },
+  );
+
+  test('the warning ends with the subscription', async () => {
+    services.billing.expireSubscription();
+    await advanceTime();
+
+    expect(screen.queryByText(RENEWAL_NOTICE)).toBeNull();
   });
 });
 

@@ -6,6 +6,7 @@ import {
   openPaywall,
   pickPhoto,
   pressButton,
+  relaunchApp,
   renderApp,
   typeNote,
 } from '../support/app';
@@ -16,7 +17,7 @@ const HEADLINE = 'Keep every horizon';
 const UNAVAILABLE_TEXT = 'Store unavailable, try again';
 
 describe('products', () => {
-  test('the three plans show the prices from the store', async () => {
+  test('the three plans show the localized prices', async () => {
     await openPaywall();
 
     expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
@@ -55,7 +56,16 @@ describe('products', () => {
     expect(screen.getByText('You have it all')).toBeVisible();
   });
 
-  test('a slow store shows a spinner, then times out after 10 s', async () => {
+  test('Try again unlocks a plan that could not be confirmed offline', async () => {
+    const cached = { plan: 'monthly', expiresAt: 0 } as const;
+    const { billing } = await openPaywall({ purchased: 'monthly', state: 'offline', cached });
+    billing.setState('online');
+    await pressButton('Try again');
+
+    expect(screen.getByText('Monthly, active')).toBeVisible();
+  });
+
+  test('slow billing shows a spinner, then times out after 10 s', async () => {
     await openPaywall({ state: 'slow' });
     await advanceTime(9000);
     expect(screen.getByText('Loading plans…')).toBeVisible();
@@ -92,7 +102,7 @@ describe('purchase', () => {
     ['refusing', 'Purchase failed'],
     ['offline', 'Purchase failed'],
     ['pending', 'Purchase pending'],
-  ] as const)('store state %s shows "%s" and leaves the tier free', async (state, message) => {
+  ] as const)('billing state %s shows "%s" and leaves the tier free', async (state, message) => {
     const { billing } = await openPaywall();
     billing.setState(state);
     await pressButton('Start free trial');
@@ -100,6 +110,24 @@ describe('purchase', () => {
 
     await pressButton('Close');
     expect(screen.getByText('Free')).toBeVisible();
+  });
+
+  test('buying Monthly after Annual lapsed on the open Paywall closes it', async () => {
+    const { billing } = await openPaywall({ purchased: 'annual' });
+    billing.expireSubscription();
+    await advanceTime();
+    await pressButton('Subscribe');
+
+    expect(screen.getByText('Monthly, active')).toBeVisible();
+  });
+
+  test('after the trial starts, Settings has its end date and the plan that follows', async () => {
+    await openPaywall();
+    await pressButton('Start free trial');
+
+    expect(
+      screen.getByText('Your monthly plan starts when the trial ends on January 17, 2027.'),
+    ).toBeVisible();
   });
 
   test('the payment sheet has no timeout', async () => {
@@ -132,6 +160,43 @@ describe('purchase', () => {
 
     await pressButton('Back');
     expect(screen.getByText('Free trial, active')).toBeVisible();
+  });
+});
+
+describe('a pending purchase, after a relaunch', () => {
+  const SETTINGS_NOTICE = /^Monthly purchase pending/;
+  let services: TestServices;
+
+  beforeEach(async () => {
+    services = await openPaywall({ state: 'pending' });
+    await pressButton('Start free trial');
+    await pressButton('Done');
+    await relaunchApp(services, '/settings');
+  });
+
+  test('is shown in Settings', () => {
+    expect(screen.getByText(SETTINGS_NOTICE)).toBeVisible();
+  });
+
+  test('replaces the offers on the Paywall', async () => {
+    await pressButton('Upgrade');
+
+    expect(screen.getByText('Purchase pending')).toBeVisible();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test('is kept offline', async () => {
+    services.billing.setState('offline');
+    await relaunchApp(services, '/settings');
+
+    expect(screen.getByText(SETTINGS_NOTICE)).toBeVisible();
+  });
+
+  test.each(['approvePending', 'declinePending'])('ends with %s', async (methodName) => {
+    services.billing[methodName]();
+    await advanceTime();
+
+    expect(screen.queryByText(SETTINGS_NOTICE)).toBeNull();
   });
 });
 

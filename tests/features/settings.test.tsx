@@ -22,7 +22,7 @@ describe('Restore purchases', () => {
     [{}, 'No purchases to restore'],
     [{ state: 'cancelled' }, 'Restore cancelled'],
     [{ state: 'offline' }, 'Store unavailable, try again'],
-  ] as const)('the store %j shows "%s"', async (scenario, expectedMessage) => {
+  ] as const)('the billing scenario %j shows "%s"', async (scenario, expectedMessage) => {
     await openSettings(scenario);
     await pressButton('Restore purchases');
 
@@ -93,7 +93,7 @@ describe('Contact support', () => {
     await pressButton('Contact support');
 
     expect(mail.drafts[0].body).toMatch(
-      /Recent errors[^]*Your subscriptions couldn't be opened: Error: .*\n {2}at /,
+      /Recent errors[^]*Your subscriptions couldn't be opened: OfflineError: .*\n {2}at /,
     );
   });
 

@@ -138,5 +138,5 @@ test.each(['background', 'foreground', 'monochrome'])(
 );
 
 test('links the billing module', async () => {
-  expect(await listLinkedModules(projectRoot, 'android')).toContain('store-billing');
+  expect(await listLinkedModules(projectRoot, 'android')).toContain('native-billing');
 });

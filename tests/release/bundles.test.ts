@@ -60,7 +60,7 @@ beforeAll(async () => {
 describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platform) => {
   test('contains the production entry, the routes and the billing module', () => {
     expect(readSourceMap(platform).sources).toEqual(
-      expect.arrayContaining(['/index.tsx', '/app/index.tsx', '/modules/store-billing/index.ts']),
+      expect.arrayContaining(['/index.tsx', '/app/index.tsx', '/modules/native-billing/index.ts']),
     );
   });
 

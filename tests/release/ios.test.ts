@@ -53,7 +53,7 @@ describe('app', () => {
     expect(readXcodeProject()).toContain('Strip Local Network Keys for Release');
   });
 
-  test.each(['store-billing', '@bacons/apple-targets'])('links %s', async (moduleName) => {
+  test.each(['native-billing', '@bacons/apple-targets'])('links %s', async (moduleName) => {
     expect(await listLinkedModules(projectRoot, 'apple')).toContain(moduleName);
   });
 

@@ -13,7 +13,7 @@ export interface LegalDocument {
   sections: LegalSection[];
 }
 
-const STORE_NAME = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
+const STOREFRONT_NAME = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
 
 const SYSTEM_BACKUP_TEXT =
   Platform.OS === 'ios'
@@ -39,7 +39,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: 'Purchases',
-      text: `Payments are handled by ${STORE_NAME}, under its own privacy policy. Evenline asks the store for prices and whether you have a plan, and never sees your name or payment details.`,
+      text: `Payments are handled by ${STOREFRONT_NAME}, under its own privacy policy. Evenline asks the store for prices and whether you have a plan, and never sees your name or payment details.`,
     },
     {
       heading: 'Error log',
@@ -62,7 +62,7 @@ export const TERMS_OF_USE: LegalDocument = {
   sections: [
     {
       heading: 'Using Evenline',
-      text: `You may use Evenline on your devices under these terms and those of ${STORE_NAME}. We claim no rights over anything in your journal.`,
+      text: `You may use Evenline on your devices under these terms and those of ${STOREFRONT_NAME}. We claim no rights over anything in your journal.`,
     },
     {
       heading: 'Free and paid plans',
@@ -82,7 +82,7 @@ export const TERMS_OF_USE: LegalDocument = {
     },
     {
       heading: 'When a plan ends',
-      text: `You can still view, edit and delete every entry. Sharing and the widget lock, and you can add an entry only while you have fewer than ${FREE_ENTRY_LIMIT}. Refunds are handled by ${STORE_NAME}.`,
+      text: `You can still view, edit and delete every entry. Sharing and the widget lock, and you can add an entry only while you have fewer than ${FREE_ENTRY_LIMIT}. Refunds are handled by ${STOREFRONT_NAME}.`,
     },
     {
       heading: 'No guarantees',

@@ -6,22 +6,36 @@ import { Button } from '@/components/common/Button';
 import { StatusMessage } from '@/components/common/StatusMessage';
 import { createOffers } from '@/domain/billing/offer';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { useProducts } from '@/hooks/useProducts';
+import { usePendingPlan } from '@/hooks/usePendingPlan';
 import { usePurchases } from '@/hooks/usePurchases';
-import { STORE_UNAVAILABLE_TEXT } from '@/messages/billingMessages';
+import { BILLING_UNAVAILABLE_TEXT } from '@/messages/billingMessages';
 import { colors } from '@/theme/tokens';
 
 import { OfferForm } from './OfferForm';
+import { useProducts } from './useProducts';
 
 interface PurchasePanelProps {
   onClose: () => void;
 }
 
-/** The part of the Paywall that depends on the store. */
+/** The part of the Paywall that depends on billing. */
 export function PurchasePanel({ onClose }: PurchasePanelProps): ReactElement {
   const entitlement = useEntitlement();
+  const pendingPlan = usePendingPlan();
   const [query, retryQuery] = useProducts();
-  const { activeOperation, isPurchasePending, startPurchase } = usePurchases();
+  const { activeOperation, startPurchase } = usePurchases();
+
+  if (pendingPlan) {
+    return (
+      <StatusMessage
+        icon="clock-outline"
+        title="Purchase pending"
+        description={`Your ${pendingPlan} plan starts as soon as the store confirms the approval or payment.`}
+      >
+        <Button label="Done" onPress={onClose} />
+      </StatusMessage>
+    );
+  }
 
   if (query.status === 'loading') {
     return (
@@ -34,20 +48,8 @@ export function PurchasePanel({ onClose }: PurchasePanelProps): ReactElement {
 
   if (query.status === 'unavailable') {
     return (
-      <StatusMessage icon="cloud-off-outline" {...STORE_UNAVAILABLE_TEXT}>
+      <StatusMessage icon="cloud-off-outline" {...BILLING_UNAVAILABLE_TEXT}>
         <Button label="Try again" onPress={retryQuery} />
-      </StatusMessage>
-    );
-  }
-
-  if (isPurchasePending) {
-    return (
-      <StatusMessage
-        icon="clock-outline"
-        title="Purchase pending"
-        description="Your plan starts as soon as the store confirms the approval or payment."
-      >
-        <Button label="Done" onPress={onClose} />
       </StatusMessage>
     );
   }

@@ -5,6 +5,7 @@ import { openManageSubscriptions } from '@/actions/purchases';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { usePendingPlan } from '@/hooks/usePendingPlan';
 import { usePurchases } from '@/hooks/usePurchases';
 
 import { PlanCard } from './PlanCard';
@@ -15,12 +16,13 @@ export function BillingSection(): ReactElement {
   const context = useAppContext();
   const router = useRouter();
   const entitlement = useEntitlement();
+  const pendingPlan = usePendingPlan();
   const { activeOperation, startRestore } = usePurchases();
   const manageTask = useAsyncTask("Your subscriptions couldn't be opened");
 
   return (
     <>
-      <PlanCard entitlement={entitlement} />
+      <PlanCard entitlement={entitlement} pendingPlan={pendingPlan} />
       <SettingsGroup>
         {entitlement.tier !== 'lifetime' && (
           <SettingsRow

@@ -1,9 +1,9 @@
 import {
+  applyBillingReport,
   applyOfflineGrace,
-  applyStoreReport,
   deriveEntitlement,
   type Entitlement,
-  requiresReachableStore,
+  requiresReachableBilling,
 } from './entitlement';
 import { type Plan, PRODUCT_IDS, type Purchase } from './product';
 
@@ -28,7 +28,7 @@ describe('deriveEntitlement', () => {
   });
 
   test('copies the expiry and renewal state of a subscription', () => {
-    expect(deriveEntitlement([createPurchase('annual', { willRenew: false })], NOW)).toEqual({
+    expect(deriveEntitlement([createPurchase('annual', { willRenew: false })], NOW)).toMatchObject({
       tier: 'annual',
       active: true,
       expiresAt: EXPIRES_AT,
@@ -46,6 +46,15 @@ describe('deriveEntitlement', () => {
     expect(deriveEntitlement([higher, lower], NOW).tier).toBe(expectedTier);
     expect(deriveEntitlement([lower, higher], NOW).tier).toBe(expectedTier);
   });
+
+  test.each([true, false])(
+    'lifetime beside a subscription has its willRenew of %s',
+    (willRenew) => {
+      const purchases = [createPurchase('lifetime'), createPurchase('monthly', { willRenew })];
+
+      expect(deriveEntitlement(purchases, NOW)).toMatchObject({ tier: 'lifetime', willRenew });
+    },
+  );
 
   test('ignores an unknown product id', () => {
     const purchase = createPurchase('monthly', { productId: 'unknown' });
@@ -74,7 +83,7 @@ describe('applyOfflineGrace', () => {
   });
 });
 
-describe('requiresReachableStore', () => {
+describe('requiresReachableBilling', () => {
   const free = createEntitlement();
   const monthly = createEntitlement('monthly');
 
@@ -85,13 +94,13 @@ describe('requiresReachableStore', () => {
     ['an unchanged subscription', false, monthly, monthly, NOW],
     ['a free user', false, free, free, NOW],
   ])('for %s is %s', (_description, expected, cached, reported, now) => {
-    expect(requiresReachableStore(cached, reported, now)).toBe(expected);
+    expect(requiresReachableBilling(cached, reported, now)).toBe(expected);
   });
 });
 
-describe('applyStoreReport', () => {
+describe('applyBillingReport', () => {
   test('keeps the id of the product that lapsed', () => {
-    expect(applyStoreReport(createEntitlement('annual'), createEntitlement())).toMatchObject({
+    expect(applyBillingReport(createEntitlement('annual'), createEntitlement())).toMatchObject({
       tier: 'free',
       productId: PRODUCT_IDS.annual,
     });

@@ -1,5 +1,5 @@
 import { formatPeriod } from '../calendar/period';
-import { type Entitlement, isHigherTier } from './entitlement';
+import { type Entitlement, includesProduct } from './entitlement';
 import { findPlan, type Plan, PLAN_NAMES, type Product } from './product';
 
 const BILLING_UNITS = { monthly: 'month', annual: 'year' } as const;
@@ -12,7 +12,7 @@ export interface Offer {
   name: string;
   priceLabel: string;
   caption: string;
-  /** False for the current plan and those below it. The stores' own pages handle a downgrade. */
+  /** False for the current plan and those below it. Manage subscription handles a downgrade. */
   isUpgrade: boolean;
   actionLabel: string;
   terms: string;
@@ -63,7 +63,7 @@ export function createOffers(products: Product[], entitlement: Entitlement): Off
       name: PLAN_NAMES[plan],
       priceLabel: plan === 'lifetime' ? displayPrice : `${displayPrice} / ${BILLING_UNITS[plan]}`,
       caption: getCaption(product, products, currentPlan),
-      isUpgrade: isHigherTier(plan, currentPlan ?? 'free'),
+      isUpgrade: !includesProduct(entitlement, id),
       actionLabel: getActionLabel(product, currentPlan),
       terms: getTerms(product, entitlement.willRenew),
       requiresCancellation: plan === 'lifetime' && entitlement.willRenew,

@@ -21,7 +21,7 @@ export const PRODUCT_IDS: Record<Plan, string> = {
 export interface Product {
   id: string;
   plan: Plan;
-  /** The recurring or one-time price, formatted by the store for the user's storefront. */
+  /** The recurring or one-time price, formatted for the user's storefront. */
   displayPrice: string;
   /** `displayPrice` in currency units. Used only to compare plans. */
   price: number;
@@ -29,13 +29,21 @@ export interface Product {
   freeTrial: Period | null;
 }
 
-/** A product that the store reports as currently owned. */
+/** A product that the App Store or Play reports as currently owned. */
 export interface Purchase {
   productId: string;
   isTrial: boolean;
   /** End of the current billing period in epoch milliseconds. Null for the lifetime product. */
   expiresAt: number | null;
+  /** False on Play, which reports no expiry, so that `expiresAt` is an estimate. */
+  hasExactExpiry: boolean;
   willRenew: boolean;
+}
+
+/** A purchase that awaits a parent's approval or a cash payment. */
+export interface PendingPurchase {
+  productId: string;
+  startedAt: number;
 }
 
 export function findPlan(productId: string | null): Plan | null {

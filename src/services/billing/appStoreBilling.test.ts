@@ -4,10 +4,12 @@ import type {
   StoreKitModule,
   StoreKitProduct,
   StoreKitTransaction,
-} from '../../../modules/store-billing';
+} from '../../../modules/native-billing';
 import type { BillingService } from '../billing.service';
 import { createAppStoreBilling } from './appStoreBilling';
-import { RestoreCancelledError } from './errors';
+import { OfflineError, RestoreCancelledError } from './errors';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 const MONTHLY_PRODUCT: StoreKitProduct = {
   id: PRODUCT_IDS.monthly,
@@ -36,6 +38,8 @@ function setCurrentTransaction(overrides: Partial<StoreKitTransaction>): void {
 
 beforeEach(() => {
   storeKit = {
+    isOnline: jest.fn().mockResolvedValue(true),
+    getLatestTransaction: jest.fn().mockResolvedValue(null),
     getProducts: jest.fn().mockResolvedValue([MONTHLY_PRODUCT]),
     purchase: jest.fn().mockResolvedValue({ status: 'success', transaction: MONTHLY_TRANSACTION }),
     getCurrentEntitlements: jest.fn().mockResolvedValue([]),
@@ -77,6 +81,12 @@ describe('getProducts', () => {
     expect(products.map(({ plan }) => plan)).toEqual(['monthly', 'lifetime']);
   });
 
+  test('rejects offline, although StoreKit has the products in its cache', async () => {
+    storeKit.isOnline.mockResolvedValue(false);
+
+    await expect(billing.getProducts()).rejects.toThrow(OfflineError);
+  });
+
   test('rejects an empty response', async () => {
     storeKit.getProducts.mockResolvedValue([]);
 
@@ -109,8 +119,8 @@ describe('purchase', () => {
     ['userCancelled', 'cancelled'],
     ['pending', 'pending'],
     ['unknown', 'failed'],
-  ] as const)('maps %s to %s', async (storeStatus, status) => {
-    storeKit.purchase.mockResolvedValue({ status: storeStatus });
+  ] as const)('maps %s to %s', async (storeKitStatus, status) => {
+    storeKit.purchase.mockResolvedValue({ status: storeKitStatus });
 
     await expect(billing.purchase(PRODUCT_IDS.monthly)).resolves.toEqual({ status });
   });
@@ -156,6 +166,44 @@ describe('getActiveEntitlements', () => {
 
     expect(storeKit.sync).not.toHaveBeenCalled();
   });
+});
+
+describe('hasPurchaseEnded', () => {
+  const lifetime = {
+    ...MONTHLY_TRANSACTION,
+    productId: PRODUCT_IDS.lifetime,
+    expirationDate: undefined,
+  };
+  const futureTime = Date.now() + DAY_MS;
+
+  test.each([
+    ['no transaction', false, null],
+    ['a valid lifetime transaction', false, lifetime],
+    ['a revoked lifetime transaction', true, { ...lifetime, revocationDate: 4000 }],
+    ['a running subscription', false, { ...MONTHLY_TRANSACTION, expirationDate: futureTime }],
+    [
+      'a billing grace period',
+      false,
+      { ...MONTHLY_TRANSACTION, gracePeriodExpirationDate: futureTime },
+    ],
+    ['an expired subscription', true, MONTHLY_TRANSACTION],
+  ])('for %s is %s', async (_description, expected, transaction) => {
+    storeKit.getLatestTransaction.mockResolvedValue(transaction);
+
+    await expect(billing.hasPurchaseEnded(PRODUCT_IDS.lifetime)).resolves.toBe(expected);
+  });
+});
+
+test.each([
+  [0.99, true],
+  [1, false],
+])('after %d days, isPurchasePending is %s', async (dayCount, expected) => {
+  const pendingPurchase = {
+    productId: PRODUCT_IDS.annual,
+    startedAt: Date.now() - dayCount * DAY_MS,
+  };
+
+  await expect(billing.isPurchasePending(pendingPurchase)).resolves.toBe(expected);
 });
 
 describe('restore', () => {

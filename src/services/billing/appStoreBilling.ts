@@ -5,9 +5,12 @@ import type {
   StoreKitModule,
   StoreKitProduct,
   StoreKitTransaction,
-} from '../../../modules/store-billing';
+} from '../../../modules/native-billing';
 import type { BillingService, PurchaseResult } from '../billing.service';
-import { RestoreCancelledError } from './errors';
+import { OfflineError, RestoreCancelledError } from './errors';
+
+/** Apple discards an Ask to Buy request after this time. StoreKit reports no refusal. */
+const APPROVAL_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
 function getFreeTrial(product: StoreKitProduct): Period | null {
   // StoreKit returns the offer to every user, and reports eligibility even when no offer exists.
@@ -28,6 +31,7 @@ function convertTransaction(transaction: StoreKitTransaction): Purchase {
     productId: transaction.productId,
     isTrial: transaction.isFreeTrial,
     expiresAt,
+    hasExactExpiry: true,
     // Renewal info can be missing offline. Assuming renewal keeps a subscriber's widget unlocked.
     willRenew: expiresAt !== null && (transaction.willAutoRenew ?? true),
   };
@@ -35,9 +39,10 @@ function convertTransaction(transaction: StoreKitTransaction): Purchase {
 
 export function createAppStoreBilling(storeKit: StoreKitModule): BillingService {
   async function getProducts(): Promise<Product[]> {
-    const storeProducts = await storeKit.getProducts(Object.values(PRODUCT_IDS));
+    if (!(await storeKit.isOnline())) throw new OfflineError();
+    const storeKitProducts = await storeKit.getProducts(Object.values(PRODUCT_IDS));
     const products = PLANS.flatMap((plan): Product[] => {
-      const product = storeProducts.find(({ id }) => id === PRODUCT_IDS[plan]);
+      const product = storeKitProducts.find(({ id }) => id === PRODUCT_IDS[plan]);
       if (!product) return [];
       const { id, displayPrice, price } = product;
       return [{ id, plan, displayPrice, price, freeTrial: getFreeTrial(product) }];
@@ -69,6 +74,16 @@ export function createAppStoreBilling(storeKit: StoreKitModule): BillingService 
     return transactions.filter(isEntitled).map(convertTransaction);
   }
 
+  /** `currentEntitlements` is sometimes empty for a valid purchase, so absence proves nothing. */
+  async function hasPurchaseEnded(productId: string): Promise<boolean> {
+    const transaction = await storeKit.getLatestTransaction(productId);
+    if (!transaction) return false;
+    const { isUpgraded, revocationDate } = transaction;
+    const { expiresAt } = convertTransaction(transaction);
+    const hasExpired = expiresAt !== null && expiresAt <= Date.now();
+    return hasExpired || isUpgraded || revocationDate !== undefined;
+  }
+
   async function restore(): Promise<Purchase[]> {
     // Rejects offline, where `AppStore.sync` reports a network failure as a cancellation.
     await getProducts();
@@ -86,6 +101,8 @@ export function createAppStoreBilling(storeKit: StoreKitModule): BillingService 
     purchase,
     restore,
     getActiveEntitlements,
+    hasPurchaseEnded,
+    isPurchasePending: async ({ startedAt }) => Date.now() < startedAt + APPROVAL_TIMEOUT_MS,
     openManageSubscriptions: () => storeKit.showManageSubscriptions(),
     addChangeListener,
   };

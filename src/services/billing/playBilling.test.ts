@@ -5,8 +5,9 @@ import type {
   PlayOffer,
   PlayProductDetails,
   PlayPurchase,
-} from '../../../modules/store-billing';
+} from '../../../modules/native-billing';
 import type { BillingService } from '../billing.service';
+import { OfflineError } from './errors';
 import { createPlayBilling } from './playBilling';
 import { getProductType } from './playProducts';
 
@@ -26,6 +27,7 @@ const CATALOG: PlayProductDetails[] = [
 
 let client: jest.Mocked<PlayBillingModule>;
 let billing: BillingService;
+let logError: jest.Mock;
 
 function createPurchase(productId: string, overrides: Partial<PlayPurchase> = {}): PlayPurchase {
   return {
@@ -52,7 +54,9 @@ function setFlowPurchase(purchase: PlayPurchase): void {
 
 beforeEach(() => {
   const items = new Map<string, string>();
+  logError = jest.fn();
   client = {
+    isOnline: jest.fn().mockResolvedValue(true),
     queryProductDetails: jest.fn((_type, productIds) =>
       Promise.resolve(CATALOG.filter(({ productId }) => productIds.includes(productId))),
     ),
@@ -68,6 +72,7 @@ beforeEach(() => {
       setItem: (key, value) => Promise.resolve(void items.set(key, value)),
     },
     openUrl: jest.fn(),
+    logError,
   });
 });
 
@@ -146,11 +151,20 @@ describe('purchase', () => {
     expect((await billing.purchase(PRODUCT_IDS.annual)).status).toBe('purchased');
   });
 
+  test('logs a failed acknowledgement', async () => {
+    setFlowPurchase(createPurchase(PRODUCT_IDS.annual));
+    client.acknowledgePurchase.mockRejectedValue(new Error('NETWORK_ERROR'));
+
+    await billing.purchase(PRODUCT_IDS.annual);
+
+    expect(logError).toHaveBeenCalledWith('acknowledgePurchase', new Error('NETWORK_ERROR'));
+  });
+
   test('grants a purchase when the trial record is unreadable', async () => {
     setFlowPurchase(createPurchase(PRODUCT_IDS.lifetime));
     const getItem = jest.fn().mockRejectedValue(new Error('SQLITE_CORRUPT'));
     const storage = { getItem, setItem: jest.fn() };
-    billing = createPlayBilling({ client, storage, openUrl: jest.fn() });
+    billing = createPlayBilling({ client, storage, openUrl: jest.fn(), logError });
 
     expect((await billing.purchase(PRODUCT_IDS.lifetime)).status).toBe('purchased');
   });
@@ -199,15 +213,33 @@ describe('getActiveEntitlements', () => {
   });
 });
 
-describe('offline', () => {
+describe('isPurchasePending', () => {
+  const pendingPurchase = { productId: PRODUCT_IDS.lifetime, startedAt: 0 };
+
+  test('is true while Play lists the purchase as pending', async () => {
+    setOwnedPurchase(createPurchase(PRODUCT_IDS.lifetime, { purchaseState: 'pending' }));
+
+    await expect(billing.isPurchasePending(pendingPurchase)).resolves.toBe(true);
+  });
+
+  test('is false once Play has cancelled the purchase', async () => {
+    await expect(billing.isPurchasePending(pendingPurchase)).resolves.toBe(false);
+  });
+});
+
+describe('offline, where Play answers every query from its cache', () => {
   beforeEach(() => {
-    client.queryProductDetails.mockRejectedValue(new Error('NETWORK_ERROR'));
+    client.isOnline.mockResolvedValue(false);
+  });
+
+  test('rejects the product query', async () => {
+    await expect(billing.getProducts()).rejects.toThrow(OfflineError);
   });
 
   test('does not extend a subscription from the Play cache', async () => {
     setOwnedPurchase(createPurchase(PRODUCT_IDS.monthly));
 
-    await expect(billing.getActiveEntitlements()).rejects.toThrow('NETWORK_ERROR');
+    await expect(billing.getActiveEntitlements()).rejects.toThrow(OfflineError);
   });
 
   test('accepts the lifetime product from the Play cache', async () => {
@@ -217,6 +249,6 @@ describe('offline', () => {
   });
 
   test('rejects a restore instead of reporting no purchases', async () => {
-    await expect(billing.restore()).rejects.toThrow('NETWORK_ERROR');
+    await expect(billing.restore()).rejects.toThrow(OfflineError);
   });
 });

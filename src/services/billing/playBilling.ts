@@ -1,14 +1,22 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
-import { PLANS, type Product, PRODUCT_IDS, type Purchase } from '@/domain/billing/product';
+import {
+  type PendingPurchase,
+  PLANS,
+  type Product,
+  PRODUCT_IDS,
+  type Purchase,
+} from '@/domain/billing/product';
 import { addPeriod, type Period } from '@/domain/calendar/period';
 
 import type {
   PlayBillingFlowOptions,
   PlayBillingModule,
   PlayPurchase,
-} from '../../../modules/store-billing';
+} from '../../../modules/native-billing';
 import type { BillingService, PurchaseResult } from '../billing.service';
+import type { LoggerService } from '../logger.service';
+import { OfflineError } from './errors';
 import { convertProductDetails, getFreeTrial, getProductType, selectOffer } from './playProducts';
 import { convertPurchase } from './playPurchases';
 
@@ -18,37 +26,49 @@ interface Dependencies {
   client: PlayBillingModule;
   storage: Pick<AsyncStorageStatic, 'getItem' | 'setItem'>;
   openUrl: (url: string) => Promise<void>;
+  logError: LoggerService['logError'];
 }
 
 function getTrialStorageKey({ purchaseTime }: PlayPurchase): string {
   return `playTrialEndsAt:${purchaseTime}`;
 }
 
-export function createPlayBilling({ client, storage, openUrl }: Dependencies): BillingService {
+export function createPlayBilling({
+  client,
+  storage,
+  openUrl,
+  logError,
+}: Dependencies): BillingService {
   /** A Play purchase has no trial flag, so the end of the trial is recorded at sign-up. */
   async function recordTrial(playPurchase: PlayPurchase, freeTrial: Period | null): Promise<void> {
     if (freeTrial === null) return;
     const trialEndsAt = addPeriod(playPurchase.purchaseTime, freeTrial);
     try {
       await storage.setItem(getTrialStorageKey(playPurchase), String(trialEndsAt));
-    } catch {
+    } catch (error) {
       // The purchase is complete. Without the record it is reported as monthly instead of trial.
+      logError('recordTrial', error);
     }
   }
 
   async function readTrialEnd(playPurchase: PlayPurchase): Promise<number | null> {
-    // A storage error must not reject a purchase that Play has already charged.
-    const storedValue = await storage.getItem(getTrialStorageKey(playPurchase)).catch(() => null);
-    const trialEndsAt = Number(storedValue);
-    return trialEndsAt > playPurchase.purchaseTime ? trialEndsAt : null;
+    try {
+      const trialEndsAt = Number(await storage.getItem(getTrialStorageKey(playPurchase)));
+      return trialEndsAt > playPurchase.purchaseTime ? trialEndsAt : null;
+    } catch (error) {
+      // A storage error must not reject a purchase that Play has already charged.
+      logError('readTrialEnd', error);
+      return null;
+    }
   }
 
   async function acknowledgePurchase(playPurchase: PlayPurchase): Promise<void> {
     if (playPurchase.purchaseState !== 'purchased' || playPurchase.isAcknowledged) return;
     try {
       await client.acknowledgePurchase(playPurchase.purchaseToken);
-    } catch {
+    } catch (error) {
       // The user has paid, and Play allows three days. Every reconciliation retries this call.
+      logError('acknowledgePurchase', error);
     }
   }
 
@@ -79,7 +99,12 @@ export function createPlayBilling({ client, storage, openUrl }: Dependencies): B
     return undefined;
   }
 
+  async function assertOnline(): Promise<void> {
+    if (!(await client.isOnline())) throw new OfflineError();
+  }
+
   async function getProducts(): Promise<Product[]> {
+    await assertOnline();
     const results = await Promise.all([
       client.queryProductDetails('subs', [PRODUCT_IDS.monthly, PRODUCT_IDS.annual]),
       client.queryProductDetails('inapp', [PRODUCT_IDS.lifetime]),
@@ -120,9 +145,18 @@ export function createPlayBilling({ client, storage, openUrl }: Dependencies): B
   async function getActiveEntitlements(): Promise<Purchase[]> {
     const purchases = await queryOwnedPurchases();
     // Play's offline cache can list a subscription that has ended, and its estimated expiry would
-    // then advance forever. The product query rejects offline, so the grace period applies instead.
+    // then advance forever. `getProducts` rejects offline, so the grace period applies instead.
     if (purchases.some(({ expiresAt }) => expiresAt !== null)) await getProducts();
     return purchases;
+  }
+
+  async function isPurchasePending({ productId }: PendingPurchase): Promise<boolean> {
+    await assertOnline();
+    const playPurchases = await client.queryPurchases(getProductType(productId));
+    return playPurchases.some(
+      ({ productIds, purchaseState }) =>
+        purchaseState === 'pending' && productIds.includes(productId),
+    );
   }
 
   async function restore(): Promise<Purchase[]> {
@@ -141,6 +175,9 @@ export function createPlayBilling({ client, storage, openUrl }: Dependencies): B
     purchase,
     restore,
     getActiveEntitlements,
+    // Play keeps no record of an ended purchase, so its absence online is the only evidence.
+    hasPurchaseEnded: async () => true,
+    isPurchasePending,
     openManageSubscriptions: () => openUrl(MANAGE_SUBSCRIPTIONS_URL),
     addChangeListener,
   };

@@ -5,7 +5,7 @@ import type {
   PlayOffer,
   PlayProductDetails,
   PlayProductType,
-} from '../../../modules/store-billing';
+} from '../../../modules/native-billing';
 
 const MICROS_PER_CURRENCY_UNIT = 1_000_000;
 const ISO_PERIOD_PATTERN = /^P(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?$/;

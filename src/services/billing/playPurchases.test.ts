@@ -1,6 +1,6 @@
 import { PRODUCT_IDS } from '@/domain/billing/product';
 
-import type { PlayPurchase } from '../../../modules/store-billing';
+import type { PlayPurchase } from '../../../modules/native-billing';
 import { convertPurchase } from './playPurchases';
 
 function getTimestamp(date: string): number {

@@ -1,7 +1,7 @@
 import { findPlan, type Purchase } from '@/domain/billing/product';
 import { addPeriod, type Period } from '@/domain/calendar/period';
 
-import type { PlayPurchase } from '../../../modules/store-billing';
+import type { PlayPurchase } from '../../../modules/native-billing';
 
 /** Adds whole periods to `billingStart`, so that a start on the 31st survives short months. */
 function getNextBillingBoundary(billingStart: number, unit: Period['unit'], now: number): number {
@@ -24,12 +24,14 @@ export function convertPurchase(
   if (productId === undefined || purchaseState !== 'purchased' || isSuspended) return null;
 
   const plan = findPlan(productId);
-  if (plan === 'lifetime') return { productId, isTrial: false, expiresAt: null, willRenew: false };
+  if (plan === 'lifetime') {
+    return { productId, isTrial: false, expiresAt: null, hasExactExpiry: false, willRenew: false };
+  }
 
   const isTrial = trialEndsAt !== null && now < trialEndsAt;
   const unit = plan === 'annual' ? 'year' : 'month';
   const expiresAt = isTrial
     ? trialEndsAt
     : getNextBillingBoundary(trialEndsAt ?? purchaseTime, unit, now);
-  return { productId, isTrial, expiresAt, willRenew: isAutoRenewing };
+  return { productId, isTrial, expiresAt, hasExactExpiry: false, willRenew: isAutoRenewing };
 }

@@ -2,9 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { isHigherTier } from '@/domain/billing/entitlement';
-
-import { useEntitlement } from './useEntitlement';
-import { useGoBack } from './useGoBack';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useGoBack } from '@/hooks/useGoBack';
 
 /**
  * Leaves the screen once the tier rises: by a purchase, a restore or a pending purchase's approval.
@@ -12,8 +11,10 @@ import { useGoBack } from './useGoBack';
  */
 export function useGoBackOnUpgrade(): void {
   const { tier } = useEntitlement();
-  const [initialTier] = useState(tier);
-  const shouldGoBack = useIsFocused() && isHigherTier(tier, initialTier);
+  // A plan can lapse while the screen is open, and a lower plan is then an upgrade.
+  const [lowestTier, setLowestTier] = useState(tier);
+  if (isHigherTier(lowestTier, tier)) setLowestTier(tier);
+  const shouldGoBack = useIsFocused() && isHigherTier(tier, lowestTier);
   const goBack = useEffectEvent(useGoBack());
 
   useEffect(() => {

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { fetchProducts } from '@/actions/entitlement';
+import { fetchProducts } from '@/actions/purchases';
 import type { Product } from '@/domain/billing/product';
-
-import { useAppContext } from './useAppContext';
+import { useAppContext } from '@/hooks/useAppContext';
 
 type ProductQuery =
   { status: 'loading' } | { status: 'unavailable' } | { status: 'loaded'; products: Product[] };
