@@ -9,8 +9,6 @@ import { DialogBackground } from '@/components/common/DialogBackground';
 import { MessageHost } from '@/components/common/MessageHost';
 import { AppContextProvider } from '@/hooks/useAppContext';
 import { useLaunch } from '@/hooks/useLaunch';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { RootSizeContext } from '@/hooks/useViewport';
 import type { Services } from '@/services/services';
 import { paperTheme } from '@/theme/paperTheme';
 import { colors } from '@/theme/tokens';
@@ -24,13 +22,11 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   const [context] = useState(() => createAppContext(services));
-  const [rootSize, handleLayout] = useLayoutSize();
   useLaunch(context);
 
   return (
-    <GestureHandlerRootView style={ROOT_STYLE} onLayout={handleLayout}>
+    <GestureHandlerRootView style={ROOT_STYLE}>
       <AppContextProvider value={context}>
-        <RootSizeContext.Provider value={rootSize}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <PaperProvider theme={paperTheme}>
@@ -39,7 +35,6 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
               <MessageHost />
             </KeyboardProvider>
           </SafeAreaProvider>
-        </RootSizeContext.Provider>
       </AppContextProvider>
     </GestureHandlerRootView>
   );

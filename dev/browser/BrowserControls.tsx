@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   heading: { ...typeScale.title, fontFamily: fontFamilies.semibold, color: colors.foreground },
 });
 
-interface BrowserControlsProps {
+export interface BrowserControlsProps {
   billing: FakeBilling;
   conditions: PhoneConditions;
   widget: MemoryWidget;
@@ -34,7 +34,7 @@ export function BrowserControls({
 
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      <Text style={styles.heading}>Preview controls</Text>
+      <Text style={styles.heading}>Phone conditions</Text>
       <OptionGroup
         title="Purchased"
         options={['none', ...PLANS]}

@@ -1,13 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFonts } from 'expo-font';
+import { type CSSProperties, type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { fontSources } from '@/theme/fonts';
 import { colors } from '@/theme/tokens';
 
-/** Wider than a phone in landscape and a tablet in portrait. */
-const MIN_WIDE_WINDOW_WIDTH = 1000;
+import { BrowserControls, type BrowserControlsProps } from './BrowserControls';
+import { addStandInListener } from './standInEvents';
+
+const FRAME_STYLE: CSSProperties = {
+  flexShrink: 0,
+  width: 390,
+  height: '100%',
+  maxHeight: 844,
+  border: 'none',
+  borderRadius: 24,
+  boxShadow: `0 0 0 6px ${colors.raised}`,
+};
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   page: {
     flex: 1,
     flexDirection: 'row',
@@ -17,28 +28,18 @@ const styles = StyleSheet.create({
     padding: 16,
     backgroundColor: colors.surface,
   },
-  phone: {
-    width: 390,
-    height: '100%',
-    maxHeight: 844,
-    borderRadius: 24,
-    overflow: 'hidden',
-    boxShadow: `0 0 0 6px ${colors.raised}`,
-  },
 });
 
-interface PhoneFrameProps {
-  controls: ReactNode;
-  children: ReactNode;
-}
+/** Loads this address again in an iframe, so that the app's window is the size of a phone. */
+export function PhoneFrame(): ReactElement {
+  const [standIns, setStandIns] = useState<BrowserControlsProps | null>(null);
+  useFonts(fontSources);
+  useEffect(() => addStandInListener(setStandIns), []);
 
-/** On a wide window, shows the app at phone size beside `controls`. Otherwise only the app. */
-export function PhoneFrame({ controls, children }: PhoneFrameProps): ReactElement {
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   return (
-    <View style={isWide ? styles.page : styles.fill}>
-      <View style={isWide ? styles.phone : styles.fill}>{children}</View>
-      {isWide && controls}
+    <View style={styles.page}>
+      <iframe title="Evenline" src={location.href} style={FRAME_STYLE} />
+      {standIns && <BrowserControls {...standIns} />}
     </View>
   );
 }

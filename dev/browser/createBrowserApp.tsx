@@ -17,10 +17,9 @@ import { createBrowserPicker } from '../standIns/browserPicker';
 import { createBrowserSharing } from '../standIns/browserSharing';
 import { createMemoryWidget } from '../standIns/memoryWidget';
 import { createBrowserBilling } from './browserBilling';
-import { BrowserControls } from './BrowserControls';
 import { createFaultyServices } from './launchFaults';
 import { createPhoneConditions } from './phoneConditions';
-import { PhoneFrame } from './PhoneFrame';
+import { announceStandIns } from './standInEvents';
 
 /** Hands `App` the real services that work in a browser, and stand-ins for the others. */
 export async function createBrowserApp(): Promise<ComponentType> {
@@ -53,13 +52,9 @@ export async function createBrowserApp(): Promise<ComponentType> {
   await seedJournal(services, Number(parameters.get('entryCount')));
   Object.assign(services, createFaultyServices(services, parameters.get('launchFault')));
 
+  announceStandIns({ billing, conditions, widget });
+
   return function BrowserApp() {
-    return (
-      <PhoneFrame
-        controls={<BrowserControls billing={billing} conditions={conditions} widget={widget} />}
-      >
-        <App services={services} />
-      </PhoneFrame>
-    );
+    return <App services={services} />;
   };
 }

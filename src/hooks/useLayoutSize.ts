@@ -8,8 +8,7 @@ export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => voi
   const [size, setSize] = useState<Size | null>(null);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A view that is hidden under another screen keeps its last size.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    setSize({ width: layout.width, height: layout.height });
   }
 
   return [size, handleLayout];

@@ -36,6 +36,7 @@ export const fontFamilies = {
 } as const;
 
 export const typeScale = {
+  display: { fontSize: 56, lineHeight: 64 },
   readout: { fontSize: 40, lineHeight: 48 },
   headline: { fontSize: 26, lineHeight: 32 },
   title: { fontSize: 20, lineHeight: 28 },

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANT_CLASSES = {
+  display: 'font-inter-semibold text-display',
   readout: 'font-inter-semibold text-readout',
   headline: 'font-inter-semibold text-headline',
   title: 'font-inter-semibold text-title',
+  lead: 'font-inter text-title',
   body: 'font-inter text-body',
   bodyStrong: 'font-inter-semibold text-body',
   caption: 'font-inter text-caption',
