@@ -46,6 +46,7 @@ const NATIVE_IO_PACKAGES = [
   'expo-mail-composer',
   'expo-sharing',
   'expo-sqlite',
+  'react-native-notify-kit',
 ];
 
 module.exports = defineConfig(

@@ -27,14 +27,14 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   return (
     <GestureHandlerRootView style={ROOT_STYLE}>
       <AppContextProvider value={context}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <PaperProvider theme={paperTheme}>
-                <DialogBackground>{children}</DialogBackground>
-              </PaperProvider>
-              <MessageHost />
-            </KeyboardProvider>
-          </SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <PaperProvider theme={paperTheme}>
+              <DialogBackground>{children}</DialogBackground>
+            </PaperProvider>
+            <MessageHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
       </AppContextProvider>
     </GestureHandlerRootView>
   );

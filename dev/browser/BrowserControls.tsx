@@ -61,6 +61,12 @@ export function BrowserControls({
         onSelect={(photoAccess) => conditions.setState({ photoAccess })}
       />
       <OptionGroup
+        title="Notification permission"
+        options={schemas.notifications.options}
+        selectedOption={current.notifications}
+        onSelect={(notifications) => conditions.setState({ notifications })}
+      />
+      <OptionGroup
         title="Disk"
         options={schemas.storage.options}
         selectedOption={current.storage}

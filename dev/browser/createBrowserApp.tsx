@@ -15,6 +15,7 @@ import { createBrowserFonts } from '../standIns/browserFonts';
 import { createBrowserImages } from '../standIns/browserImages';
 import { createBrowserPicker } from '../standIns/browserPicker';
 import { createBrowserSharing } from '../standIns/browserSharing';
+import { createMemoryNotifications } from '../standIns/memoryNotifications';
 import { createMemoryWidget } from '../standIns/memoryWidget';
 import { createBrowserBilling } from './browserBilling';
 import { createFaultyServices } from './launchFaults';
@@ -36,14 +37,18 @@ export async function createBrowserApp(): Promise<ComponentType> {
     database: createDatabaseService(),
     device: {
       ...createDeviceService(),
-      // Stands for a visit to the system settings in which the user allows photo access.
-      openSystemSettings: async () => conditions.setState({ photoAccess: 'granted' }),
+      // Stands for a visit to the system settings in which the user grants both permissions.
+      openSystemSettings: async () =>
+        conditions.setState({ photoAccess: 'granted', notifications: 'granted' }),
     },
     files,
     fonts: createBrowserFonts(),
     images: createBrowserImages(conditions),
     logger: createLoggerService(files),
     mail: createMailService(),
+    notifications: createMemoryNotifications(
+      () => conditions.getState().notifications === 'granted',
+    ),
     picker: createBrowserPicker(conditions),
     sharing: createBrowserSharing(),
     storage: AsyncStorage,

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 /** Each key is also a URL parameter of the preview. */
 export const phoneConditionsSchema = v.object({
   photoAccess: v.fallback(v.picklist(['granted', 'limited', 'denied']), 'granted'),
+  notifications: v.fallback(v.picklist(['granted', 'denied']), 'granted'),
   storage: v.fallback(v.picklist(['available', 'full']), 'available'),
   decoder: v.fallback(v.picklist(['working', 'hanging', 'failing']), 'working'),
   archive: v.fallback(v.picklist(['working', 'paused', 'pausedAtSave', 'failing']), 'working'),

@@ -6,11 +6,12 @@ import { startDraftPersistence } from '@/actions/draft/restoreDraft';
 import { startEntitlementSync } from '@/actions/entitlement';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
 import { startWidgetSync } from '@/actions/publishWidget';
+import { startReminderSync } from '@/actions/reminder';
 
 /** Maintenance lists every stored file synchronously, so it waits for the first screen. */
 const MAINTENANCE_DELAY_MS = 500;
 
-/** Loads the journal, and keeps the draft, the entitlement and the widget up to date. */
+/** Loads the journal, and keeps the draft, the entitlement, the widget and the reminder up to date. */
 export function useLaunch(context: AppContext): void {
   const isReady = useStore(context.stores.launch, (state) => state.status === 'ready');
 
@@ -23,10 +24,12 @@ export function useLaunch(context: AppContext): void {
     if (!isReady) return undefined;
     const stopEntitlementSync = startEntitlementSync(context);
     const stopWidgetSync = startWidgetSync(context);
+    const stopReminderSync = startReminderSync(context);
     const timer = setTimeout(() => void runMaintenance(context), MAINTENANCE_DELAY_MS);
     return () => {
       stopEntitlementSync();
       stopWidgetSync();
+      stopReminderSync();
       clearTimeout(timer);
     };
   }, [context, isReady]);

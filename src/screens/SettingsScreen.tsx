@@ -8,6 +8,7 @@ import { BackButton } from '@/components/common/BackButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { ReminderSection } from '@/components/reminder/ReminderSection';
 import { BillingSection } from '@/components/settings/BillingSection';
 import { ContactSupportRow } from '@/components/settings/ContactSupportRow';
 import { DeleteAllEntriesRow } from '@/components/settings/DeleteAllEntriesRow';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader title="Settings" leading={<BackButton />} />
       <ScrollContent>
         <BillingSection />
+        <ReminderSection />
         <BackupSection />
         <SettingsGroup>
           <ContactSupportRow />

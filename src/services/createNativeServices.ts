@@ -10,6 +10,7 @@ import { createFontService } from './fonts.service';
 import { createImageService } from './images.service';
 import { createLoggerService } from './logger.service';
 import { createMailService } from './mail.service';
+import { createNotificationService } from './notifications.service';
 import { createPickerService } from './picker.service';
 import type { Services } from './services';
 import { createSharingService } from './sharing.service';
@@ -29,6 +30,7 @@ export function createNativeServices(billing: BillingService): Services {
     images: createImageService(),
     logger: createLoggerService(files),
     mail: createMailService(),
+    notifications: createNotificationService(),
     picker: createPickerService(),
     sharing: createSharingService(),
     storage: AsyncStorage,

@@ -9,6 +9,7 @@ import type { FontService } from './fonts.service';
 import type { ImageService } from './images.service';
 import type { LoggerService } from './logger.service';
 import type { MailService } from './mail.service';
+import type { NotificationService } from './notifications.service';
 import type { PickerService } from './picker.service';
 import type { SharingService } from './sharing.service';
 import type { WidgetService } from './widget.service';
@@ -29,6 +30,7 @@ export interface Services {
   images: ImageService;
   logger: LoggerService;
   mail: MailService;
+  notifications: NotificationService;
   picker: PickerService;
   sharing: SharingService;
   storage: StorageService;

@@ -2,6 +2,7 @@ import { createDraftStore } from './draft.store';
 import { createEntitlementStore } from './entitlement.store';
 import { createEntriesStore } from './entries.store';
 import { createLaunchStore } from './launch.store';
+import { createReminderStore } from './reminder.store';
 import { createSettingsStore } from './settings.store';
 
 export interface Stores {
@@ -9,6 +10,7 @@ export interface Stores {
   entitlement: ReturnType<typeof createEntitlementStore>;
   entries: ReturnType<typeof createEntriesStore>;
   launch: ReturnType<typeof createLaunchStore>;
+  reminder: ReturnType<typeof createReminderStore>;
   settings: ReturnType<typeof createSettingsStore>;
 }
 
@@ -18,6 +20,7 @@ export function createStores(): Stores {
     entitlement: createEntitlementStore(),
     entries: createEntriesStore(),
     launch: createLaunchStore(),
+    reminder: createReminderStore(),
     settings: createSettingsStore(),
   };
 }

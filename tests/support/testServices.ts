@@ -6,6 +6,7 @@ import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 
 import { createFakeBilling } from '../../dev/fakeBilling';
+import { createMemoryNotifications } from '../../dev/standIns/memoryNotifications';
 import { createMemoryWidget } from '../../dev/standIns/memoryWidget';
 import { createMemoryArchive } from './memoryArchive';
 import { createMemoryFiles } from './memoryFiles';
@@ -64,6 +65,7 @@ export function createTestServices(overrides = {}) {
     images: createSkiaImages(readUri),
     logger: createLoggerService(createMemoryFiles('file:///logs')),
     mail: createMemoryMail(),
+    notifications: createMemoryNotifications(() => true),
     picker: createMemoryPicker(cache),
     sharing: { shareFile: jest.fn(async () => undefined) },
     storage: createMemoryStorage(),

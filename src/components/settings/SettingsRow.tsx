@@ -8,6 +8,8 @@ import { colors } from '@/theme/tokens';
 interface SettingsRowProps {
   icon: IconName;
   label: string;
+  /** The current setting, at the trailing edge. */
+  value?: string;
   onPress: () => void;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -17,6 +19,7 @@ interface SettingsRowProps {
 export function SettingsRow({
   icon,
   label,
+  value,
   onPress,
   isDestructive = false,
   isDisabled = false,
@@ -29,7 +32,7 @@ export function SettingsRow({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={value ? `${label}, ${value}` : label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
@@ -39,6 +42,7 @@ export function SettingsRow({
       <AppText tone={tone} className="flex-1">
         {label}
       </AppText>
+      {value !== undefined && <AppText tone="secondary">{value}</AppText>}
       {isLoading && <ActivityIndicator color={colors.level} />}
       {hasChevron && <Icon name="chevron-right" size={20} color={colors.secondary} />}
     </Pressable>

@@ -1,0 +1,25 @@
+export interface TimeOfDay {
+  hours: number;
+  minutes: number;
+}
+
+/** `time` is HH:mm. */
+export function parseTimeOfDay(time: string): TimeOfDay {
+  return { hours: Number(time.slice(0, 2)), minutes: Number(time.slice(3)) };
+}
+
+/** Returns HH:mm. */
+export function serializeTimeOfDay({ hours, minutes }: TimeOfDay): string {
+  // The time picker reports midnight as hour 24.
+  return [hours % 24, minutes].map((value) => String(value).padStart(2, '0')).join(':');
+}
+
+/** Returns `time`, which is HH:mm, in the device's locale: "18:00" or "6:00 PM". */
+export function formatTimeOfDay(time: string): string {
+  const format = new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+  return format.format(Date.parse(`2000-01-01T${time}Z`));
+}
