@@ -15,6 +15,7 @@ import { createBrowserFonts } from '../standIns/browserFonts';
 import { createBrowserImages } from '../standIns/browserImages';
 import { createBrowserPicker } from '../standIns/browserPicker';
 import { createBrowserSharing } from '../standIns/browserSharing';
+import { createInlineWorker } from '../standIns/inlineWorker';
 import { createMemoryNotifications } from '../standIns/memoryNotifications';
 import { createMemoryWidget } from '../standIns/memoryWidget';
 import { createBrowserBilling } from './browserBilling';
@@ -53,6 +54,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     sharing: createBrowserSharing(),
     storage: AsyncStorage,
     widget,
+    worker: createInlineWorker(),
   };
   await seedJournal(services, Number(parameters.get('entryCount')));
   Object.assign(services, createFaultyServices(services, parameters.get('launchFault')));

@@ -1,12 +1,11 @@
 import type { Entry } from '@/domain/journal/entry';
-import { SHARED_IMAGE_DIRECTORY } from '@/domain/journal/storagePaths';
 import { renderMeasuredImage, renderStraightenedImage } from '@/rendering/shareImages';
 import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from './context';
-import { runJournalWrite } from './journalWrite';
+import { shareImage } from './shareImage';
 
 export type ShareVariant = 'measured' | 'straightened';
 
@@ -31,17 +30,8 @@ export async function shareEntry(
   entry: Entry,
   variant: ShareVariant,
 ): Promise<void> {
-  const { cache, sharing } = context.services;
   // Rendering blocks the thread, so the progress indicator must be on screen first.
   await yieldToEventLoop();
   const imageBytes = await renderImage(context, entry, variant);
-
-  const path = `${SHARED_IMAGE_DIRECTORY}/Evenline-${entry.entryDate}-${variant}.jpg`;
-  await runJournalWrite(context, async () => {
-    // A receiving app can read after the sheet closes, so an image stays until the next share,
-    // delete or launch.
-    await cache.deleteDirectory(SHARED_IMAGE_DIRECTORY);
-    await cache.writeBytes(path, imageBytes);
-  });
-  await sharing.shareFile(cache.getUri(path));
+  await shareImage(context, `Evenline-${entry.entryDate}-${variant}.jpg`, imageBytes);
 }

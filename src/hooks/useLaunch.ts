@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { AppContext } from '@/actions/context';
-import { startDraftPersistence } from '@/actions/draft/restoreDraft';
 import { startEntitlementSync } from '@/actions/entitlement';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
 import { startWidgetSync } from '@/actions/publishWidget';
@@ -11,13 +10,12 @@ import { startReminderSync } from '@/actions/reminder';
 /** Maintenance lists every stored file synchronously, so it waits for the first screen. */
 const MAINTENANCE_DELAY_MS = 500;
 
-/** Loads the journal, and keeps the draft, the entitlement, the widget and the reminder up to date. */
+/** Loads the journal, and keeps the entitlement, the widget and the reminder up to date. */
 export function useLaunch(context: AppContext): void {
   const isReady = useStore(context.stores.launch, (state) => state.status === 'ready');
 
   useEffect(() => {
     void launchApp(context);
-    return startDraftPersistence(context);
   }, [context]);
 
   useEffect(() => {

@@ -15,6 +15,7 @@ import { createPickerService } from './picker.service';
 import type { Services } from './services';
 import { createSharingService } from './sharing.service';
 import { createWidgetService } from './widget.service';
+import { createWorkerService } from './worker.service';
 
 /** `billing` is a parameter because a development build uses every other service as it is. */
 export function createNativeServices(billing: BillingService): Services {
@@ -35,5 +36,6 @@ export function createNativeServices(billing: BillingService): Services {
     sharing: createSharingService(),
     storage: AsyncStorage,
     widget: createWidgetService(),
+    worker: createWorkerService(),
   };
 }

@@ -13,6 +13,7 @@ import type { NotificationService } from './notifications.service';
 import type { PickerService } from './picker.service';
 import type { SharingService } from './sharing.service';
 import type { WidgetService } from './widget.service';
+import type { WorkerService } from './worker.service';
 
 export type StorageService = Pick<AsyncStorageStatic, 'getItem' | 'setItem'>;
 
@@ -35,4 +36,5 @@ export interface Services {
   sharing: SharingService;
   storage: StorageService;
   widget: WidgetService;
+  worker: WorkerService;
 }

@@ -1,6 +1,7 @@
 import { createDraftStore } from './draft.store';
 import { createEntitlementStore } from './entitlement.store';
 import { createEntriesStore } from './entries.store';
+import { createEntryDetailStore } from './entryDetail.store';
 import { createLaunchStore } from './launch.store';
 import { createReminderStore } from './reminder.store';
 import { createSettingsStore } from './settings.store';
@@ -9,6 +10,7 @@ export interface Stores {
   draft: ReturnType<typeof createDraftStore>;
   entitlement: ReturnType<typeof createEntitlementStore>;
   entries: ReturnType<typeof createEntriesStore>;
+  entryDetail: ReturnType<typeof createEntryDetailStore>;
   launch: ReturnType<typeof createLaunchStore>;
   reminder: ReturnType<typeof createReminderStore>;
   settings: ReturnType<typeof createSettingsStore>;
@@ -19,6 +21,7 @@ export function createStores(): Stores {
     draft: createDraftStore(),
     entitlement: createEntitlementStore(),
     entries: createEntriesStore(),
+    entryDetail: createEntryDetailStore(),
     launch: createLaunchStore(),
     reminder: createReminderStore(),
     settings: createSettingsStore(),

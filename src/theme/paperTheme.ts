@@ -68,3 +68,10 @@ export const calendarTheme: MD3Theme = {
   colors: { ...paperTheme.colors, onSurfaceVariant: colors.foreground },
   fonts: { ...paperTheme.fonts, bodySmall: { ...regular, ...typeScale.body } },
 };
+
+/** The time picker doubles `roundness`, and draws its fields and its dial in `surfaceVariant`. */
+export const timePickerTheme: MD3Theme = {
+  ...paperTheme,
+  roundness: radii.control / 2,
+  colors: { ...paperTheme.colors, surfaceVariant: colors.border },
+};

@@ -17,6 +17,8 @@ export const colors = {
   transparent: 'transparent',
   scrim: 'rgba(0, 0, 0, 0.72)',
   badge: 'rgba(10, 10, 10, 0.78)',
+  /** Keeps text at 4.5:1 over a white photo. */
+  panel: 'rgba(10, 10, 10, 0.86)',
   overlayLine: '#ffffff',
   overlayOutline: 'rgba(0, 0, 0, 0.35)',
 } as const;

@@ -6,6 +6,7 @@ import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 
 import { createFakeBilling } from '../../dev/fakeBilling';
+import { createInlineWorker } from '../../dev/standIns/inlineWorker';
 import { createMemoryNotifications } from '../../dev/standIns/memoryNotifications';
 import { createMemoryWidget } from '../../dev/standIns/memoryWidget';
 import { createMemoryArchive } from './memoryArchive';
@@ -70,6 +71,7 @@ export function createTestServices(overrides = {}) {
     sharing: { shareFile: jest.fn(async () => undefined) },
     storage: createMemoryStorage(),
     widget: createMemoryWidget(),
+    worker: createInlineWorker(),
     ...overrides,
   };
   return services;

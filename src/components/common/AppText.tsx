@@ -6,7 +6,7 @@ const VARIANT_CLASSES = {
   readout: 'font-inter-semibold text-readout',
   headline: 'font-inter-semibold text-headline',
   title: 'font-inter-semibold text-title',
-  lead: 'font-inter text-title',
+  bodyLarge: 'font-inter text-title',
   body: 'font-inter text-body',
   bodyStrong: 'font-inter-semibold text-body',
   caption: 'font-inter text-caption',

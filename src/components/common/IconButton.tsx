@@ -15,15 +15,21 @@ const BUTTON_STYLE = {
 interface IconButtonProps {
   icon: IconName;
   label: string;
+  color?: string;
   /** Undefined disables the button. */
   onPress: (() => void) | undefined;
 }
 
-export function IconButton({ icon, label, onPress }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  color = colors.foreground,
+  onPress,
+}: IconButtonProps): ReactElement {
   return (
     <PaperIconButton
       icon={icon}
-      iconColor={colors.foreground}
+      iconColor={color}
       accessibilityLabel={label}
       onPress={onPress}
       disabled={!onPress}

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ThemeProvider } from 'react-native-paper';
 import { TimePickerModal } from 'react-native-paper-dates';
 import { useStore } from 'zustand';
 
@@ -15,6 +16,7 @@ import {
 } from '@/domain/reminder/timeOfDay';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { timePickerTheme } from '@/theme/paperTheme';
 import { typeScale } from '@/theme/tokens';
 
 import { NotificationAccessDialog } from './NotificationAccessDialog';
@@ -69,15 +71,17 @@ export function ReminderSection(): ReactElement {
         )}
       </SettingsGroup>
       {openDialog === 'time' && (
-        <TimePickerModal
-          visible
-          label="Remind me at"
-          confirmLabel="Set time"
-          inputFontSize={typeScale.readout.fontSize}
-          {...parseTimeOfDay(settings.time)}
-          onConfirm={changeTime}
-          onDismiss={closeDialog}
-        />
+        <ThemeProvider theme={timePickerTheme}>
+          <TimePickerModal
+            visible
+            label="Remind me at"
+            confirmLabel="Set time"
+            inputFontSize={typeScale.readout.fontSize}
+            {...parseTimeOfDay(settings.time)}
+            onConfirm={changeTime}
+            onDismiss={closeDialog}
+          />
+        </ThemeProvider>
       )}
       <NotificationAccessDialog
         isVisible={openDialog === 'access'}
