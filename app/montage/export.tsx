@@ -1,0 +1,1 @@
+export { MontageExportScreen as default } from '@/screens/MontageExportScreen';

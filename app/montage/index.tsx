@@ -1,0 +1,1 @@
+export { MontageScreen as default } from '@/screens/MontageScreen';

@@ -1,0 +1,1 @@
+export { MontagePlaybackScreen as default } from '@/screens/MontagePlaybackScreen';

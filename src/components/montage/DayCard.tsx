@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { CARD_CLASSES } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
+import { formatWeekdayAndDate } from '@/domain/calendar/dateFormat';
+import type { MontageDay } from '@/domain/montage/days';
+import { formatDayLabel } from '@/domain/montage/labels';
+import { formatShortTiltLabel, formatTiltLabel } from '@/domain/tilt/tilt';
+import { colors, typeScale } from '@/theme/tokens';
+
+const NOTE_LINE_COUNT = 2;
+const TEXT_HEIGHT = typeScale.caption.lineHeight + NOTE_LINE_COUNT * typeScale.body.lineHeight;
+
+interface DayCardProps {
+  day: MontageDay;
+  onPress: () => void;
+}
+
+/** Has one height for every day, because the panorama above takes the remaining space. */
+export function DayCard({ day, onPress }: DayCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const { date, entry } = day;
+  const dateText = formatWeekdayAndDate(date);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={formatDayLabel(day)}
+      className={`${CARD_CLASSES} flex-row items-center gap-3 py-3 pl-3 pr-2 active:opacity-70`}
+      onPress={onPress}
+    >
+      <View className="size-16 items-center justify-center overflow-hidden rounded-tile bg-border">
+        {entry ? <EntryThumbnail entry={entry} /> : <Icon name="plus" color={colors.secondary} />}
+      </View>
+      <View className="flex-1 justify-center" style={{ height: TEXT_HEIGHT * fontScale }}>
+        <AppText variant="caption" tone="secondary" numberOfLines={1}>
+          {entry ? `${dateText} · ${formatShortTiltLabel(entry.angleDeg)}` : dateText}
+        </AppText>
+        <AppText numberOfLines={NOTE_LINE_COUNT}>
+          {entry ? entry.note || formatTiltLabel(entry.angleDeg) : 'Add a horizon for this day'}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" size={20} color={colors.secondary} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { formatDayLabel } from '@/domain/montage/labels';
+import { getStripWidth, type Slice } from '@/domain/montage/slices';
+import type { Size } from '@/domain/photo/photoSize';
+
+import { DAY_LABELS_HEIGHT, DayLabels } from './DayLabels';
+import { StripImage } from './StripImage';
+import { createStripRequest } from './stripRequest';
+import { useMontageImage } from './useMontageImage';
+import { usePanoramaGesture } from './usePanoramaGesture';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
+/** The selection's outline extends this far above and below the photos. */
+const OUTLINE_OVERHANG_PT = 4;
+
+interface MonthPanoramaProps {
+  month: string;
+  slices: Slice[];
+  selectedIndex: number;
+  viewportSize: Size;
+  onSelect: (index: number) => void;
+  onOpen: (index: number) => void;
+}
+
+/** Thumbnails give a soft image at once, which the photos then replace with a sharp one. */
+function usePanoramaUri(month: string, slices: Slice[], size: Size): string | null {
+  const draftImage = useMontageImage(createStripRequest(month, slices, size, 'draft'));
+  const finalImage = useMontageImage(createStripRequest(month, slices, size, 'high'), {
+    reportsFailure: true,
+  });
+  return (finalImage.isCurrent && finalImage.uri) || draftImage.uri;
+}
+
+export function MonthPanorama({
+  month,
+  viewportSize,
+  ...selection
+}: MonthPanoramaProps): ReactElement {
+  const { slices, selectedIndex, onSelect, onOpen } = selection;
+  const viewportWidth = viewportSize.width;
+  const stripWidth = getStripWidth(slices, viewportWidth);
+  const imageHeight = viewportSize.height - DAY_LABELS_HEIGHT - OUTLINE_OVERHANG_PT;
+  const uri = usePanoramaUri(month, slices, { width: stripWidth, height: imageHeight });
+  const { gesture, offsetX } = usePanoramaGesture({ ...selection, stripWidth, viewportWidth });
+  const panStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offsetX.get() }] }));
+  const selectedSlice = slices[selectedIndex];
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'activate') onOpen(selectedIndex);
+    else onSelect(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        collapsable={false}
+        accessibilityRole="adjustable"
+        aria-label="Days of the month"
+        aria-valuetext={selectedSlice && formatDayLabel(selectedSlice)}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        className="absolute inset-0 overflow-hidden"
+      >
+        <Animated.View style={[{ width: stripWidth }, panStyle]}>
+          <View style={{ height: imageHeight, marginTop: OUTLINE_OVERHANG_PT }}>
+            <StripImage uri={uri} />
+          </View>
+          <DayLabels slices={slices} stripWidth={stripWidth} selectedIndex={selectedIndex} />
+          {selectedSlice && (
+            <View
+              className="absolute top-0 rounded-md border-2 border-foreground"
+              style={{
+                left: selectedSlice.start * stripWidth,
+                width: (selectedSlice.end - selectedSlice.start) * stripWidth,
+                height: imageHeight + 2 * OUTLINE_OVERHANG_PT,
+              }}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Entry } from '@/domain/journal/entry';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+
+import { PhotoLayer } from './PhotoLayer';
+import type { Playback } from './usePlayback';
+
+/** Of each day's time on screen. The fade must end before the next one starts. */
+const FADE_SHARE = 0.75;
+const SEEK_FADE_DURATION_MS = 120;
+
+interface PlaybackStageProps {
+  dailyEntries: Entry[];
+  playback: Playback;
+}
+
+/** Cross-fades the photos, with a mark at each end of their common horizon. */
+export function PlaybackStage({ dailyEntries, playback }: PlaybackStageProps): ReactElement {
+  const [stageSize, handleLayout] = useLayoutSize();
+  const { previous, visible, pending } = playback.state;
+  const fadeDurationMs =
+    playback.status === 'paused' ? SEEK_FADE_DURATION_MS : (FADE_SHARE * 1000) / playback.rate;
+
+  return (
+    <View
+      testID="playback-stage"
+      className="flex-1 justify-center overflow-hidden"
+      onLayout={handleLayout}
+    >
+      {[previous, visible, pending].map((layer) => {
+        const entry = layer && dailyEntries[layer.dayIndex];
+        if (!entry || !stageSize) return null;
+        return (
+          <PhotoLayer
+            key={layer.id}
+            entry={entry}
+            stageSize={stageSize}
+            isShown={layer !== pending}
+            fadeDurationMs={fadeDurationMs}
+            onLoad={() => playback.reportLoad(layer.id)}
+          />
+        );
+      })}
+      <View className="flex-row justify-between">
+        <View className="h-0.5 w-4 bg-overlayLine" />
+        <View className="h-0.5 w-4 bg-overlayLine" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Size } from '../photo/photoSize';
+import type { Slice } from './slices';
+
+export interface Frame extends Size {
+  x: number;
+  y: number;
+}
+
+/** A row of slices whose horizons lie on the middle row of `frame`. */
+export interface Strip {
+  frame: Frame;
+  slices: Slice[];
+  cornerRadius: number;
+  /** Of the line that continues the horizon where there is no photo. */
+  lineWidth: number;
+}
+
+export interface Caption {
+  text: string;
+  /** The edge that `align` names. */
+  x: number;
+  centerY: number;
+  align: 'left' | 'right';
+  fontSize: number;
+  /** `badge` has a dark background, for text over photos. */
+  variant: 'primary' | 'secondary' | 'badge';
+}
+
+/** Everything that one montage image shows, in pixels. */
+export interface Composition {
+  size: Size;
+  strips: Strip[];
+  captions: Caption[];
+}
+
+/** Returns an image that one strip fills. */
+export function composeStrip(slices: Slice[], size: Size, lineWidth: number): Composition {
+  const strip = { frame: { x: 0, y: 0, ...size }, slices, cornerRadius: 0, lineWidth };
+  return { size, strips: [strip], captions: [] };
+}
+
+/** Edges are whole pixels, so that neighbouring slices neither overlap nor leave a seam. */
+export function getSliceFrame({ frame }: Strip, { start, end }: Slice): Frame {
+  const left = Math.round(frame.x + start * frame.width);
+  const right = Math.round(frame.x + end * frame.width);
+  return { x: left, y: frame.y, width: right - left, height: frame.height };
+}

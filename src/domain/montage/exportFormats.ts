@@ -1,0 +1,113 @@
+import { formatCount } from '@/utils/plural';
+
+import { formatMonthAndYear, formatShortMonth } from '../calendar/dateFormat';
+import { getEntryYear, listMonths } from '../calendar/entryDate';
+import type { Entry } from '../journal/entry';
+import type { Size } from '../photo/photoSize';
+import { type Caption, composeStrip, type Composition, type Strip } from './composition';
+import { listMonthDays, type MontagePeriod, selectDailyEntries } from './days';
+import { getViewPeriod } from './navigation';
+import { layOutEntries, layOutSlices } from './slices';
+
+export const EXPORT_FORMATS = ['poster', 'panorama', 'wallpaper'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export const EXPORT_SIZES: Record<ExportFormat, Size> = {
+  poster: { width: 3000, height: 4000 },
+  panorama: { width: 3840, height: 1280 },
+  wallpaper: { width: 1440, height: 3120 },
+};
+
+/** What an export shows. A poster shows the whole year of `month`. */
+export interface ExportSubject {
+  entries: Entry[];
+  month: string;
+  today: string;
+}
+
+/** In pixels of the full-size poster. */
+const POSTER = {
+  margin: 200,
+  titleY: 300,
+  labelWidth: 170,
+  rowsTop: 500,
+  rowHeight: 244,
+  rowPitch: 272,
+  footerY: 3850,
+};
+
+export function getExportPeriod(format: ExportFormat, month: string): MontagePeriod {
+  return getViewPeriod(format === 'poster' ? 'year' : 'month', month);
+}
+
+function composePoster({ entries, month, today }: ExportSubject, size: Size): Composition {
+  const toPixels = (length: number): number =>
+    Math.round((length * size.width) / EXPORT_SIZES.poster.width);
+  const left = toPixels(POSTER.margin);
+  const right = size.width - left;
+  const createCaption = (text: string, centerY: number, fontSize: number): Caption => ({
+    text,
+    x: left,
+    centerY: toPixels(centerY),
+    align: 'left',
+    fontSize: toPixels(fontSize),
+    variant: 'secondary',
+  });
+
+  const year = getEntryYear(month);
+  const rows = listMonths(year).map((rowMonth, index) => {
+    const top = POSTER.rowsTop + index * POSTER.rowPitch;
+    const x = toPixels(POSTER.margin + POSTER.labelWidth);
+    const strip: Strip = {
+      frame: { x, y: toPixels(top), width: right - x, height: toPixels(POSTER.rowHeight) },
+      slices: layOutSlices(listMonthDays(entries, rowMonth, today)),
+      cornerRadius: toPixels(16),
+      lineWidth: Math.max(1, toPixels(4)),
+    };
+    const label = createCaption(formatShortMonth(rowMonth), top + POSTER.rowHeight / 2, 48);
+    return { strip, label };
+  });
+  const dayCount = selectDailyEntries(entries, String(year)).length;
+  const subtitle = `${formatCount(dayCount, 'day')}, one horizon`;
+
+  return {
+    size,
+    strips: rows.map(({ strip }) => strip),
+    captions: [
+      { ...createCaption(String(year), POSTER.titleY, 220), variant: 'primary' },
+      { ...createCaption(subtitle, POSTER.titleY + 54, 72), x: right, align: 'right' },
+      ...rows.map(({ label }) => label),
+      { ...createCaption('Evenline', POSTER.footerY, 48), x: right, align: 'right' },
+    ],
+  };
+}
+
+function composePanorama({ entries, month, today }: ExportSubject, size: Size): Composition {
+  const slices = layOutSlices(listMonthDays(entries, month, today));
+  const fontSize = size.height / 32;
+  const caption: Caption = {
+    text: `${formatMonthAndYear(month)} · Evenline`,
+    x: 2 * fontSize,
+    centerY: size.height - 2.25 * fontSize,
+    align: 'left',
+    fontSize,
+    variant: 'badge',
+  };
+  return { ...composeStrip(slices, size, Math.ceil(size.height / 320)), captions: [caption] };
+}
+
+/** Has neither gaps nor text, which would compete with the clock and the icons. */
+function composeWallpaper({ entries, month }: ExportSubject, size: Size): Composition {
+  return composeStrip(layOutEntries(selectDailyEntries(entries, month)), size, 1);
+}
+
+const COMPOSERS = { poster: composePoster, panorama: composePanorama, wallpaper: composeWallpaper };
+
+/** `size` has the format's aspect ratio, and is smaller for the image on screen. */
+export function composeExport(
+  format: ExportFormat,
+  subject: ExportSubject,
+  size: Size = EXPORT_SIZES[format],
+): Composition {
+  return COMPOSERS[format](subject, size);
+}
