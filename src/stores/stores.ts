@@ -1,3 +1,4 @@
+import { createBatchStore } from './batch.store';
 import { createDraftStore } from './draft.store';
 import { createEntitlementStore } from './entitlement.store';
 import { createEntriesStore } from './entries.store';
@@ -7,6 +8,7 @@ import { createReminderStore } from './reminder.store';
 import { createSettingsStore } from './settings.store';
 
 export interface Stores {
+  batch: ReturnType<typeof createBatchStore>;
   draft: ReturnType<typeof createDraftStore>;
   entitlement: ReturnType<typeof createEntitlementStore>;
   entries: ReturnType<typeof createEntriesStore>;
@@ -18,6 +20,7 @@ export interface Stores {
 
 export function createStores(): Stores {
   return {
+    batch: createBatchStore(),
     draft: createDraftStore(),
     entitlement: createEntitlementStore(),
     entries: createEntriesStore(),
