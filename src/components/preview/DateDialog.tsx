@@ -6,14 +6,14 @@ import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { DialogFrame } from '@/components/common/DialogFrame';
+import { DATE_LOCALE } from '@/domain/calendar/dateFormat';
 import { getEntryYear, parseEntryDate, toEntryDate } from '@/domain/calendar/entryDate';
 import { useDialogBounds } from '@/hooks/useDialogBounds';
 import { useViewport } from '@/hooks/useViewport';
 import { calendarTheme } from '@/theme/paperTheme';
 
 // Month names follow the device, like every other date. Button labels stay in English.
-const { locale } = new Intl.DateTimeFormat().resolvedOptions();
-registerTranslation(locale, en);
+registerTranslation(DATE_LOCALE, en);
 
 const TITLE = 'Choose a date';
 const FIRST_SELECTABLE_YEAR = 1900;
@@ -70,7 +70,7 @@ export function DateDialog({
           <ThemeProvider theme={calendarTheme}>
             <Calendar
               mode="single"
-              locale={locale}
+              locale={DATE_LOCALE}
               startWeekOnMonday
               date={parseEntryDate(entryDate)}
               validRange={{ endDate: parseEntryDate(today) }}
