@@ -4,10 +4,14 @@ import { TextInput } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { getNoteLength, limitNoteEdit, MAX_NOTE_LENGTH } from '@/domain/journal/note';
+import { getNoteLength, MAX_NOTE_LENGTH } from '@/domain/journal/note';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { colors, typeScale } from '@/theme/tokens';
 
+import { useNoteLimit } from './useNoteLimit';
+
+const CUT_MESSAGE = "The rest didn't fit and was cut";
 const { lineHeight } = typeScale.body;
 const INPUT_STYLE = {
   ...typeScale.body,
@@ -34,6 +38,9 @@ interface NoteFieldProps {
 export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): ReactElement {
   const isCompact = useIsCompactEditor();
   const noteLength = getNoteLength(note);
+  const { isCut, inputProps } = useNoteLimit(note, onChange);
+  useAnnouncement(isCut ? CUT_MESSAGE : null);
+
   return (
     <View className={isCompact ? 'flex-row items-center' : 'gap-1 py-3'}>
       <View className={`flex-row pl-4 ${isCompact ? 'flex-1 items-center' : ''}`}>
@@ -45,8 +52,7 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
           dense
           accessibilityLabel="Note"
           placeholder="What was the day like?"
-          value={note}
-          onChangeText={(editedNote) => onChange(limitNoteEdit(note, editedNote))}
+          {...inputProps}
           autoFocus={hasAutoFocus}
           // Android's full-screen editor in landscape would cover the counter and Save.
           disableFullscreenUI
@@ -55,15 +61,21 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
           underlineStyle={{ display: 'none' }}
         />
       </View>
-      <AppText
-        variant="caption"
-        tone={noteLength === MAX_NOTE_LENGTH ? 'foreground' : 'secondary'}
-        isTabular
-        className="pr-4 text-right"
-        aria-label={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
-      >
-        {noteLength} / {MAX_NOTE_LENGTH}
-      </AppText>
+      <View className="flex-row items-end justify-end gap-3 px-4">
+        {isCut && (
+          <AppText variant="caption" className="shrink grow">
+            {CUT_MESSAGE}
+          </AppText>
+        )}
+        <AppText
+          variant="caption"
+          tone={noteLength === MAX_NOTE_LENGTH ? 'foreground' : 'secondary'}
+          isTabular
+          aria-label={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
+        >
+          {noteLength} / {MAX_NOTE_LENGTH}
+        </AppText>
+      </View>
     </View>
   );
 }
