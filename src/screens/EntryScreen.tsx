@@ -5,7 +5,6 @@ import { deleteEntry } from '@/actions/deleteEntry';
 import { BackButton } from '@/components/common/BackButton';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { KeyboardAvoidingContent } from '@/components/common/KeyboardAvoidingContent';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
@@ -25,13 +24,8 @@ export function EntryScreen(): ReactElement {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   /** Stays on screen between its removal from the store and the return to the wall. */
   const [deletedEntry, setDeletedEntry] = useState<Entry | null>(null);
-  const index = entries.findIndex((candidate) => candidate.id === id);
-  const entry = entries[index] ?? (deletedEntry?.id === id ? deletedEntry : null);
-
-  function createShowHandler(neighbor: Entry | undefined): (() => void) | undefined {
-    if (index < 0 || !neighbor) return undefined;
-    return () => router.setParams({ id: neighbor.id });
-  }
+  const storedEntry = entries.find((candidate) => candidate.id === id);
+  const entry = storedEntry ?? (deletedEntry?.id === id ? deletedEntry : null);
 
   async function deleteEntryAndNavigate(target: Entry): Promise<void> {
     setIsConfirmingDelete(false);
@@ -54,16 +48,8 @@ export function EntryScreen(): ReactElement {
     );
   }
   return (
-    <Screen>
-      <KeyboardAvoidingContent>
-        <EntryDetail
-          key={entry.id}
-          entry={entry}
-          onShowNewer={createShowHandler(entries[index - 1])}
-          onShowOlder={createShowHandler(entries[index + 1])}
-          onDelete={() => setIsConfirmingDelete(true)}
-        />
-      </KeyboardAvoidingContent>
+    <>
+      <EntryDetail entry={entry} onDelete={() => setIsConfirmingDelete(true)} />
       <ConfirmDialog
         isVisible={isConfirmingDelete}
         title="Delete this entry?"
@@ -72,6 +58,6 @@ export function EntryScreen(): ReactElement {
         onConfirm={() => runTask(() => deleteEntryAndNavigate(entry))}
         onCancel={() => setIsConfirmingDelete(false)}
       />
-    </Screen>
+    </>
   );
 }

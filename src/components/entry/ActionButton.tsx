@@ -1,24 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 
-interface ActionButtonProps {
+/** Four labels share a small phone's width. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+interface ActionButtonProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   label: string;
   icon: ReactNode;
   onPress: () => void;
 }
 
-export function ActionButton({ label, icon, onPress }: ActionButtonProps): ReactElement {
+export function ActionButton({ label, icon, ...pressableProps }: ActionButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
-      className="min-h-16 flex-1 items-center gap-1 rounded-control py-2 active:bg-surface"
-      onPress={onPress}
+      className="min-h-16 flex-1 items-center gap-1 rounded-control py-2 active:bg-border"
+      {...pressableProps}
     >
       {icon}
-      <AppText variant="caption" className="text-center">
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </AppText>
     </Pressable>

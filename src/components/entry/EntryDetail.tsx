@@ -1,114 +1,100 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-import { BackButton } from '@/components/common/BackButton';
-import { Icon } from '@/components/common/Icon';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { formatFullDate } from '@/domain/calendar/dateFormat';
-import type { Entry } from '@/domain/journal/entry';
-import { useShareEntry } from '@/hooks/useShareEntry';
+import { setNoteEdit } from '@/actions/noteEdits';
+import { AppText } from '@/components/common/AppText';
+import { type Entry, getPhotoSize } from '@/domain/journal/entry';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useImageRevision } from '@/hooks/useImageRevision';
 import { useViewport } from '@/hooks/useViewport';
-import { colors } from '@/theme/tokens';
 
-import { ActionButton } from './ActionButton';
-import { EntrySummary } from './EntrySummary';
+import { ControlLayer } from './ControlLayer';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { EntryActions } from './EntryActions';
+import { EntryHeader } from './EntryHeader';
+import { EntryNote } from './EntryNote';
+import { EntryPager } from './EntryPager';
+import { EntryPanel } from './EntryPanel';
 import { NoteEditor } from './NoteEditor';
-import { PhotoChip } from './PhotoChip';
+import { PhotoBackdrop } from './PhotoBackdrop';
+import { PhotoBadge } from './PhotoBadge';
+import { getPhotoRect } from './photoLayout';
 import { PhotoViewer } from './PhotoViewer';
-import { ShareIndicator } from './ShareIndicator';
-
-const PORTRAIT_PANEL_CLASSES = 'max-h-[62%] w-full max-w-content self-center';
-const LANDSCAPE_PANEL_CLASSES = 'w-80 justify-between';
+import { useEntryList } from './useEntryList';
 
 interface EntryDetailProps {
   entry: Entry;
-  onShowNewer: (() => void) | undefined;
-  onShowOlder: (() => void) | undefined;
   onDelete: () => void;
 }
 
-export function EntryDetail({
-  entry,
-  onShowNewer,
-  onShowOlder,
-  onDelete,
-}: EntryDetailProps): ReactElement {
-  const { isLandscape } = useViewport();
-  const { isLocked, activeVariant, startShare } = useShareEntry(entry);
+/** The photo fills the screen, under controls that a tap hides. */
+export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement {
+  const context = useAppContext();
+  const viewport = useViewport();
+  const insets = useSafeAreaInsets();
+  const list = useEntryList(entry);
+  const editedNote = useStore(context.stores.entryDetail, (state) => state.noteEdits[entry.id]);
+  const photoKey = `${entry.id}-${useImageRevision(entry.id)}`;
+  const [failedPhotoKey, setFailedPhotoKey] = useState<string | null>(null);
+  const [areControlsHidden, setAreControlsHidden] = useState(false);
   const [isStraightened, setIsStraightened] = useState(false);
-  const [isEditing, setIsEditing] = useState(false);
+  const isEditing = editedNote !== undefined;
+  const areControlsVisible = isEditing || !areControlsHidden;
+  const photoRect = getPhotoRect(getPhotoSize(entry), viewport, insets);
+
+  function handleTap(): void {
+    if (isEditing) Keyboard.dismiss();
+    else setAreControlsHidden(!areControlsHidden);
+  }
 
   return (
-    <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
-      <View className="flex-1">
-        <ScreenHeader title={formatFullDate(entry.entryDate)} leading={<BackButton />} />
-        <PhotoViewer
-          entry={entry}
-          isStraightened={isStraightened}
-          onShowNewer={isEditing ? undefined : onShowNewer}
-          onShowOlder={isEditing ? undefined : onShowOlder}
-        >
-          <PhotoChip
-            role="switch"
-            aria-checked={isStraightened}
-            label="Straighten"
-            indicator={
-              <View
-                className={`size-2.5 rounded-full ${isStraightened ? 'bg-level' : 'border border-secondary'}`}
-              />
-            }
-            onPress={() => setIsStraightened(!isStraightened)}
-          />
-          {isStraightened && (
-            <PhotoChip
-              role="button"
-              label="Share straightened"
-              indicator={
-                <ShareIndicator
-                  size={16}
-                  isLocked={isLocked}
-                  isBusy={activeVariant === 'straightened'}
-                />
-              }
-              onPress={() => startShare('straightened')}
-            />
-          )}
-        </PhotoViewer>
-      </View>
-      <View
-        className={`gap-2 pb-2 pt-3 ${isLandscape ? LANDSCAPE_PANEL_CLASSES : PORTRAIT_PANEL_CLASSES}`}
+    <View className="flex-1 bg-background">
+      <PhotoBackdrop entry={entry} />
+      <PhotoViewer
+        key={photoKey}
+        entry={entry}
+        photoRect={photoRect}
+        hasOverlay={areControlsVisible}
+        isStraightened={isStraightened}
+        onTap={handleTap}
+        onError={() => setFailedPhotoKey(photoKey)}
+        onShowPrevious={isEditing ? undefined : list.showPrevious}
+        onShowNext={isEditing ? undefined : list.showNext}
+      />
+      <ControlLayer
+        isVisible={areControlsVisible}
+        header={<EntryHeader entry={entry} />}
+        badge={<PhotoBadge entry={entry} photoRect={photoRect} />}
       >
-        {isEditing ? (
-          <NoteEditor entry={entry} onClose={() => setIsEditing(false)} />
-        ) : (
-          <>
-            <EntrySummary entry={entry} onShowNewer={onShowNewer} onShowOlder={onShowOlder} />
-            <View className="flex-row px-4">
-              <ActionButton
-                label="Share"
-                icon={
-                  <ShareIndicator
-                    size={24}
-                    isLocked={isLocked}
-                    isBusy={activeVariant === 'measured'}
-                  />
-                }
-                onPress={() => startShare('measured')}
-              />
-              <ActionButton
-                label="Edit note"
-                icon={<Icon name="pencil-outline" />}
-                onPress={() => setIsEditing(true)}
-              />
-              <ActionButton
-                label="Delete"
-                icon={<Icon name="trash-can-outline" color={colors.destructive} />}
-                onPress={onDelete}
-              />
-            </View>
-          </>
-        )}
-      </View>
+        <EntryPanel>
+          {failedPhotoKey === photoKey && (
+            <AppText variant="caption" role="alert" className="px-4 pb-3">
+              The full-size photo is missing. Importing a backup brings it back.
+            </AppText>
+          )}
+          <DoubleTapGuard contentKey={isEditing ? 'editor' : 'actions'}>
+            {isEditing ? (
+              <NoteEditor key={entry.id} entry={entry} note={editedNote} />
+            ) : (
+              <>
+                <EntryNote
+                  entry={entry}
+                  pager={list.entryCount > 1 && <EntryPager list={list} />}
+                />
+                <EntryActions
+                  entry={entry}
+                  isStraightened={isStraightened}
+                  onToggleStraightened={() => setIsStraightened(!isStraightened)}
+                  onEditNote={() => setNoteEdit(context, entry.id, entry.note)}
+                  onDelete={onDelete}
+                />
+              </>
+            )}
+          </DoubleTapGuard>
+        </EntryPanel>
+      </ControlLayer>
     </View>
   );
 }

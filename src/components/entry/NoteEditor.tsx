@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { editEntry } from '@/actions/editEntry';
+import { discardNoteEdit, saveNoteEdit, setNoteEdit } from '@/actions/noteEdits';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
@@ -21,46 +22,66 @@ const DISCARD_TEXT = {
 
 interface NoteEditorProps {
   entry: Entry;
-  onClose: () => void;
+  /** The edited text. */
+  note: string;
 }
 
-export function NoteEditor({ entry, onClose }: NoteEditorProps): ReactElement {
+/** Shown while the entry has a note edit. Saving or discarding the edit closes it. */
+export function NoteEditor({ entry, note }: NoteEditorProps): ReactElement {
   const context = useAppContext();
-  const [note, setNote] = useState(entry.note);
+  const navigation = useNavigation();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const { isRunning, runTask } = useAsyncTask("The note couldn't be saved");
   const hasChanges = note.trim() !== entry.note;
   const leaveGuard = useLeaveGuard(hasChanges);
 
-  async function saveNote(): Promise<void> {
-    await editEntry(context, entry.id, { note });
-    onClose();
+  // Leaving the screen discards the edit. `leaveGuard` asks first if the edit has changes.
+  useEffect(() => {
+    if (hasChanges) return undefined;
+    return navigation.addListener('beforeRemove', () => discardNoteEdit(context, entry.id));
+  }, [context, entry.id, hasChanges, navigation]);
+
+  function discardEdit(): void {
+    discardNoteEdit(context, entry.id);
+  }
+
+  function discardEditAndLeave(): void {
+    leaveGuard.onConfirm();
+    discardEdit();
   }
 
   function cancelEdit(): void {
     Keyboard.dismiss();
     if (hasChanges) setIsConfirmingCancel(true);
-    else onClose();
+    else discardEdit();
   }
 
   return (
     <>
       <NoteScrollView className="shrink grow-0">
         <Card>
-          <NoteField note={note} onChange={setNote} hasAutoFocus />
+          <NoteField
+            note={note}
+            onChange={(text) => setNoteEdit(context, entry.id, text)}
+            hasAutoFocus
+          />
         </Card>
       </NoteScrollView>
-      <View className="flex-row items-center gap-2 px-4 pb-2">
+      <View className="flex-row items-center gap-2 px-4 py-2">
         <Button variant="text" label="Cancel" onPress={cancelEdit} />
         <View className="flex-1">
-          <Button label="Save note" isLoading={isRunning} onPress={() => runTask(saveNote)} />
+          <Button
+            label="Save note"
+            isLoading={isRunning}
+            onPress={() => runTask(() => saveNoteEdit(context, entry.id, note))}
+          />
         </View>
       </View>
-      <ConfirmDialog {...DISCARD_TEXT} {...leaveGuard} />
+      <ConfirmDialog {...DISCARD_TEXT} {...leaveGuard} onConfirm={discardEditAndLeave} />
       <ConfirmDialog
         {...DISCARD_TEXT}
         isVisible={isConfirmingCancel}
-        onConfirm={onClose}
+        onConfirm={discardEdit}
         onCancel={() => setIsConfirmingCancel(false)}
       />
     </>

@@ -1,39 +1,34 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { AppText } from '@/components/common/AppText';
-import { type Entry, getPhotoSize } from '@/domain/journal/entry';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { getContainedSize } from '@/rendering/geometry';
+import type { Rect } from '@/rendering/geometry';
 
-import { EntryPhoto } from './EntryPhoto';
+import { EntryPhoto, type EntryPhotoProps } from './EntryPhoto';
 import { SwipeableView } from './SwipeableView';
 
-const CENTERED_STYLE = { alignItems: 'center', justifyContent: 'center' } as const;
+/** A longer movement is a swipe. */
+const MAX_TAP_DISTANCE_PT = 12;
 
-interface PhotoViewerProps {
-  entry: Entry;
-  isStraightened: boolean;
-  onShowNewer: (() => void) | undefined;
-  onShowOlder: (() => void) | undefined;
-  /** Controls over the bottom edge. */
-  children: ReactNode;
+interface PhotoViewerProps extends Omit<EntryPhotoProps, 'size' | 'zoomScale' | 'isZoomed'> {
+  photoRect: Rect;
+  onTap: () => void;
+  onShowPrevious: (() => void) | undefined;
+  onShowNext: (() => void) | undefined;
 }
 
 /** Pinch and double tap zoom the photo. While it is not zoomed, a swipe shows a neighbour. */
 export function PhotoViewer({
-  entry,
-  isStraightened,
-  onShowNewer,
-  onShowOlder,
-  children,
+  photoRect: { x, y, width, height },
+  onTap,
+  onShowPrevious,
+  onShowNext,
+  ...photoProps
 }: PhotoViewerProps): ReactElement {
-  const [viewerSize, handleLayout] = useLayoutSize();
   const [isZoomed, setIsZoomed] = useState(false);
-  const [isPhotoMissing, setIsPhotoMissing] = useState(false);
   const zoomScale = useSharedValue(1);
 
   useAnimatedReaction(
@@ -43,37 +38,34 @@ export function PhotoViewer({
     },
   );
 
+  const backdropTap = Gesture.Tap()
+    .withTestId('backdrop-tap')
+    .maxDistance(MAX_TAP_DISTANCE_PT)
+    .runOnJS(true)
+    .onStart(() => onTap());
+
   return (
-    <View testID="photo-viewer" className="flex-1 overflow-hidden bg-black" onLayout={handleLayout}>
-      <SwipeableView isEnabled={!isZoomed} onSwipeLeft={onShowOlder} onSwipeRight={onShowNewer}>
-        <Zoomable scale={zoomScale} isDoubleTapEnabled style={CENTERED_STYLE}>
-          {viewerSize && (
+    <View testID="photo-viewer" className="absolute inset-0 overflow-hidden">
+      <SwipeableView isEnabled={!isZoomed} onSwipeLeft={onShowNext} onSwipeRight={onShowPrevious}>
+        <GestureDetector gesture={backdropTap}>
+          <View collapsable={false} className="absolute inset-0" />
+        </GestureDetector>
+        {/* `Zoomable` limits panning by its own size, so it must be exactly as large as the photo. */}
+        <View
+          pointerEvents="box-none"
+          className="absolute"
+          style={{ left: x, top: y, width, height }}
+        >
+          <Zoomable scale={zoomScale} isDoubleTapEnabled isSingleTapEnabled onSingleTap={onTap}>
             <EntryPhoto
-              entry={entry}
-              size={getContainedSize(getPhotoSize(entry), viewerSize)}
+              {...photoProps}
+              size={{ width, height }}
               zoomScale={zoomScale}
-              isStraightened={isStraightened}
-              onError={() => setIsPhotoMissing(true)}
+              isZoomed={isZoomed}
             />
-          )}
-        </Zoomable>
+          </Zoomable>
+        </View>
       </SwipeableView>
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-4 bottom-1 flex-row flex-wrap justify-between gap-x-2"
-      >
-        {isPhotoMissing ? (
-          <AppText
-            variant="caption"
-            role="alert"
-            className="mb-2 overflow-hidden rounded-control bg-badge px-3 py-2"
-          >
-            The full-size photo is missing. Importing a backup brings it back.
-          </AppText>
-        ) : (
-          children
-        )}
-      </View>
     </View>
   );
 }

@@ -5,13 +5,14 @@ import { Icon } from '@/components/common/Icon';
 import { TileLine } from '@/components/tilt/TileLine';
 import type { Entry } from '@/domain/journal/entry';
 import { useFileUri } from '@/hooks/useFileUri';
+import { useImageRevision } from '@/hooks/useImageRevision';
 import { getFocalPoint, type PhotoHorizon } from '@/rendering/horizonCrop';
 import { colors } from '@/theme/tokens';
 
 import { PhotoImage } from './PhotoImage';
 
 /** An entry, or the same fields of a photo that is not saved yet. */
-export type ThumbnailSource = PhotoHorizon & Pick<Entry, 'thumbPath'>;
+export type ThumbnailSource = PhotoHorizon & Pick<Entry, 'thumbPath'> & Partial<Pick<Entry, 'id'>>;
 
 interface EntryThumbnailProps {
   entry: ThumbnailSource;
@@ -21,10 +22,11 @@ interface EntryThumbnailProps {
 /** Fills its parent with a crop that keeps the horizon, or with an icon while the file is missing. */
 export function EntryThumbnail({ entry, hasLine = false }: EntryThumbnailProps): ReactElement {
   const uri = useFileUri(entry.thumbPath);
-  // Holds the entry, not a flag, because a list recycles this component for other entries.
-  const [failedEntry, setFailedEntry] = useState<ThumbnailSource | null>(null);
+  const imageKey = `${entry.thumbPath}-${useImageRevision(entry.id ?? '')}`;
+  // A key, not a flag, so that a rewritten file or a recycled tile's next entry is loaded.
+  const [failedImageKey, setFailedImageKey] = useState<string | null>(null);
 
-  if (failedEntry === entry) {
+  if (failedImageKey === imageKey) {
     return (
       <View className="absolute inset-0 items-center justify-center bg-surface">
         <Icon name="image-off-outline" color={colors.secondary} />
@@ -36,8 +38,8 @@ export function EntryThumbnail({ entry, hasLine = false }: EntryThumbnailProps):
       <PhotoImage
         uri={uri}
         focalPoint={getFocalPoint(entry)}
-        recyclingKey={entry.thumbPath}
-        onError={() => setFailedEntry(entry)}
+        recyclingKey={imageKey}
+        onError={() => setFailedImageKey(imageKey)}
       />
       {hasLine && <TileLine angleDeg={entry.angleDeg} />}
     </>

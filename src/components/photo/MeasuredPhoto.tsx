@@ -7,7 +7,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { getBadgeCorner, getGauge } from '@/rendering/gauge';
 import { getFocalPoint, type PhotoHorizon } from '@/rendering/horizonCrop';
 
-import { PhotoImage } from './PhotoImage';
+import { PhotoImage, type PhotoImageProps } from './PhotoImage';
 
 interface MeasuredPhotoProps {
   /** A file's URI, or a bundled image's module id. */
@@ -15,11 +15,13 @@ interface MeasuredPhotoProps {
   photo: PhotoHorizon;
   /** Shown until the photo has loaded, usually an `EntryThumbnail`. */
   placeholder?: ReactNode;
+  hasGauge?: boolean;
   hasBadge?: boolean;
   /** Replaces the tilt label in the badge. */
   badgeLabel?: string;
   /** Starts the gauge level and sweeps it to the photo's angle. */
   hasSweep?: boolean;
+  imageProps?: Pick<PhotoImageProps, 'allowDownscaling' | 'onError'>;
 }
 
 /** Fills its parent with a photo under the gauge. A parent of another shape crops the photo. */
@@ -27,16 +29,25 @@ export function MeasuredPhoto({
   uri,
   photo,
   placeholder,
+  hasGauge = true,
   hasBadge = true,
   badgeLabel,
   hasSweep,
+  imageProps,
 }: MeasuredPhotoProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   return (
     <View testID="measured-photo" className="absolute inset-0" onLayout={handleLayout}>
       {placeholder}
-      <PhotoImage uri={uri} focalPoint={getFocalPoint(photo)} recyclingKey={String(uri)} />
-      {size && <GaugeOverlay size={size} gauge={getGauge(photo, size)} hasSweep={hasSweep} />}
+      <PhotoImage
+        uri={uri}
+        focalPoint={getFocalPoint(photo)}
+        recyclingKey={String(uri)}
+        {...imageProps}
+      />
+      {hasGauge && size && (
+        <GaugeOverlay size={size} gauge={getGauge(photo, size)} hasSweep={hasSweep} />
+      )}
       {hasBadge && (
         <TiltBadge angleDeg={photo.angleDeg} corner={getBadgeCorner(photo)} label={badgeLabel} />
       )}

@@ -8,7 +8,7 @@ import type { Point } from '@/rendering/geometry';
 const FADE_DURATION_MS = 180;
 const CENTER: Point = { x: 0.5, y: 0.5 };
 
-interface PhotoImageProps extends Pick<
+export interface PhotoImageProps extends Pick<
   ImageProps,
   'allowDownscaling' | 'blurRadius' | 'enforceEarlyResizing' | 'onError' | 'recyclingKey'
 > {

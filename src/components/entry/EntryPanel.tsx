@@ -1,0 +1,42 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useViewport } from '@/hooks/useViewport';
+import { colors } from '@/theme/tokens';
+
+import { LANDSCAPE_PANEL_WIDTH_PT } from './photoLayout';
+
+const FADE_COLORS = [colors.transparent, colors.panel] as const;
+const FADE_LENGTH_PT = 40;
+const TOP_FADE_PROPS = {
+  style: { position: 'absolute', left: 0, right: 0, top: -FADE_LENGTH_PT, height: FADE_LENGTH_PT },
+} as const;
+
+interface EntryPanelProps {
+  children: ReactNode;
+}
+
+/** Keeps `children` readable over any photo, and aligns them to the bottom of the screen. */
+export function EntryPanel({ children }: EntryPanelProps): ReactElement {
+  const { isLandscape } = useViewport();
+  const insets = useSafeAreaInsets();
+  const landscapeStyle = {
+    width: LANDSCAPE_PANEL_WIDTH_PT,
+    marginRight: insets.right,
+    marginBottom: insets.bottom,
+  };
+
+  return (
+    <View
+      className={`shrink bg-panel ${isLandscape ? 'max-h-full self-end rounded-tl-card pt-3' : ''}`}
+      style={isLandscape ? landscapeStyle : { paddingBottom: insets.bottom }}
+    >
+      {!isLandscape && (
+        <LinearGradient colors={FADE_COLORS} pointerEvents="none" {...TOP_FADE_PROPS} />
+      )}
+      <View className="w-full max-w-content shrink self-center pb-1">{children}</View>
+    </View>
+  );
+}
