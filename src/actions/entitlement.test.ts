@@ -3,7 +3,12 @@ import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 import { type BillingScenario, createBillingServices } from '../../tests/support/scenarios';
 import { BILLING_TIMEOUT_MS } from './billing/queryBilling';
 import { createAppContext } from './context';
-import { ENTITLEMENT_STORAGE_KEY, loadEntitlement, reconcileEntitlement } from './entitlement';
+import {
+  ENTITLEMENT_STORAGE_KEY,
+  loadEntitlement,
+  reconcileEntitlement,
+  startEntitlementSync,
+} from './entitlement';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -104,6 +109,33 @@ test.each([
   await reconcileEntitlement(context);
 
   expect(getEntitlement(context).tier).toBe(plan);
+});
+
+describe('an app that stays open', () => {
+  const createCache = () => ({ plan: 'annual', expiresAt: Date.now() + 60 * DAY_MS });
+
+  afterEach(() => jest.clearAllTimers());
+
+  test.each([
+    [63 * DAY_MS - 1, 'annual'],
+    [63 * DAY_MS, 'free'],
+  ])('offline, after %i ms has the tier %s', async (elapsedMs, expectedTier) => {
+    const context = await loadContext({ state: 'offline', cached: createCache() });
+    startEntitlementSync(context);
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(getEntitlement(context).tier).toBe(expectedTier);
+  });
+
+  test('notices at the expiry that a subscription did not renew', async () => {
+    const context = await loadContext({ state: 'offline', cached: createCache() });
+    startEntitlementSync(context);
+    await jest.advanceTimersByTimeAsync(60 * DAY_MS - 1);
+    context.services.billing.setState('online');
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(getEntitlement(context).tier).toBe('free');
+  });
 });
 
 test('online, an expired subscription gets no grace period', async () => {

@@ -9,9 +9,7 @@ import { queryBilling } from './queryBilling';
 
 const STORAGE_KEY = 'pendingPurchase';
 
-const pendingPurchaseSchema = v.nullable(
-  v.object({ productId: v.string(), startedAt: v.number() }),
-);
+const pendingPurchaseSchema = v.object({ productId: v.string(), startedAt: v.number() });
 
 export async function loadPendingPurchase(context: AppContext): Promise<void> {
   const pendingPurchase = await readStoredValue(context, STORAGE_KEY, pendingPurchaseSchema);
