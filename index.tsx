@@ -4,8 +4,8 @@ import { App } from '@/App';
 import { createBillingService } from '@/services/billing/createBillingService';
 import { createNativeServices } from '@/services/createNativeServices';
 import { captureUncaughtErrors } from '@/services/logger/captureUncaughtErrors';
+import { registerWidgetTask } from '@/services/registerWidgetTask';
 import type { Services } from '@/services/services';
-import { registerWidgetTask } from '@/widget/registerWidgetTask';
 
 const billing = createBillingService((operation, error) =>
   services.logger.logError(operation, error),
@@ -14,4 +14,4 @@ const services: Services = createNativeServices(billing);
 
 captureUncaughtErrors(services.logger);
 registerRootComponent(() => <App services={services} />);
-registerWidgetTask();
+registerWidgetTask(services.logger.logError);

@@ -4,10 +4,11 @@ import { Image, StyleSheet, Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { LOCKED_SNAPSHOT } from '@/domain/journal/widgetSnapshot';
+import { LOCKED_SNAPSHOT, type WidgetPhotoLayout } from '@/domain/journal/widgetSnapshot';
 import { directionIcons } from '@/theme/directionIcons';
 import { colors, fontFamilies, radii, typeScale } from '@/theme/tokens';
 import { createIllustrationSvg } from '@/widget/illustration';
+import { createLineSvg, getPhotoBounds } from '@/widget/photoGeometry';
 
 import type { MemoryWidget } from '../standIns/memoryWidget';
 
@@ -22,25 +23,37 @@ function encodeDataUri(jpegBytes: Uint8Array): string {
   return `data:image/jpeg;base64,${btoa(binary)}`;
 }
 
+function ReplicaPhoto({ uri, layout }: { uri: string; layout: WidgetPhotoLayout }): ReactElement {
+  const { x, y, width, height } = getPhotoBounds(layout, SMALL_WIDGET_SIZE);
+  return (
+    <>
+      <Image source={{ uri }} style={{ position: 'absolute', left: x, top: y, width, height }} />
+      {layout.lineAngleDeg !== null && (
+        <View>
+          <SvgXml xml={createLineSvg(SMALL_WIDGET_SIZE, layout.lineAngleDeg)} />
+        </View>
+      )}
+    </>
+  );
+}
+
 /** Shows the published snapshot in the layout of a small home-screen widget. */
 export function WidgetReplica({ widget }: WidgetReplicaProps): ReactElement {
   const { snapshot, images } = useStore(widget.store);
-  const { direction, imagePath, label, shortLabel } = snapshot ?? LOCKED_SNAPSHOT;
+  const { direction, imagePath, label, photoLayout, shortLabel } = snapshot ?? LOCKED_SNAPSHOT;
   const jpegBytes = imagePath === null ? undefined : images.get(imagePath);
   const imageUri = useMemo(() => jpegBytes && encodeDataUri(jpegBytes), [jpegBytes]);
 
   return (
     <View accessible role="img" aria-label={`Widget: ${label}`} style={styles.widget}>
-      {imageUri !== undefined && (
-        <Image source={{ uri: imageUri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
-      )}
+      {imageUri && photoLayout && <ReplicaPhoto uri={imageUri} layout={photoLayout} />}
       {direction === null ? (
         <>
           <SvgXml xml={createIllustrationSvg(SMALL_WIDGET_SIZE)} />
           <Text style={[styles.text, styles.message]}>{label}</Text>
         </>
       ) : (
-        <View style={styles.badge}>
+        <View style={[styles.badge, photoLayout?.isBadgeAtTop ? { top: 8 } : { bottom: 8 }]}>
           <MaterialCommunityIcons
             name={directionIcons[direction]}
             color={colors[direction]}
@@ -62,7 +75,6 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    bottom: 8,
     left: 8,
     flexDirection: 'row',
     alignItems: 'center',

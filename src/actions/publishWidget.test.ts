@@ -89,6 +89,7 @@ test('ends locked when the plan lapses during an image write', async () => {
 
 test.each([
   { field: 'note', value: 'Windy', expectedCount: 0 },
+  { field: 'horizonY', value: 0.2, expectedCount: 1 },
   { field: 'angleDeg', value: -2.34, expectedCount: 1 },
 ])(
   'publishes $expectedCount time(s) after $field changes',

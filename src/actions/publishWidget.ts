@@ -6,9 +6,11 @@ import {
   WIDGET_IMAGE_PATH,
   type WidgetSnapshot,
 } from '@/domain/journal/widgetSnapshot';
+import { getFocalPoint } from '@/rendering/horizonCrop';
 import { renderWidgetImage } from '@/rendering/renderWidgetImage';
 
 import type { AppContext } from './context';
+import { logError } from './errorLog';
 
 async function publishWithoutImage(
   { services }: AppContext,
@@ -26,7 +28,7 @@ async function publishWithImage(
   const { files, widget } = context.services;
   try {
     const thumbnailBytes = await files.readBytes(entry.thumbPath);
-    await widget.writeImage(WIDGET_IMAGE_PATH, renderWidgetImage(thumbnailBytes, entry.angleDeg));
+    await widget.writeImage(WIDGET_IMAGE_PATH, renderWidgetImage(thumbnailBytes));
   } catch (error) {
     // The previous image may belong to a deleted entry, so it must not stay on the home screen.
     await publishWithoutImage(context, snapshot);
@@ -46,17 +48,20 @@ export function startWidgetSync(context: AppContext): () => void {
 
   async function publishIfChanged(): Promise<void> {
     const [latestEntry] = stores.entries.getState().entries;
-    const snapshot = deriveWidgetSnapshot(latestEntry, stores.entitlement.getState().entitlement);
+    const snapshot = deriveWidgetSnapshot(
+      latestEntry && { ...latestEntry, focalPoint: getFocalPoint(latestEntry) },
+      stores.entitlement.getState().entitlement,
+    );
     const visibleEntry = snapshot.locked ? undefined : latestEntry;
-    // The line is drawn at the exact angle, which the label rounds.
-    const key = JSON.stringify([snapshot, visibleEntry?.angleDeg]);
+    const key = JSON.stringify(snapshot);
     if (key === publishedKey) return;
 
     try {
       if (visibleEntry) await publishWithImage(context, snapshot, visibleEntry);
       else await publishWithoutImage(context, snapshot);
       publishedKey = key;
-    } catch {
+    } catch (error) {
+      logError(context, 'publishWidget', error);
       // A widget failure must not fail a save. Clearing the key retries on the next store
       // update, and every foreground updates the entitlement store.
       publishedKey = null;

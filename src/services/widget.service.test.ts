@@ -4,12 +4,16 @@ import { Platform } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
-import { deriveWidgetSnapshot, LOCKED_SNAPSHOT } from '@/domain/journal/widgetSnapshot';
+import {
+  deriveWidgetSnapshot,
+  LOCKED_SNAPSHOT,
+  PLACEHOLDER_SNAPSHOT,
+} from '@/domain/journal/widgetSnapshot';
 import identifiers from '@/widget/identifiers.json';
-import { registerWidgetTask } from '@/widget/registerWidgetTask';
 
 import { createEntry } from '../../tests/support/createEntry';
 import { deleteIfExists } from './files.service';
+import { registerWidgetTask } from './registerWidgetTask';
 import { createWidgetService } from './widget.service';
 
 jest.mock('react-native-android-widget', () => ({
@@ -17,11 +21,14 @@ jest.mock('react-native-android-widget', () => ({
   requestWidgetUpdate: jest.fn(),
 }));
 
-const SNAPSHOT = deriveWidgetSnapshot(createEntry(), {
-  ...FREE_ENTITLEMENT,
-  tier: 'lifetime',
-  active: true,
-});
+const SNAPSHOT = deriveWidgetSnapshot(
+  { ...createEntry(), focalPoint: { x: 0.5, y: 0.5 } },
+  {
+    ...FREE_ENTITLEMENT,
+    tier: 'lifetime',
+    active: true,
+  },
+);
 const WIDGET_INFO = { width: 150, height: 150 };
 const widget = createWidgetService();
 
@@ -68,7 +75,7 @@ describe('on iOS', () => {
 describe('on Android', () => {
   /** Returns the snapshot that the headless task draws. */
   async function runHeadlessTask() {
-    registerWidgetTask();
+    registerWidgetTask(jest.fn());
     const [handleTask] = registerWidgetTaskHandler.mock.lastCall;
     const renderWidget = jest.fn();
     await handleTask({ widgetAction: 'WIDGET_UPDATE', widgetInfo: WIDGET_INFO, renderWidget });
@@ -88,7 +95,7 @@ describe('on Android', () => {
     expect(renderWidget(WIDGET_INFO).props.snapshot).toEqual(SNAPSHOT);
   });
 
-  test('draws the stored snapshot in the headless task', async () => {
+  test('draws the published snapshot in the headless task', async () => {
     await widget.publishSnapshot(SNAPSHOT);
 
     expect(await runHeadlessTask()).toEqual(SNAPSHOT);
@@ -98,10 +105,10 @@ describe('on Android', () => {
     expect(await runHeadlessTask()).toEqual(LOCKED_SNAPSHOT);
   });
 
-  test('draws the locked state from a truncated snapshot', async () => {
+  test('draws the placeholder, not the locked state, from a truncated snapshot', async () => {
     await widget.publishSnapshot(SNAPSHOT);
     new File(Paths.document, 'widget/snapshot.json').write('{"entryId":');
 
-    expect(await runHeadlessTask()).toEqual(LOCKED_SNAPSHOT);
+    expect(await runHeadlessTask()).toEqual(PLACEHOLDER_SNAPSHOT);
   });
 });

@@ -16,7 +16,7 @@ export interface WidgetService {
   writeImage(path: string, jpegBytes: Uint8Array): Promise<void>;
   /** Does nothing if `path` does not exist. */
   deleteImage(path: string): Promise<void>;
-  /** Stores `snapshot` and asks the system to redraw every widget. */
+  /** Writes `snapshot` and asks the system to redraw every widget. */
   publishSnapshot(snapshot: WidgetSnapshot): Promise<void>;
 }
 
@@ -37,19 +37,16 @@ function writeWidgetFile(path: string, content: string | Uint8Array): void {
   new File(directory, path).write(content);
 }
 
-function readSnapshot(): WidgetSnapshot {
-  try {
-    return JSON.parse(new File(getWidgetDirectory(), SNAPSHOT_PATH).textSync()) as WidgetSnapshot;
-  } catch {
-    // A widget can be added before the first launch, when no snapshot and no purchase is known.
-    return LOCKED_SNAPSHOT;
-  }
+/** Throws if the snapshot is unreadable. */
+export function readSnapshot(): WidgetSnapshot {
+  const file = new File(getWidgetDirectory(), SNAPSHOT_PATH);
+  // A widget can be added before the first launch, when no snapshot and no purchase is known.
+  return file.exists ? (JSON.parse(file.textSync()) as WidgetSnapshot) : LOCKED_SNAPSHOT;
 }
 
-/** Builds the Android widget from storage alone, because the app may not be running. */
-export function loadAndroidWidget(size: Size): ReactElement {
+export function createAndroidWidget(snapshot: WidgetSnapshot, size: Size): ReactElement {
   return createElement(HorizonWidget, {
-    snapshot: readSnapshot(),
+    snapshot,
     getImageUri: (path) => new File(getWidgetDirectory(), path).uri,
     now: Date.now(),
     size,
@@ -64,8 +61,14 @@ export function createWidgetService(): WidgetService {
     deleteImage: async (path) => deleteIfExists(new File(getWidgetDirectory(), path)),
     async publishSnapshot(snapshot) {
       writeWidgetFile(SNAPSHOT_PATH, JSON.stringify(snapshot));
-      if (Platform.OS === 'ios') ExtensionStorage.reloadWidget(widgetName);
-      else await requestWidgetUpdate({ widgetName, renderWidget: loadAndroidWidget });
+      if (Platform.OS === 'ios') {
+        ExtensionStorage.reloadWidget(widgetName);
+      } else {
+        await requestWidgetUpdate({
+          widgetName,
+          renderWidget: (size) => createAndroidWidget(snapshot, size),
+        });
+      }
     },
   };
 }

@@ -1,7 +1,7 @@
 import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
 
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
-import { deriveWidgetSnapshot, WIDGET_IMAGE_SIZE } from '@/domain/journal/widgetSnapshot';
+import { deriveWidgetSnapshot } from '@/domain/journal/widgetSnapshot';
 
 import { createEntry } from '../../tests/support/createEntry';
 import { HorizonWidget } from './HorizonWidget';
@@ -9,7 +9,7 @@ import { HorizonWidget } from './HorizonWidget';
 const SMALL_SIZE = { width: 150, height: 180 };
 const MEDIUM_SIZE = { width: 340, height: 150 };
 const EXPIRES_AT = 5000;
-const ENTRY = createEntry({ id: 'entry-1', angleDeg: -2.3 });
+const ENTRY = { ...createEntry({ id: 'entry-1', angleDeg: -2.3 }), focalPoint: { x: 0.5, y: 0.5 } };
 const PAID_ENTITLEMENT = {
   ...FREE_ENTITLEMENT,
   tier: 'monthly',
@@ -89,19 +89,62 @@ test('shortens the label on a small widget', () => {
 
 test('has a different icon for each direction', () => {
   const icons = [-2, 0, 2].map((angleDeg) => {
-    const snapshot = deriveWidgetSnapshot(createEntry({ angleDeg }), PAID_ENTITLEMENT);
+    const snapshot = deriveWidgetSnapshot(
+      { ...ENTRY, ...createEntry({ angleDeg }) },
+      PAID_ENTITLEMENT,
+    );
     return listProps(buildTree(snapshot), 'IconWidget')[0].icon;
   });
 
   expect(new Set(icons).size).toBe(3);
 });
 
-test.each([SMALL_SIZE, MEDIUM_SIZE])('crops without stretching at $width × $height dp', (size) => {
-  const [image] = listProps(buildTree(ENTRY_SNAPSHOT, { size }), 'ImageWidget');
+describe.each([
+  ['a portrait photo in a medium widget', 900, 1600, MEDIUM_SIZE],
+  ['a landscape photo in a medium widget', 1600, 1200, MEDIUM_SIZE],
+  ['a panorama in a small widget', 8000, 1000, SMALL_SIZE],
+])('%s', (_name, photoWidth, photoHeight, size) => {
+  function buildImage(focalPoint) {
+    const entry = { ...ENTRY, photoWidth, photoHeight, focalPoint };
+    const tree = buildTree(deriveWidgetSnapshot(entry, PAID_ENTITLEMENT), { size });
+    return listProps(tree, 'ImageWidget')[0];
+  }
 
-  expect(image.resizeMode).toBe('cover');
-  expect(image.imageWidth / image.imageHeight).toBeCloseTo(
-    WIDGET_IMAGE_SIZE.width / WIDGET_IMAGE_SIZE.height,
-    6,
+  test('is not stretched', () => {
+    const { width, height } = buildImage(ENTRY.focalPoint);
+
+    expect(width / height).toBeCloseTo(photoWidth / photoHeight, 6);
+  });
+
+  test.each([0.1, 0.9])(
+    'shows a horizon at %d of the photo at that share of the widget',
+    (share) => {
+      const { width, height, margin } = buildImage({ x: share, y: share });
+
+      expect((margin.left + share * width) / size.width).toBeCloseTo(share, 6);
+      expect((margin.top + share * height) / size.height).toBeCloseTo(share, 6);
+    },
   );
+
+  test('leaves no gap', () => {
+    const { width, height, margin } = buildImage({ x: 1, y: 1 });
+
+    expect(Math.max(margin.left, margin.top)).toBeLessThanOrEqual(0);
+    expect(margin.left + width).toBeCloseTo(size.width, 6);
+    expect(margin.top + height).toBeCloseTo(size.height, 6);
+  });
+});
+
+test("draws the line at the entry's angle", () => {
+  const [{ svgString }] = listProps(buildTree(ENTRY_SNAPSHOT), 'SvgWidget');
+  const [startX, startY, endX, endY] = /M(.+?) (.+?)L(.+?) (.+?)"/.exec(svgString).slice(1);
+
+  expect((Math.atan2(startY - endY, endX - startX) * 180) / Math.PI).toBeCloseTo(-2.3, 6);
+});
+
+test('shows a snapshot of version 1.0.0 without a second line', () => {
+  const tree = buildTree({ ...ENTRY_SNAPSHOT, photoLayout: undefined });
+
+  expect(listProps(tree, 'ImageWidget')).toHaveLength(1);
+  expect(listProps(tree, 'SvgWidget')).toEqual([]);
 });

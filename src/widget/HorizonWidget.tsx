@@ -6,6 +6,7 @@ import { OverlapWidget } from 'react-native-android-widget';
 
 import {
   applyLockDeadline,
+  DEFAULT_PHOTO_LAYOUT,
   getWidgetUrl,
   type WidgetSnapshot,
 } from '@/domain/journal/widgetSnapshot';
@@ -35,6 +36,7 @@ export function HorizonWidget({
 }: HorizonWidgetProps): ReactElement {
   const currentSnapshot = applyLockDeadline(snapshot, now);
   const { direction, imagePath, label, shortLabel } = currentSnapshot;
+  const layout = currentSnapshot.photoLayout ?? DEFAULT_PHOTO_LAYOUT;
   const hasTilt = direction !== null && shortLabel !== null;
   const isWide = size.width >= FULL_LABEL_MIN_WIDTH_DP;
 
@@ -51,9 +53,15 @@ export function HorizonWidget({
         overflow: 'hidden',
       }}
     >
-      {imagePath !== null && <WidgetPhoto uri={getImageUri(imagePath)} size={size} />}
+      {imagePath !== null && (
+        <WidgetPhoto uri={getImageUri(imagePath)} layout={layout} size={size} />
+      )}
       {hasTilt ? (
-        <WidgetBadge direction={direction} label={isWide ? label : shortLabel} />
+        <WidgetBadge
+          direction={direction}
+          label={isWide ? label : shortLabel}
+          isAtTop={layout.isBadgeAtTop}
+        />
       ) : (
         <WidgetMessage message={label} size={size} />
       )}

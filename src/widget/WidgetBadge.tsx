@@ -10,15 +10,16 @@ import { colors, fontFamilies, radii, typeScale } from '@/theme/tokens';
 interface WidgetBadgeProps {
   direction: Direction;
   label: string;
+  isAtTop: boolean;
 }
 
-export function WidgetBadge({ direction, label }: WidgetBadgeProps): ReactElement {
+export function WidgetBadge({ direction, label, isAtTop }: WidgetBadgeProps): ReactElement {
   return (
     <FlexWidget
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        justifyContent: 'flex-end',
+        justifyContent: isAtTop ? 'flex-start' : 'flex-end',
         padding: 8,
       }}
     >

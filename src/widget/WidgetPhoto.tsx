@@ -1,30 +1,50 @@
 'use no memo';
 
 import type { ReactElement } from 'react';
-import { ImageWidget, type ImageWidgetSource } from 'react-native-android-widget';
+import {
+  FlexWidget,
+  ImageWidget,
+  type ImageWidgetSource,
+  OverlapWidget,
+  SvgWidget,
+} from 'react-native-android-widget';
 
-import { WIDGET_IMAGE_SIZE } from '@/domain/journal/widgetSnapshot';
-import type { Size } from '@/domain/photo/photoSize';
+import type { WidgetPhotoLayout } from '@/domain/journal/widgetSnapshot';
+import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
+
+import { createLineSvg, getPhotoBounds } from './photoGeometry';
 
 interface WidgetPhotoProps {
   uri: string;
+  layout: WidgetPhotoLayout;
   size: Size;
 }
 
-export function WidgetPhoto({ uri, size }: WidgetPhotoProps): ReactElement {
-  // The library stretches the bitmap to imageWidth × imageHeight before it crops. Any aspect ratio
-  // but the image's own would change the visible angle.
-  const { width, height } = WIDGET_IMAGE_SIZE;
-  const scale = Math.max(size.width / width, size.height / height);
+const FILL_PARENT = { width: 'match_parent', height: 'match_parent' } as const;
+
+/** The library allocates a bitmap of imageWidth × imageHeight, which a panorama would make huge. */
+const MAX_BITMAP_SIDE_DP = 800;
+
+export function WidgetPhoto({ uri, layout, size }: WidgetPhotoProps): ReactElement {
+  const { x, y, width, height } = getPhotoBounds(layout, size);
+  const bitmapSize = getBoundedSize({ width, height }, MAX_BITMAP_SIDE_DP);
 
   return (
-    <ImageWidget
-      // The native side reads file: URIs, although the type omits them.
-      image={uri as ImageWidgetSource}
-      imageWidth={width * scale}
-      imageHeight={height * scale}
-      resizeMode="cover"
-      style={{ width: 'match_parent', height: 'match_parent' }}
-    />
+    <OverlapWidget style={FILL_PARENT}>
+      {/* resizeMode "cover" can crop only about the centre, so the parent clips a larger view. */}
+      <FlexWidget style={FILL_PARENT}>
+        <ImageWidget
+          // The native side reads file: URIs, although the type omits them.
+          image={uri as ImageWidgetSource}
+          imageWidth={bitmapSize.width}
+          imageHeight={bitmapSize.height}
+          resizeMode="stretch"
+          style={{ width, height, marginLeft: x, marginTop: y }}
+        />
+      </FlexWidget>
+      {layout.lineAngleDeg !== null && (
+        <SvgWidget svg={createLineSvg(size, layout.lineAngleDeg)} style={FILL_PARENT} />
+      )}
+    </OverlapWidget>
   );
 }

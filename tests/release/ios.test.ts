@@ -1,7 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { LOCKED_SNAPSHOT } from '@/domain/journal/widgetSnapshot';
+import {
+  DEFAULT_PHOTO_LAYOUT,
+  LOCKED_SNAPSHOT,
+  PLACEHOLDER_SNAPSHOT,
+} from '@/domain/journal/widgetSnapshot';
 import identifiers from '@/widget/identifiers.json';
 
 import { RELEASE_ENVIRONMENT, setUpPrebuild } from './expoCli';
@@ -132,16 +136,21 @@ describe('widget', () => {
     );
   });
 
-  test.each([identifiers.appGroup, identifiers.widgetName, LOCKED_SNAPSHOT.label])(
-    'shares the string "%s" with the app',
-    (value) => {
-      expect(readWidgetSource()).toContain(`"${value}"`);
-    },
-  );
+  test.each([
+    identifiers.appGroup,
+    identifiers.widgetName,
+    LOCKED_SNAPSHOT.label,
+    PLACEHOLDER_SNAPSHOT.label,
+  ])('shares the string "%s" with the app', (value) => {
+    expect(readWidgetSource()).toContain(`"${value}"`);
+  });
 
   test('decodes every field of the snapshot', () => {
     const source = readText(widgetDirectory, 'WidgetSnapshot.swift');
 
-    expect(listCaptures(source, /var (\w+): \w+\??$/gm)).toEqual(Object.keys(LOCKED_SNAPSHOT));
+    expect(listCaptures(source, /var (\w+): \w+\??$/gm)).toEqual([
+      ...Object.keys(DEFAULT_PHOTO_LAYOUT),
+      ...Object.keys(LOCKED_SNAPSHOT),
+    ]);
   });
 });

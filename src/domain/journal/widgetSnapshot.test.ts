@@ -2,7 +2,10 @@ import { createEntry } from '../../../tests/support/createEntry';
 import { type Entitlement, FREE_ENTITLEMENT } from '../billing/entitlement';
 import { applyLockDeadline, deriveWidgetSnapshot, LOCKED_SNAPSHOT } from './widgetSnapshot';
 
-const ENTRY = createEntry({ id: 'entry-1', angleDeg: -2.3 });
+const ENTRY = {
+  ...createEntry({ id: 'entry-1', angleDeg: -2.3, photoWidth: 600, photoHeight: 400 }),
+  focalPoint: { x: 0.4, y: 0.3 },
+};
 const EXPIRES_AT = 5000;
 const RENEWING: Entitlement = {
   ...FREE_ENTITLEMENT,
@@ -19,12 +22,25 @@ describe('deriveWidgetSnapshot', () => {
     expect(deriveWidgetSnapshot(ENTRY, RENEWING)).toEqual({
       entryId: 'entry-1',
       imagePath: 'latest.jpg',
+      photoLayout: {
+        aspectRatio: 1.5,
+        focalX: 0.4,
+        focalY: 0.3,
+        lineAngleDeg: -2.3,
+        isBadgeAtTop: false,
+      },
       label: 'Tilted 2.3 degrees clockwise',
       shortLabel: '2.3°',
       direction: 'clockwise',
       locked: false,
       lockAt: null,
     });
+  });
+
+  test('moves the badge to the top for a low horizon', () => {
+    const entry = { ...ENTRY, focalPoint: { x: 0.5, y: 0.85 } };
+
+    expect(deriveWidgetSnapshot(entry, RENEWING).photoLayout.isBadgeAtTop).toBe(true);
   });
 
   test("reveals nothing of a free user's entry", () => {

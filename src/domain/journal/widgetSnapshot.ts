@@ -1,13 +1,28 @@
 import type { Entitlement } from '../billing/entitlement';
-import type { Size } from '../photo/photoSize';
 import { type Direction, formatShortTiltLabel, formatTiltLabel } from '../tilt/tilt';
 import type { Entry } from './entry';
+
+/** How a widget of any shape crops the image and what it draws over it. */
+export interface WidgetPhotoLayout {
+  aspectRatio: number;
+  /** A point on the horizon, as shares of the image's width and height. */
+  focalX: number;
+  focalY: number;
+  /** Null if the image already contains the line. */
+  lineAngleDeg: number | null;
+  isBadgeAtTop: boolean;
+}
+
+export interface WidgetEntry extends Entry {
+  focalPoint: { x: number; y: number };
+}
 
 /** What the home-screen widgets show. `targets/widget/WidgetSnapshot.swift` decodes it as JSON. */
 export interface WidgetSnapshot {
   entryId: string | null;
   /** Relative to the widget's directory. */
   imagePath: string | null;
+  photoLayout: WidgetPhotoLayout | null;
   label: string;
   /** Replaces `label` on a small widget. Null without an entry. */
   shortLabel: string | null;
@@ -19,12 +34,22 @@ export interface WidgetSnapshot {
 
 export const WIDGET_IMAGE_PATH = 'latest.jpg';
 
-/** In pixels. Android needs a known aspect ratio, and iOS rejects images above about 2 MP. */
-export const WIDGET_IMAGE_SIZE: Size = { width: 800, height: 600 };
+/** After an update, a snapshot of version 1.0.0 stays until the app is opened. It has no layout. */
+export const DEFAULT_PHOTO_LAYOUT: WidgetPhotoLayout = {
+  aspectRatio: 4 / 3,
+  focalX: 0.5,
+  focalY: 0.5,
+  lineAngleDeg: null,
+  isBadgeAtTop: false,
+};
+
+/** A badge at the bottom would cover a horizon below this share of the height. */
+const LOW_HORIZON_Y = 0.6;
 
 const EMPTY_SNAPSHOT: WidgetSnapshot = {
   entryId: null,
   imagePath: null,
+  photoLayout: null,
   label: 'No horizon yet',
   shortLabel: null,
   direction: null,
@@ -38,8 +63,29 @@ export const LOCKED_SNAPSHOT: WidgetSnapshot = {
   locked: true,
 };
 
+/** Shown while the snapshot is unreadable. It must not tell a paying user to pay. */
+export const PLACEHOLDER_SNAPSHOT: WidgetSnapshot = {
+  ...EMPTY_SNAPSHOT,
+  label: 'Your latest horizon',
+};
+
+function getPhotoLayout({
+  photoWidth,
+  photoHeight,
+  focalPoint,
+  angleDeg,
+}: WidgetEntry): WidgetPhotoLayout {
+  return {
+    aspectRatio: photoWidth / photoHeight,
+    focalX: focalPoint.x,
+    focalY: focalPoint.y,
+    lineAngleDeg: angleDeg,
+    isBadgeAtTop: focalPoint.y > LOW_HORIZON_Y,
+  };
+}
+
 export function deriveWidgetSnapshot(
-  latestEntry: Entry | undefined,
+  latestEntry: WidgetEntry | undefined,
   entitlement: Entitlement,
 ): WidgetSnapshot {
   if (!entitlement.active) return LOCKED_SNAPSHOT;
@@ -51,6 +97,7 @@ export function deriveWidgetSnapshot(
   return {
     entryId: latestEntry.id,
     imagePath: WIDGET_IMAGE_PATH,
+    photoLayout: getPhotoLayout(latestEntry),
     label: formatTiltLabel(latestEntry.angleDeg),
     shortLabel: formatShortTiltLabel(latestEntry.angleDeg),
     direction: latestEntry.direction,
