@@ -1,17 +1,23 @@
 import type { PurchaseOutcome, RestoreOutcome } from '@/actions/purchases';
 import type { Offer } from '@/domain/billing/offer';
 
-import { showFailure, showInfo, showSuccess } from './flashMessages';
+import { type AppMessage, showAndAnnounce, showFailure, showInfo } from './flashMessages';
 
 export const BILLING_UNAVAILABLE_TEXT = {
   title: 'Store unavailable, try again',
   description: 'Check your connection. Your journal works without one.',
 };
 
+/** At the top of Settings, a message would cover the plan that it is about. */
+function showBelowPlan(type: AppMessage['type'], message: string, description?: string): void {
+  showAndAnnounce({ type, message, description, position: 'bottom' });
+}
+
 export function showPurchaseOutcome(outcome: PurchaseOutcome, offer: Offer): void {
   switch (outcome) {
     case 'purchased':
-      showSuccess(
+      showBelowPlan(
+        'success',
         'Everything is unlocked',
         offer.requiresCancellation
           ? 'Cancel your old plan under Manage subscription.'
@@ -34,16 +40,20 @@ export function showPurchaseOutcome(outcome: PurchaseOutcome, offer: Offer): voi
 export function showRestoreOutcome(outcome: RestoreOutcome): void {
   switch (outcome) {
     case 'restored':
-      showSuccess('Purchases restored');
+      showBelowPlan('success', 'Purchases restored');
       break;
     case 'empty':
-      showInfo('No purchases to restore', 'This store account has no active Evenline plan.');
+      showBelowPlan(
+        'info',
+        'No purchases to restore',
+        'This store account has no active Evenline plan.',
+      );
       break;
     case 'cancelled':
-      showInfo('Restore cancelled', "Your plan hasn't changed.");
+      showBelowPlan('info', 'Restore cancelled', "Your plan hasn't changed.");
       break;
     case 'unavailable':
-      showFailure(BILLING_UNAVAILABLE_TEXT.title, BILLING_UNAVAILABLE_TEXT.description);
+      showBelowPlan('danger', BILLING_UNAVAILABLE_TEXT.title, BILLING_UNAVAILABLE_TEXT.description);
       break;
     case 'busy':
       break;

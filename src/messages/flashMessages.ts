@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { type MessageType, showMessage } from 'react-native-flash-message';
+import { type MessageOptions, showMessage } from 'react-native-flash-message';
 
 import { StorageFullError } from '@/domain/journal/errors';
 
@@ -8,21 +8,39 @@ export const STORAGE_FULL_TEXT = {
   description: 'Free up some space on this phone, then try again.',
 };
 
-function showAndAnnounce(type: MessageType, message: string, description?: string): void {
-  showMessage({ type, message, description });
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_MESSAGE_DURATION_MS = 8000;
+
+export interface MessageAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface AppMessage extends Pick<MessageOptions, 'type' | 'message' | 'description'> {
+  action?: MessageAction;
+  /** The default is the top, which the keyboard and the primary button leave free. */
+  position?: 'bottom';
+}
+
+export function showAndAnnounce(appMessage: AppMessage): void {
+  const { message, description, action } = appMessage;
+  showMessage({
+    ...appMessage,
+    duration: action ? ACTION_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS,
+  });
   AccessibilityInfo.announceForAccessibility(description ? `${message}. ${description}` : message);
 }
 
-export function showSuccess(message: string, description?: string): void {
-  showAndAnnounce('success', message, description);
+export function showSuccess(message: string, description?: string, action?: MessageAction): void {
+  showAndAnnounce({ type: 'success', message, description, action });
 }
 
 export function showInfo(message: string, description?: string): void {
-  showAndAnnounce('info', message, description);
+  showAndAnnounce({ type: 'info', message, description });
 }
 
 export function showFailure(message: string, description?: string): void {
-  showAndAnnounce('danger', message, description);
+  showAndAnnounce({ type: 'danger', message, description });
 }
 
 /** Shows "Not enough storage" for a full disk, and `failureMessage` for any other `error`. */

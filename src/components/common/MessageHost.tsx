@@ -4,12 +4,12 @@ import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-nat
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { AppMessage } from '@/messages/flashMessages';
 import { colors } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-
-const MESSAGE_DURATION_MS = 4000;
 
 function getIconProps(type: string | undefined): { name: IconName; color: string } {
   if (type === 'success') return { name: 'check-circle-outline', color: colors.level };
@@ -18,6 +18,8 @@ function getIconProps(type: string | undefined): { name: IconName; color: string
 }
 
 function MessageCard({ message }: MessageComponentProps): ReactElement {
+  // The library passes on every field that `showMessage` received.
+  const { action } = message as AppMessage;
   return (
     <Pressable
       accessible={false}
@@ -37,6 +39,18 @@ function MessageCard({ message }: MessageComponentProps): ReactElement {
             </AppText>
           )}
         </View>
+        {action && (
+          <View className="-my-2 -mr-2">
+            <Button
+              variant="accent"
+              label={action.label}
+              onPress={() => {
+                hideMessage();
+                action.onPress();
+              }}
+            />
+          </View>
+        )}
       </View>
     </Pressable>
   );
@@ -44,15 +58,10 @@ function MessageCard({ message }: MessageComponentProps): ReactElement {
 
 /** Displays flash messages below the header so that Back stays usable. */
 export function MessageHost(): ReactElement {
-  const { top, left, right } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   return (
-    <View pointerEvents="box-none" className="absolute bottom-0 mt-16" style={{ top, left, right }}>
-      <FlashMessage
-        position="top"
-        duration={MESSAGE_DURATION_MS}
-        animated={!useReducedMotion()}
-        MessageComponent={MessageCard}
-      />
+    <View pointerEvents="box-none" className="absolute mb-4 mt-16" style={insets}>
+      <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={MessageCard} />
     </View>
   );
 }
