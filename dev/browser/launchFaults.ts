@@ -1,8 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { SqlConnection } from '@/services/database.service';
+import type { DatabaseService, SqlConnection } from '@/services/database.service';
 import { DATABASE_VERSION } from '@/services/repository/migrations';
 import type { Services } from '@/services/services';
+
+/** One row gets an impossible date, and two are lost. */
+const DAMAGE_SQL = `UPDATE entries SET entryDate = '2027-81-03' WHERE rowid = 2;
+  DELETE FROM entries WHERE rowid IN (3, 4)`;
 
 function throwError(message: string): never {
   throw new Error(message);
@@ -14,15 +18,30 @@ async function openNewerDatabase(): Promise<SqlConnection> {
   return connection;
 }
 
-/** Returns the services that produce the error screen named by `fault`. Stored data is untouched. */
+function damageOnFirstOpen(database: DatabaseService): DatabaseService['openConnection'] {
+  let isDamaged = false;
+  return async () => {
+    const connection = await database.openConnection();
+    if (!isDamaged) await connection.execAsync(DAMAGE_SQL);
+    isDamaged = true;
+    return connection;
+  };
+}
+
+/** Returns the services that produce the state named by `fault`. Only `damaged` changes any data. */
 export function createFaultyServices(services: Services, fault: string | null): Partial<Services> {
+  const replaceOpen = (openConnection: DatabaseService['openConnection']): Partial<Services> => ({
+    database: { ...services.database, openConnection },
+  });
   switch (fault) {
     case 'unreadable':
-      return { database: { openConnection: async () => throwError('file is not a database') } };
+      return replaceOpen(async () => throwError('disk I/O error'));
     case 'storageFull':
-      return { database: { openConnection: async () => throwError('database or disk is full') } };
+      return replaceOpen(async () => throwError('database or disk is full'));
     case 'newerVersion':
-      return { database: { openConnection: openNewerDatabase } };
+      return replaceOpen(openNewerDatabase);
+    case 'damaged':
+      return replaceOpen(damageOnFirstOpen(services.database));
     case 'crash':
       return { files: { ...services.files, getUri: () => throwError('launchFault is "crash"') } };
     default:

@@ -13,19 +13,19 @@ export interface AppContext {
   journalMutex: Mutex;
 }
 
+type SharedContext = Pick<AppContext, 'repository' | 'journalMutex'>;
+
 /**
  * When Android recreates the activity, a new `App` mounts on the same services while the actions of
- * the previous one may still be running.
+ * the previous one may still be running. Both must use one connection and one mutex.
  */
-const journalMutexes = new WeakMap<Services, Mutex>();
+const sharedContexts = new WeakMap<Services, SharedContext>();
 
 export function createAppContext(services: Services): AppContext {
-  const journalMutex = journalMutexes.get(services) ?? new Mutex();
-  journalMutexes.set(services, journalMutex);
-  return {
-    services,
-    stores: createStores(),
+  const sharedContext = sharedContexts.get(services) ?? {
     repository: createEntryRepository(services.database),
-    journalMutex,
+    journalMutex: new Mutex(),
   };
+  sharedContexts.set(services, sharedContext);
+  return { services, stores: createStores(), ...sharedContext };
 }

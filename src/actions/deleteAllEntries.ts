@@ -1,30 +1,54 @@
+import { REPAIR_DIRECTORY } from '@/domain/journal/repairPaths';
 import {
   EXPORT_DIRECTORY,
   PHOTO_DIRECTORY,
+  RECOVERY_DIRECTORY,
   THUMBNAIL_DIRECTORY,
 } from '@/domain/journal/storagePaths';
+import { MONTAGE_CACHE_DIRECTORY } from '@/domain/montage/montageCachePath';
 
 import type { AppContext } from './context';
-import { returnFilesToDraft } from './draft/draftFiles';
+import { logRejection } from './errorLog';
 import { runJournalWrite } from './journalWrite';
+import { discardAllNoteEdits } from './noteEdits';
+import { listUnsavedPaths } from './photo/unsavedPhotos';
 
-async function deleteImageDirectories(context: AppContext): Promise<void> {
-  const draftPhoto = context.stores.draft.getState().draft?.photo;
-  // A failed save can leave the draft's files in these directories.
-  if (draftPhoto) await returnFilesToDraft(context, draftPhoto.id);
-  await context.services.files.deleteDirectory(PHOTO_DIRECTORY);
-  await context.services.files.deleteDirectory(THUMBNAIL_DIRECTORY);
+/** Deletes what no later launch would: damaged databases, recovered photos, montages and the log. */
+async function deleteKeptFiles({ services, stores }: AppContext): Promise<void> {
+  const { setRecoveredPhotoCount, setRepairReport } = stores.launch.getState();
+  await services.files.deleteDirectory(REPAIR_DIRECTORY);
+  setRepairReport(null);
+  await services.files.deleteDirectory(RECOVERY_DIRECTORY);
+  setRecoveredPhotoCount(0);
+  await services.cache.deleteDirectory(MONTAGE_CACHE_DIRECTORY);
+  await services.logger.clearLog();
+}
+
+/** Spares the files of unsaved photos, which share `directory` with the entries. */
+async function deleteEntryImages(context: AppContext, directory: string): Promise<void> {
+  const { files } = context.services;
+  const unsavedPaths = listUnsavedPaths(context);
+  // One native call in place of thousands.
+  if (unsavedPaths.length === 0) return files.deleteDirectory(directory);
+  for (const path of await files.listFiles(directory)) {
+    if (!unsavedPaths.includes(path)) await files.deleteFile(path);
+  }
 }
 
 export function deleteAllEntries(context: AppContext): Promise<void> {
+  const { archive, cache } = context.services;
   return runJournalWrite(context, async () => {
+    // First, so that after an interruption the entries still show, and the user deletes again.
+    await deleteKeptFiles(context);
     await context.repository.deleteAllEntries();
     context.stores.entries.getState().setEntries([]);
-    // With the rows gone, launch cleanup deletes any file that remains.
-    await Promise.allSettled([
-      deleteImageDirectories(context),
-      context.services.cache.deleteDirectory(EXPORT_DIRECTORY),
-      context.services.archive.clearPickerCopies(),
+    discardAllNoteEdits(context);
+    // With the rows gone, the next launch deletes any of these files that remain.
+    await Promise.all([
+      logRejection(context, 'deletePhotos', deleteEntryImages(context, PHOTO_DIRECTORY)),
+      logRejection(context, 'deleteThumbnails', deleteEntryImages(context, THUMBNAIL_DIRECTORY)),
+      logRejection(context, 'deleteExports', cache.deleteDirectory(EXPORT_DIRECTORY)),
+      logRejection(context, 'clearPickerCopies', archive.clearPickerCopies()),
     ]);
   });
 }

@@ -5,7 +5,8 @@ import { selectEntry } from '@/stores/entries.store';
 import type { AppContext } from './context';
 import { logRejection } from './errorLog';
 import { runJournalWrite } from './journalWrite';
-import { encodeThumbnail, runWithDecodedImage, writeFileAtomically } from './photoFiles';
+import { runWithDecodedImage } from './photo/decodeImage';
+import { encodeThumbnail, writeFileAtomically } from './photoFiles';
 
 /** Creates the thumbnail from the stored photo. Call it in `runJournalWrite`. */
 export async function writeThumbnail(context: AppContext, entry: Entry): Promise<void> {
@@ -22,8 +23,6 @@ function rebuildThumbnail(context: AppContext, id: string): Promise<void> {
     if (!entry) return;
     await writeThumbnail(context, entry);
     entriesState.incrementImageRevisions([id]);
-    // A new object makes an image that failed to load try again.
-    entriesState.replaceEntry({ ...entry });
   });
 }
 

@@ -1,15 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { RepairReport } from '@/domain/journal/repairReport';
+
 export type LaunchFailure = 'unreadable' | 'newerVersion' | 'storageFull';
 export type LaunchStatus = 'loading' | 'ready' | LaunchFailure;
 
 export interface LaunchState {
   status: LaunchStatus;
-  /** Photos in the recovery directory, whose database was lost. */
+  /** The result of the last rebuild of the database, until the user dismisses it. */
+  repairReport: RepairReport | null;
+  /** Photos in the recovery directory, whose rows were lost. */
   recoveredPhotoCount: number;
   /** True until Home reopens the draft that the previous run left unsaved. */
   hasRestoredDraft: boolean;
   setStatus(status: LaunchStatus): void;
+  setRepairReport(repairReport: RepairReport | null): void;
   setRecoveredPhotoCount(recoveredPhotoCount: number): void;
   setHasRestoredDraft(hasRestoredDraft: boolean): void;
 }
@@ -17,9 +22,11 @@ export interface LaunchState {
 export function createLaunchStore(): StoreApi<LaunchState> {
   return createStore<LaunchState>()((set) => ({
     status: 'loading',
+    repairReport: null,
     recoveredPhotoCount: 0,
     hasRestoredDraft: false,
     setStatus: (status) => set({ status }),
+    setRepairReport: (repairReport) => set({ repairReport }),
     setRecoveredPhotoCount: (recoveredPhotoCount) => set({ recoveredPhotoCount }),
     setHasRestoredDraft: (hasRestoredDraft) => set({ hasRestoredDraft }),
   }));

@@ -1,10 +1,10 @@
+import { createAppContext } from '@/actions/context';
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
-import { deleteOrphans } from '@/actions/launch/deleteOrphans';
-import { runMaintenance } from '@/actions/launch/launchApp';
+import { cleanUpOrphans } from '@/actions/launch/cleanUpOrphans';
+import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
 import { rebuildMissingThumbnails } from '@/actions/rebuildThumbnails';
 import { saveEntry } from '@/actions/saveEntry';
-import { PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
-import { DATABASE_VERSION } from '@/services/repository/migrations';
+import { PICKER_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import {
@@ -15,14 +15,12 @@ import {
   relaunchProcess,
   runWithFault,
 } from '../support/appProcess';
-import { createDatabaseFile, hideLastIndexedRow } from '../support/databaseFile';
+import { createFileJournalServices, hideLastRow } from '../support/databaseFile';
 import { launchWithDraft } from '../support/draft';
 import { FAULT_KINDS, runAtEveryStep, suspendNextCall } from '../support/faults';
 import { listAllFiles, listNotes, storeEntries } from '../support/journal';
 import { createJournalServices, TWO_ENTRIES } from '../support/scenarios';
 import { createSqliteDatabase } from '../support/sqliteDatabase';
-
-const PAGE_BYTES = 4096;
 
 describe('orphan cleanup', () => {
   test('deletes the files that neither an entry nor the draft refers to', async () => {
@@ -32,7 +30,7 @@ describe('orphan cleanup', () => {
       await services.files.writeBytes(path, new Uint8Array(1));
     }
 
-    await deleteOrphans(context);
+    await cleanUpOrphans(context);
 
     expect(listAllFiles(services)).toEqual(referencedPaths);
   });
@@ -41,7 +39,7 @@ describe('orphan cleanup', () => {
     const { context, services } = await launchJournal(TWO_ENTRIES);
     const [{ photoPath }] = await storeEntries(services, [{ photoWidth: 8, photoHeight: 6 }]);
 
-    await deleteOrphans(context);
+    await cleanUpOrphans(context);
 
     expect(listAllFiles(services)).toContain(photoPath);
   });
@@ -55,7 +53,7 @@ describe('orphan cleanup', () => {
     // Without the draft, nothing refers to the moved files until the insert.
     context.stores.draft.getState().setDraft(null);
 
-    const cleaning = deleteOrphans(context);
+    const cleaning = cleanUpOrphans(context);
     await yieldToEventLoop();
     resumeInsert();
     await Promise.all([saving, cleaning]);
@@ -63,16 +61,89 @@ describe('orphan cleanup', () => {
     expect(listNotes(await expectConsistentJournal(appProcess))).toContain('Draft');
   });
 
-  test('keeps the photo of a row that a damaged index omits', async () => {
-    const databaseFile = createDatabaseFile();
-    const services = await createJournalServices(TWO_ENTRIES, { database: databaseFile.open() });
-    hideLastIndexedRow(databaseFile, 'entries_wall_order');
-    services.database = databaseFile.open();
+  test('changes nothing when the database has been damaged since launch', async () => {
+    const { context, services } = await launchProcess(await createFileJournalServices(TWO_ENTRIES));
+    await services.files.writeBytes('photos/orphan.jpg', new Uint8Array(1));
+    const expectedPaths = listAllFiles(services);
+    await hideLastRow(services.database, 'entries_wall_order');
 
-    const appProcess = await launchProcess(services);
+    await expect(cleanUpOrphans(context)).rejects.toThrow('integrity_check');
 
-    expect(getEntries(appProcess)).toHaveLength(1);
-    expect(await services.files.listFiles(PHOTO_DIRECTORY)).toHaveLength(2);
+    expect(listAllFiles(services)).toEqual(expectedPaths);
+  });
+
+  test('moves an orphan photo to recovery while an entry lacks its photo', async () => {
+    const appProcess = await launchJournal(TWO_ENTRIES);
+    const { files } = appProcess.services;
+    await files.moveFile(getEntries(appProcess)[0].photoPath, 'photos/renamed.jpg');
+
+    await cleanUpOrphans(appProcess.context);
+
+    expect(await files.listFiles(RECOVERY_DIRECTORY)).toEqual(['recovery/renamed.jpg']);
+  });
+
+  test("spares the draft's photo when the database is lost", async () => {
+    const appProcess = await launchWithDraft();
+    appProcess.services.database = createSqliteDatabase();
+    const nextProcess = await relaunchProcess(appProcess);
+
+    await saveEntry(nextProcess.context);
+
+    expect(listNotes(await expectConsistentJournal(nextProcess))).toEqual(['Draft']);
+  });
+});
+
+test('a recreated activity uses the connection of the previous one', async () => {
+  const services = await createJournalServices(TWO_ENTRIES);
+  const openConnection = jest.spyOn(services.database, 'openConnection');
+
+  await launchApp(createAppContext(services));
+  await launchApp(createAppContext(services));
+
+  expect(openConnection).toHaveBeenCalledTimes(1);
+});
+
+test("a launch that fails still deletes the picker's copies", async () => {
+  const services = await createJournalServices();
+  await services.cache.writeBytes(`${PICKER_DIRECTORY}/original.jpg`, new Uint8Array(1));
+
+  await launchProcess(services, { kind: 'failure', stepPattern: /openConnection/ });
+
+  expect(listAllFiles(services)).toEqual([]);
+});
+
+describe('Delete all', () => {
+  async function launchRepairedJournal() {
+    const services = await createFileJournalServices(TWO_ENTRIES);
+    await hideLastRow(services.database, 'entries');
+    return launchProcess(services);
+  }
+
+  test('deletes recovered photos and damaged databases', async () => {
+    const { context, services } = await launchRepairedJournal();
+    expect(listAllFiles(services).join()).toMatch(/recovery\/.*repair\/damaged/);
+
+    await deleteAllEntries(context);
+
+    expect(listAllFiles(services)).toEqual([]);
+  });
+
+  test("clears Home's notice", async () => {
+    const { context } = await launchRepairedJournal();
+
+    await deleteAllEntries(context);
+
+    const expectedState = { repairReport: null, recoveredPhotoCount: 0 };
+    expect(context.stores.launch.getState()).toMatchObject(expectedState);
+  });
+
+  test('clears the error log', async () => {
+    const { context, services } = await launchRepairedJournal();
+    expect(await services.logger.readLines()).not.toEqual([]);
+
+    await deleteAllEntries(context);
+
+    expect(await services.logger.readLines()).toEqual([]);
   });
 });
 
@@ -89,44 +160,6 @@ test.each([
 
   expect(listAllFiles(services)).toEqual([]);
 });
-
-test.each([
-  {
-    condition: 'has a damaged header',
-    damageFile: (file) => file.writeBytes(file.readBytes().fill(7, 0, 100)),
-    expectedStatus: 'unreadable',
-  },
-  {
-    condition: 'is truncated',
-    damageFile: (file) => file.writeBytes(file.readBytes().subarray(0, PAGE_BYTES)),
-    expectedStatus: 'unreadable',
-  },
-  {
-    condition: 'has damaged tables',
-    damageFile: (file) => file.writeBytes(file.readBytes().fill(7, PAGE_BYTES)),
-    expectedStatus: 'unreadable',
-  },
-  {
-    condition: 'is from a newer version',
-    damageFile: (file) => file.open().sqlite.exec(`PRAGMA user_version = ${DATABASE_VERSION + 1}`),
-    expectedStatus: 'newerVersion',
-  },
-])(
-  'a launch on a database that $condition ends as $expectedStatus and changes nothing on disk',
-  async ({ damageFile, expectedStatus }) => {
-    const databaseFile = createDatabaseFile();
-    const services = await createJournalServices(TWO_ENTRIES, { database: databaseFile.open() });
-    damageFile(databaseFile);
-    const expectedBytes = databaseFile.readBytes();
-    const expectedPaths = listAllFiles(services);
-
-    const { context } = await launchProcess({ ...services, database: databaseFile.open() });
-
-    expect(context.stores.launch.getState().status).toBe(expectedStatus);
-    expect(databaseFile.readBytes().equals(expectedBytes)).toBe(true);
-    expect(listAllFiles(services)).toEqual(expectedPaths);
-  },
-);
 
 describe.each(FAULT_KINDS)('%s at every step', (kind) => {
   test('of a launch loses no entry', async () => {

@@ -95,7 +95,7 @@ export function createFaultInjector(services) {
       if (injector.isKilled) return;
       injector.isKilled = true;
       const { sqlite } = services.database;
-      if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
+      if (sqlite?.isOpen && sqlite.inTransaction) sqlite.exec('ROLLBACK');
     },
   };
   for (const name of IO_SERVICE_NAMES) {

@@ -17,12 +17,9 @@ export function readFormat1Json(name) {
 
 /** Returns the services of a phone that release 1.0.0 last ran on. */
 export async function createFormat1Services() {
-  const databaseFile = createDatabaseFile();
-  databaseFile.writeBytes(readFormat1File('evenline.db'));
-  const services = createTestServices({
-    billing: createFakeBilling({ purchased: 'lifetime' }),
-    database: databaseFile.open(),
-  });
+  const services = createTestServices({ billing: createFakeBilling({ purchased: 'lifetime' }) });
+  services.database = createDatabaseFile(services.files);
+  services.database.writeFile(readFormat1File('evenline.db'));
   for (const directory of ['photos', 'thumbnails', 'draft']) {
     for (const name of readdirSync(path.join(FIXTURE_DIRECTORY, 'documents', directory))) {
       const filePath = `${directory}/${name}`;

@@ -1,3 +1,4 @@
+import { LOST_ROWS_MARKER_PATH } from '@/domain/journal/repairPaths';
 import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
 import type { LaunchStatus } from '@/stores/launch.store';
 
@@ -5,17 +6,25 @@ import type { AppContext } from '../context';
 import { restoreDraft } from '../draft/restoreDraft';
 import { loadEntitlement } from '../entitlement';
 import { logRejection } from '../errorLog';
+import { restoreNoteEdits } from '../noteEdits';
+import { clearPickerCache } from '../photo/unsavedPhotos';
 import { rebuildMissingThumbnails } from '../rebuildThumbnails';
 import { loadSettings } from '../settings';
-import { deleteOrphans } from './deleteOrphans';
+import { cleanUpOrphans } from './cleanUpOrphans';
 import { openJournal } from './openJournal';
 
 async function loadJournalAndDraft(context: AppContext): Promise<LaunchStatus> {
   const status = await openJournal(context);
   // Before `restoreDraft`, which can start an encode.
   await logRejection(context, 'clearEncoderCache', context.services.images.clearEncoderCache());
-  if (status === 'ready') await restoreDraft(context);
+  // `restoreDraft` also clears the picker's cache, whose copies hold EXIF data.
+  await (status === 'ready' ? restoreDraft(context) : clearPickerCache(context));
   return status;
+}
+
+/** After a loss of rows, cleanup does not wait for maintenance, so that Home's notice is complete. */
+async function recoverLostPhotos(context: AppContext): Promise<void> {
+  if (await context.services.files.hasFile(LOST_ROWS_MARKER_PATH)) await cleanUpOrphans(context);
 }
 
 /** Loads what the first screen needs and sets the launch status. Never rejects. */
@@ -25,17 +34,21 @@ export async function launchApp(context: AppContext): Promise<void> {
     loadEntitlement(context),
     loadSettings(context),
   ]);
+  if (status === 'ready') {
+    await restoreNoteEdits(context);
+    await logRejection(context, 'recoverLostPhotos', recoverLostPhotos(context));
+  }
   context.stores.launch.getState().setStatus(status);
 }
 
 /** Runs once the journal is ready. Never rejects: the next launch repeats a step that failed. */
 export async function runMaintenance(context: AppContext): Promise<void> {
   const { archive, cache, images } = context.services;
-  await Promise.allSettled([
-    cache.deleteDirectory(EXPORT_DIRECTORY),
-    archive.clearPickerCopies(),
-    images.clearDecoderCache(),
-    deleteOrphans(context),
-    rebuildMissingThumbnails(context),
+  await Promise.all([
+    logRejection(context, 'deleteExports', cache.deleteDirectory(EXPORT_DIRECTORY)),
+    logRejection(context, 'clearPickerCopies', archive.clearPickerCopies()),
+    logRejection(context, 'clearDecoderCache', images.clearDecoderCache()),
+    logRejection(context, 'cleanUpOrphans', cleanUpOrphans(context)),
+    logRejection(context, 'rebuildMissingThumbnails', rebuildMissingThumbnails(context)),
   ]);
 }

@@ -1,32 +1,60 @@
-import { getFileName, PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
-import { DATABASE_VERSION } from '@/services/repository/migrations';
-import type { LaunchStatus } from '@/stores/launch.store';
+import type { Entry } from '@/domain/journal/entry';
+import { PENDING_DATABASE_PATH } from '@/domain/journal/repairPaths';
+import { DamagedDatabaseError, NewerDatabaseError } from '@/services/repository/errors';
+import type { LaunchFailure, LaunchStatus } from '@/stores/launch.store';
 
 import type { AppContext } from '../context';
+import { logError, logRejection } from '../errorLog';
 import { isStorageFull } from '../journalWrite';
+import { rebuildDatabase } from './rebuildDatabase';
+import { loadRecoveredPhotoCount, markRowsLost } from './recoveryDirectory';
+import { loadRepairReport } from './repairReport';
+import { readDatabaseFile } from './salvageEntries';
 
-async function movePhotosToRecovery({ services: { files } }: AppContext): Promise<void> {
-  for (const path of await files.listFiles(PHOTO_DIRECTORY)) {
-    await files.moveFile(path, `${RECOVERY_DIRECTORY}/${getFileName(path)}`);
+/** Checks the whole database and resolves with its version. An unfinished rebuild counts as damage. */
+export async function checkJournal({ repository, services }: AppContext): Promise<number> {
+  if (await services.files.hasFile(PENDING_DATABASE_PATH)) {
+    throw new DamagedDatabaseError(`${PENDING_DATABASE_PATH} is left from an interrupted rebuild`);
+  }
+  return repository.checkDatabase();
+}
+
+/** Migrates or rebuilds the database as needed, and returns its entries. Hold `journalMutex`. */
+export async function loadEntries(context: AppContext): Promise<Entry[]> {
+  try {
+    // Photos beside an empty database have lost their rows.
+    if ((await checkJournal(context)) === 0) await markRowsLost(context);
+    await context.repository.applyMigrations();
+    return await context.repository.listEntries();
+  } catch (error) {
+    if (!(error instanceof DamagedDatabaseError)) throw error;
+    logError(context, 'loadEntries', error);
+    return rebuildDatabase(context, await readDatabaseFile(context));
   }
 }
 
-/** Loads the entries. A database that is unreadable or too new is not written to. */
-export async function openJournal(context: AppContext): Promise<LaunchStatus> {
-  const { repository, services, stores } = context;
-  try {
-    const version = await repository.getVersion();
-    if (version > DATABASE_VERSION) return 'newerVersion';
-    // Photos beside an empty database have lost their rows, and cleanup would delete them. The
-    // version stays 0 until all have moved, so an interrupted move resumes at the next launch.
-    if (version === 0) await movePhotosToRecovery(context);
-    await repository.applyMigrations();
+/** Loads what Home says about lost and repaired entries. Never rejects. */
+export async function loadNotices(context: AppContext): Promise<void> {
+  await logRejection(context, 'loadRepairReport', loadRepairReport(context));
+  await logRejection(context, 'loadRecoveredPhotoCount', loadRecoveredPhotoCount(context));
+}
 
-    stores.entries.getState().setEntries(await repository.listEntries());
-    const recoveredPaths = await services.files.listFiles(RECOVERY_DIRECTORY);
-    stores.launch.getState().setRecoveredPhotoCount(recoveredPaths.length);
-    return 'ready';
+export async function getLaunchFailure(
+  context: AppContext,
+  error: unknown,
+): Promise<LaunchFailure> {
+  if (error instanceof NewerDatabaseError) return 'newerVersion';
+  return (await isStorageFull(context, error)) ? 'storageFull' : 'unreadable';
+}
+
+/** Loads the entries into their store. A database from a newer version is not written to. */
+export async function openJournal(context: AppContext): Promise<LaunchStatus> {
+  try {
+    context.stores.entries.getState().setEntries(await loadEntries(context));
   } catch (error) {
-    return isStorageFull(context, error) ? 'storageFull' : 'unreadable';
+    logError(context, 'openJournal', error);
+    return getLaunchFailure(context, error);
   }
+  await loadNotices(context);
+  return 'ready';
 }

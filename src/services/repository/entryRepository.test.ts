@@ -3,8 +3,10 @@ import { compareWallOrder } from '@/domain/journal/entry';
 import { createEntry } from '../../../tests/support/createEntry';
 import { createDatabaseFile } from '../../../tests/support/databaseFile';
 import { createSqliteDatabase } from '../../../tests/support/sqliteDatabase';
+import { getSchemaChecksum } from './checkDatabase';
 import { createEntryRepository } from './entryRepository';
-import { DATABASE_VERSION } from './migrations';
+import { DamagedDatabaseError } from './errors';
+import { DATABASE_VERSION, SCHEMA_CHECKSUMS } from './migrations';
 
 async function openRepository(database = createSqliteDatabase()) {
   const repository = createEntryRepository(database);
@@ -16,7 +18,17 @@ describe('applyMigrations', () => {
   test('brings a new database to the current version', async () => {
     const { repository } = await openRepository();
 
-    expect(await repository.getVersion()).toBe(DATABASE_VERSION);
+    expect(await repository.checkDatabase()).toBe(DATABASE_VERSION);
+  });
+
+  test('creates the schema that the last of SCHEMA_CHECKSUMS describes', async () => {
+    const { connection } = await openRepository();
+
+    expect(await getSchemaChecksum(connection)).toBe(SCHEMA_CHECKSUMS[DATABASE_VERSION]);
+  });
+
+  test('gives every version a schema of its own', () => {
+    expect(new Set(SCHEMA_CHECKSUMS).size).toBe(DATABASE_VERSION + 1);
   });
 
   test('keeps the rows of a current database', async () => {
@@ -37,7 +49,7 @@ describe('applyMigrations', () => {
 
     await expect(repository.applyMigrations()).rejects.toThrow('database or disk is full');
 
-    expect(await repository.getVersion()).toBe(0);
+    expect(await repository.checkDatabase()).toBe(0);
     expect(database.sqlite.all('SELECT name FROM sqlite_schema')).toEqual([]);
   });
 });
@@ -54,6 +66,15 @@ describe('listEntries', () => {
     await repository.insertEntries(entries);
 
     expect(await repository.listEntries()).toEqual(entries.sort(compareWallOrder));
+  });
+
+  test('rejects an invalid row, and names its column', async () => {
+    const { repository } = await openRepository();
+    await repository.insertEntries([createEntry({ entryDate: '2027-81-03' })]);
+
+    await expect(repository.listEntries()).rejects.toEqual(
+      new DamagedDatabaseError('entryDate is invalid at rowIndex 0'),
+    );
   });
 
   test('reads the wall-order index and needs no sort', async () => {
@@ -94,14 +115,49 @@ describe('insertEntries', () => {
   });
 });
 
+describe.each([
+  ['NUL', 'Before\0after\0'],
+  ['JSON syntax', '{"a": "\\u0041"} \\ \n'],
+  ['only digits', '007'],
+  ['nothing', ''],
+  ['emoji', '👨‍👩‍👧‍👦 Tromsø'],
+])('a note with %s', (_content, note) => {
+  test('survives an insert', async () => {
+    const { repository } = await openRepository();
+
+    await repository.insertEntries([createEntry({ note })]);
+
+    expect(await repository.listEntries()).toMatchObject([{ note }]);
+  });
+
+  test('survives an update', async () => {
+    const { repository } = await openRepository();
+    const entry = createEntry({ note: 'Windy' });
+    await repository.insertEntries([entry]);
+
+    await repository.updateEntry({ ...entry, note });
+
+    expect(await repository.listEntries()).toMatchObject([{ note }]);
+  });
+});
+
+test('runWithClosedFile closes the connection before its task', async () => {
+  const { repository, sqlite } = await openRepository();
+  let wasOpen;
+
+  await repository.runWithClosedFile(async () => void (wasOpen = sqlite.isOpen));
+
+  expect(wasOpen).toBe(false);
+});
+
 test('deleteEntry erases the note from the database file', async () => {
-  const databaseFile = createDatabaseFile();
-  const { repository } = await openRepository(databaseFile.open());
+  const database = createDatabaseFile();
+  const { repository } = await openRepository(database);
   const entry = createEntry({ note: 'Private thought' });
   await repository.insertEntries([entry, createEntry({ note: 'Remaining thought' })]);
 
   await repository.deleteEntry(entry.id);
 
-  expect(databaseFile.readBytes().includes('Remaining thought')).toBe(true);
-  expect(databaseFile.readBytes().includes('Private thought')).toBe(false);
+  expect((await database.readFile()).includes('Remaining thought')).toBe(true);
+  expect((await database.readFile()).includes('Private thought')).toBe(false);
 });

@@ -1,16 +1,21 @@
 import { Mutex } from 'async-mutex';
 
 import type { Entry } from '@/domain/journal/entry';
+import { ENTRY_COLUMNS, findInvalidColumn, type UncheckedRow } from '@/domain/journal/entryRow';
 
 import type { DatabaseService, SqlConnection, SqlValue } from '../database.service';
-import { applyMigrations, getDatabaseVersion } from './migrations';
+import { checkDatabase } from './checkDatabase';
+import { classifySqliteError, DamagedDatabaseError } from './errors';
+import { applyMigrations } from './migrations';
 import { runTransaction } from './transaction';
 
+/** Any method rejects with `DamagedDatabaseError` when it meets damage. */
 export interface EntryRepository {
-  getVersion(): Promise<number>;
-  applyMigrations(): Promise<void>;
+  /** Checks the whole file and resolves with its version. May reject with `NewerDatabaseError`. */
+  checkDatabase(): Promise<number>;
   checkIntegrity(): Promise<boolean>;
-  /** Returns every entry in wall order. */
+  applyMigrations(): Promise<void>;
+  /** Returns every entry in wall order. An invalid row counts as damage. */
   listEntries(): Promise<Entry[]>;
   /** Inserts all of `entries` or none. */
   insertEntries(entries: Entry[]): Promise<void>;
@@ -18,42 +23,51 @@ export interface EntryRepository {
   updateEntry(entry: Entry): Promise<void>;
   deleteEntry(id: string): Promise<void>;
   deleteAllEntries(): Promise<void>;
+  /** Closes the connection and runs `task` on the file. The next query opens a new connection. */
+  runWithClosedFile(task: () => Promise<void>): Promise<void>;
 }
 
-const COLUMNS = [
-  'id',
-  'entryDate',
-  'createdAt',
-  'updatedAt',
-  'photoPath',
-  'thumbPath',
-  'photoWidth',
-  'photoHeight',
-  'angleDeg',
-  'detectedAngleDeg',
-  'direction',
-  'confidence',
-  'note',
-  'isFavorite',
-  'horizonY',
-  'horizonVisibleX',
-  'fingerprint',
-] as const satisfies (keyof Entry)[];
-
-const COLUMN_LIST = COLUMNS.join(', ');
-const INSERT_SQL = `INSERT INTO entries (${COLUMN_LIST}) VALUES (${COLUMNS.map(() => '?').join(', ')})`;
-const UPDATE_SQL = `UPDATE entries SET ${COLUMNS.map((column) => `${column} = ?`).join(', ')} WHERE id = ?`;
-const JSON_FIELDS = COLUMNS.map((column) => `'${column}', ${column}`).join(', ');
+const COLUMN_LIST = ENTRY_COLUMNS.join(', ');
+/** On iOS, expo-sqlite cuts a bound string at its first NUL, so the note is bound as JSON. */
+const PARAMETER_LIST = ENTRY_COLUMNS.map((column) => (column === 'note' ? "? ->> '$'" : '?')).join(
+  ', ',
+);
+const INSERT_SQL = `INSERT INTO entries (${COLUMN_LIST}) VALUES (${PARAMETER_LIST})`;
+const UPDATE_SQL = `UPDATE entries SET (${COLUMN_LIST}) = (${PARAMETER_LIST}) WHERE id = ?`;
+const JSON_FIELDS = ENTRY_COLUMNS.map((column) => `'${column}', ${column}`).join(', ');
 /** One JSON string crosses from native code far faster than a value for each column of each row. */
 const SELECT_SQL = `SELECT json_group_array(json_object(${JSON_FIELDS})) AS json
   FROM (SELECT * FROM entries ORDER BY entryDate DESC, createdAt DESC)`;
 
-/** SQLite has no boolean type. */
-type EntryRow = Omit<Entry, 'isFavorite'> & { isFavorite: number };
-
 function toSqlValues(entry: Entry): SqlValue[] {
-  const row: EntryRow = { ...entry, isFavorite: Number(entry.isFavorite) };
-  return COLUMNS.map((column) => row[column]);
+  const row = { ...entry, note: JSON.stringify(entry.note), isFavorite: Number(entry.isFavorite) };
+  return ENTRY_COLUMNS.map((column) => row[column]);
+}
+
+function parseRows(json: string): UncheckedRow[] {
+  try {
+    return JSON.parse(json) as UncheckedRow[];
+  } catch {
+    // On Android, a byte that is not UTF-8 can absorb a quote. The parser's message quotes notes.
+    throw new DamagedDatabaseError(`The ${json.length} characters of rows are not JSON`);
+  }
+}
+
+/** Validates `json`, the result of `SELECT_SQL`. */
+export function parseEntries(json: string): Entry[] {
+  return parseRows(json).map((row, rowIndex) => {
+    const column = findInvalidColumn(row);
+    if (column) throw new DamagedDatabaseError(`${column} is invalid at rowIndex ${rowIndex}`);
+    // SQLite has no boolean type. In place, because copying every row costs more than validating it.
+    row.isFavorite = row.isFavorite === 1;
+    return row as Entry;
+  });
+}
+
+async function listEntries(connection: SqlConnection): Promise<Entry[]> {
+  const [row] = await connection.getAllAsync<{ json: string }>(SELECT_SQL, []);
+  if (!row) throw new Error('json_group_array returned no row');
+  return parseEntries(row.json);
 }
 
 async function openConnection(database: DatabaseService): Promise<SqlConnection> {
@@ -80,13 +94,13 @@ export function createEntryRepository(database: DatabaseService): EntryRepositor
     task: (connection: SqlConnection) => Promise<Result>,
   ): Promise<Result> {
     return mutex.runExclusive(async () => {
-      sharedConnection ??= await openConnection(database);
-      return task(sharedConnection);
+      try {
+        sharedConnection ??= await openConnection(database);
+        return await task(sharedConnection);
+      } catch (error) {
+        throw classifySqliteError(error);
+      }
     });
-  }
-
-  function queryRows<Row>(sql: string): Promise<Row[]> {
-    return runExclusive((connection) => connection.getAllAsync<Row>(sql, []));
   }
 
   async function runStatement(sql: string, ...parameters: SqlValue[]): Promise<void> {
@@ -94,21 +108,20 @@ export function createEntryRepository(database: DatabaseService): EntryRepositor
   }
 
   return {
-    getVersion: () => runExclusive(getDatabaseVersion),
+    checkDatabase: () => runExclusive(checkDatabase),
+    checkIntegrity: () => runExclusive(checkDatabase).then(() => true),
     applyMigrations: () => runExclusive(applyMigrations),
-    async checkIntegrity() {
-      const [row] = await queryRows<{ integrity_check: string }>('PRAGMA integrity_check(1)');
-      return row?.integrity_check === 'ok';
-    },
-    async listEntries() {
-      const [row] = await queryRows<{ json: string }>(SELECT_SQL);
-      if (!row) throw new Error('json_group_array returned no row');
-      const entryRows = JSON.parse(row.json) as EntryRow[];
-      return entryRows.map((entryRow) => ({ ...entryRow, isFavorite: entryRow.isFavorite === 1 }));
-    },
+    listEntries: () => runExclusive(listEntries),
     insertEntries: (entries) => runExclusive((connection) => insertEntries(connection, entries)),
     updateEntry: (entry) => runStatement(UPDATE_SQL, ...toSqlValues(entry), entry.id),
     deleteEntry: (id) => runStatement('DELETE FROM entries WHERE id = ?', id),
     deleteAllEntries: () => runStatement('DELETE FROM entries'),
+    runWithClosedFile: (task) =>
+      mutex.runExclusive(async () => {
+        const connection = sharedConnection;
+        sharedConnection = undefined;
+        await connection?.closeAsync();
+        await task();
+      }),
   };
 }

@@ -27,6 +27,12 @@ const MIGRATIONS = [
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 
+/**
+ * The result of `getSchemaChecksum` for each version. Every migration must change the schema: a
+ * released app takes a higher `user_version` on a schema that it knows for damage.
+ */
+export const SCHEMA_CHECKSUMS = [0, 0x16c4ae21, 0xc528021d];
+
 /** Returns 0 for a database that has just been created. */
 export async function getDatabaseVersion(connection: SqlConnection): Promise<number> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

@@ -13,6 +13,7 @@ export async function runTransaction(
     await task();
     await connection.execAsync('COMMIT');
   } catch (error) {
+    // Its failure only means that SQLite has rolled back, and `error` holds the cause.
     await Promise.allSettled([connection.execAsync('ROLLBACK')]);
     throw error;
   }

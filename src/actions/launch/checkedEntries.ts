@@ -1,0 +1,78 @@
+import type { Entry } from '@/domain/journal/entry';
+import { PENDING_DATABASE_PATH } from '@/domain/journal/repairPaths';
+import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+import { DamagedDatabaseError } from '@/services/repository/errors';
+
+import type { AppContext } from '../context';
+import { logError, logRejection } from '../errorLog';
+import { findOrphans } from './cleanUpOrphans';
+import { checkJournal, getLaunchFailure, loadEntries, loadNotices } from './openJournal';
+import { rebuildDatabase } from './rebuildDatabase';
+import { readDatabaseFile, salvageEntries } from './salvageEntries';
+
+export interface CheckedEntries {
+  /** In wall order. */
+  entries: Entry[];
+  /** The photos whose rows could not be read. 0 for an intact database. */
+  unreadableCount: number;
+}
+
+function isJournalOpen({ stores }: AppContext): boolean {
+  return stores.launch.getState().status === 'ready';
+}
+
+/** A file that cannot be read must not block the export of photos or the import of a backup. */
+async function readDatabaseFileOrEmpty(context: AppContext): Promise<Uint8Array> {
+  const fileBytes = await logRejection(context, 'readDatabaseFile', readDatabaseFile(context));
+  return fileBytes ?? new Uint8Array();
+}
+
+async function readSalvagedEntries(context: AppContext): Promise<CheckedEntries> {
+  const { entries } = await salvageEntries(context, await readDatabaseFileOrEmpty(context));
+  const photoPaths = await context.services.files.listFiles(PHOTO_DIRECTORY);
+  return { entries, unreadableCount: findOrphans(context, photoPaths, entries).length };
+}
+
+/**
+ * Returns the entries of a database that passes every check, or else those that can be salvaged.
+ * Works at any launch status, and writes nothing. Takes `journalMutex`.
+ */
+export function readCheckedEntries(context: AppContext): Promise<CheckedEntries> {
+  return context.journalMutex.runExclusive(async () => {
+    if (!isJournalOpen(context)) return readSalvagedEntries(context);
+    try {
+      await checkJournal(context);
+      return { entries: await context.repository.listEntries(), unreadableCount: 0 };
+    } catch (error) {
+      if (!(error instanceof DamagedDatabaseError)) throw error;
+      logError(context, 'readCheckedEntries', error);
+      return readSalvagedEntries(context);
+    }
+  });
+}
+
+async function loadOrReplaceEntries(context: AppContext): Promise<Entry[]> {
+  try {
+    return await loadEntries(context);
+  } catch (error) {
+    const failure = await getLaunchFailure(context, error);
+    if (isJournalOpen(context)) {
+      // The next launch discards a half-built database, so nothing may be saved to it.
+      const isHalfBuilt = await context.services.files.hasFile(PENDING_DATABASE_PATH);
+      if (isHalfBuilt) context.stores.launch.getState().setStatus(failure);
+      throw error;
+    }
+    if (failure === 'storageFull') throw error;
+    logError(context, 'prepareJournalForImport', error);
+    return rebuildDatabase(context, await readDatabaseFileOrEmpty(context));
+  }
+}
+
+/**
+ * Leaves an intact database, and its entries in their store. On the launch error screen, this also
+ * rebuilds a database that is unreadable or too new. Call it in `runJournalWrite`.
+ */
+export async function prepareJournalForImport(context: AppContext): Promise<void> {
+  context.stores.entries.getState().setEntries(await loadOrReplaceEntries(context));
+  await loadNotices(context);
+}

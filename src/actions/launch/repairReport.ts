@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+
+import { REPAIR_REPORT_PATH } from '@/domain/journal/repairPaths';
+import { type RepairReport, repairReportSchema } from '@/domain/journal/repairReport';
+
+import type { AppContext } from '../context';
+
+export function writeRepairReport({ services }: AppContext, report: RepairReport): Promise<void> {
+  const bytes = new TextEncoder().encode(JSON.stringify(report));
+  return services.files.writeBytes(REPAIR_REPORT_PATH, bytes);
+}
+
+export async function loadRepairReport({ services, stores }: AppContext): Promise<void> {
+  if (!(await services.files.hasFile(REPAIR_REPORT_PATH))) return;
+  const json = new TextDecoder().decode(await services.files.readBytes(REPAIR_REPORT_PATH));
+  stores.launch.getState().setRepairReport(v.parse(repairReportSchema, JSON.parse(json)));
+}
+
+export async function dismissRepairReport({ services, stores }: AppContext): Promise<void> {
+  await services.files.deleteFile(REPAIR_REPORT_PATH);
+  stores.launch.getState().setRepairReport(null);
+}
