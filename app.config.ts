@@ -10,7 +10,7 @@ import { appGroup, widgetName } from './src/widget/identifiers.json';
 
 const APPLICATION_ID = 'app.evenline.journal';
 
-/** Both stores require a higher number for every upload. */
+/** The App Store and Play require a higher number for every upload. */
 const BUILD_NUMBER = 1;
 
 const WIDGET_TEXT_FONT =
@@ -23,8 +23,12 @@ const UNUSED_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
   'android.permission.ACCESS_FINE_LOCATION',
   'android.permission.ACCESS_MEDIA_LOCATION',
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.CAMERA',
+  'android.permission.FOREGROUND_SERVICE',
   'android.permission.RECORD_AUDIO',
+  'android.permission.SCHEDULE_EXACT_ALARM',
+  'android.permission.USE_EXACT_ALARM',
 ];
 
 /** Metro and the developer menu need these. Purchases go through the Play Store app instead. */
@@ -40,6 +44,12 @@ const REQUIRED_API_REASONS = {
   NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
   NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
 };
+
+/**
+ * Skia calls its Java classes from C++ and ships no rules. The rules of Expo, Play Billing and
+ * WorkManager cover the billing module and the widget's task, and the manifest keeps its receiver.
+ */
+const R8_KEEP_RULES = '-keep class com.shopify.reactnative.skia.** { *; }';
 
 const ANDROID_WIDGET_OPTIONS: WithAndroidWidgetsParams = {
   fonts: [WIDGET_TEXT_FONT, WIDGET_ICON_FONT],
@@ -88,6 +98,11 @@ export default function createAppConfig(): ExpoConfig {
       appleTeamId: getRequiredVariable('EVENLINE_APPLE_TEAM_ID'),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // The share sheet's Save Image runs in the app's process.
+        NSPhotoLibraryAddUsageDescription:
+          'Evenline adds an image to your library when you choose Save Image.',
+      },
       entitlements: { 'com.apple.security.application-groups': [appGroup] },
       privacyManifests: {
         NSPrivacyTracking: false,
@@ -113,17 +128,27 @@ export default function createAppConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      // Listed first, because the edits of plugins run in reverse order.
+      ...(isDevelopment ? [] : ['./plugins/withoutLocalNetworkKeys']),
       'expo-router',
       'expo-mail-composer',
-      // iOS 27 terminates an app that lacks the UIScene life cycle. Expo SDK 58 has it by default.
-      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-build-properties',
+        {
+          android: { enableMinifyInReleaseBuilds: true, extraProguardRules: R8_KEEP_RULES },
+          // iOS 27 terminates an app without the UIScene life cycle. Expo SDK 58 has it by default.
+          ios: { enableSceneSupport: true },
+        },
+      ],
       ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
       [
         'expo-image-picker',
         {
           photosPermission:
             'Evenline measures the horizon in the photo you pick and keeps a copy in your journal. It uploads nothing.',
-          cameraPermission: false,
+          // App Store Connect rejects a binary that links the camera API without it (ITMS-90683).
+          cameraPermission:
+            "Evenline's photo picker includes camera support, but Evenline never opens the camera. It measures only photos you pick from your library.",
           microphonePermission: false,
         },
       ],
@@ -137,6 +162,9 @@ export default function createAppConfig(): ExpoConfig {
       ],
       ['react-native-android-widget', ANDROID_WIDGET_OPTIONS],
       './plugins/withBackupRules',
+      './plugins/withConfigChanges',
+      './plugins/withLocalReminder',
+      './plugins/withR8Optimization',
       ['./plugins/withWidgetFont', { fontPath: WIDGET_TEXT_FONT }],
       '@bacons/apple-targets',
     ],

@@ -9,6 +9,7 @@ import identifiers from '@/widget/identifiers.json';
 import { setUpPrebuild } from './expoCli';
 import {
   ANDROID_SOURCE_DIRECTORY,
+  listAndroidLibraryDirectories,
   listLinkedModules,
   readCompactXml,
   readManifest,
@@ -47,9 +48,101 @@ describe('permissions', () => {
     'ACCESS_FINE_LOCATION',
     'ACCESS_MEDIA_LOCATION',
     'SYSTEM_ALERT_WINDOW',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
+    'FOREGROUND_SERVICE',
+    'ACCESS_NOTIFICATION_POLICY',
   ])('removes %s from the merged manifest', async (permission) => {
     expect((await readPermissions(projectRoot)).removed).toContain(permission);
   });
+});
+
+describe('linked libraries', () => {
+  let directories: string[];
+
+  function readLibraryFiles(filePath: string): string[] {
+    const filePaths = directories.map((directory) => path.join(directory, filePath));
+    return filePaths.filter(fs.existsSync).map((existingPath) => readText(existingPath));
+  }
+
+  beforeAll(async () => {
+    directories = await listAndroidLibraryDirectories(projectRoot);
+  });
+
+  test('add only the permissions that the app uses', async () => {
+    const { removed } = await readPermissions(projectRoot);
+    const manifests = readLibraryFiles('src/main/AndroidManifest.xml').join('');
+    const matches = manifests.matchAll(/<uses-permission[^>]*android:name="[\w.]*\.(\w+)"/g);
+    const permissions = new Set(Array.from(matches, ([, name]) => name));
+
+    expect([...permissions].filter((name) => !removed.includes(name)).sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'POST_NOTIFICATIONS',
+      'READ_EXTERNAL_STORAGE',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test('do not depend on Firebase', () => {
+    const buildFiles = ['build.gradle', 'build.gradle.kts'].flatMap(readLibraryFiles);
+
+    expect(buildFiles).toHaveLength(directories.length);
+    expect(buildFiles.filter((text) => /firebase|google-services/i.test(text))).toEqual([]);
+  });
+});
+
+describe('reminder', () => {
+  test('has its small icon', () => {
+    expect(readResource('drawable/notification_icon.xml')).toContain('<vector');
+  });
+
+  test("keeps only the library's components for an alarm, a reboot and a tap", async () => {
+    const { service, receiver } = await readApplication();
+    const removedNames = [...service, ...receiver]
+      .filter(({ $ }) => $['tools:node'] === 'remove')
+      .map(({ $ }) => $['android:name']);
+    const libraryNames = readText(
+      projectRoot,
+      'node_modules/react-native-notify-kit/android/src/main/AndroidManifest.xml',
+    ).match(/app\.notifee\.core\.\w+/g);
+
+    expect(libraryNames.filter((name) => !removedNames.includes(name)).sort()).toEqual([
+      'app.notifee.core.NotificationAlarmReceiver',
+      'app.notifee.core.NotificationReceiverActivity',
+      'app.notifee.core.RebootBroadcastReceiver',
+      'app.notifee.core.ReceiverService',
+    ]);
+  });
+});
+
+describe('R8', () => {
+  test.each([
+    ['is enabled', 'gradle.properties', 'android.enableMinifyInReleaseBuilds=true'],
+    ['optimizes', 'app/build.gradle', 'getDefaultProguardFile("proguard-android-optimize.txt")'],
+    [
+      "keeps Skia's classes",
+      'app/proguard-rules.pro',
+      '-keep class com.shopify.reactnative.skia.**',
+    ],
+  ])('%s', (_name, filePath, expectedText) => {
+    expect(readText(projectRoot, 'android', filePath)).toContain(expectedText);
+  });
+});
+
+test.each([
+  'fontScale',
+  'density',
+  'locale',
+  'layoutDirection',
+  'fontWeightAdjustment',
+  'orientation',
+])('keeps the activity when %s changes', async (change) => {
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest(projectRoot));
+
+  expect(activity.$['android:configChanges'].split('|')).toContain(change);
 });
 
 describe('backup', () => {
@@ -86,9 +179,14 @@ describe('backup', () => {
 
 describe('widget', () => {
   test('has a private receiver with the name that the app updates', async () => {
-    expect((await readApplication()).receiver).toMatchObject([
-      { $: { 'android:name': `.widget.${identifiers.widgetName}`, 'android:exported': 'false' } },
-    ]);
+    expect((await readApplication()).receiver).toContainEqual(
+      expect.objectContaining({
+        $: expect.objectContaining({
+          'android:name': `.widget.${identifiers.widgetName}`,
+          'android:exported': 'false',
+        }),
+      }),
+    );
   });
 
   test('redraws every 30 minutes, so that it locks while the app is closed', () => {

@@ -11,6 +11,10 @@ test('lets Android reach Metro', async () => {
   expect((await readPermissions(projectRoot)).requested).toContain('INTERNET');
 });
 
+test('lets iOS find Metro', () => {
+  expect(readText(projectRoot, 'ios/Evenline/Info.plist')).toContain('NSBonjourServices');
+});
+
 test('still removes the camera and microphone permissions', async () => {
   expect((await readPermissions(projectRoot)).removed).toEqual(
     expect.arrayContaining(['CAMERA', 'RECORD_AUDIO']),

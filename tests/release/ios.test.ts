@@ -9,7 +9,7 @@ import {
 import identifiers from '@/widget/identifiers.json';
 
 import { RELEASE_ENVIRONMENT, setUpPrebuild } from './expoCli';
-import { listLinkedModules, readCompactXml, readText } from './nativeProject';
+import { listLinkedModules, listPodspecPaths, readCompactXml, readText } from './nativeProject';
 
 const projectRoot = setUpPrebuild('ios');
 const widgetDirectory = path.join(projectRoot, 'targets/widget');
@@ -43,18 +43,38 @@ describe('app', () => {
     );
   });
 
-  test('explains photo access in its own words', () => {
-    expect(readAppPlist('Info.plist')).toContain(
-      '<key>NSPhotoLibraryUsageDescription</key><string>Evenline measures',
+  test.each(['PhotoLibrary', 'PhotoLibraryAdd', 'Camera'])(
+    'has its own %s usage string',
+    (name) => {
+      expect(readAppPlist('Info.plist')).toContain(
+        `<key>NS${name}UsageDescription</key><string>Evenline`,
+      );
+    },
+  );
+
+  test('declares no microphone or location use', () => {
+    expect(readAppPlist('Info.plist')).not.toMatch(/NS(Microphone|Location)/);
+  });
+
+  test("has none of the development launcher's local network keys", () => {
+    expect(readAppPlist('Info.plist')).not.toMatch(/NSBonjourServices|NSLocalNetwork/);
+  });
+
+  test('has no push entitlement', () => {
+    expect(readAppPlist('Evenline.entitlements')).not.toContain('aps-environment');
+  });
+
+  test('has no background mode', () => {
+    expect(readAppPlist('Info.plist')).not.toContain('UIBackgroundModes');
+  });
+
+  test('links no pod that depends on Firebase', async () => {
+    const podspecPaths = await listPodspecPaths(projectRoot);
+
+    expect(podspecPaths).toContainEqual(expect.stringContaining('RNNotifee'));
+    expect(podspecPaths.filter((podspecPath) => /firebase/i.test(readText(podspecPath)))).toEqual(
+      [],
     );
-  });
-
-  test('declares no camera, microphone or location use', () => {
-    expect(readAppPlist('Info.plist')).not.toMatch(/NS(Camera|Microphone|Location)/);
-  });
-
-  test("strips the development launcher's local network keys from a release build", () => {
-    expect(readXcodeProject()).toContain('Strip Local Network Keys for Release');
   });
 
   test.each(['native-billing', '@bacons/apple-targets'])('links %s', async (moduleName) => {

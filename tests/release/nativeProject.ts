@@ -38,18 +38,38 @@ export async function readPermissions(projectRoot: string): Promise<Permissions>
   return permissions;
 }
 
+function runAutolinking(projectRoot: string, command: string, platform: string) {
+  const commandLine = ['expo-modules-autolinking', command, '--json', '--platform', platform];
+  return runCommand(projectRoot, commandLine).then(JSON.parse);
+}
+
 /** Returns the Expo modules that CocoaPods or Gradle would link. */
 export async function listLinkedModules(
   projectRoot: string,
   platform: 'android' | 'apple',
 ): Promise<string[]> {
-  const json = await runCommand(projectRoot, [
-    'expo-modules-autolinking',
-    'resolve',
-    '--json',
-    '--platform',
-    platform,
-  ]);
-  const { modules } = JSON.parse(json) as { modules: { packageName: string }[] };
+  const { modules } = await runAutolinking(projectRoot, 'resolve', platform);
   return modules.map(({ packageName }) => packageName);
+}
+
+/** Returns the Gradle source directory of every linked Expo module and React Native library. */
+export async function listAndroidLibraryDirectories(projectRoot: string): Promise<string[]> {
+  const { modules } = await runAutolinking(projectRoot, 'resolve', 'android');
+  const { dependencies } = await runAutolinking(projectRoot, 'react-native-config', 'android');
+  return [
+    ...modules.flatMap(({ projects }) => projects),
+    ...Object.values(dependencies).map(({ platforms }) => platforms.android),
+  ].map(({ sourceDir }) => sourceDir);
+}
+
+/** Returns the podspec of every linked Expo module and React Native library. */
+export async function listPodspecPaths(projectRoot: string): Promise<string[]> {
+  const { modules } = await runAutolinking(projectRoot, 'resolve', 'apple');
+  const { dependencies } = await runAutolinking(projectRoot, 'react-native-config', 'ios');
+  return [
+    ...modules
+      .flatMap(({ pods }) => pods)
+      .map(({ podName, podspecDir }) => path.join(podspecDir, `${podName}.podspec`)),
+    ...Object.values(dependencies).map(({ platforms }) => platforms.ios.podspecPath),
+  ];
 }
