@@ -97,7 +97,8 @@ function drawMarker(canvas: SkCanvas, position: Point, rotationDeg: number, colo
   for (const resource of [path, paint]) resource.dispose();
 }
 
-function drawMarkers(canvas: SkCanvas, size: Size, gauge: Gauge): void {
+/** Draws a marker where the horizon leaves each edge of an image of `size`, in points. */
+export function drawMarkers(canvas: SkCanvas, size: Size, gauge: Gauge): void {
   'worklet';
   const { angleDeg, direction, horizonY } = gauge;
   const horizon = horizonY === null ? null : getHorizonSegment(size, angleDeg, horizonY);

@@ -56,7 +56,7 @@ test('a character of 5,000 combining marks is cut', () => {
 });
 
 test('NUL and lone surrogates are removed, and surrogate pairs are kept', () => {
-  expect(limitNoteEdit('', 'a\0b\ud83c🌊').note).toBe('ab🌊');
+  expect(limitNoteEdit('', 'a\0b\udf0ac\ud83c🌊').note).toBe('abc🌊');
 });
 
 test('getFirstLine stops at the first line break', () => {

@@ -23,7 +23,8 @@ export function getNoteLength(note: string): number {
 
 /** Removes NUL, at which SQLite ends a string, and lone surrogates, which UTF-8 cannot encode. */
 export function removeUnstorableCharacters(text: string): string {
-  return text.replace(/[\0\uD800-\uDFFF]/gu, '');
+  // The group keeps a whole pair. With the `u` flag, Babel's output removes a neighbour too.
+  return text.replace(/([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g, '$1');
 }
 
 function getCommonPrefixLength(previousNote: string, editedNote: string): number {
