@@ -1,17 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { ImportOptions } from '@/actions/backup/importBackup';
+import type { ImportOptions, ImportPlan } from '@/actions/backup/importBackup';
 import type { TransferProgress } from '@/actions/backup/transfer';
 import { logError } from '@/actions/errorLog';
 import { describeFailure, type FailureText } from '@/messages/backupFailures';
-import { describeImportPlan, type Notice } from '@/messages/backupNotices';
+import type { Notice } from '@/messages/backupNotices';
 
 import { useAppContext } from './useAppContext';
 
 export type TransferState =
   | { kind: 'progress'; progress: TransferProgress; cancelTransfer: () => void }
   | { kind: 'cancelling' }
-  | { kind: 'confirmation'; notice: Notice; submitAnswer: (isConfirmed: boolean) => void }
+  | {
+      kind: 'confirmation';
+      plan: ImportPlan;
+      keptIds: ReadonlySet<string>;
+      setKeptIds: (keptIds: ReadonlySet<string>) => void;
+      confirmImport: () => void;
+      cancelTransfer: () => void;
+    }
   | { kind: 'result'; notice: Notice; closeDialog: () => void };
 
 interface TransferResult extends Notice {
@@ -49,11 +56,21 @@ export function useTransfer(): Transfer {
       onProgress(progress) {
         if (!signal.aborted) setState({ kind: 'progress', progress, cancelTransfer });
       },
-      confirmImport: (plannedCounts) =>
+      confirmImport: (plan) =>
         new Promise((resolve) => {
-          signal.addEventListener('abort', () => resolve(false));
-          const notice = describeImportPlan(plannedCounts);
-          setState({ kind: 'confirmation', notice, submitAnswer: resolve });
+          signal.addEventListener('abort', () => resolve(null));
+          function setKeptIds(keptIds: ReadonlySet<string>): void {
+            const confirmImport = (): void => resolve({ keptIds });
+            setState({
+              kind: 'confirmation',
+              plan,
+              keptIds,
+              setKeptIds,
+              confirmImport,
+              cancelTransfer,
+            });
+          }
+          setKeptIds(new Set());
         }),
     };
   }

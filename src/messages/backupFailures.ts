@@ -1,7 +1,9 @@
 import {
   type BackupProblem,
+  EmptyJournalError,
   InsufficientSpaceError,
   isInvalidArchiveError,
+  PartialFileError,
 } from '@/domain/backup/backupErrors';
 import { MAX_BACKUP_ENTRY_COUNT } from '@/domain/backup/backupManifest';
 import { formatByteCount } from '@/domain/backup/backupStatus';
@@ -35,6 +37,25 @@ const PROBLEM_TEXT: Record<BackupProblem, FailureText> = {
     title: 'This backup is incomplete or damaged',
     description: 'It may have been cut short while it was copied. Copy it again, or use another.',
   },
+  nested: {
+    title: 'The backup is inside this zip file',
+    description: 'Unzip it, then import the Evenline-backup zip file that it holds.',
+  },
+  encoding: {
+    title: "This backup's text isn't UTF-8",
+    description:
+      'Its journal.json was saved in another encoding, such as UTF-16. Save that file as UTF-8 and zip the backup again, or import the original.',
+  },
+  syntax: {
+    title: "This backup's journal.json has a mistake",
+    description:
+      "The file isn't valid JSON, often because an edit left an extra comma or lost a quote or bracket. Correct it and zip the backup again, or import the original.",
+  },
+  invalidRecords: {
+    title: "This backup's entries can't be read",
+    description:
+      'Every entry in its journal.json has a missing or invalid value. Nothing was imported. Import the original, or another backup.',
+  },
   newerVersion: {
     title: 'This backup is from a newer Evenline',
     description: 'Update the app, then import it again.',
@@ -50,9 +71,19 @@ const PROBLEM_TEXT: Record<BackupProblem, FailureText> = {
   },
 };
 
+const EMPTY_JOURNAL_TEXT: FailureText = {
+  title: 'No entries to export',
+  description: 'No entry could be read on this phone, so no backup was saved.',
+};
+
 /** Names the cause of `error` if it is known, and otherwise returns `fallbackText`. */
 export function describeFailure(error: unknown, fallbackText: FailureText): FailureText {
   if (isInvalidArchiveError(error)) return PROBLEM_TEXT[error.problem];
+  if (error instanceof EmptyJournalError) return EMPTY_JOURNAL_TEXT;
+  if (error instanceof PartialFileError) {
+    const description = `If ${error.fileName} is in your folder, delete it: it is incomplete. Then try again, or choose another folder.`;
+    return { title: EXPORT_FAILURE_TEXT.title, description };
+  }
   if (error instanceof InsufficientSpaceError) {
     const description = `Free up at least ${formatByteCount(error.missingBytes)} on this phone, then try again.`;
     return { title: STORAGE_FULL_TEXT.title, description };

@@ -1,11 +1,16 @@
 import type { ExportReport } from '@/actions/backup/exportBackup';
-import type { ImportReport } from '@/actions/backup/importBackup';
-import type { ImportCounts } from '@/domain/backup/backupMerge';
+import type { ImportReport, ImportSummary } from '@/actions/backup/importBackup';
+import { formatFullDate } from '@/domain/calendar/dateFormat';
+import { MAX_NOTE_LENGTH } from '@/domain/journal/note';
 import { formatCount } from '@/utils/plural';
+
+const MAX_LISTED_DATES = 12;
 
 export interface NoticeLine {
   kind: 'planned' | 'completed' | 'skipped' | 'warning' | 'file';
   text: string;
+  /** Names the entries that `text` counts. */
+  detail?: string;
 }
 
 /** The content of a dialog before or after an export or import. */
@@ -31,55 +36,122 @@ export function formatEntryCount(count: number): string {
   return formatCount(count, 'entry', 'entries');
 }
 
-/** Omits the lines whose count is 0. */
-function listLines(rows: [count: number, kind: NoticeLine['kind'], text: string][]): NoticeLine[] {
-  return rows.filter(([count]) => count > 0).map(([, kind, text]) => ({ kind, text }));
+/** Returns no line if `count` is 0. */
+function listCountLine(count: number, kind: NoticeLine['kind'], text: string): NoticeLine[] {
+  return count > 0 ? [{ kind, text }] : [];
 }
 
-function listImportLines(counts: ImportCounts, kind: 'planned' | 'completed'): NoticeLine[] {
-  const { addedCount, updatedNoteCount, restoredPhotoCount } = counts;
-  const { unchangedCount, missingPhotoCount, invalidCount } = counts;
+/** Returns a warning such as "2 photos left out" that names `dates`, or no line without any. */
+function listDatesLine(dates: string[], formatText: (count: number) => string): NoticeLine[] {
+  if (dates.length === 0) return [];
+  const names = dates.slice(0, MAX_LISTED_DATES).map((date) => formatFullDate(date));
+  const unlistedCount = dates.length - names.length;
+  if (unlistedCount > 0) names.push(`and ${unlistedCount.toLocaleString()} more`);
+  // A date can contain a comma, and reads badly across two lines.
+  const detail = names.map((name) => name.replaceAll(' ', '\u00a0')).join(' · ');
+  return [{ kind: 'warning', text: formatText(dates.length), detail }];
+}
+
+function formatPhotoCount(count: number): string {
+  return formatCount(count, 'photo');
+}
+
+/** `kind` is `planned` before the import, and `completed` after it. */
+export function listImportLines(
+  summary: ImportSummary,
+  kind: 'planned' | 'completed',
+): NoticeLine[] {
+  const { addedCount, updatedCount, restoredPhotoCount, unchangedCount } = summary;
+  const { invalidCount, backupCount, unreadableBackupCount } = summary;
   const tense = kind === 'planned' ? ' will be' : '';
-  const notes = formatCount(updatedNoteCount, 'note');
-  const restoredPhotos = formatCount(restoredPhotoCount, 'missing photo');
-  const missingPhotos = formatCount(missingPhotoCount, 'photo');
-  const unchangedEntries = formatEntryCount(unchangedCount);
-  const invalidEntries = formatEntryCount(invalidCount);
-  return listLines([
-    [addedCount, kind, `${formatEntryCount(addedCount)}${tense} added`],
-    [updatedNoteCount, kind, `${notes}${tense} updated to a newer edit`],
-    [restoredPhotoCount, kind, `${restoredPhotos}${tense} restored`],
-    [unchangedCount, 'skipped', `${unchangedEntries}${tense} skipped: already in your journal`],
-    [invalidCount, 'warning', `${invalidEntries}${tense} skipped: damaged in the backup`],
-    [missingPhotoCount, 'warning', `${missingPhotos} missing or damaged in the backup`],
-  ]);
-}
-
-export function describeImportPlan(counts: ImportCounts): Notice {
-  return {
-    title: 'Import this backup?',
-    lines: listImportLines(counts, 'planned'),
-    description: 'No entry in your journal will be deleted.',
-  };
+  return [
+    ...listCountLine(backupCount - 1, 'file', `${backupCount} backups in this file${tense} merged`),
+    ...listCountLine(addedCount, kind, `${formatEntryCount(addedCount)}${tense} added`),
+    ...listCountLine(
+      updatedCount,
+      kind,
+      `${formatEntryCount(updatedCount)}${kind === 'planned' ? ' can be' : ''} updated to a newer edit`,
+    ),
+    ...listCountLine(
+      restoredPhotoCount,
+      kind,
+      `${formatCount(restoredPhotoCount, 'missing or damaged photo')}${tense} restored`,
+    ),
+    ...listCountLine(
+      unchangedCount,
+      'skipped',
+      `${formatEntryCount(unchangedCount)}${tense} skipped: already in your journal`,
+    ),
+    ...listCountLine(
+      unreadableBackupCount,
+      'warning',
+      `${formatCount(unreadableBackupCount, 'other backup')} in this file can't be read`,
+    ),
+    ...listCountLine(
+      invalidCount,
+      'warning',
+      `${formatEntryCount(invalidCount)}${tense} skipped: damaged in the backup`,
+    ),
+    ...listDatesLine(
+      summary.missingPhotoDates,
+      (count) => `${formatPhotoCount(count)} missing or damaged in the backup`,
+    ),
+    ...listDatesLine(
+      summary.shortenedNoteDates,
+      (count) =>
+        `${formatCount(count, 'note')}${tense} shortened to fit ${MAX_NOTE_LENGTH} characters`,
+    ),
+    ...listDatesLine(
+      summary.futureDates,
+      (count) => `${formatEntryCount(count)} dated in the future${tense} moved to today`,
+    ),
+  ];
 }
 
 export function describeImport(report: ImportReport): Notice {
-  return { ...IMPORT_STATUS_TEXT[report.status], lines: listImportLines(report, 'completed') };
+  const { status, keptCount } = report;
+  const keptText = `${formatEntryCount(keptCount)} kept as on this phone`;
+  const lines = [
+    ...listImportLines(report, 'completed'),
+    ...listCountLine(keptCount, 'skipped', keptText),
+  ];
+  return { ...IMPORT_STATUS_TEXT[status], lines };
 }
 
-export function describeExport({ fileName, entryCount, missingPhotoCount }: ExportReport): Notice {
-  const missingPhotos = formatCount(missingPhotoCount, 'photo');
-  const countLines = listLines([
-    [entryCount, 'completed', `${formatEntryCount(entryCount)} saved`],
-    [missingPhotoCount, 'warning', `${missingPhotos} left out: missing from this phone`],
-  ]);
+function getExportAdvice({
+  unreadableCount,
+  missingPhotoDates,
+  damagedPhotoDates,
+}: ExportReport): string {
+  if (unreadableCount > 0)
+    return 'Keep your older backups too. Importing one can bring an entry back.';
+  return missingPhotoDates.length + damagedPhotoDates.length > 0
+    ? 'Keep your older backups too. Importing one can bring a photo back.'
+    : 'Keep a copy somewhere other than this phone.';
+}
+
+export function describeExport(report: ExportReport): Notice {
+  const { fileName, entryCount, unreadableCount } = report;
   return {
-    title: 'Backup saved',
-    lines: [...countLines, { kind: 'file', text: fileName }],
-    description:
-      missingPhotoCount > 0
-        ? 'Keep your older backups too. Importing one can bring a missing photo back.'
-        : 'Keep a copy somewhere other than this phone.',
+    title: unreadableCount > 0 ? 'Incomplete backup saved' : 'Backup saved',
+    lines: [
+      { kind: 'completed', text: `${formatEntryCount(entryCount)} saved` },
+      ...listCountLine(
+        unreadableCount,
+        'warning',
+        `${formatEntryCount(unreadableCount)} left out: damaged on this phone`,
+      ),
+      ...listDatesLine(
+        report.missingPhotoDates,
+        (count) => `${formatPhotoCount(count)} left out: missing from this phone`,
+      ),
+      ...listDatesLine(
+        report.damagedPhotoDates,
+        (count) => `${formatPhotoCount(count)} damaged on this phone`,
+      ),
+      { kind: 'file', text: fileName },
+    ],
+    description: getExportAdvice(report),
   };
 }
 
@@ -87,7 +159,7 @@ export function describePhotoExport(fileName: string, photoCount: number): Notic
   return {
     title: 'Photos saved',
     lines: [
-      { kind: 'completed', text: `${formatCount(photoCount, 'photo')} saved` },
+      { kind: 'completed', text: `${formatPhotoCount(photoCount)} saved` },
       { kind: 'file', text: fileName },
     ],
     description: 'Evenline keeps its copies until you delete them.',

@@ -1,4 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+
+import { PartialFileError } from '@/domain/backup/backupErrors';
 
 import { createFile } from '../../tests/support/nativeFiles';
 import { createArchiveService } from './archive.service';
@@ -53,11 +56,20 @@ describe('transferToCache', () => {
     expect([new File(uri).exists, new File(Paths.cache, PATH).exists]).toEqual([false, true]);
   });
 
-  test("copies the user's own file", async () => {
+  test("copies the user's own file whole, also from a streaming provider", async () => {
     const { uri } = createFile('content://documents/backup.zip');
+    // As on Android, where the first copies the size of a pipe and the second reads its stream.
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async (file) => file.create());
+    copyAsync.mockImplementation(async ({ from, to }) =>
+      new File(to).write(await new File(from).text()),
+    );
+
     await archive.transferToCache(uri, PATH);
 
-    expect([new File(uri).exists, new File(Paths.cache, PATH).exists]).toEqual([true, true]);
+    expect([await new File(uri).text(), await new File(Paths.cache, PATH).text()]).toEqual([
+      'PK',
+      'PK',
+    ]);
   });
 });
 
@@ -78,6 +90,40 @@ describe('moveToDirectory', () => {
 
     await expect(archive.moveToDirectory(PATH, destination.uri)).rejects.toThrow('ENOSPC');
     expect(destination.list()).toEqual([]);
+  });
+
+  describe('after a failure in a provider with opaque ids', () => {
+    /** Fails after the directory has gained the files `addedIds`, whose names are `addedNames`. */
+    function failMove(addedIds, addedNames) {
+      createFile(destination, 'id-1');
+      jest
+        .spyOn(Directory.prototype, 'info')
+        .mockReturnValue({ files: ['old.zip', ...addedNames] });
+      jest.spyOn(File.prototype, 'move').mockImplementation(async () => {
+        for (const id of addedIds) createFile(destination, id);
+        throw new Error('ENOSPC');
+      });
+      return archive.moveToDirectory(PATH, destination.uri);
+    }
+
+    const listIds = () => destination.list().map(({ name }) => name);
+
+    test('deletes the partial copy alone', async () => {
+      await expect(failMove(['id-2'], ['backup.zip'])).rejects.toThrow('ENOSPC');
+      expect(listIds()).toEqual(['id-1']);
+    });
+
+    test('keeps a file that another app added meanwhile', async () => {
+      await expect(failMove(['id-2'], ['other.pdf'])).rejects.toThrow('ENOSPC');
+      expect(listIds()).toEqual(['id-1', 'id-2']);
+    });
+
+    test('reports a partial copy that it cannot tell from another new file', async () => {
+      const result = failMove(['id-2', 'id-3'], ['backup.zip', 'other.pdf']);
+
+      await expect(result).rejects.toThrow(PartialFileError);
+      expect(listIds()).toEqual(['id-1', 'id-2', 'id-3']);
+    });
   });
 
   test('keeps an existing file of the same name', async () => {

@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 
+import { PartialFileError } from '@/domain/backup/backupErrors';
 import type { ZipInput } from '@/zip/zipReader';
 import type { ZipOutput } from '@/zip/zipWriter';
 
@@ -65,21 +67,32 @@ async function pickDirectory(): Promise<string | null> {
   }
 }
 
+/** Deletes the child named `fileName`, unless it is one of `previousUris`. */
+function deleteAddedFile(directory: Directory, fileName: string, previousUris: Set<string>): void {
+  // A provider's URIs can be opaque ids, and only `info` has the names.
+  if (!directory.info().files?.includes(fileName)) return;
+  const addedChildren = directory.list().filter(({ uri }) => !previousUris.has(uri));
+  if (addedChildren.length > 1) {
+    throw new Error(`Cannot identify the archive among ${addedChildren.length} added files`);
+  }
+  addedChildren[0]?.delete();
+}
+
 async function moveToDirectory(path: string, directoryUri: string): Promise<void> {
   const file = new File(Paths.cache, path);
   const { name } = file;
   const directory = new Directory(directoryUri);
-  // A child of a content:// directory has no URI that can be derived from its name.
-  const findDestination = (): File | Directory | undefined =>
-    directory.list().find(({ uri }) => uri.endsWith(name));
-
-  if (findDestination()) throw new Error(`${name} already exists in ${directoryUri}`);
+  const previousUris = new Set(directory.list().map(({ uri }) => uri));
   try {
     await file.move(directory);
-  } catch (error) {
+  } catch (moveError) {
     // A move between volumes is a copy, and a failed one leaves a truncated archive.
-    findDestination()?.delete();
-    throw error;
+    try {
+      deleteAddedFile(directory, name, previousUris);
+    } catch (deleteError) {
+      throw new PartialFileError(name, { cause: deleteError });
+    }
+    throw moveError;
   }
 }
 
@@ -100,9 +113,11 @@ export function createArchiveService(): ArchiveService {
       return file && { uri: file.uri, transferBytes: isPickerCopy(file.uri) ? 0 : file.size };
     },
     async transferToCache(pickedUri, path) {
-      const file = new File(pickedUri);
-      if (isPickerCopy(pickedUri)) await file.move(prepareFile(Paths.cache, path));
-      else await file.copy(prepareFile(Paths.cache, path));
+      const destination = prepareFile(Paths.cache, path);
+      if (isPickerCopy(pickedUri)) return new File(pickedUri).move(destination);
+      // `File.copy` transfers as many bytes as the descriptor reports, which is 0 for the pipe of a
+      // streaming provider. `copyAsync` reads to the end of the stream.
+      return copyAsync({ from: pickedUri, to: destination.uri });
     },
     moveToDirectory,
     async openWriter(path) {

@@ -23,7 +23,7 @@ function createReader(bytes, startOffset = 0) {
 async function readOnlyItem(zipBytes, inspectChunk) {
   const file = createReader(zipBytes);
   const [item] = (await readZipIndex(file)).values();
-  return readZipItem(file, item, inspectChunk);
+  return readZipItem(file, item, { inspectChunk });
 }
 
 async function listOffsets(file) {

@@ -75,14 +75,18 @@ async function readItemData(file: ZipInput, item: ZipItem): Promise<Uint8Array> 
   return readRange(file, dataOffset, item.compressedSize);
 }
 
-/**
- * Returns the content of `item`, verified against its checksum. `inspectChunk` receives the content
- * in order as it is inflated, and can throw to refuse it early.
- */
+interface ReadOptions {
+  /** Receives the content in order as it is inflated, and can throw to refuse it early. */
+  inspectChunk?: (chunk: Uint8Array) => void;
+  /** Skips the checksum, for an item that an earlier read has verified. */
+  isVerified?: boolean;
+}
+
+/** Returns the content of `item`, verified against its checksum. */
 export async function readZipItem(
   file: ZipInput,
   item: ZipItem,
-  inspectChunk?: (chunk: Uint8Array) => void,
+  { inspectChunk, isVerified = false }: ReadOptions = {},
 ): Promise<Uint8Array> {
   const data = await readItemData(file, item);
   const chunks: Uint8Array[] = [];
@@ -95,14 +99,14 @@ export async function readZipItem(
       throw new InvalidZipError('damaged', `${describeItem(item)} exceeds size ${item.size}`);
     }
     inspectChunk?.(chunk);
-    signedCrc32 = computeSignedCrc32(chunk, signedCrc32);
+    if (!isVerified) signedCrc32 = computeSignedCrc32(chunk, signedCrc32);
     chunks.push(chunk);
   }
 
   const isStored = item.compressionMethod === STORE_METHOD;
   if (isStored) addChunk(data);
   else await inflateChunks(data, addChunk);
-  if (signedCrc32 >>> 0 !== item.crc32) {
+  if (!isVerified && signedCrc32 >>> 0 !== item.crc32) {
     const message = `${describeItem(item)} does not match crc32 ${item.crc32}`;
     throw new InvalidZipError('damaged', message);
   }

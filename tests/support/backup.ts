@@ -10,17 +10,18 @@ export function createTransferOptions(overrides = {}) {
   return {
     signal: new AbortController().signal,
     onProgress: () => undefined,
-    confirmImport: async () => true,
+    confirmImport: async () => ({ keptIds: new Set() }),
     ...overrides,
   };
 }
 
-/** Returns transfer options that cancel once `completedCount` entries are done. */
-export function createCancellingOptions(completedCount) {
+/** Returns transfer options that cancel once `stage` has finished its first entry. */
+export function createCancellingOptions(stage) {
   const controller = new AbortController();
   return {
     signal: controller.signal,
-    onProgress: (progress) => progress.completedCount === completedCount && controller.abort(),
+    onProgress: (progress) =>
+      progress.stage === stage && progress.completedCount === 1 && controller.abort(),
   };
 }
 
@@ -31,6 +32,13 @@ export function runExport({ context }, options) {
 export function runImport({ context, services }, zipBytes, options) {
   services.archive.selections.push(zipBytes);
   return importBackup(context, createTransferOptions(options));
+}
+
+/** Resolves with what the confirmation of `zipBytes` would show, and then cancels. */
+export async function getImportPlan(appProcess, zipBytes) {
+  const confirmImport = jest.fn(async () => null);
+  await runImport(appProcess, zipBytes, { confirmImport });
+  return confirmImport.mock.lastCall[0];
 }
 
 export function getSavedZip(services) {
@@ -65,4 +73,13 @@ export function editManifest(zipBytes, mutateManifest) {
   return editItems(zipBytes, (items) => {
     items[MANIFEST_NAME] = strToU8(JSON.stringify(manifest));
   });
+}
+
+export function editFirstRecord(zipBytes, fields) {
+  return editManifest(zipBytes, ({ entries }) => Object.assign(entries[0], fields));
+}
+
+/** Overwrites ten bytes of the first photo's data, so that the zip's checksum fails. */
+export function corruptFirstPhoto(zipBytes) {
+  return zipBytes.slice().fill(0x55, 300, 310);
 }

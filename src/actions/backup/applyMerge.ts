@@ -1,14 +1,19 @@
-import { hasChange, type MergeStep } from '@/domain/backup/backupMerge';
+import { getBackedUpVersions, toVersions } from '@/domain/backup/backupCoverage';
+import { copyEdits } from '@/domain/backup/backupMerge';
+import type { ImportStep } from '@/domain/backup/importPlan';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
 import { UnreadableImageError } from '@/domain/journal/errors';
-import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+import type { ZipInput } from '@/zip/zipReader';
 
 import type { AppContext } from '../context';
+import { logError } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
+import { prepareJournalForImport } from '../launch/checkedEntries';
 import { deleteImageFiles, writeFileAtomically } from '../photoFiles';
 import { writeThumbnail } from '../rebuildThumbnails';
-import type { Backup } from './readBackup';
-import type { TransferOptions } from './transfer';
+import { updateSettings } from '../settings';
+import { readStorablePhoto } from './importedPhoto';
+import { runWithProgress, type TransferOptions } from './transfer';
 
 async function writeImageFiles(
   context: AppContext,
@@ -19,62 +24,87 @@ async function writeImageFiles(
   try {
     await writeThumbnail(context, entry);
   } catch (error) {
-    // A photo that was undecodable before its export must not block the entries after it.
     if (!(error instanceof UnreadableImageError)) throw error;
+    // The photo passed its check, so it stays, and each launch tries the thumbnail again.
+    logError(context, 'writeImportedThumbnail', error);
   }
 }
 
-/** Writes the files and then the row. Returns `step` as applied, without a photo that is damaged. */
-async function applyStep(context: AppContext, backup: Backup, step: MergeStep): Promise<MergeStep> {
-  const { repository } = context;
-  const { entry, rowChange, photo } = step;
-  const photoBytes = photo && (await backup.readPhoto(photo));
+/** Background analysis can change a row while the user reads the confirmation. */
+function getMergedEntry(step: ImportStep, currentEntry: Entry | undefined): Entry {
+  if (!currentEntry) return step.entry;
+  return step.rowChange === 'update' ? copyEdits(currentEntry, step.entry) : currentEntry;
+}
+
+/** Writes the files and then the row. Returns `step` as applied. */
+async function applyStep(
+  context: AppContext,
+  file: ZipInput,
+  step: ImportStep,
+  currentEntry: Entry | undefined,
+): Promise<ImportStep> {
+  const photo = step.photoItem && (await readStorablePhoto(context, file, step.photoItem));
+  const photoSize = photo && { photoWidth: photo.width, photoHeight: photo.height };
+  const entry = { ...getMergedEntry(step, currentEntry), ...photoSize };
   try {
-    if (photoBytes) await writeImageFiles(context, entry, photoBytes);
-    if (rowChange === 'insert') await repository.insertEntries([entry]);
-    if (rowChange === 'update') await repository.updateEntry(entry);
+    if (photo) await writeImageFiles(context, entry, photo.bytes);
+    if (currentEntry) await context.repository.updateEntry(entry);
+    else await context.repository.insertEntries([entry]);
   } catch (error) {
-    if (rowChange === 'insert') await deleteImageFiles(context, entry);
+    if (photo && !currentEntry) await deleteImageFiles(context, entry);
     throw error;
   }
-  return photoBytes ? step : { ...step, photo: null };
+  return { ...step, entry, photoItem: photo && step.photoItem };
 }
 
-function publishEntries({ stores }: AppContext, changedEntries: Entry[]): void {
-  const { entries, setEntries } = stores.entries.getState();
+/** A store update costs the length of the journal, so one per entry would be quadratic. */
+function publishSteps({ stores }: AppContext, appliedSteps: ImportStep[]): void {
+  const { entries, setEntries, incrementImageRevisions } = stores.entries.getState();
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  // A new object makes an image that failed to load try again.
-  for (const entry of changedEntries) entriesById.set(entry.id, { ...entry });
+  const restoredIds = appliedSteps
+    .filter(({ entry, photoItem }) => photoItem !== null && entriesById.has(entry.id))
+    .map(({ entry }) => entry.id);
+  for (const { entry } of appliedSteps) entriesById.set(entry.id, entry);
   setEntries([...entriesById.values()].sort(compareWallOrder));
+  if (restoredIds.length > 0) incrementImageRevisions(restoredIds);
+}
+
+/** The imported backup holds each entry that it supplied with a photo, and each edit. */
+function recordBackedUpSteps(context: AppContext, appliedSteps: ImportStep[]): Promise<void> {
+  const { entries, settings } = context.stores;
+  const versions = getBackedUpVersions(entries.getState().entries, settings.getState().settings);
+  const backedUpEntries = appliedSteps
+    .filter(({ rowChange, photoItem, entry }) =>
+      rowChange === 'insert' ? photoItem !== null : rowChange === 'update' && entry.id in versions,
+    )
+    .map(({ entry }) => entry);
+  const backedUpVersions = { ...versions, ...toVersions(backedUpEntries) };
+  return updateSettings(context, { backedUpVersions });
 }
 
 /**
- * Commits `steps` one at a time, and returns those that ran before `signal` aborted. An
+ * Commits `steps` one at a time, and returns those that ran before `options.signal` aborted. An
  * interruption keeps every finished entry, and importing again continues with the others.
  */
 export function applyMerge(
   context: AppContext,
-  backup: Backup,
-  steps: MergeStep[],
-  { signal, onProgress }: TransferOptions,
-): Promise<MergeStep[]> {
+  file: ZipInput,
+  steps: ImportStep[],
+  options: TransferOptions,
+): Promise<ImportStep[]> {
   return runJournalWrite(context, async () => {
-    // A damaged database can omit a row. Its insert would fail, and the undo would delete its photo.
-    if (!(await context.repository.checkIntegrity()))
-      throw new Error('PRAGMA integrity_check failed');
-    const appliedSteps: MergeStep[] = [];
+    await prepareJournalForImport(context);
+    const { entries } = context.stores.entries.getState();
+    const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+    const appliedSteps: ImportStep[] = [];
     try {
-      for (const [index, step] of steps.entries()) {
-        onProgress({ stage: 'importing', completedCount: index, totalCount: steps.length });
-        await yieldToEventLoop();
-        if (signal.aborted) break;
-        appliedSteps.push(await applyStep(context, backup, step));
-      }
+      await runWithProgress('importing', steps, options, async (step) => {
+        appliedSteps.push(await applyStep(context, file, step, entriesById.get(step.entry.id)));
+      });
       return appliedSteps;
     } finally {
-      // A store update costs the length of the journal, so one per entry would be quadratic.
-      const changedEntries = appliedSteps.filter(hasChange).map(({ entry }) => entry);
-      publishEntries(context, changedEntries);
+      await recordBackedUpSteps(context, appliedSteps);
+      publishSteps(context, appliedSteps);
     }
   });
 }

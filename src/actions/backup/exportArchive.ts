@@ -1,13 +1,17 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
-import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { createZipWriter, type ZipWriter } from '@/zip/zipWriter';
 
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
-import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
+import {
+  assertAvailableSpace,
+  classifyTransferError,
+  runWithProgress,
+  type TransferOptions,
+} from './transfer';
 
 /** Covers the zip headers and the manifest record of one source. */
 const OVERHEAD_BYTES_PER_SOURCE = 2000;
@@ -15,29 +19,26 @@ const OVERHEAD_BYTES_PER_SOURCE = 2000;
 interface ArchiveContent<Source> {
   fileNamePrefix: string;
   sources: Source[];
-  /** The directory that holds the sources' files, for the free-space check. */
-  sourceDirectory: string;
+  /** The directories that hold the sources' files, for the free-space check. */
+  sourceDirectories?: string[];
+  sourceDirectory?: string;
   addSource(zip: ZipWriter, source: Source): Promise<void>;
   /** Runs after the last source. */
   addManifest?(zip: ZipWriter): Promise<unknown>;
 }
 
-/** Returns early, with an incomplete file at `path`, if `signal` aborts. */
+/** Returns early, with an incomplete file at `path`, if `options.signal` aborts. */
 async function writeArchive<Source>(
   { services }: AppContext,
   path: string,
   { sources, addSource, addManifest }: ArchiveContent<Source>,
-  { signal, onProgress }: TransferOptions,
+  options: TransferOptions,
 ): Promise<void> {
   const output = await services.archive.openWriter(path);
   try {
     const zip = createZipWriter(output, new Date());
-    for (const [index, source] of sources.entries()) {
-      onProgress({ stage: 'exporting', completedCount: index, totalCount: sources.length });
-      await yieldToEventLoop();
-      if (signal.aborted) return;
-      await addSource(zip, source);
-    }
+    await runWithProgress('exporting', sources, options, (source) => addSource(zip, source));
+    if (options.signal.aborted) return;
     await addManifest?.(zip);
     await zip.writeCentralDirectory();
   } finally {
@@ -55,12 +56,19 @@ export async function exportArchive<Source>(
   options: TransferOptions,
 ): Promise<string | null> {
   const { archive, cache, files } = context.services;
-  const { fileNamePrefix, sources, sourceDirectory } = content;
+  const {
+    fileNamePrefix,
+    sources,
+    sourceDirectory = '',
+    sourceDirectories = [sourceDirectory],
+  } = content;
   const fileName = `${fileNamePrefix}-${lightFormat(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
   try {
-    const sourceBytes = await files.getDirectoryBytes(sourceDirectory);
-    await assertAvailableSpace(context, sourceBytes + sources.length * OVERHEAD_BYTES_PER_SOURCE);
+    let requiredBytes = sources.length * OVERHEAD_BYTES_PER_SOURCE;
+    for (const directory of sourceDirectories)
+      requiredBytes += await files.getDirectoryBytes(directory);
+    await assertAvailableSpace(context, requiredBytes);
     const directoryUri = await archive.pickDirectory();
     if (directoryUri === null) return null;
 

@@ -1,4 +1,5 @@
 import { toVersions } from '@/domain/backup/backupCoverage';
+import { EmptyJournalError } from '@/domain/backup/backupErrors';
 import {
   type BackupPhoto,
   type BackupRecord,
@@ -7,49 +8,72 @@ import {
   MANIFEST_NAME,
   toBackupRecord,
 } from '@/domain/backup/backupManifest';
+import { inspectJpeg } from '@/domain/backup/jpegStructure';
 import type { Entry } from '@/domain/journal/entry';
 import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
 import type { ZipWriter } from '@/zip/zipWriter';
 
 import type { AppContext } from '../context';
+import { readCheckedEntries } from '../launch/checkedEntries';
 import { updateSettings } from '../settings';
 import { exportArchive } from './exportArchive';
-import type { TransferOptions } from './transfer';
+import { classifyTransferError, type TransferOptions } from './transfer';
+
+/** Holds what is left of each damaged photo. No record refers to it, so import ignores it. */
+const DAMAGED_NAME_PREFIX = 'damaged-';
 
 export interface ExportReport {
   fileName: string;
   entryCount: number;
-  /** Entries that were exported without a photo, because its file is missing. */
-  missingPhotoCount: number;
+  /** The dates of the entries that were exported without a photo, by cause. */
+  missingPhotoDates: string[];
+  damagedPhotoDates: string[];
+  /** Entries that the backup lacks, because the database is damaged. */
+  unreadableCount: number;
 }
 
-/** Only an absent file is skipped. A read error fails the export, since a retry may succeed. */
+/** A read error fails the export, since a retry may succeed. */
 async function addPhoto(
   { services: { files } }: AppContext,
   zip: ZipWriter,
   entry: Entry,
-): Promise<BackupPhoto | null> {
-  if (!(await files.hasFile(entry.photoPath))) return null;
+): Promise<BackupPhoto | 'missing' | 'damaged'> {
+  if (!(await files.hasFile(entry.photoPath))) return 'missing';
   const bytes = await files.readBytes(entry.photoPath);
   const name = getBackupPhotoName(entry);
-  return { name, crc32: await zip.addStoredItem(name, bytes) };
+  if (inspectJpeg(bytes)) return { name, crc32: await zip.addStoredItem(name, bytes) };
+
+  if (bytes.length > 0) await zip.addStoredItem(DAMAGED_NAME_PREFIX + name, bytes);
+  return 'damaged';
 }
 
-/** Resolves with null if the user cancels. `lastBackupAt` changes only once the file is saved. */
+/**
+ * Exports what the database holds, whether or not the journal has opened. Resolves with null if
+ * the user cancels. The settings record a backup only once a file with every entry is saved.
+ */
 export async function exportBackup(
   context: AppContext,
   options: TransferOptions,
 ): Promise<ExportReport | null> {
-  const { entries } = context.stores.entries.getState();
+  const { entries, unreadableCount } = await readCheckedEntries(context).catch(
+    async (error: unknown) => {
+      throw await classifyTransferError(context, error);
+    },
+  );
+  if (entries.length === 0) throw new EmptyJournalError('The database has no readable entry');
+
   const records: BackupRecord[] = [];
+  const datesByProblem = { missing: [] as string[], damaged: [] as string[] };
   const fileName = await exportArchive(
     context,
     {
       fileNamePrefix: 'Evenline-backup',
       sources: entries,
-      sourceDirectory: PHOTO_DIRECTORY,
+      sourceDirectories: [PHOTO_DIRECTORY],
       async addSource(zip, entry) {
-        records.push(toBackupRecord(entry, await addPhoto(context, zip, entry)));
+        const result = await addPhoto(context, zip, entry);
+        if (typeof result === 'string') datesByProblem[result].push(entry.entryDate);
+        records.push(toBackupRecord(entry, typeof result === 'string' ? null : result));
       },
       addManifest: (zip) => zip.addDeflatedItem(MANIFEST_NAME, encodeManifest(records, new Date())),
     },
@@ -57,10 +81,17 @@ export async function exportBackup(
   );
   if (fileName === null) return null;
 
-  await updateSettings(context, {
-    lastBackupAt: Date.now(),
-    backedUpVersions: toVersions(entries),
-  });
-  const missingPhotoCount = records.filter(({ photo }) => photo === null).length;
-  return { fileName, entryCount: records.length, missingPhotoCount };
+  if (unreadableCount === 0) {
+    await updateSettings(context, {
+      lastBackupAt: Date.now(),
+      backedUpVersions: toVersions(entries),
+    });
+  }
+  return {
+    fileName,
+    entryCount: records.length,
+    missingPhotoDates: datesByProblem.missing,
+    damagedPhotoDates: datesByProblem.damaged,
+    unreadableCount,
+  };
 }

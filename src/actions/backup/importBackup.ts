@@ -1,58 +1,72 @@
+import { keepStoredEntry } from '@/domain/backup/backupMerge';
 import {
-  countSteps,
+  type EntryChange,
   hasChange,
-  type ImportCounts,
-  type MergeStep,
-  planMerge,
-} from '@/domain/backup/backupMerge';
-import { EXPORT_DIRECTORY, PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+  type ImportStep,
+  listEntryChanges,
+  type StepSummary,
+  summarizeSteps,
+} from '@/domain/backup/importPlan';
+import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
 
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
 import { applyMerge } from './applyMerge';
-import { type Backup, readBackup } from './readBackup';
+import { planImport } from './planImport';
+import { type Backup, type BackupCounts, readBackup } from './readBackup';
 import { assertAvailableSpace, classifyTransferError, type TransferOptions } from './transfer';
 
-/** Covers the thumbnail and the row that accompany a photo. */
-const OVERHEAD_BYTES_PER_PHOTO = 100_000;
+export type ImportSummary = StepSummary & BackupCounts;
+
+export interface ImportPlan extends ImportSummary {
+  changes: EntryChange[];
+}
+
+export interface ImportDecision {
+  /** The entries of `ImportPlan.changes` that stay as this phone has them. */
+  keptIds: ReadonlySet<string>;
+}
 
 export interface ImportOptions extends TransferOptions {
-  /** Shows what the import will change, and resolves with whether the user agrees. */
-  confirmImport: (plannedCounts: ImportCounts) => Promise<boolean>;
+  /** Shows what the import will change. Resolves with null if the user cancels. */
+  confirmImport: (plan: ImportPlan) => Promise<ImportDecision | null>;
 }
 
-export interface ImportReport extends ImportCounts {
+export interface ImportReport extends ImportSummary {
   /** `stopped`: the user cancelled after the import had started. */
   status: 'completed' | 'stopped' | 'unchanged';
-}
-
-function getRequiredBytes(backup: Backup, steps: MergeStep[]): number {
-  return steps
-    .map(({ photo }) => (photo ? backup.getPhotoByteCount(photo) + OVERHEAD_BYTES_PER_PHOTO : 0))
-    .reduce((sum, byteCount) => sum + byteCount, 0);
+  /** The entries that the user chose to keep. `unchangedCount` excludes them. */
+  keptCount: number;
 }
 
 async function mergeBackup(
   context: AppContext,
-  backup: Backup,
+  { file, counts }: Backup,
+  plannedSteps: ImportStep[],
   options: ImportOptions,
 ): Promise<ImportReport | null> {
-  const photoPaths = new Set(await context.services.files.listFiles(PHOTO_DIRECTORY));
-  if (options.signal.aborted) return null;
+  const summary = { ...summarizeSteps(plannedSteps), ...counts };
+  if (!plannedSteps.some(hasChange)) return { ...summary, status: 'unchanged', keptCount: 0 };
 
-  const steps = planMerge(backup.records, context.stores.entries.getState().entries, photoPaths);
+  const decision = await options.confirmImport({
+    ...summary,
+    changes: listEntryChanges(plannedSteps),
+  });
+  if (!decision) return null;
+
+  const steps = plannedSteps.map((step) =>
+    step.storedEntry && decision.keptIds.has(step.entry.id)
+      ? { ...step, ...keepStoredEntry(step.storedEntry) }
+      : step,
+  );
   const pendingSteps = steps.filter(hasChange);
-  const plannedCounts = countSteps(steps, backup.invalidCount);
-  if (pendingSteps.length === 0) return { status: 'unchanged', ...plannedCounts };
-
-  await assertAvailableSpace(context, getRequiredBytes(backup, pendingSteps));
-  if (!(await options.confirmImport(plannedCounts))) return null;
-
-  const appliedSteps = await applyMerge(context, backup, pendingSteps, options);
-  const skippedSteps = steps.filter((step) => !hasChange(step));
+  const appliedSteps = await applyMerge(context, file, pendingSteps, options);
   return {
+    ...summary,
+    ...summarizeSteps([...appliedSteps, ...steps.filter((step) => !hasChange(step))]),
     status: appliedSteps.length === pendingSteps.length ? 'completed' : 'stopped',
-    ...countSteps([...appliedSteps, ...skippedSteps], backup.invalidCount),
+    unchangedCount: summary.unchangedCount,
+    keptCount: decision.keptIds.size,
   };
 }
 
@@ -63,7 +77,9 @@ async function importCachedArchive(
 ): Promise<ImportReport | null> {
   const file = await context.services.archive.openReader(path);
   try {
-    return await mergeBackup(context, await readBackup(file), options);
+    const backup = await readBackup(context, file);
+    const steps = await planImport(context, backup, options);
+    return steps && (await mergeBackup(context, backup, steps, options));
   } finally {
     await logRejection(context, 'closeArchive', file.close());
   }
@@ -92,6 +108,7 @@ export async function importBackup(
     throw await classifyTransferError(context, error);
   } finally {
     // The next launch repeats a deletion that fails.
-    await Promise.allSettled([cache.deleteFile(path), archive.clearPickerCopies()]);
+    await logRejection(context, 'deleteTemporaryArchive', cache.deleteFile(path));
+    await logRejection(context, 'clearPickerCopies', archive.clearPickerCopies());
   }
 }

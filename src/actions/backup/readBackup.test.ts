@@ -1,13 +1,23 @@
+import { randomUUID } from 'node:crypto';
+
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { getBackupPhotoName, MANIFEST_NAME } from '@/domain/backup/backupManifest';
+import { getToday, shiftEntryDate } from '@/domain/calendar/entryDate';
 
 import {
   expectConsistentJournal,
   getEntries,
   launchJournal,
 } from '../../../tests/support/appProcess';
-import { createBackup, editItems, editManifest, runImport } from '../../../tests/support/backup';
+import {
+  createBackup,
+  editFirstRecord,
+  editItems,
+  editManifest,
+  getImportPlan,
+  runImport,
+} from '../../../tests/support/backup';
 import { listAllFiles } from '../../../tests/support/journal';
 
 let backup;
@@ -32,7 +42,7 @@ function setManifestFields(zipBytes, fields) {
 }
 
 function setFirstRecordFields(fields) {
-  return editManifest(backup.zipBytes, ({ entries }) => Object.assign(entries[0], fields));
+  return editFirstRecord(backup.zipBytes, fields);
 }
 
 test.each([
@@ -70,21 +80,51 @@ test.each([
   ['a backup without its last byte', 'damaged', (zipBytes) => zipBytes.slice(0, -1)],
   [
     'a truncated manifest',
-    'damaged',
+    'syntax',
     (zipBytes) => encodeManifestText(zipBytes, (text) => strToU8(text.slice(0, -9))),
   ],
   [
     'a Latin-1 manifest',
-    'damaged',
+    'encoding',
     (zipBytes) => encodeManifestText(zipBytes, (text) => Buffer.from(text, 'latin1')),
   ],
   [
     'a manifest without entries',
-    'damaged',
+    'invalidRecords',
     (zipBytes) => setManifestFields(zipBytes, { entries: null }),
   ],
   [
-    'version 2',
+    'a trailing comma',
+    'syntax',
+    (zipBytes) => encodeManifestText(zipBytes, (text) => strToU8(text.replace(/}$/, ',}'))),
+  ],
+  [
+    'a UTF-16 manifest',
+    'encoding',
+    (zipBytes) => encodeManifestText(zipBytes, (text) => Buffer.from(`\uFEFF${text}`, 'utf16le')),
+  ],
+  [
+    'UTF-16 without a byte order mark',
+    'encoding',
+    (zipBytes) => encodeManifestText(zipBytes, () => Buffer.from('{}', 'utf16le')),
+  ],
+  [
+    'only invalid records',
+    'invalidRecords',
+    (zipBytes) => setManifestFields(zipBytes, { entries: [{}, {}] }),
+  ],
+  [
+    'a zip of a zipped backup',
+    'nested',
+    (zipBytes) => zipSync({ 'Evenline-backup-2027.zip': zipBytes }),
+  ],
+  [
+    'a manifest with millions of values',
+    'tooLarge',
+    (zipBytes) => encodeManifestText(zipBytes, () => strToU8(`[${'{},'.repeat(1_000_000)}{}]`)),
+  ],
+  [
+    'version 3',
     'newerVersion',
     (zipBytes) => setManifestFields(zipBytes, { version: 3, entries: null }),
   ],
@@ -107,7 +147,8 @@ describe('records', () => {
     ['angleDeg', 45.01],
     ['photoWidth', 0],
     ['updatedAt', '1000'],
-    ['note', 'a'.repeat(281)],
+    ['createdAt', 9e15],
+    ['note', null],
   ])('an invalid %s skips only its entry', async (field, value) => {
     const app = await launchJournal();
 
@@ -117,11 +158,58 @@ describe('records', () => {
     expect(await expectConsistentJournal(app)).toEqual([backup.entries[1]]);
   });
 
-  test('a date after today is kept', async () => {
+  test.each([
+    [1, 1],
+    [2, 0],
+    [20_000, 0],
+  ])('a date %i days ahead is imported as %i days ahead', async (dayCount, expectedDayCount) => {
     const app = await launchJournal();
-    await runImport(app, setFirstRecordFields({ entryDate: '2999-01-01' }));
+    await runImport(app, setFirstRecordFields({ entryDate: shiftEntryDate(getToday(), dayCount) }));
 
-    expect(getEntries(app)[0].entryDate).toBe('2999-01-01');
+    expect(getEntries(app)[0].entryDate).toBe(shiftEntryDate(getToday(), expectedDayCount));
+  });
+
+  test('the plan names a date in the future', async () => {
+    const zipBytes = setFirstRecordFields({ entryDate: '2999-01-01' });
+
+    expect((await getImportPlan(await launchJournal(), zipBytes)).futureDates).toEqual([
+      '2999-01-01',
+    ]);
+  });
+
+  test('a note that is too long is shortened and reported', async () => {
+    const app = await launchJournal();
+
+    const report = await runImport(app, setFirstRecordFields({ note: 'a'.repeat(281) }));
+
+    expect(report).toMatchObject({ addedCount: 2, shortenedNoteDates: ['2026-03-05'] });
+    expect((await expectConsistentJournal(app))[0].note).toBe('a'.repeat(280));
+  });
+
+  test('a NUL character does not cut a note short', async () => {
+    const app = await launchJournal();
+    await runImport(app, setFirstRecordFields({ note: 'Before \0after' }));
+
+    expect((await expectConsistentJournal(app))[0].note).toBe('Before after');
+  });
+
+  test('a repaired entry is not imported again', async () => {
+    const app = await launchJournal();
+    const zipBytes = setFirstRecordFields({ entryDate: '2999-01-01', note: 'a'.repeat(281) });
+    await runImport(app, zipBytes);
+
+    expect(await runImport(app, zipBytes)).toMatchObject({ status: 'unchanged', futureDates: [] });
+  });
+
+  test.each([
+    ['horizonY', 1.2, 1.2],
+    ['horizonY', 'top', null],
+    ['fingerprint', 'Not hexadecimal', null],
+  ])('%s %j is imported as %j', async (field, value, expectedValue) => {
+    const app = await launchJournal();
+    await runImport(app, setFirstRecordFields({ [field]: value }));
+
+    expect(getEntries(app)[0]).toEqual({ ...backup.entries[0], [field]: expectedValue });
   });
 
   test('the newer of two records with one id is imported', async () => {
@@ -149,29 +237,66 @@ describe('records', () => {
   });
 });
 
-describe('photos', () => {
-  const getPhotoName = () => getBackupPhotoName(backup.entries[0]);
-  // The first photo's data covers this range of the archive.
-  const corruptPhoto = (zipBytes) => zipBytes.slice().fill(0x55, 300, 310);
+describe('several backups in one zip', () => {
+  function zipBackups(olderZipBytes) {
+    return zipSync({
+      Backups: { old: unzipSync(olderZipBytes), newest: unzipSync(backup.zipBytes) },
+    });
+  }
 
-  test.each([
-    ['corrupted', corruptPhoto],
-    ['deleted', (zipBytes) => editItems(zipBytes, (items) => delete items[getPhotoName()])],
-    ['replaced', (zipBytes) => editItems(zipBytes, (items) => items[getPhotoName()].reverse())],
-  ])('an entry whose photo was %s is imported without it', async (_name, createZip) => {
+  test('are merged, and the newer version of an entry wins', async () => {
     const app = await launchJournal();
+    const deletedId = randomUUID();
+    const olderZipBytes = editManifest(backup.zipBytes, ({ entries }) => {
+      Object.assign(entries[0], { note: 'Older', updatedAt: 1 });
+      Object.assign(entries[1], { id: deletedId, createdAt: 1 });
+    });
+    await runImport(app, zipBackups(olderZipBytes));
 
-    const report = await runImport(app, createZip(backup.zipBytes));
-
-    expect(report).toMatchObject({ addedCount: 2, missingPhotoCount: 1 });
-    expect(await app.services.files.listFiles('photos')).toEqual([backup.entries[1].photoPath]);
+    expect(await expectConsistentJournal(app)).toMatchObject([
+      ...backup.entries,
+      { id: deletedId },
+    ]);
   });
 
-  test('an intact backup restores the photo that a damaged one lacked', async () => {
+  test('supply a photo that one of them has lost', async () => {
     const app = await launchJournal();
-    await runImport(app, corruptPhoto(backup.zipBytes));
-    await runImport(app, backup.zipBytes);
+    const olderZipBytes = editItems(backup.zipBytes, (items) =>
+      items[getBackupPhotoName(backup.entries[0])].fill(0),
+    );
+    await runImport(app, zipBackups(olderZipBytes));
 
     expect(await expectConsistentJournal(app)).toEqual(backup.entries);
   });
+
+  test('one that cannot be read is reported beside the others', async () => {
+    const zipBytes = zipBackups(encodeManifestText(backup.zipBytes, () => strToU8('{,}')));
+
+    expect(await getImportPlan(await launchJournal(), zipBytes)).toMatchObject({
+      addedCount: 2,
+      unreadableBackupCount: 1,
+    });
+  });
+
+  test("another app's journal.json is ignored", async () => {
+    const zipBytes = zipBackups(zipSync({ [MANIFEST_NAME]: strToU8('{}') }));
+
+    expect(await getImportPlan(await launchJournal(), zipBytes)).toMatchObject({
+      backupCount: 1,
+      unreadableBackupCount: 0,
+    });
+  });
 });
+
+test('50,000 entries are within every limit', async () => {
+  const zipBytes = editManifest(backup.zipBytes, (manifest) => {
+    const record = {
+      ...manifest.entries[0],
+      note: '{[,"\\'.repeat(8),
+      photo: { name: '', crc32: 0 },
+    };
+    manifest.entries = Array.from({ length: 50_000 }, () => ({ ...record, id: randomUUID() }));
+  });
+
+  expect((await getImportPlan(await launchJournal(), zipBytes)).addedCount).toBe(50_000);
+}, 120_000);

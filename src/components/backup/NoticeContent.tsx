@@ -15,16 +15,23 @@ const LINE_ICONS: Record<NoticeLine['kind'], { name: IconName; color: string }> 
 };
 
 interface NoticeContentProps {
-  notice: Notice;
+  notice: Omit<Notice, 'title'>;
 }
 
 export function NoticeContent({ notice }: NoticeContentProps): ReactElement {
   return (
     <>
-      {notice.lines?.map(({ kind, text }) => (
-        <View key={text} className="flex-row gap-3">
+      {notice.lines?.map(({ kind, text, detail }) => (
+        <View key={text} accessible className="flex-row gap-3">
           <Icon {...LINE_ICONS[kind]} />
-          <AppText className="min-w-0 flex-1">{text}</AppText>
+          <View className="min-w-0 flex-1">
+            <AppText>{text}</AppText>
+            {detail !== undefined && (
+              <AppText variant="caption" tone="secondary">
+                {detail}
+              </AppText>
+            )}
+          </View>
         </View>
       ))}
       {notice.description !== undefined && <AppText tone="secondary">{notice.description}</AppText>}

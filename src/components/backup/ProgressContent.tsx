@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { TransferProgress } from '@/actions/backup/transfer';
 import { AppText } from '@/components/common/AppText';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { colors } from '@/theme/tokens';
 
 const KEEP_OPEN_TEXT = 'Keep Evenline open until this finishes.';
@@ -29,21 +30,10 @@ export function ProgressContent({ progress }: ProgressContentProps): ReactElemen
   }
 
   const { completedCount, totalCount } = progress;
-  const percentage = Math.round((100 * completedCount) / totalCount);
   return (
     <>
       <AppText tone="secondary">{KEEP_OPEN_TEXT}</AppText>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Progress"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percentage}
-        className="h-2 overflow-hidden rounded-full bg-raised"
-      >
-        <View className="h-full rounded-full bg-level" style={{ width: `${percentage}%` }} />
-      </View>
+      <ProgressBar fraction={completedCount / totalCount} />
       <AppText variant="caption" tone="secondary" isTabular>
         {completedCount.toLocaleString()} of {totalCount.toLocaleString()}
       </AppText>

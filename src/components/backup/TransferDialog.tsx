@@ -8,12 +8,14 @@ import { useLastDefined } from '@/hooks/useLastDefined';
 import type { TransferState } from '@/hooks/useTransfer';
 
 import { NoticeContent } from './NoticeContent';
+import { PlanContent } from './PlanContent';
 import { ProgressContent } from './ProgressContent';
 
 const STAGE_TITLES: Record<TransferProgress['stage'], string> = {
   exporting: 'Exporting…',
   saving: 'Saving to your folder…',
   reading: 'Reading backup…',
+  checking: 'Checking photos…',
   importing: 'Importing…',
 };
 
@@ -44,15 +46,21 @@ function getDialogProps(state: TransferState): Omit<ComponentProps<typeof AppDia
       };
     case 'confirmation':
       return {
-        title: state.notice.title,
-        children: <NoticeContent notice={state.notice} />,
+        title: 'Import this backup?',
+        children: (
+          <PlanContent
+            plan={state.plan}
+            keptIds={state.keptIds}
+            onKeptIdsChange={state.setKeptIds}
+          />
+        ),
         actions: (
           <>
-            <Button variant="text" label="Cancel" onPress={() => state.submitAnswer(false)} />
-            <Button variant="accent" label="Import" onPress={() => state.submitAnswer(true)} />
+            <Button variant="text" label="Cancel" onPress={state.cancelTransfer} />
+            <Button variant="accent" label="Import" onPress={state.confirmImport} />
           </>
         ),
-        onDismiss: () => state.submitAnswer(false),
+        onDismiss: state.cancelTransfer,
       };
     case 'result':
       return {

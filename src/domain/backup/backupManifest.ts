@@ -1,29 +1,33 @@
-import { isValid } from 'date-fns/isValid';
 import * as v from 'valibot';
 
-import { parseEntryDate } from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
-import { getNoteLength, MAX_NOTE_LENGTH } from '../journal/note';
+import {
+  isAngle,
+  isCalendarDate,
+  isConfidence,
+  isHorizonShare,
+  isPhotoSide,
+  isTimestamp,
+} from '../journal/entryRow';
 import { getEntryPaths } from '../journal/storagePaths';
-import { DIRECTIONS, getDirection, MAX_TILT_DEG, roundAngleDeg } from '../tilt/tilt';
+import { DIRECTIONS, getDirection, roundAngleDeg } from '../tilt/tilt';
 import { InvalidBackupError } from './backupErrors';
+import { parseManifestJson } from './manifestJson';
 
 export const MANIFEST_NAME = 'journal.json';
 export const MAX_BACKUP_ENTRY_COUNT = 50_000;
+/** A record has 19 values. */
+export const MAX_MANIFEST_VALUE_COUNT = 24 * MAX_BACKUP_ENTRY_COUNT;
 
 const BACKUP_FORMAT = 'evenline-backup';
 const BACKUP_VERSION = 2;
+const FINGERPRINT_PATTERN = /^[0-9a-f]{64}$/;
 
-const timestampSchema = v.pipe(v.number(), v.safeInteger());
-const pixelCountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
-const angleSchema = v.pipe(
-  v.number(),
-  v.minValue(-MAX_TILT_DEG),
-  v.maxValue(MAX_TILT_DEG),
-  v.transform(roundAngleDeg),
-);
-
-const shareSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+// The predicates are the database's, so that no import writes a row that launch would refuse.
+const timestampSchema = v.custom<number>(isTimestamp);
+const photoSideSchema = v.custom<number>(isPhotoSide);
+const angleSchema = v.pipe(v.custom<number>(isAngle), v.transform(roundAngleDeg));
+const horizonSchema = v.fallback(v.nullable(v.custom<number>(isHorizonShare)), null);
 
 const photoSchema = v.object({
   /** Relative to the manifest. Only ever a key into the archive's index, never a file path. */
@@ -32,33 +36,26 @@ const photoSchema = v.object({
   crc32: v.number(),
 });
 
+/** The merge repairs a date in the future and a note that is too long, so they are valid here. */
 const recordSchema = v.object({
   /** The only value of an archive that becomes part of a path. */
   id: v.pipe(v.string(), v.uuid(), v.toLowerCase()),
-  /** May be after today: the backup can come from a time zone that is a day ahead. */
-  entryDate: v.pipe(
-    v.string(),
-    v.isoDate(),
-    v.check((entryDate) => isValid(parseEntryDate(entryDate))),
-  ),
+  entryDate: v.custom<string>(isCalendarDate),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  photoWidth: pixelCountSchema,
-  photoHeight: pixelCountSchema,
+  photoWidth: photoSideSchema,
+  photoHeight: photoSideSchema,
   angleDeg: angleSchema,
   detectedAngleDeg: angleSchema,
   direction: v.picklist(DIRECTIONS),
-  confidence: shareSchema,
-  note: v.pipe(
-    v.string(),
-    v.check((note) => getNoteLength(note) <= MAX_NOTE_LENGTH),
-  ),
-  // Version 1 lacks these four.
+  confidence: v.custom<number>(isConfidence),
+  note: v.string(),
+  // Version 1 lacks these four. Background analysis fills in a null.
   isFavorite: v.optional(v.boolean(), false),
-  horizonY: v.nullish(shareSchema, null),
-  horizonVisibleX: v.nullish(shareSchema, null),
-  fingerprint: v.nullish(v.string(), null),
-  /** Null if the photo file was missing at export. */
+  horizonY: horizonSchema,
+  horizonVisibleX: horizonSchema,
+  fingerprint: v.fallback(v.nullable(v.pipe(v.string(), v.regex(FINGERPRINT_PATTERN))), null),
+  /** Null if the photo file was missing or damaged at export. */
   photo: v.nullable(photoSchema),
 });
 
@@ -72,9 +69,16 @@ const bodySchema = v.object({ entries: v.array(v.unknown()) });
 export type BackupPhoto = v.InferOutput<typeof photoSchema>;
 export type BackupRecord = v.InferOutput<typeof recordSchema>;
 
+/** What an entry and its record have in common. */
+type SharedFields = Omit<BackupRecord, 'photo'>;
+
+export interface ImportedRecord extends BackupRecord {
+  /** The format version of its manifest. */
+  version: number;
+}
+
 export interface Manifest {
-  /** One per id. */
-  records: BackupRecord[];
+  records: ImportedRecord[];
   /** Records that failed validation. They do not prevent the import of the others. */
   invalidCount: number;
 }
@@ -83,33 +87,32 @@ export function getBackupPhotoName({ entryDate, id }: Entry): string {
   return `photos/${entryDate}_${id}.jpg`;
 }
 
-export function toBackupRecord(entry: Entry, photo: BackupPhoto | null): BackupRecord {
+function pickSharedFields(source: SharedFields): SharedFields {
   return {
-    id: entry.id,
-    entryDate: entry.entryDate,
-    note: entry.note,
-    angleDeg: entry.angleDeg,
-    detectedAngleDeg: entry.detectedAngleDeg,
-    direction: entry.direction,
-    confidence: entry.confidence,
-    createdAt: entry.createdAt,
-    updatedAt: entry.updatedAt,
-    photoWidth: entry.photoWidth,
-    photoHeight: entry.photoHeight,
-    isFavorite: entry.isFavorite,
-    horizonY: entry.horizonY,
-    horizonVisibleX: entry.horizonVisibleX,
-    fingerprint: entry.fingerprint,
-    photo,
+    id: source.id,
+    entryDate: source.entryDate,
+    note: source.note,
+    angleDeg: source.angleDeg,
+    detectedAngleDeg: source.detectedAngleDeg,
+    direction: getDirection(source.angleDeg),
+    confidence: source.confidence,
+    createdAt: source.createdAt,
+    updatedAt: source.updatedAt,
+    photoWidth: source.photoWidth,
+    photoHeight: source.photoHeight,
+    isFavorite: source.isFavorite,
+    horizonY: source.horizonY,
+    horizonVisibleX: source.horizonVisibleX,
+    fingerprint: source.fingerprint,
   };
 }
 
-export function toEntry(fields: Omit<BackupRecord, 'photo'>): Entry {
-  return {
-    ...fields,
-    ...getEntryPaths(fields.id),
-    direction: getDirection(fields.angleDeg),
-  };
+export function toBackupRecord(entry: Entry, photo: BackupPhoto | null): BackupRecord {
+  return { ...pickSharedFields(entry), photo };
+}
+
+export function toEntry(record: BackupRecord): Entry {
+  return { ...pickSharedFields(record), ...getEntryPaths(record.id) };
 }
 
 export function encodeManifest(records: BackupRecord[], exportedAt: Date): Uint8Array {
@@ -117,34 +120,20 @@ export function encodeManifest(records: BackupRecord[], exportedAt: Date): Uint8
   return new TextEncoder().encode(JSON.stringify(manifest, null, 2));
 }
 
-function parseJson(bytes: Uint8Array): unknown {
-  try {
-    // The decoder drops a byte order mark. Without `fatal`, another encoding would garble notes.
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch (cause) {
-    throw new InvalidBackupError('damaged', `${MANIFEST_NAME} is not UTF-8 JSON`, { cause });
-  }
-}
-
-function parseRecords(values: unknown[]): Manifest {
-  const recordsById = new Map<string, BackupRecord>();
-  let invalidCount = 0;
-  for (const value of values) {
+function parseRecords(values: unknown[], version: number): Manifest {
+  const records = values.flatMap((value) => {
     const result = v.safeParse(recordSchema, value, { abortEarly: true });
-    if (!result.success) {
-      invalidCount += 1;
-      continue;
-    }
-    const record = result.output;
-    const duplicate = recordsById.get(record.id);
-    if (!duplicate || record.updatedAt > duplicate.updatedAt) recordsById.set(record.id, record);
+    return result.success ? [{ ...result.output, version }] : [];
+  });
+  if (records.length === 0 && values.length > 0) {
+    throw new InvalidBackupError('invalidRecords', `All ${values.length} records are invalid`);
   }
-  return { records: [...recordsById.values()], invalidCount };
+  return { records, invalidCount: values.length - records.length };
 }
 
 /** Throws `InvalidBackupError` unless `bytes` is a manifest that this version can import. */
 export function decodeManifest(bytes: Uint8Array): Manifest {
-  const json = parseJson(bytes);
+  const json = parseManifestJson(bytes);
   if (!v.is(headerSchema, json)) {
     throw new InvalidBackupError('foreign', `${MANIFEST_NAME} has no ${BACKUP_FORMAT} header`);
   }
@@ -152,10 +141,11 @@ export function decodeManifest(bytes: Uint8Array): Manifest {
     const message = `version ${json.version} exceeds ${BACKUP_VERSION}`;
     throw new InvalidBackupError('newerVersion', message);
   }
-  if (!v.is(bodySchema, json)) throw new InvalidBackupError('damaged', 'entries is not an array');
+  if (!v.is(bodySchema, json))
+    throw new InvalidBackupError('invalidRecords', 'entries is not an array');
   if (json.entries.length > MAX_BACKUP_ENTRY_COUNT) {
     const message = `Entry count ${json.entries.length} exceeds ${MAX_BACKUP_ENTRY_COUNT}`;
     throw new InvalidBackupError('tooLarge', message);
   }
-  return parseRecords(json.entries);
+  return parseRecords(json.entries, json.version);
 }

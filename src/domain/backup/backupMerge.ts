@@ -1,65 +1,88 @@
-import type { Entry } from '../journal/entry';
-import { type BackupPhoto, type BackupRecord, toEntry } from './backupManifest';
+import { shiftEntryDate } from '../calendar/entryDate';
+import type { Entry, EntryEdit } from '../journal/entry';
+import { getDirection } from '../tilt/tilt';
+import { type ImportedRecord, toEntry } from './backupManifest';
+import { toStorableNote } from './storableNote';
 
-/** What an import does with one record of a backup. */
-export interface MergeStep {
+/** What an import does with the row of one entry. */
+export interface RowMerge {
   /** The entry after the merge. */
   entry: Entry;
+  /** Null if the journal lacks the entry. */
+  storedEntry: Entry | null;
   rowChange: 'insert' | 'update' | 'none';
-  /** True if the journal has no photo file for this entry. */
-  needsPhoto: boolean;
-  /** The photo to write. Null if none is needed or the backup cannot supply it. */
-  photo: BackupPhoto | null;
+  /** The backup's date, if it is in the future and today replaces it. */
+  futureDate: string | null;
+  isNoteShortened: boolean;
 }
 
-export interface ImportCounts {
-  addedCount: number;
-  updatedNoteCount: number;
-  restoredPhotoCount: number;
-  unchangedCount: number;
-  /** Entries that stay without a photo, because the backup's is absent or damaged. */
-  missingPhotoCount: number;
-  invalidCount: number;
-}
+const EDITABLE_FIELDS = [
+  'entryDate',
+  'note',
+  'angleDeg',
+  'horizonY',
+  'horizonVisibleX',
+  'isFavorite',
+] as const satisfies (keyof EntryEdit)[];
 
-/** Merges by id. Only a note can be edited, and the larger `updatedAt` decides which one stays. */
-export function planMerge(
-  records: BackupRecord[],
-  storedEntries: Entry[],
-  storedPhotoPaths: ReadonlySet<string>,
-): MergeStep[] {
-  const storedEntriesById = new Map(storedEntries.map((entry) => [entry.id, entry]));
-
-  return records.map(({ photo, ...fields }): MergeStep => {
-    const storedEntry = storedEntriesById.get(fields.id);
-    if (!storedEntry) {
-      return { entry: toEntry(fields), rowChange: 'insert', needsPhoto: true, photo };
-    }
-    const { note, updatedAt } = fields;
-    const isNewer = updatedAt > storedEntry.updatedAt;
-    const needsPhoto = !storedPhotoPaths.has(storedEntry.photoPath);
-    return {
-      entry: isNewer ? { ...storedEntry, note, updatedAt } : storedEntry,
-      rowChange: isNewer ? 'update' : 'none',
-      needsPhoto,
-      photo: needsPhoto ? photo : null,
-    };
-  });
-}
-
-export function hasChange({ rowChange, photo }: MergeStep): boolean {
-  return rowChange !== 'none' || photo !== null;
-}
-
-export function countSteps(steps: MergeStep[], invalidCount: number): ImportCounts {
-  const countMatches = (isMatch: (step: MergeStep) => boolean): number =>
-    steps.filter(isMatch).length;
+/** Returns `entry` with the editable fields of `source`. A horizon that `source` lacks stays. */
+export function copyEdits(
+  entry: Entry,
+  source: Required<EntryEdit> & { updatedAt: number },
+): Entry {
   return {
-    addedCount: countMatches((step) => step.rowChange === 'insert'),
-    updatedNoteCount: countMatches((step) => step.rowChange === 'update'),
-    restoredPhotoCount: countMatches((step) => step.rowChange !== 'insert' && step.photo !== null),
-    unchangedCount: countMatches((step) => !hasChange(step)),
-    missingPhotoCount: countMatches((step) => step.needsPhoto && step.photo === null),
-    invalidCount,
+    ...entry,
+    entryDate: source.entryDate,
+    note: source.note,
+    angleDeg: source.angleDeg,
+    direction: getDirection(source.angleDeg),
+    horizonY: source.horizonY ?? entry.horizonY,
+    horizonVisibleX: source.horizonVisibleX ?? entry.horizonVisibleX,
+    isFavorite: source.isFavorite,
+    updatedAt: source.updatedAt,
+  };
+}
+
+/** The larger `updatedAt` wins. */
+function applyRecord(entry: Entry, record: ImportedRecord): Entry {
+  if (record.updatedAt <= entry.updatedAt) return entry;
+  // The app that wrote version 1 could edit only the note, so its other fields are never newer.
+  if (record.version === 1) return { ...entry, note: record.note, updatedAt: record.updatedAt };
+  return copyEdits(entry, record);
+}
+
+export function keepStoredEntry(storedEntry: Entry): RowMerge {
+  return {
+    entry: storedEntry,
+    storedEntry,
+    rowChange: 'none',
+    futureDate: null,
+    isNoteShortened: false,
+  };
+}
+
+/** `records` are the backup's versions of one entry, oldest first. `today` is YYYY-MM-DD. */
+export function mergeRecords(
+  records: [ImportedRecord, ...ImportedRecord[]],
+  storedEntry: Entry | null,
+  today: string,
+): RowMerge {
+  const mergedEntry = records.reduce(applyRecord, storedEntry ?? toEntry(records[0]));
+  if (mergedEntry === storedEntry) return keepStoredEntry(storedEntry);
+
+  const { entryDate } = mergedEntry;
+  // The backup can come from a time zone that is a day ahead.
+  const isFuture = entryDate > today && entryDate > shiftEntryDate(today, 1);
+  const { note, isShortened } = toStorableNote(mergedEntry.note);
+  const entry = { ...mergedEntry, note, entryDate: isFuture ? today : entryDate };
+  if (storedEntry && EDITABLE_FIELDS.every((field) => entry[field] === storedEntry[field])) {
+    return keepStoredEntry(storedEntry);
+  }
+  return {
+    entry,
+    storedEntry,
+    rowChange: storedEntry ? 'update' : 'insert',
+    futureDate: isFuture ? entryDate : null,
+    isNoteShortened: isShortened,
   };
 }
