@@ -1,4 +1,5 @@
 import { StorageFullError, UnreadableImageError } from '@/domain/journal/errors';
+import { UnavailablePhotoError } from '@/domain/photo/errors';
 
 import type { AppContext } from './context';
 
@@ -8,7 +9,8 @@ const STORAGE_FULL_PATTERN = /database or disk is full|ENOSPC|No space left/;
 
 /** File errors have no disk-full code and iOS localizes them, so free space is checked too. */
 export function isStorageFull({ services }: Pick<AppContext, 'services'>, error: unknown): boolean {
-  if (error instanceof UnreadableImageError) return false;
+  // These have a cause of their own, however little space is free.
+  if (error instanceof UnreadableImageError || error instanceof UnavailablePhotoError) return false;
   if (error instanceof StorageFullError || STORAGE_FULL_PATTERN.test(String(error))) return true;
   const availableBytes = services.files.getAvailableBytes();
   return availableBytes !== null && availableBytes < MIN_AVAILABLE_BYTES;

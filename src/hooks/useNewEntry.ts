@@ -4,14 +4,16 @@ import { useState } from 'react';
 import { openSystemSettings } from '@/actions/device';
 import { pickPhoto, requestPhotoAccess } from '@/actions/draft/pickPhoto';
 import { canAddEntry } from '@/actions/quota';
-import { ANALYSIS_FAILURE_TEXT } from '@/messages/analysisFailures';
 
 import { useAppContext } from './useAppContext';
 import { useAsyncTask } from './useAsyncTask';
 import { usePaywall } from './usePaywall';
+import { usePickTask } from './usePickTask';
 
 interface NewEntryFlow {
   startEntry: (entryDate: string) => void;
+  /** True until the picker hands over the photo, which can download after the picker closes. */
+  isLoadingPhoto: boolean;
   isAccessDenied: boolean;
   pickWithoutAccess: () => void;
   openSettings: () => void;
@@ -23,7 +25,7 @@ export function useNewEntry(): NewEntryFlow {
   const context = useAppContext();
   const router = useRouter();
   const openPaywall = usePaywall();
-  const pickTask = useAsyncTask(ANALYSIS_FAILURE_TEXT.unreadable.title);
+  const pickTask = usePickTask();
   const settingsTask = useAsyncTask("Settings couldn't be opened");
   const [deniedEntryDate, setDeniedEntryDate] = useState<string | null>(null);
 
@@ -44,6 +46,7 @@ export function useNewEntry(): NewEntryFlow {
 
   return {
     startEntry,
+    isLoadingPhoto: pickTask.isRunning,
     isAccessDenied: deniedEntryDate !== null,
     pickWithoutAccess() {
       setDeniedEntryDate(null);

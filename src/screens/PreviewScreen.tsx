@@ -1,45 +1,53 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { discardDraft } from '@/actions/draft/editDraft';
+import { discardDraft, editDraftPhoto } from '@/actions/draft/editDraft';
+import { getUnsavedPhotoSource } from '@/actions/photo/unsavedPhotos';
+import { AdjustView } from '@/components/adjust/AdjustView';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { KeyboardAvoidingContent } from '@/components/common/KeyboardAvoidingContent';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { StatusMessage } from '@/components/common/StatusMessage';
 import { NoteScrollView } from '@/components/note/NoteScrollView';
 import { DraftActions } from '@/components/preview/DraftActions';
+import { DraftFailure } from '@/components/preview/DraftFailure';
 import { DraftForm } from '@/components/preview/DraftForm';
 import { DraftPhotoView } from '@/components/preview/DraftPhotoView';
+import { useDiscardDraftOnLeave, useLeaveWithoutDraft } from '@/components/preview/useDraftLifetime';
+import { useSaveEntry } from '@/components/preview/useSaveEntry';
+import { hasUserEdits } from '@/domain/journal/draft';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useDraft } from '@/hooks/useDraft';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
+import { useLastDefined } from '@/hooks/useLastDefined';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSaveEntry } from '@/hooks/useSaveEntry';
 import { useViewport } from '@/hooks/useViewport';
-import { ANALYSIS_FAILURE_TEXT } from '@/messages/analysisFailures';
 
 export function PreviewScreen(): ReactElement | null {
   const context = useAppContext();
   const goBack = useGoBack();
   const { isLandscape } = useViewport();
   const isCompactEditor = useIsCompactEditor();
-  const { draft, hasUnsavedNote } = useDraft();
-  const leaveGuard = useLeaveGuard(hasUnsavedNote);
   const { isSaving, startSave } = useSaveEntry();
+  const [isAdjusting, setIsAdjusting] = useState(false);
+
+  const currentDraft = useStore(context.stores.draft, (state) => state.draft);
+  const hasEdits = currentDraft !== null && hasUserEdits(currentDraft);
+  const leaveGuard = useLeaveGuard(hasEdits);
+  useDiscardDraftOnLeave(!hasEdits);
+  useLeaveWithoutDraft(Boolean(currentDraft?.photo));
+  // The screen keeps its content while it slides away.
+  const draft = useLastDefined(currentDraft);
   if (!draft?.photo) return null;
 
-  const { analysis } = draft.photo;
-  const photoView = <DraftPhotoView key={draft.photo.id} photo={draft.photo} />;
+  const { photo } = draft;
+  const { analysis } = photo;
+  const openAdjust = (): void => setIsAdjusting(true);
+  const photoView = <DraftPhotoView key={photo.id} photo={photo} />;
   const actions = (
-    <DraftActions
-      entryDate={draft.entryDate}
-      photo={draft.photo}
-      isSaving={isSaving}
-      onSave={startSave}
-    />
+    <DraftActions entryDate={draft.entryDate} photo={photo} isSaving={isSaving} onSave={startSave} />
   );
 
   return (
@@ -50,28 +58,44 @@ export function PreviewScreen(): ReactElement | null {
             <Button variant="text" label="Cancel" isDisabled={isSaving} onPress={goBack} />
           </ScreenHeader>
         )}
-        {/* An edit during the save would not be stored. */}
-        <View className="flex-1 flex-row" pointerEvents={isSaving ? 'none' : 'auto'}>
-          {isLandscape && (
+        {/* An edit during the save would not be written. */}
+        <View
+          className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}
+          pointerEvents={isSaving ? 'none' : 'auto'}
+        >
+          {isLandscape ? (
             <View className="flex-1">
-              <View className="flex-1 px-4">{photoView}</View>
+              {photoView}
               {actions}
             </View>
+          ) : (
+            photoView
           )}
-          <NoteScrollView className="flex-1">
-            {!isLandscape && photoView}
-            {analysis.status === 'measured' && <DraftForm draft={draft} measurement={analysis} />}
-            {analysis.status !== 'measured' && analysis.status !== 'measuring' && (
-              <StatusMessage {...ANALYSIS_FAILURE_TEXT[analysis.status]} />
+          <NoteScrollView className={isLandscape ? 'flex-1' : 'shrink grow-0'}>
+            {analysis.status === 'measuring' || analysis.status === 'measured' ? (
+              <DraftForm draft={draft} photo={photo} onAdjust={openAdjust} />
+            ) : (
+              <DraftFailure draft={draft} failure={analysis.status} onPoint={openAdjust} />
             )}
           </NoteScrollView>
         </View>
         {!isLandscape && actions}
       </KeyboardAvoidingContent>
+      {isAdjusting && (
+        <AdjustView
+          photo={getUnsavedPhotoSource(context, photo)}
+          measurement={analysis.status === 'measured' ? analysis : null}
+          onDone={(measurement) => {
+            setIsAdjusting(false);
+            void editDraftPhoto(context, photo.id, { analysis: measurement });
+          }}
+          onClose={() => setIsAdjusting(false)}
+        />
+      )}
       <ConfirmDialog
         {...leaveGuard}
         title="Discard this horizon?"
-        message="Your note hasn't been saved."
+        message={`Your ${draft.note.trim() ? 'note' : 'adjustment'} hasn't been saved.`}
         cancelLabel="Keep editing"
         confirmLabel="Discard"
         onConfirm={() => discardDraft(context)}

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
+import { UnavailablePhotoError } from '@/domain/photo/errors';
 import { getFileName, PICKER_DIRECTORY } from '@/domain/journal/storagePaths';
 import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
 import { parseExifTimestamp } from '@/domain/photo/exifDate';
@@ -39,6 +40,14 @@ function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[
   }));
 }
 
+/** iOS gives this code when the library cannot supply the file, as for an iCloud photo offline. */
+const UNAVAILABLE_ERROR_CODE = 'ERR_FAILED_TO_READ_IMAGE';
+
+function throwPickError(cause: { code?: string }): never {
+  if (cause.code !== UNAVAILABLE_ERROR_CODE) throw cause;
+  throw new UnavailablePhotoError('The library supplied no file', { cause });
+}
+
 async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
   const result = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: ['images'],
@@ -50,7 +59,7 @@ async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     quality: 1,
     preferredAssetRepresentationMode:
       ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
-  });
+  }).catch(throwPickError);
   return toPickedPhotos(result);
 }
 

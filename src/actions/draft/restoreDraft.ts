@@ -14,11 +14,6 @@ import { analyzeDraftPhoto, importPhoto } from './analyzeDraftPhoto';
 import { discardDraft, editDraftPhoto } from './editDraft';
 import { readPersistedDraft } from './writeDraft';
 
-/** Obsolete: `writeDraft` persists every change. */
-export function startDraftPersistence(_context: AppContext): () => void {
-  return () => undefined;
-}
-
 /** A stored photo is gone only if the user discarded the draft or deleted its entry. */
 async function isPhotoDeleted(context: AppContext, photo: UnsavedPhoto): Promise<boolean> {
   if (!photo.storedSize) return false;

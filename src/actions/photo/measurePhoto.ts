@@ -1,12 +1,13 @@
 import pTimeout, { TimeoutError } from 'p-timeout';
 
 import { detectHorizon, DETECTION_TIMEOUT_MS } from '@/detection/detectHorizon';
-import type { DetectionResult, ImagePoint } from '@/detection/types';
+import type { DetectionResult, ImagePoint, PixelImage } from '@/detection/types';
 import { getWorkingSize, WORKING_COPY_QUALITY } from '@/detection/workingSize';
 import { UnreadableImageError } from '@/domain/journal/errors';
 import type { Analysis, AnalysisFailure, UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { computeFingerprint } from '@/domain/photo/fingerprint';
 import { convertToAngleDeg } from '@/domain/tilt/tilt';
+import { roundShare } from '@/domain/tilt/tiltCorrection';
 import { readPixels } from '@/rendering/skiaImage';
 import { createTimeSlicedYield } from '@/utils/yieldToEventLoop';
 
@@ -33,9 +34,8 @@ export interface MeasureOptions {
   onDetected?: (result: MeasureResult, image: DecodedImage) => Promise<void>;
 }
 
-/** SQLite's JSON output keeps 15 digits, so a longer value would not read back the same. */
-export function roundShare(share: number): number {
-  return Number(share.toFixed(4));
+export async function readWorkingPixels(image: DecodedImage): Promise<PixelImage> {
+  return readPixels(await image.encodeJpeg(getWorkingSize(image), WORKING_COPY_QUALITY));
 }
 
 function toAnalysis(result: DetectionResult): Analysis {
@@ -57,7 +57,7 @@ async function measureImage(
   hint: ImagePoint | undefined,
   isCancelled: () => boolean,
 ): Promise<MeasureResult> {
-  const pixels = readPixels(await image.encodeJpeg(getWorkingSize(image), WORKING_COPY_QUALITY));
+  const pixels = await readWorkingPixels(image);
   const yieldControl = createTimeSlicedYield(DETECTION_SLICE_MS);
   const options = { hint, isCancelled, yieldControl, deadlineMs: Infinity };
   const analysis = toAnalysis(await detectHorizon(pixels, options));

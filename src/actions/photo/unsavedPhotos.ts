@@ -12,6 +12,7 @@ import { selectEntry } from '@/stores/entries.store';
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
 import { deleteImageFiles } from '../photoFiles';
+import type { ImageSource } from './decodeImage';
 
 /** The photos that have files, or need the picker's copy, although no entry refers to them. */
 export function listUnsavedPhotos({ stores }: AppContext): UnsavedPhoto[] {
@@ -23,6 +24,12 @@ export function listUnsavedPaths(context: AppContext): string[] {
   return listUnsavedPhotos(context)
     .flatMap(({ id }) => [getEntryPaths(id), getDraftPaths(id)])
     .flatMap(listImagePaths);
+}
+
+/** Returns the stored photo, or the picker's copy until there is one. */
+export function getUnsavedPhotoSource({ services }: AppContext, photo: UnsavedPhoto): ImageSource {
+  if (!photo.storedSize) return photo.source;
+  return { uri: services.files.getUri(getEntryPaths(photo.id).photoPath), ...photo.storedSize };
 }
 
 async function deleteUnneededCopies(context: AppContext): Promise<void> {

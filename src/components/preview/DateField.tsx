@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { formatCompactDate, formatRelativeDate } from '@/domain/calendar/dateFormat';
 import { useToday } from '@/hooks/useToday';
@@ -18,6 +17,7 @@ interface DateFieldProps {
   onChange: (entryDate: string) => void;
 }
 
+/** Rows without a surface of their own: the caller puts them in a `Card`. */
 export function DateField({ entryDate, takenDate, onChange }: DateFieldProps): ReactElement {
   const today = useToday();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -34,7 +34,7 @@ export function DateField({ entryDate, takenDate, onChange }: DateFieldProps): R
   }
 
   return (
-    <Card>
+    <>
       <Pressable
         role="button"
         aria-label={`Date: ${formattedDate}`}
@@ -68,6 +68,6 @@ export function DateField({ entryDate, takenDate, onChange }: DateFieldProps): R
         onSelect={selectDate}
         onDismiss={() => setIsDialogVisible(false)}
       />
-    </Card>
+    </>
   );
 }

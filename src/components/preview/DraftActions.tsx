@@ -6,16 +6,11 @@ import { analyzeDraftPhoto } from '@/actions/draft/analyzeDraftPhoto';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
-import type { Analysis, UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
+import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
-import { useViewport } from '@/hooks/useViewport';
-import { ANALYSIS_FAILURE_TEXT } from '@/messages/analysisFailures';
+import { usePickTask } from '@/hooks/usePickTask';
 
-const RETRYABLE_STATUSES: Analysis['status'][] = ['error', 'timeout', 'storageFull'];
-
-/** On a shorter screen, two rows of buttons would push the note out of view. */
-const MIN_STACKED_VIEWPORT_HEIGHT = 700;
+import { useIsShortViewport } from './useIsShortViewport';
 
 interface DraftActionsProps {
   entryDate: string;
@@ -31,11 +26,10 @@ export function DraftActions({
   onSave,
 }: DraftActionsProps): ReactElement {
   const context = useAppContext();
-  const isSingleRow = useViewport().height < MIN_STACKED_VIEWPORT_HEIGHT;
+  const isSingleRow = useIsShortViewport();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { runTask } = useAsyncTask(ANALYSIS_FAILURE_TEXT.unreadable.title);
+  const { isRunning: isPicking, runTask } = usePickTask();
   const { status } = photo.analysis;
-  const canSave = status === 'measured';
 
   function replacePhoto(): void {
     void runTask(async () => {
@@ -43,14 +37,11 @@ export function DraftActions({
     });
   }
 
-  if (!canSave && !RETRYABLE_STATUSES.includes(status)) {
+  const chooseProps = { label: 'Choose another', isLoading: isPicking, onPress: replacePhoto };
+  if (status === 'none' || status === 'unreadable') {
     return (
       <ScreenFooter>
-        <Button
-          variant={status === 'measuring' ? 'text' : 'primary'}
-          label="Choose another"
-          onPress={replacePhoto}
-        />
+        <Button {...chooseProps} />
       </ScreenFooter>
     );
   }
@@ -58,20 +49,18 @@ export function DraftActions({
     <ScreenFooter>
       <View className={`gap-2 ${isSingleRow ? 'flex-row-reverse items-center' : ''}`}>
         <View className="grow">
-          {canSave ? (
-            <Button label="Save" isLoading={isSaving} onPress={onSave} />
+          {status === 'measuring' || status === 'measured' ? (
+            <Button
+              label="Save"
+              isLoading={isSaving}
+              isDisabled={status === 'measuring' || isPicking}
+              onPress={onSave}
+            />
           ) : (
             <Button label="Try again" onPress={() => analyzeDraftPhoto(context, photo)} />
           )}
         </View>
-        {!isKeyboardVisible && (
-          <Button
-            variant="text"
-            label="Choose another"
-            isDisabled={isSaving}
-            onPress={replacePhoto}
-          />
-        )}
+        {!isKeyboardVisible && <Button {...chooseProps} variant="text" isDisabled={isSaving} />}
       </View>
     </ScreenFooter>
   );

@@ -1,43 +1,48 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { playHapticTick } from '@/actions/device';
-import { editDraftPhoto, setDraftDate, setDraftNote } from '@/actions/draft/editDraft';
+import { setDraftDate, setDraftNote } from '@/actions/draft/editDraft';
+import { Card } from '@/components/common/Card';
 import { NoteField } from '@/components/note/NoteField';
 import type { Draft } from '@/domain/journal/draft';
-import type { Measurement } from '@/domain/journal/unsavedPhoto';
-import { formatTiltLabel } from '@/domain/tilt/tilt';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { useAppContext } from '@/hooks/useAppContext';
 
 import { DateField } from './DateField';
-import { TiltRuler } from './TiltRuler';
+import { DraftNotices } from './DraftNotices';
+import { DraftReadout, PendingReadout } from './DraftReadout';
 
 interface DraftFormProps {
   draft: Draft;
-  measurement: Measurement;
+  photo: UnsavedPhoto;
+  onAdjust: () => void;
 }
 
-/** Mounts when a measurement arrives, and signals it by speech and a haptic tick. */
-export function DraftForm({ draft, measurement }: DraftFormProps): ReactElement {
+/** It is shown while the photo is still being measured, so that the result only fills the readout. */
+export function DraftForm({ draft, photo, onAdjust }: DraftFormProps): ReactElement {
   const context = useAppContext();
-  useAnnouncement(formatTiltLabel(measurement.detectedAngleDeg));
-  useEffect(() => playHapticTick(context), [context]);
-
+  const { analysis } = photo;
   return (
     <>
-      <TiltRuler
-        measurement={measurement}
-        onChange={(angleDeg) =>
-          draft.photo &&
-          editDraftPhoto(context, draft.photo.id, { analysis: { ...measurement, angleDeg } })
-        }
-      />
-      <DateField
-        entryDate={draft.entryDate}
-        takenDate={draft.photo?.source.takenDate ?? null}
-        onChange={(entryDate) => setDraftDate(context, entryDate)}
-      />
-      <NoteField note={draft.note} onChange={(note) => setDraftNote(context, note)} />
+      <View className="pt-3">
+        {analysis.status === 'measured' ? (
+          <>
+            <DraftReadout key={photo.id} angleDeg={analysis.angleDeg} onAdjust={onAdjust} />
+            <DraftNotices photo={photo} measurement={analysis} />
+          </>
+        ) : (
+          <PendingReadout />
+        )}
+      </View>
+      <Card>
+        <DateField
+          entryDate={draft.entryDate}
+          takenDate={photo.source.takenDate}
+          onChange={(entryDate) => setDraftDate(context, entryDate)}
+        />
+        <View className="h-px bg-border" />
+        <NoteField note={draft.note} onChange={(note) => setDraftNote(context, note)} />
+      </Card>
     </>
   );
 }

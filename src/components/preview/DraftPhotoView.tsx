@@ -1,78 +1,76 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { AppText } from '@/components/common/AppText';
+import { getUnsavedPhotoSource } from '@/actions/photo/unsavedPhotos';
 import { Icon } from '@/components/common/Icon';
 import { PhotoImage } from '@/components/photo/PhotoImage';
-import { HorizonOverlay } from '@/components/tilt/HorizonOverlay';
-import { TiltBadge } from '@/components/tilt/TiltBadge';
-import { getEntryPaths } from '@/domain/journal/storagePaths';
+import { GaugeOverlay } from '@/components/tilt/GaugeOverlay';
 import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import type { Size } from '@/domain/photo/photoSize';
-import { useFileUri } from '@/hooks/useFileUri';
+import { useAppContext } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useViewport, type Viewport } from '@/hooks/useViewport';
-import { getContainedSize } from '@/rendering/geometry';
-import { colors, layout } from '@/theme/tokens';
+import { useViewport } from '@/hooks/useViewport';
+import { getGauge } from '@/rendering/gauge';
+import { getFocalPoint } from '@/rendering/horizonCrop';
+import { colors } from '@/theme/tokens';
 
 /** For a file whose size the picker could not read. */
 const DEFAULT_SIZE: Size = { width: 4, height: 3 };
-/** Leaves room for the badge under a panorama. */
-const MIN_FRAME_HEIGHT = 176;
-/** Leaves room for the form under a portrait photo. */
-const MAX_VIEWPORT_FRACTION = 0.38;
+/** Below this, the form scrolls instead. */
+const MIN_HEIGHT = 112;
+/** A wider panorama is cropped, because the gauge would not show on it. */
+const MAX_ASPECT_RATIO = 2.4;
 
-function getFrameHeight(photoSize: Size, viewport: Viewport): number {
-  const bounds = {
-    width: Math.min(viewport.width, layout.maxContentWidth) - 2 * layout.margin,
-    height: viewport.height * MAX_VIEWPORT_FRACTION,
+/** Takes the height that the form leaves, up to that of the whole photo. */
+function usePortraitStyle({ width, height }: Size): ViewStyle {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return {
+    flexGrow: 1,
+    height: isKeyboardVisible ? 0 : MIN_HEIGHT,
+    maxHeight: useViewport().width / Math.min(MAX_ASPECT_RATIO, width / height),
   };
-  return Math.max(MIN_FRAME_HEIGHT, getContainedSize(photoSize, bounds).height);
 }
 
 interface DraftPhotoViewProps {
   photo: UnsavedPhoto;
 }
 
-/** The whole photo, with the spinner or the result over it. In landscape it fills its parent. */
+/** The photo under its gauge, cropped around the horizon where it does not fit. */
 export function DraftPhotoView({ photo }: DraftPhotoViewProps): ReactElement {
-  const { source, storedSize, analysis } = photo;
-  const viewport = useViewport();
+  const { analysis } = photo;
+  const { isLandscape } = useViewport();
   const [frameSize, handleLayout] = useLayoutSize();
-  const storedUri = useFileUri(getEntryPaths(photo.id).photoPath);
-  const photoSize = storedSize ?? (source.width > 0 ? source : DEFAULT_SIZE);
-  const displaySize = frameSize && getContainedSize(photoSize, frameSize);
-  const isUnreadable = analysis.status === 'unreadable';
+  const source = getUnsavedPhotoSource(useAppContext(), photo);
+  const size = source.width > 0 ? source : DEFAULT_SIZE;
+  const portraitStyle = usePortraitStyle(size);
+  const horizon =
+    analysis.status === 'measured'
+      ? { ...analysis, photoWidth: size.width, photoHeight: size.height }
+      : undefined;
 
   return (
     <View
       testID="draft-photo"
-      className="items-center justify-center overflow-hidden rounded-card bg-surface"
-      style={viewport.isLandscape ? { flex: 1 } : { height: getFrameHeight(photoSize, viewport) }}
+      accessible
+      role="img"
+      aria-label="Chosen photo"
+      className={`items-center justify-center overflow-hidden bg-surface ${isLandscape ? 'ml-4 rounded-card' : ''}`}
+      style={isLandscape ? { flex: 1 } : portraitStyle}
       onLayout={handleLayout}
     >
-      {isUnreadable && <Icon name="image-broken-variant" size={48} color={colors.secondary} />}
-      {!isUnreadable && displaySize && (
-        <View
-          accessible
-          role="img"
-          aria-label="Chosen photo"
-          className="absolute"
-          style={displaySize}
-        >
-          {/* Without early resizing, iOS decodes the original at its full size. */}
-          <PhotoImage uri={storedSize ? storedUri : source.uri} enforceEarlyResizing />
-          {analysis.status === 'measured' && (
-            <HorizonOverlay size={displaySize} angleDeg={analysis.angleDeg} hasSweep />
-          )}
-        </View>
+      {analysis.status === 'unreadable' ? (
+        <Icon name="image-broken-variant" size={48} color={colors.secondary} />
+      ) : (
+        // Without early resizing, iOS decodes the original at its full size.
+        <PhotoImage
+          uri={source.uri}
+          focalPoint={horizon && getFocalPoint(horizon)}
+          enforceEarlyResizing
+        />
       )}
-      {analysis.status === 'measured' && <TiltBadge angleDeg={analysis.angleDeg} />}
-      {analysis.status === 'measuring' && (
-        <View className="items-center gap-2 rounded-control bg-badge p-4">
-          <ActivityIndicator size="large" color={colors.level} aria-label="Measuring" />
-          <AppText variant="captionStrong">Finding the horizon…</AppText>
-        </View>
+      {horizon && frameSize && (
+        <GaugeOverlay size={frameSize} gauge={getGauge(horizon, frameSize)} hasSweep />
       )}
     </View>
   );

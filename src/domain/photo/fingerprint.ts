@@ -1,16 +1,17 @@
 import type { PixelImage } from '@/detection/types';
 import { getMedian } from '@/utils/median';
 
+const BYTES_PER_PIXEL = 4;
+const GREEN_OFFSET = 1;
+/** The grid is square, whatever the shape of the image. */
 const GRID_SIDE = 32;
-/** Samples along each side of a grid cell. Their mean removes noise and JPEG artefacts. */
-const CELL_SAMPLE_COUNT = 8;
 /** Cosine frequencies along each axis. Each pair of them gives one bit. */
 const FREQUENCY_COUNT = 16;
 const BITS_PER_DIGIT = 4;
 const FINGERPRINT_LENGTH = FREQUENCY_COUNT ** 2 / BITS_PER_DIGIT;
 
 /** Of 256 bits. docs/storage.md gives the distances between copies and between different shots. */
-const MAX_DUPLICATE_DISTANCE = 24;
+const MAX_DUPLICATE_DISTANCE = 20;
 const DIGIT_BIT_COUNTS = [0, 1, 1, 2, 1, 2, 2, 3, 1, 2, 2, 3, 2, 3, 3, 4];
 
 /** Frequency 0 is left out, because every photo with a level horizon has much the same value. */
@@ -20,27 +21,37 @@ const COSINES = Array.from({ length: FREQUENCY_COUNT }, (_, index) =>
   ),
 );
 
-/** Returns the pixel index of each sample along a side of `pixelCount` pixels. */
-function listSamplePositions(pixelCount: number): number[] {
-  const sampleCount = GRID_SIDE * CELL_SAMPLE_COUNT;
-  return Array.from({ length: sampleCount }, (_, index) =>
-    Math.floor(((index + 0.5) * pixelCount) / sampleCount),
-  );
+/**
+ * Sums `count` values, `stride` apart from `offset`, into `GRID_SIDE` cells. A value on a boundary
+ * is shared between two cells, so that the cells do not depend on the image's resolution.
+ */
+function sumIntoCells(
+  values: ArrayLike<number>,
+  offset: number,
+  stride: number,
+  count: number,
+): number[] {
+  const cells: number[] = [];
+  let index = 0;
+  let sum = 0;
+  let previousTotal = 0;
+  for (let cell = 1; cell <= GRID_SIDE; cell++) {
+    const boundary = (cell * count) / GRID_SIDE;
+    const wholeCount = Math.floor(boundary);
+    for (; index < wholeCount; index++) sum += values[offset + index * stride]!;
+    const total = sum + (boundary - index) * (values[offset + index * stride] ?? 0);
+    cells.push(total - previousTotal);
+    previousTotal = total;
+  }
+  return cells;
 }
 
-/** Returns rows of summed brightness. The grid is square, whatever the shape of `image`. */
+/** Returns columns of summed green, which carries most of the brightness. */
 function reduceToGrid({ data, width, height }: PixelImage): number[][] {
-  const grid = Array.from({ length: GRID_SIDE }, () => new Array<number>(GRID_SIDE).fill(0));
-  const columns = listSamplePositions(width);
-  listSamplePositions(height).forEach((y, rowIndex) => {
-    const cells = grid[Math.floor(rowIndex / CELL_SAMPLE_COUNT)]!;
-    for (let index = 0; index < columns.length; index++) {
-      const offset = 4 * (y * width + columns[index]!);
-      const brightness = 3 * data[offset]! + 6 * data[offset + 1]! + data[offset + 2]!;
-      cells[Math.floor(index / CELL_SAMPLE_COUNT)]! += brightness;
-    }
-  });
-  return grid;
+  const rowCells = Array.from({ length: height }, (_, y) =>
+    sumIntoCells(data, y * width * BYTES_PER_PIXEL + GREEN_OFFSET, BYTES_PER_PIXEL, width),
+  ).flat();
+  return Array.from({ length: GRID_SIDE }, (_, x) => sumIntoCells(rowCells, x, GRID_SIDE, height));
 }
 
 function getDotProduct(left: number[], right: number[]): number {

@@ -1,24 +1,40 @@
+import { clamp } from '@/utils/clamp';
+
+import type { Entry } from '../journal/entry';
 import { getDisplayTilt, MAX_TILT_DEG, roundAngleDeg } from './tilt';
 
 export const CORRECTION_STEP_DEG = 0.1;
 
-const NARROW_RANGES_DEG = [10, 25];
-/** The least correction that the ruler allows on each side of the detected angle. */
-const MIN_CORRECTION_DEG = 3;
-
-/** Returns the angle at each end of the ruler. */
-export function getCorrectionRange(detectedAngleDeg: number): number {
-  const requiredRange = Math.abs(detectedAngleDeg) + MIN_CORRECTION_DEG;
-  return NARROW_RANGES_DEG.find((range) => range >= requiredRange) ?? MAX_TILT_DEG;
-}
+/** What the user can correct. */
+export type HorizonLine = Pick<Entry, 'angleDeg' | 'horizonY' | 'horizonVisibleX'>;
+export type MeasuredLine = HorizonLine & Pick<Entry, 'detectedAngleDeg' | 'confidence'>;
 
 /** Returns `angleDeg` as displayed, with its sign. */
 export function getDisplayAngle(angleDeg: number): number {
   return Math.sign(angleDeg) * getDisplayTilt(angleDeg);
 }
 
-/** Moves the displayed value of `angleDeg` by `stepCount` steps, within ±`rangeDeg`. */
-export function stepAngle(angleDeg: number, stepCount: number, rangeDeg: number): number {
-  const steppedAngleDeg = getDisplayAngle(angleDeg) + stepCount * CORRECTION_STEP_DEG;
-  return roundAngleDeg(Math.min(rangeDeg, Math.max(-rangeDeg, steppedAngleDeg)));
+export function limitAngle(angleDeg: number): number {
+  return roundAngleDeg(clamp(angleDeg, -MAX_TILT_DEG, MAX_TILT_DEG));
+}
+
+/** Moves the displayed value of `angleDeg` by `stepCount` steps. */
+export function stepAngle(angleDeg: number, stepCount: number): number {
+  return limitAngle(getDisplayAngle(angleDeg) + stepCount * CORRECTION_STEP_DEG);
+}
+
+/** Limits `share` to 0 to 1, and to few enough digits that SQLite's JSON output keeps them. */
+export function roundShare(share: number): number {
+  return Number(clamp(share, 0, 1).toFixed(4));
+}
+
+/** An angle that reads the same as the detected one is not a correction, and gives that angle. */
+export function correctLine<Line extends MeasuredLine>(
+  line: Line,
+  correction: Partial<HorizonLine>,
+): Line {
+  const corrected = { ...line, ...correction };
+  const isUnchanged =
+    getDisplayAngle(corrected.angleDeg) === getDisplayAngle(line.detectedAngleDeg);
+  return isUnchanged ? { ...corrected, angleDeg: line.detectedAngleDeg } : corrected;
 }

@@ -3,9 +3,9 @@ import { Keyboard } from 'react-native';
 import { saveEntry } from '@/actions/saveEntry';
 import { showFailure } from '@/messages/flashMessages';
 
-import { useAppContext } from './useAppContext';
-import { useAsyncTask } from './useAsyncTask';
-import { usePaywall } from './usePaywall';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { usePaywall } from '@/hooks/usePaywall';
 
 interface SaveFlow {
   isSaving: boolean;

@@ -1,0 +1,24 @@
+import { locateHorizon } from '@/detection/locateHorizon';
+import type { HorizonPosition, PixelImage } from '@/detection/types';
+import { roundShare } from '@/domain/tilt/tiltCorrection';
+
+import type { AppContext } from '../context';
+import { type ImageSource, runWithDecodedImage } from './decodeImage';
+import { readWorkingPixels } from './measurePhoto';
+
+export async function locateInPixels(
+  pixels: PixelImage,
+  angleDeg: number,
+): Promise<HorizonPosition> {
+  const { horizonY, horizonVisibleX } = await locateHorizon(pixels, angleDeg);
+  return { horizonY: roundShare(horizonY), horizonVisibleX: roundShare(horizonVisibleX) };
+}
+
+/** Finds where a horizon of `angleDeg` lies in `source`. */
+export async function locatePhotoHorizon(
+  context: Pick<AppContext, 'services'>,
+  source: ImageSource,
+  angleDeg: number,
+): Promise<HorizonPosition> {
+  return locateInPixels(await runWithDecodedImage(context, source, readWorkingPixels), angleDeg);
+}
