@@ -15,7 +15,10 @@ import { DraftActions } from '@/components/preview/DraftActions';
 import { DraftFailure } from '@/components/preview/DraftFailure';
 import { DraftForm } from '@/components/preview/DraftForm';
 import { DraftPhotoView } from '@/components/preview/DraftPhotoView';
-import { useDiscardDraftOnLeave, useLeaveWithoutDraft } from '@/components/preview/useDraftLifetime';
+import {
+  useDiscardDraftOnLeave,
+  useLeaveWithoutDraft,
+} from '@/components/preview/useDraftLifetime';
 import { useSaveEntry } from '@/components/preview/useSaveEntry';
 import { hasUserEdits } from '@/domain/journal/draft';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -47,7 +50,12 @@ export function PreviewScreen(): ReactElement | null {
   const openAdjust = (): void => setIsAdjusting(true);
   const photoView = <DraftPhotoView key={photo.id} photo={photo} />;
   const actions = (
-    <DraftActions entryDate={draft.entryDate} photo={photo} isSaving={isSaving} onSave={startSave} />
+    <DraftActions
+      entryDate={draft.entryDate}
+      photo={photo}
+      isSaving={isSaving}
+      onSave={startSave}
+    />
   );
 
   return (

@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import { UnavailablePhotoError } from '@/domain/photo/errors';
 import { getFileName, PICKER_DIRECTORY } from '@/domain/journal/storagePaths';
 import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
+import { UnavailablePhotoError } from '@/domain/photo/errors';
 import { parseExifTimestamp } from '@/domain/photo/exifDate';
 
 import { deleteIfExists } from './files.service';

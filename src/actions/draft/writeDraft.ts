@@ -1,25 +1,13 @@
 import { type Draft, draftSchema, listDraftPhotos } from '@/domain/journal/draft';
 
 import type { AppContext } from '../context';
-import { deletePickerCopy, deleteUnsavedPhoto } from '../photo/unsavedPhotos';
+import { deleteUnneededFiles } from '../photo/unsavedPhotos';
 import { readStoredValue, writeStoredValue } from '../storedValues';
 
 const DRAFT_STORAGE_KEY = 'draft';
 
 export function readPersistedDraft(context: AppContext): Promise<Draft | null> {
   return readStoredValue(context, DRAFT_STORAGE_KEY, draftSchema);
-}
-
-async function deleteUnneededFiles(
-  context: AppContext,
-  oldDraft: Draft | null,
-  newDraft: Draft | null,
-): Promise<void> {
-  for (const oldPhoto of listDraftPhotos(oldDraft)) {
-    const newPhoto = listDraftPhotos(newDraft).find(({ id }) => id === oldPhoto.id);
-    if (!newPhoto) await deleteUnsavedPhoto(context, oldPhoto);
-    else if (newPhoto.storedSize && !oldPhoto.storedSize) await deletePickerCopy(context, newPhoto);
-  }
 }
 
 /**
@@ -35,7 +23,9 @@ export async function writeDraft(context: AppContext, newDraft: Draft | null): P
   const isPersisted = await writeStoredValue(context, DRAFT_STORAGE_KEY, newDraft);
   // Without the write, a relaunch restores `oldDraft`, which needs its files. A discarded draft
   // loses them in any case, which is how a relaunch then knows that it was discarded.
-  if (isPersisted || newDraft === null) await deleteUnneededFiles(context, oldDraft, newDraft);
+  if (isPersisted || newDraft === null) {
+    await deleteUnneededFiles(context, listDraftPhotos(oldDraft), listDraftPhotos(newDraft));
+  }
 }
 
 /** Does nothing without a draft. */

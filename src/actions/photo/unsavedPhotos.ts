@@ -16,7 +16,8 @@ import type { ImageSource } from './decodeImage';
 
 /** The photos that have files, or need the picker's copy, although no entry refers to them. */
 export function listUnsavedPhotos({ stores }: AppContext): UnsavedPhoto[] {
-  return listDraftPhotos(stores.draft.getState().draft);
+  const batchPhotos = stores.batch.getState().rows.map(({ photo }) => photo);
+  return [...listDraftPhotos(stores.draft.getState().draft), ...batchPhotos];
 }
 
 /** The paths that cleanup must spare. A launch that cannot move a legacy draft leaves it in place. */
@@ -64,4 +65,20 @@ export function deleteUnsavedPhoto(context: AppContext, photo: UnsavedPhoto): Pr
     if (selectEntry(context.stores.entries.getState(), photo.id)) return;
     await deleteImageFiles(context, getEntryPaths(photo.id));
   });
+}
+
+/**
+ * Deletes the files that `oldPhotos` needed and `newPhotos` do not. Call it once `newPhotos` are
+ * persisted. It waits for `journalMutex`, and never rejects.
+ */
+export async function deleteUnneededFiles(
+  context: AppContext,
+  oldPhotos: UnsavedPhoto[],
+  newPhotos: UnsavedPhoto[],
+): Promise<void> {
+  for (const oldPhoto of oldPhotos) {
+    const newPhoto = newPhotos.find(({ id }) => id === oldPhoto.id);
+    if (!newPhoto) await deleteUnsavedPhoto(context, oldPhoto);
+    else if (newPhoto.storedSize && !oldPhoto.storedSize) await deletePickerCopy(context, newPhoto);
+  }
 }

@@ -54,7 +54,11 @@ export function AdjustStage({
     .onStart(({ x, y }) => size && onPoint({ x: x / size.width, y: y / size.height }));
 
   return (
-    <View testID="adjust-stage" className="flex-1 items-center justify-center" onLayout={handleLayout}>
+    <View
+      testID="adjust-stage"
+      className="flex-1 items-center justify-center"
+      onLayout={handleLayout}
+    >
       {size && (
         <GestureDetector gesture={tapGesture}>
           <View

@@ -73,10 +73,15 @@ export function AdjustView({
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   useAnnouncement(title);
-  useAnnouncement(tapState?.status === 'measured' ? formatTiltLabel(tapState.angleDeg) : tapFailure);
+  useAnnouncement(
+    tapState?.status === 'measured' ? formatTiltLabel(tapState.angleDeg) : tapFailure,
+  );
 
   const header = (
-    <ScreenHeader title={title} leading={<IconButton icon="close" label="Close" onPress={onClose} />}>
+    <ScreenHeader
+      title={title}
+      leading={<IconButton icon="close" label="Close" onPress={onClose} />}
+    >
       {measurement && (
         <Button variant="text" label="Reset" isDisabled={!canReset} onPress={resetLine} />
       )}

@@ -66,7 +66,12 @@ export function Loupe({ uri, stageSize, photoSize, angleDeg, point }: LoupeProps
       >
         <PhotoImage uri={uri} enforceEarlyResizing />
       </View>
-      <GuideLine center={{ x: RADIUS, y: RADIUS }} angleDeg={angleDeg} length={DIAMETER} width={1} />
+      <GuideLine
+        center={{ x: RADIUS, y: RADIUS }}
+        angleDeg={angleDeg}
+        length={DIAMETER}
+        width={1}
+      />
       <View className="absolute inset-0 rounded-full border-2 border-overlayLine" />
     </View>
   );

@@ -41,10 +41,15 @@ function getDetection(measurement: Measurement): Measurement {
 }
 
 /** Holds the line while the user edits it. Without `initialLine`, each tap is the detection. */
-export function useAdjustment({ uri, width, height }: ImageSource, initialLine: MeasuredLine | null): Adjustment {
+export function useAdjustment(
+  { uri, width, height }: ImageSource,
+  initialLine: MeasuredLine | null,
+): Adjustment {
   const context = useAppContext();
   const source = useMemo(
-() => ({ uri, width, height, maxSidePx: DECODE_BOUND_PX }), [uri, width, height]);
+    () => ({ uri, width, height, maxSidePx: DECODE_BOUND_PX }),
+    [uri, width, height],
+  );
   const [measurement, setMeasurement] = useState(initialLine && toMeasurement(initialLine));
   const [detection, setDetection] = useState(measurement && getDetection(measurement));
   const [tapState, setTapState] = useState<TapState | null>(null);
@@ -59,7 +64,8 @@ export function useAdjustment({ uri, width, height }: ImageSource, initialLine: 
     let isCurrent = true;
     const locating = locatePhotoHorizon(context, source, unlocatedAngleDeg);
     void logRejection(context, 'locatePhotoHorizon', locating).then((position) => {
-      if (isCurrent && position) setMeasurement((current) => current && { ...current, ...position });
+      if (isCurrent && position)
+        setMeasurement((current) => current && { ...current, ...position });
     });
     return () => {
       isCurrent = false;

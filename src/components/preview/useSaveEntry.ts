@@ -1,11 +1,10 @@
 import { Keyboard } from 'react-native';
 
 import { saveEntry } from '@/actions/saveEntry';
-import { showFailure } from '@/messages/flashMessages';
-
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { usePaywall } from '@/hooks/usePaywall';
+import { showFailure } from '@/messages/flashMessages';
 
 interface SaveFlow {
   isSaving: boolean;
