@@ -8,17 +8,19 @@ const MIN_AVAILABLE_BYTES = 16 * 1024 * 1024;
 const STORAGE_FULL_PATTERN = /database or disk is full|ENOSPC|No space left/;
 
 /** File errors have no disk-full code and iOS localizes them, so free space is checked too. */
-export function isStorageFull({ services }: Pick<AppContext, 'services'>, error: unknown): boolean {
+export async function isStorageFull(
+  { services }: Pick<AppContext, 'services'>,
+  error: unknown,
+): Promise<boolean> {
   // These have a cause of their own, however little space is free.
   if (error instanceof UnreadableImageError || error instanceof UnavailablePhotoError) return false;
   if (error instanceof StorageFullError || STORAGE_FULL_PATTERN.test(String(error))) return true;
-  const availableBytes = services.files.getAvailableBytes();
-  return availableBytes !== null && availableBytes < MIN_AVAILABLE_BYTES;
+  return (await services.files.getAvailableBytes()) < MIN_AVAILABLE_BYTES;
 }
 
 /** Returns a `StorageFullError` if a full disk caused `error`, and otherwise `error` itself. */
-export function classifyWriteError(context: AppContext, error: unknown): unknown {
-  if (!isStorageFull(context, error)) return error;
+export async function classifyWriteError(context: AppContext, error: unknown): Promise<unknown> {
+  if (!(await isStorageFull(context, error))) return error;
   return new StorageFullError('Write failed because the disk is full', { cause: error });
 }
 

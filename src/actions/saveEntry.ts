@@ -1,12 +1,10 @@
 import { isFutureDate } from '@/domain/calendar/entryDate';
-import { getDraftPaths } from '@/domain/journal/storagePaths';
 import { buildEntry } from '@/domain/journal/unsavedPhoto';
 
 import type { AppContext } from './context';
 import { discardDraft, editDraftPhoto } from './draft/editDraft';
 import { runJournalWrite } from './journalWrite';
 import { writePhotoFiles } from './photo/preparePhoto';
-import { moveImageFiles } from './photoFiles';
 import { canAddEntry } from './quota';
 
 /** `noDraft` is what the second of two concurrent saves gets. */
@@ -25,7 +23,6 @@ export function saveEntry(context: AppContext): Promise<SaveResult> {
     const storedSize = photo.storedSize ?? (await writePhotoFiles(context, photo));
     if (!photo.storedSize) void editDraftPhoto(context, photo.id, { storedSize });
     const entry = buildEntry({ ...photo, storedSize }, { ...draft, createdAt: Date.now() });
-    await moveImageFiles(context, getDraftPaths(entry.id), entry);
     if (!(await services.files.hasFile(entry.photoPath))) {
       throw new Error(`Draft photo ${entry.photoPath} is missing`);
     }

@@ -37,6 +37,14 @@ async function fireGesture(testId, events) {
   await advanceTime(500);
 }
 
+function fireTap(testId, point) {
+  return fireGesture(testId, [point, point]);
+}
+
+function fireDrag(testId, translation) {
+  return fireGesture(testId, [{}, {}, { translationX: 0, translationY: 0, ...translation }]);
+}
+
 async function fireAccessibilityAction(element, actionName) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime(500);
@@ -58,14 +66,14 @@ describe('the ruler', () => {
 
   test('follows a drag by one step a tick', async () => {
     await openAdjust();
-    await fireGesture('ruler-drag', [{}, { translationX: -40 }, { translationX: -80 }]);
+    await fireDrag('ruler-drag', { translationX: -80 });
 
     expectTilt('Tilted 3.3 degrees clockwise');
   });
 
   test('moves to a tapped tick', async () => {
     await openAdjust();
-    await fireGesture('ruler-tap', [{ x: 60 }]);
+    await fireTap('ruler-tap', { x: 60 });
 
     expectTilt('Tilted 1.8 degrees clockwise');
   });
@@ -97,22 +105,22 @@ describe('the guide', () => {
   test('turns about one end when the other is dragged', async () => {
     await openAdjust({ angleDeg: 0 });
     // The ends are 256 pt apart.
-    await fireGesture('right-handle-drag', [{}, { translationY: -10 }, { translationY: -45 }]);
+    await fireDrag('right-handle-drag', { translationY: -45 });
 
     expectTilt('Tilted 10.0 degrees counter-clockwise');
   });
 
   test('returns to the horizon when it is tapped', async () => {
     await openAdjust();
-    await fireGesture('right-handle-drag', [{}, { translationY: -10 }, { translationY: -45 }]);
-    await fireGesture('photo-tap', [HORIZON_POINT]);
+    await fireDrag('right-handle-drag', { translationY: -45 });
+    await fireTap('photo-tap', HORIZON_POINT);
 
     expectTilt('Tilted 2.3 degrees clockwise');
   });
 
   test('stays, with an explanation, when a tap finds no edge', async () => {
     await openAdjust();
-    await fireGesture('photo-tap', [SKY_POINT]);
+    await fireTap('photo-tap', SKY_POINT);
 
     expect(screen.getByText(/^No clear edge there/)).toBeVisible();
     expectTilt('Tilted 2.3 degrees clockwise');
@@ -141,7 +149,7 @@ describe('the result', () => {
 
   test('of Reset is the detected angle and height, also after an earlier Done', async () => {
     const services = await openAdjust();
-    await fireGesture('right-handle-drag', [{}, { translationY: -10 }, { translationY: -90 }]);
+    await fireDrag('right-handle-drag', { translationY: -90 });
     await pressButton('Done');
     await openAdjustView('Adjust');
     await pressButton('Reset');
@@ -183,7 +191,7 @@ describe('Point to the horizon', () => {
 
   test('makes the tapped edge the detection', async () => {
     const services = await openRefusedPhoto();
-    await fireGesture('photo-tap', [HORIZON_POINT]);
+    await fireTap('photo-tap', HORIZON_POINT);
 
     expect(await saveAndReadEntry(services)).toMatchObject({
       detectedAngleDeg: expect.closeTo(-2.3, 1),
@@ -193,7 +201,7 @@ describe('Point to the horizon', () => {
 
   test('cannot finish without a detection', async () => {
     await openRefusedPhoto();
-    await fireGesture('photo-tap', [SKY_POINT]);
+    await fireTap('photo-tap', SKY_POINT);
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });

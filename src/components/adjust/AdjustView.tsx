@@ -123,7 +123,7 @@ export function AdjustView({
                 <View
                   aria-hidden={!measurement}
                   pointerEvents={measurement ? 'auto' : 'none'}
-                  className={`gap-2 ${measurement ? 'opacity-100' : 'opacity-0'}`}
+                  className={`gap-2 ${isLandscape ? '' : 'pb-1'} ${measurement ? 'opacity-100' : 'opacity-0'}`}
                 >
                   <TiltReadout angleDeg={measurement?.angleDeg ?? 0} />
                   <TiltRuler

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import type { Size } from '@/domain/photo/photoSize';
 import { getDirection } from '@/domain/tilt/tilt';
@@ -21,6 +20,11 @@ const SIDES = ['left', 'right'] as const;
 /** As shares of the photo's width. They clear the screen's edges, where a drag means Back. */
 const INITIAL_HANDLE_XS = { left: 0.18, right: 0.82 };
 
+interface Drag {
+  side: HandleSide;
+  startPoints: Record<HandleSide, Point>;
+}
+
 interface GuideHandlesProps {
   uri: string;
   stageSize: Size;
@@ -34,16 +38,16 @@ interface GuideHandlesProps {
 export function GuideHandles({ guide, onChange, ...photo }: GuideHandlesProps): ReactElement {
   const { stageSize, photoSize } = photo;
   const [handleXs, setHandleXs] = useState(INITIAL_HANDLE_XS);
-  const [draggedSide, setDraggedSide] = useState<HandleSide | null>(null);
+  const [drag, setDrag] = useState<Drag | null>(null);
   const points = {
     left: getGuidePoint(photoSize, guide, handleXs.left),
     right: getGuidePoint(photoSize, guide, handleXs.right),
   };
-  const startPoints = useSharedValue(points);
+  const startPoints = drag?.startPoints ?? points;
 
   function moveHandle(side: HandleSide, translation: Point): void {
-    const startPoint = startPoints.get()[side];
-    const fixedPoint = startPoints.get()[side === 'left' ? 'right' : 'left'];
+    const startPoint = startPoints[side];
+    const fixedPoint = startPoints[side === 'left' ? 'right' : 'left'];
     const fingerPoint = { x: startPoint.x + translation.x, y: startPoint.y + translation.y };
     const point = limitHandlePoint(photoSize, side, fingerPoint, fixedPoint);
     setHandleXs({ ...handleXs, [side]: point.x / photoSize.width });
@@ -55,12 +59,9 @@ export function GuideHandles({ guide, onChange, ...photo }: GuideHandlesProps): 
       .withTestId(`${side}-handle-drag`)
       .runOnJS(true)
       .minDistance(0)
-      .onBegin(() => {
-        startPoints.set(points);
-        setDraggedSide(side);
-      })
+      .onBegin(() => setDrag({ side, startPoints: points }))
       .onUpdate((event) => moveHandle(side, { x: event.translationX, y: event.translationY }))
-      .onFinalize(() => setDraggedSide(null));
+      .onFinalize(() => setDrag(null));
   }
 
   return (
@@ -85,7 +86,7 @@ export function GuideHandles({ guide, onChange, ...photo }: GuideHandlesProps): 
           </View>
         </GestureDetector>
       ))}
-      <Loupe {...photo} angleDeg={guide.angleDeg} point={draggedSide && points[draggedSide]} />
+      <Loupe {...photo} angleDeg={guide.angleDeg} point={drag && points[drag.side]} />
     </>
   );
 }

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
@@ -23,7 +22,7 @@ interface TiltRulerProps {
 export function TiltRuler({ angleDeg, onChange }: TiltRulerProps): ReactElement {
   const [scaleSize, handleLayout] = useLayoutSize();
   const scaleWidth = scaleSize?.width ?? 0;
-  const dragStartAngleDeg = useSharedValue(angleDeg);
+  const [dragStartAngleDeg, setDragStartAngleDeg] = useState<number | null>(null);
 
   function turnClockwise(stepCount: number, startAngleDeg = angleDeg): void {
     onChange(stepAngle(startAngleDeg, -Math.round(stepCount)));
@@ -32,10 +31,11 @@ export function TiltRuler({ angleDeg, onChange }: TiltRulerProps): ReactElement 
   const dragGesture = Gesture.Pan()
     .withTestId('ruler-drag')
     .runOnJS(true)
-    .onStart(() => dragStartAngleDeg.set(angleDeg))
+    .onStart(() => setDragStartAngleDeg(angleDeg))
     .onUpdate(({ translationX }) =>
-      turnClockwise(-translationX / TICK_SPACING, dragStartAngleDeg.get()),
-    );
+      turnClockwise(-translationX / TICK_SPACING, dragStartAngleDeg ?? angleDeg),
+    )
+    .onFinalize(() => setDragStartAngleDeg(null));
   const tapGesture = Gesture.Tap()
     .withTestId('ruler-tap')
     .runOnJS(true)

@@ -55,7 +55,7 @@ export function DraftPhotoView({ photo }: DraftPhotoViewProps): ReactElement {
       accessible
       role="img"
       aria-label="Chosen photo"
-      className={`items-center justify-center overflow-hidden bg-surface ${isLandscape ? 'ml-4 rounded-card' : ''}`}
+      className={`items-center justify-center overflow-hidden bg-surface ${isLandscape ? 'mx-4 rounded-card' : ''}`}
       style={isLandscape ? { flex: 1 } : portraitStyle}
       onLayout={handleLayout}
     >
