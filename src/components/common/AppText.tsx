@@ -8,6 +8,7 @@ const VARIANT_CLASSES = {
   title: 'font-inter-semibold text-title',
   bodyLarge: 'font-inter text-title',
   body: 'font-inter text-body',
+  bodyMedium: 'font-inter-medium text-body',
   bodyStrong: 'font-inter-semibold text-body',
   caption: 'font-inter text-caption',
   captionMedium: 'font-inter-medium text-caption',

@@ -42,6 +42,11 @@ export function isSavable(row: BatchRow): row is SavableRow {
   return row.photo.analysis.status === 'measured' && row.entryDate !== null;
 }
 
+/** True if the user may still want to save `row`, or has written its note. */
+export function hasUnsavedWork(row: BatchRow): boolean {
+  return isMeasuring(row) || (isSavable(row) && row.isChecked) || row.note.trim() !== '';
+}
+
 export function listSelectedRows(rows: BatchRow[]): SavableRow[] {
   return rows.filter(isSavable).filter((row) => row.isChecked);
 }

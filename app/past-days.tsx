@@ -1,0 +1,1 @@
+export { PastDaysScreen as default } from '@/screens/PastDaysScreen';

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { retryBatchPhoto } from '@/actions/pastDays/measureBatch';
+import { AppText, type TextTone } from '@/components/common/AppText';
+import type { BatchRow } from '@/domain/pastDays/batch';
+import { useAppContext } from '@/hooks/useAppContext';
+
+/** What the screen has open for a row. */
+export type RowEditor = 'note' | 'date' | 'adjust';
+
+interface RowAction {
+  label: string;
+  tone: TextTone;
+  onPress: () => void;
+}
+
+interface BatchRowActionProps {
+  row: BatchRow;
+  onEdit: (editor: RowEditor) => void;
+}
+
+/** A row's last line: the step that solves its problem, or else its note. */
+export function BatchRowAction({ row, onEdit }: BatchRowActionProps): ReactElement | null {
+  const context = useAppContext();
+  const { photo, entryDate } = row;
+
+  function getAction(): RowAction | null {
+    const { status } = photo.analysis;
+    if (status === 'measuring' || status === 'unreadable') return null;
+    if (status === 'none' && photo.storedSize) {
+      return { label: 'Point to the horizon', tone: 'level', onPress: () => onEdit('adjust') };
+    }
+    if (status !== 'measured') {
+      return { label: 'Try again', tone: 'level', onPress: () => retryBatchPhoto(context, photo) };
+    }
+    if (!entryDate) return { label: 'Choose a date', tone: 'level', onPress: () => onEdit('date') };
+    const note = row.note.trim();
+    const tone = note ? 'foreground' : 'secondary';
+    return { label: note || 'Add a note', tone, onPress: () => onEdit('note') };
+  }
+
+  const action = getAction();
+  if (!action) return null;
+  return (
+    <Pressable
+      role="button"
+      className="min-h-12 pb-2 pt-1 active:opacity-70"
+      onPress={action.onPress}
+    >
+      <AppText variant="caption" tone={action.tone} numberOfLines={2}>
+        {action.label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,95 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { editBatchRow } from '@/actions/pastDays/writeBatch';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { NoteField } from '@/components/note/NoteField';
+import { formatFullDate, formatWeekdayAndDate } from '@/domain/calendar/dateFormat';
+import { getEntryYear } from '@/domain/calendar/entryDate';
+import { type BatchRow, isSavable } from '@/domain/pastDays/batch';
+import { formatTiltLabel } from '@/domain/tilt/tilt';
+import { useAppContext } from '@/hooks/useAppContext';
+import { getRowStatusText } from '@/messages/batchMessages';
+import { colors } from '@/theme/tokens';
+
+import { BatchRowAction, type RowEditor } from './BatchRowAction';
+import { BatchRowStatus } from './BatchRowStatus';
+import { BatchThumbnail } from './BatchThumbnail';
+
+function formatRowDate(entryDate: string | null, today: string): string {
+  if (entryDate === null) return 'No date in the file';
+  const isCurrentYear = getEntryYear(entryDate) === getEntryYear(today);
+  return isCurrentYear ? formatWeekdayAndDate(entryDate) : formatFullDate(entryDate);
+}
+
+interface BatchRowViewProps {
+  row: BatchRow;
+  today: string;
+  isEditingNote: boolean;
+  onEdit: (id: string, editor: RowEditor) => void;
+}
+
+export const BatchRowView = memo(function BatchRowView({
+  row,
+  today,
+  isEditingNote,
+  onEdit,
+}: BatchRowViewProps): ReactElement {
+  const context = useAppContext();
+  const { id, analysis, storedSize } = row.photo;
+  const dateText = formatRowDate(row.entryDate, today);
+  const tiltText = analysis.status === 'measured' ? formatTiltLabel(analysis.angleDeg) : null;
+  const isSelected = row.isChecked && isSavable(row);
+
+  return (
+    <View testID="batch-row">
+      <View className="flex-row items-center gap-x-3 pl-3">
+        <Pressable
+          role="button"
+          aria-label={`Adjust, ${dateText}`}
+          disabled={!storedSize}
+          className="py-3 active:opacity-70"
+          onPress={() => onEdit(id, 'adjust')}
+        >
+          <BatchThumbnail photo={row.photo} />
+        </Pressable>
+        <View className="flex-1">
+          <Pressable
+            role="button"
+            aria-label={`${dateText}, ${getRowStatusText(row) ?? tiltText}`}
+            accessibilityHint="Changes the date"
+            disabled={analysis.status === 'unreadable'}
+            className="min-h-12 justify-center py-0.5 active:opacity-70"
+            onPress={() => onEdit(id, 'date')}
+          >
+            <AppText variant="bodyMedium">{dateText}</AppText>
+            <BatchRowStatus row={row} />
+          </Pressable>
+          {!isEditingNote && <BatchRowAction row={row} onEdit={(editor) => onEdit(id, editor)} />}
+        </View>
+        <Pressable
+          role="checkbox"
+          aria-label={dateText}
+          aria-checked={isSelected}
+          disabled={!isSavable(row)}
+          className="-ml-3 w-12 items-center justify-center self-stretch active:opacity-70"
+          onPress={() => editBatchRow(context, id, { isChecked: !row.isChecked })}
+        >
+          {isSelected ? (
+            <Icon name="check-circle" color={colors.level} />
+          ) : (
+            <Icon name="circle-outline" color={isSavable(row) ? colors.secondary : colors.raised} />
+          )}
+        </Pressable>
+      </View>
+      {isEditingNote && (
+        <NoteField
+          note={row.note}
+          onChange={(note) => editBatchRow(context, id, { note })}
+          hasAutoFocus
+        />
+      )}
+    </View>
+  );
+});
