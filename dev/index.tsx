@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import { type ComponentType, lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import { registerWidgetTask } from '@/widget/registerWidgetTask';
+import { registerWidgetTask } from '@/services/registerWidgetTask';
 
 import { loadCanvasKit } from './browser/loadCanvasKit';
 
@@ -33,4 +33,4 @@ registerRootComponent(() => (
     <Root />
   </Suspense>
 ));
-registerWidgetTask();
+registerWidgetTask(console.error);

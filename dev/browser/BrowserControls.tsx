@@ -30,6 +30,11 @@ export function BrowserControls({
 }: BrowserControlsProps): ReactElement {
   const billingData = useStore(billing.store);
   const current = useStore(conditions);
+  const billingEvents = {
+    expiry: billing.expireSubscription,
+    approval: billing.approvePending,
+    refusal: billing.declinePending,
+  };
   const schemas = phoneConditionsSchema.entries;
 
   return (
@@ -49,10 +54,8 @@ export function BrowserControls({
       />
       <OptionGroup
         title="Billing event"
-        options={['expiry', 'approval']}
-        onSelect={(event) =>
-          event === 'expiry' ? billing.expireSubscription() : billing.approvePending()
-        }
+        options={['expiry', 'approval', 'refusal']}
+        onSelect={(event) => billingEvents[event]()}
       />
       <OptionGroup
         title="Photo permission"

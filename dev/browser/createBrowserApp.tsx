@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 
 import { App } from '@/App';
-import { createDatabaseService } from '@/services/database.service';
 import { createDeviceService } from '@/services/device.service';
 import { createLoggerService } from '@/services/logger.service';
 import { createMailService } from '@/services/mail.service';
@@ -10,11 +9,13 @@ import type { Services } from '@/services/services';
 
 import { seedJournal } from '../samples/seedJournal';
 import { createBrowserArchive } from '../standIns/browserArchive';
+import { createBrowserDatabase } from '../standIns/browserDatabase';
 import { createBrowserFiles } from '../standIns/browserFiles';
 import { createBrowserFonts } from '../standIns/browserFonts';
 import { createBrowserImages } from '../standIns/browserImages';
 import { createBrowserPicker } from '../standIns/browserPicker';
 import { createBrowserSharing } from '../standIns/browserSharing';
+import { createBrowserText } from '../standIns/browserText';
 import { createInlineWorker } from '../standIns/inlineWorker';
 import { createMemoryNotifications } from '../standIns/memoryNotifications';
 import { createMemoryWidget } from '../standIns/memoryWidget';
@@ -35,7 +36,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     archive: createBrowserArchive(cache, conditions),
     billing,
     cache,
-    database: createDatabaseService(),
+    database: createBrowserDatabase(files),
     device: {
       ...createDeviceService(),
       // Stands for a visit to the system settings in which the user grants both permissions.
@@ -53,6 +54,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     picker: createBrowserPicker(conditions),
     sharing: createBrowserSharing(),
     storage: AsyncStorage,
+    text: createBrowserText(),
     widget,
     worker: createInlineWorker(),
   };

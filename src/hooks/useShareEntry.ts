@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { shareEntry, type ShareVariant } from '@/actions/shareEntry';
+import { shareEntry } from '@/actions/export/shareEntry';
+import type { EntryFormat } from '@/domain/export/entryFormats';
 import type { Entry } from '@/domain/journal/entry';
 
 import { useAppContext } from './useAppContext';
@@ -10,9 +11,8 @@ import { usePaywall } from './usePaywall';
 
 interface ShareFlow {
   isLocked: boolean;
-  /** The variant that is being prepared or shared. */
-  activeVariant: ShareVariant | null;
-  startShare: (variant: ShareVariant) => void;
+  isSharing: boolean;
+  startShare: (format: EntryFormat) => void;
 }
 
 export function useShareEntry(entry: Entry): ShareFlow {
@@ -20,19 +20,18 @@ export function useShareEntry(entry: Entry): ShareFlow {
   const isLocked = !useIsPaid();
   const openPaywall = usePaywall();
   const { isRunning, runTask } = useAsyncTask("This horizon couldn't be shared");
-  const [lastVariant, setLastVariant] = useState<ShareVariant | null>(null);
+  const controller = useRef<AbortController | null>(null);
 
-  function shareVariant(variant: ShareVariant): void {
-    void runTask(() => {
-      setLastVariant(variant);
-      return shareEntry(context, entry, variant);
+  // The share sheet must not open over another screen, or for an entry that was deleted.
+  useEffect(() => () => controller.current?.abort(), [entry.id]);
+
+  function startShare(format: EntryFormat): void {
+    void runTask(async () => {
+      controller.current = new AbortController();
+      const outcome = await shareEntry(context, entry, format, controller.current.signal);
+      if (outcome === 'locked') openPaywall(() => startShare(format));
     });
   }
 
-  return {
-    isLocked,
-    activeVariant: isRunning ? lastVariant : null,
-    startShare: (variant) =>
-      isLocked ? openPaywall(() => shareVariant(variant)) : shareVariant(variant),
-  };
+  return { isLocked, isSharing: isRunning, startShare };
 }

@@ -1,11 +1,10 @@
 import { type SkCanvas, type SkFont, Skia } from '@shopify/react-native-skia';
 
-import type { Size } from '@/domain/photo/photoSize';
 import { formatTiltLabel, getDirection } from '@/domain/tilt/tilt';
 import { getDirectionGlyph } from '@/theme/directionIcons';
 import { colors, radii, typeScale } from '@/theme/tokens';
 
-import { runAndDispose } from './skiaImage';
+import { createTypeface } from './typeface';
 
 /** In points, for the badge on screen and in the export. */
 export const BADGE_METRICS = { margin: 12, height: 36, padding: 12, iconSize: 16, gap: 6 } as const;
@@ -16,11 +15,7 @@ export interface BadgeFonts {
 }
 
 function createFont(fontBytes: Uint8Array, fontSize: number): SkFont {
-  const typeface = runAndDispose(Skia.Data.fromBytes(fontBytes), (data) =>
-    Skia.Typeface.MakeFreeTypeFaceFromData(data),
-  );
-  if (!typeface) throw new Error(`Skia cannot load fontBytes of length ${fontBytes.length}`);
-  const font = Skia.Font(typeface, fontSize);
+  const font = Skia.Font(createTypeface(fontBytes), fontSize);
   // Hinting rounds glyph advances to whole points, which shows once the canvas is scaled.
   font.setLinearMetrics(true);
   return font;
@@ -36,15 +31,9 @@ function getCenteredBaseline(font: SkFont): number {
   return (BADGE_METRICS.height - ascent - descent) / 2;
 }
 
-/** Draws the tilt badge in the bottom left corner of an image of `size`. */
-export function drawBadge(
-  canvas: SkCanvas,
-  size: Size,
-  angleDeg: number,
-  pixelsPerPoint: number,
-  fonts: BadgeFonts,
-): void {
-  const { margin, height, padding, iconSize, gap } = BADGE_METRICS;
+/** Draws the tilt badge at the origin of a canvas whose unit is the point. */
+export function drawBadge(canvas: SkCanvas, angleDeg: number, fonts: BadgeFonts): void {
+  const { height, padding, iconSize, gap } = BADGE_METRICS;
   const direction = getDirection(angleDeg);
   const label = formatTiltLabel(angleDeg);
   const icon = getDirectionGlyph(direction);
@@ -54,16 +43,12 @@ export function drawBadge(
   const bounds = Skia.XYWHRect(0, 0, labelX + getTextWidth(labelFont, label) + padding, height);
   const paint = Skia.Paint();
 
-  canvas.save();
-  canvas.scale(pixelsPerPoint, pixelsPerPoint);
-  canvas.translate(margin, size.height / pixelsPerPoint - margin - height);
   paint.setColor(Skia.Color(colors.badge));
   canvas.drawRRect(Skia.RRectXY(bounds, radii.control, radii.control), paint);
   paint.setColor(Skia.Color(colors[direction]));
   canvas.drawText(icon, padding, getCenteredBaseline(iconFont), paint, iconFont);
   paint.setColor(Skia.Color(colors.foreground));
   canvas.drawText(label, labelX, getCenteredBaseline(labelFont), paint, labelFont);
-  canvas.restore();
 
   for (const resource of [paint, labelFont, iconFont]) resource.dispose();
 }

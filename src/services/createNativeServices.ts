@@ -14,12 +14,14 @@ import { createNotificationService } from './notifications.service';
 import { createPickerService } from './picker.service';
 import type { Services } from './services';
 import { createSharingService } from './sharing.service';
+import { createTextService } from './text.service';
 import { createWidgetService } from './widget.service';
 import { createWorkerService } from './worker.service';
 
 /** `billing` is a parameter because a development build uses every other service as it is. */
 export function createNativeServices(billing: BillingService): Services {
   const files = createFileService(Paths.document);
+  const fonts = createFontService();
   return {
     archive: createArchiveService(),
     billing,
@@ -27,7 +29,7 @@ export function createNativeServices(billing: BillingService): Services {
     database: createDatabaseService(),
     device: createDeviceService(),
     files,
-    fonts: createFontService(),
+    fonts,
     images: createImageService(),
     logger: createLoggerService(files),
     mail: createMailService(),
@@ -35,6 +37,7 @@ export function createNativeServices(billing: BillingService): Services {
     picker: createPickerService(),
     sharing: createSharingService(),
     storage: AsyncStorage,
+    text: createTextService(fonts),
     widget: createWidgetService(),
     worker: createWorkerService(),
   };

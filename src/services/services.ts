@@ -12,6 +12,7 @@ import type { MailService } from './mail.service';
 import type { NotificationService } from './notifications.service';
 import type { PickerService } from './picker.service';
 import type { SharingService } from './sharing.service';
+import type { TextService } from './text.service';
 import type { WidgetService } from './widget.service';
 import type { WorkerService } from './worker.service';
 
@@ -35,6 +36,7 @@ export interface Services {
   picker: PickerService;
   sharing: SharingService;
   storage: StorageService;
+  text: TextService;
   widget: WidgetService;
   worker: WorkerService;
 }

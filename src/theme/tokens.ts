@@ -30,6 +30,8 @@ export const illustrationColors = {
   sun: '#dcfce7',
 } as const;
 
+export const postcardColors = { paper: '#f5f1ea', ink: '#1c1917', caption: '#625d58' } as const;
+
 /** One family per weight, because Android ignores `fontWeight` on a font loaded at run time. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { createLoggerService } from '@/services/logger.service';
+import { createTextService } from '@/services/text.service';
 import { ICON_FONT_FAMILY } from '@/theme/fonts';
 import { fontFamilies } from '@/theme/tokens';
 
@@ -25,6 +26,7 @@ const DEVICE_INFO = {
 };
 
 const FONT_MODULES = {
+  [fontFamilies.regular]: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   [fontFamilies.semibold]: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
   [ICON_FONT_FAMILY]:
     '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
@@ -47,6 +49,10 @@ export function createTestServices(overrides = {}) {
     return root.readBytes(uri.slice(root.rootUri.length + 1));
   }
 
+  const fonts = {
+    readFontBytes: async (fontFamily) =>
+      new Uint8Array(readFileSync(require.resolve(FONT_MODULES[fontFamily]))),
+  };
   const services = {
     archive: createMemoryArchive(cache),
     billing: createFakeBilling(),
@@ -59,10 +65,7 @@ export function createTestServices(overrides = {}) {
       playHapticTick: jest.fn(async () => undefined),
     },
     files: createMemoryFiles('file:///documents'),
-    fonts: {
-      readFontBytes: async (fontFamily) =>
-        new Uint8Array(readFileSync(require.resolve(FONT_MODULES[fontFamily]))),
-    },
+    fonts,
     images: createSkiaImages(readUri),
     logger: createLoggerService(createMemoryFiles('file:///logs')),
     mail: createMemoryMail(),
@@ -70,6 +73,7 @@ export function createTestServices(overrides = {}) {
     picker: createMemoryPicker(cache),
     sharing: { shareFile: jest.fn(async () => undefined) },
     storage: createMemoryStorage(),
+    text: createTextService(fonts),
     widget: createMemoryWidget(),
     worker: createInlineWorker(),
     ...overrides,

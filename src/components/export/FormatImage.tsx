@@ -1,0 +1,51 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { StatusMessage } from '@/components/common/StatusMessage';
+import type { EntryFormat } from '@/domain/export/entryFormats';
+import type { Entry } from '@/domain/journal/entry';
+import { colors } from '@/theme/tokens';
+
+import { FORMAT_LABELS } from './formatLabels';
+import { useFormatImage } from './useFormatImage';
+
+/** About the width of a large phone, in pixels. */
+const MAX_SIDE_PX = 1400;
+
+interface FormatImageProps {
+  entry: Entry;
+  format: EntryFormat;
+}
+
+/** Fills its parent with the image that will be shared, whole. */
+export function FormatImage({ entry, format }: FormatImageProps): ReactElement {
+  const options = { sourcePath: entry.photoPath, maxSidePx: MAX_SIDE_PX };
+  const { status, uri } = useFormatImage(entry, format, options);
+
+  if (status === 'failed') {
+    return (
+      <StatusMessage
+        icon="image-off-outline"
+        title="This photo couldn't be opened"
+        description="Importing a backup that has it will bring it back."
+      />
+    );
+  }
+  return (
+    <View className="flex-1 justify-center">
+      {uri === null ? (
+        <ActivityIndicator color={colors.level} aria-label="Preparing the image" />
+      ) : (
+        <Image
+          source={{ uri }}
+          accessibilityLabel={`${FORMAT_LABELS[format]} image`}
+          contentFit="contain"
+          cachePolicy="none"
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { fromByteArray } from 'base64-js';
+import { useEffect, useState } from 'react';
+
+import { logRejection } from '@/actions/errorLog';
+import { renderEntry, type RenderEntryOptions } from '@/actions/export/renderEntry';
+import type { EntryFormat } from '@/domain/export/entryFormats';
+import type { Entry } from '@/domain/journal/entry';
+import { useAppContext } from '@/hooks/useAppContext';
+
+type FormatImage = { status: 'rendering' | 'failed'; uri: null } | { status: 'ready'; uri: string };
+
+/** Not a file, so that no copy of the photo and the note outlives the screen. */
+function toDataUri(jpegBytes: Uint8Array): string {
+  return `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`;
+}
+
+/** Renders `entry` in `format` for the screen. Give the caller a `key` that changes with `format`. */
+export function useFormatImage(
+  entry: Entry,
+  format: EntryFormat,
+  { sourcePath, maxSidePx }: RenderEntryOptions,
+): FormatImage {
+  const context = useAppContext();
+  const [image, setImage] = useState<FormatImage>({ status: 'rendering', uri: null });
+
+  useEffect(() => {
+    let isCurrent = true;
+    const rendering = renderEntry(context, entry, format, { sourcePath, maxSidePx });
+    void logRejection(context, 'renderEntry', rendering).then((bytes) => {
+      if (!isCurrent) return;
+      setImage(
+        bytes ? { status: 'ready', uri: toDataUri(bytes) } : { status: 'failed', uri: null },
+      );
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [context, entry, format, sourcePath, maxSidePx]);
+
+  return image;
+}
