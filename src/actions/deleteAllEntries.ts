@@ -15,8 +15,10 @@ import { listUnsavedPaths } from './photo/unsavedPhotos';
 
 /** Deletes what no later launch would: damaged databases, recovered photos, montages and the log. */
 async function deleteKeptFiles({ services, stores }: AppContext): Promise<void> {
-  const { setRecoveredPhotoCount, setRepairReport } = stores.launch.getState();
+  const { setHasDamagedDatabase, setRecoveredPhotoCount, setRepairReport } =
+    stores.launch.getState();
   await services.files.deleteDirectory(REPAIR_DIRECTORY);
+  setHasDamagedDatabase(false);
   setRepairReport(null);
   await services.files.deleteDirectory(RECOVERY_DIRECTORY);
   setRecoveredPhotoCount(0);

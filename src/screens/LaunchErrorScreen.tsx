@@ -1,30 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { launchApp } from '@/actions/launch/launchApp';
-import { ExportPhotosButton } from '@/components/backup/ExportPhotosButton';
+import { launchApp, repairAndLaunch } from '@/actions/launch/launchApp';
 import { Button } from '@/components/common/Button';
-import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { ScrollContent } from '@/components/common/ScrollContent';
-import { StatusMessage } from '@/components/common/StatusMessage';
-import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+import { ErrorLayout } from '@/components/recovery/ErrorLayout';
+import { RecoveryOptions } from '@/components/recovery/RecoveryOptions';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { STORAGE_FULL_TEXT } from '@/messages/flashMessages';
 import type { LaunchFailure } from '@/stores/launch.store';
 
-const FAILURE_TEXT = {
+const FAILURE_CONTENT = {
   unreadable: {
+    icon: 'database-alert-outline',
     title: "Your journal couldn't be opened",
     description:
-      'Nothing has been changed or deleted. Restart the phone and try again. Export your photos before you reinstall, because that removes them.',
+      'Nothing has been deleted. Restart the phone and try again. Export before you reinstall, because that removes your journal.',
   },
   newerVersion: {
+    icon: 'update',
     title: 'Update Evenline to open your journal',
     description: 'It was saved by a newer version of the app. Nothing has been changed or deleted.',
   },
-  storageFull: STORAGE_FULL_TEXT,
-};
+  storageFull: { icon: 'harddisk', ...STORAGE_FULL_TEXT },
+} as const;
+
+const NEWER_VERSION_WARNING =
+  'An import converts your journal to this older version. Its photos, dates, tilts and notes stay, but anything that only the newer version stores is lost.';
 
 interface LaunchErrorScreenProps {
   failure: LaunchFailure;
@@ -32,22 +33,20 @@ interface LaunchErrorScreenProps {
 
 export function LaunchErrorScreen({ failure }: LaunchErrorScreenProps): ReactElement {
   const context = useAppContext();
-  const { isRunning, runTask } = useAsyncTask(FAILURE_TEXT.unreadable.title);
+  const { isRunning, runTask } = useAsyncTask("Your journal couldn't be repaired");
+  const relaunchApp = (): void => void runTask(() => launchApp(context));
+  const repairJournal = (): void => void runTask(() => repairAndLaunch(context));
+
   return (
-    <Screen>
-      <ScreenHeader title="Evenline" />
-      <ScrollContent>
-        <StatusMessage icon="database-alert-outline" {...FAILURE_TEXT[failure]}>
-          <Button
-            label="Try again"
-            isLoading={isRunning}
-            onPress={() => runTask(() => launchApp(context))}
-          />
-          {failure === 'unreadable' && (
-            <ExportPhotosButton variant="secondary" directory={PHOTO_DIRECTORY} />
-          )}
-        </StatusMessage>
-      </ScrollContent>
-    </Screen>
+    <ErrorLayout
+      {...FAILURE_CONTENT[failure]}
+      primaryButton={<Button label="Try again" isLoading={isRunning} onPress={relaunchApp} />}
+    >
+      <RecoveryOptions
+        onImported={relaunchApp}
+        importWarning={failure === 'newerVersion' ? NEWER_VERSION_WARNING : undefined}
+        onRepair={failure === 'unreadable' ? repairJournal : undefined}
+      />
+    </ErrorLayout>
   );
 }

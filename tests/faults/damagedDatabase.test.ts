@@ -80,6 +80,16 @@ describe.each(LOSSLESS_DAMAGE)('with %s', (_damage, applyDamage) => {
     expect(await services.files.listFiles(PHOTO_DIRECTORY)).toHaveLength(2);
   });
 
+  test('a current journal takes an edit', async () => {
+    const services = await createFileJournalServices([{ id: 'first' }]);
+    await applyDamage(services.database);
+    const { context } = await launchProcess(services);
+
+    await editEntry(context, 'first', { note: 'Edited', angleDeg: 0 });
+
+    expect(listNotes(await readStoredEntries(services))).toEqual(['Edited']);
+  });
+
   test('a version 1 journal opens whole', async () => {
     const services = await createFormat1Services();
     await applyDamage(services.database);

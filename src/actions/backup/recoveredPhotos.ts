@@ -5,20 +5,34 @@ import { runJournalWrite } from '../journalWrite';
 import { exportArchive } from './exportArchive';
 import type { TransferOptions } from './transfer';
 
-/** Zips the photos in `directory` without the database. Resolves with null if the user cancels. */
+/** Maps file names to paths. Where a name repeats, the first of `directories` counts. */
+export async function listPhotosByName(
+  { services: { files } }: AppContext,
+  directories: string[],
+): Promise<Map<string, string>> {
+  const listings = await Promise.all(directories.map((directory) => files.listFiles(directory)));
+  return new Map(
+    listings
+      .toReversed()
+      .flat()
+      .map((path) => [getFileName(path), path]),
+  );
+}
+
+/** Zips the photos in `directories` without the database. Resolves with null if the user cancels. */
 export async function exportPhotos(
   context: AppContext,
-  directory: string,
+  directories: string[],
   options: TransferOptions,
 ): Promise<{ fileName: string; photoCount: number } | null> {
   const { files } = context.services;
-  const paths = await files.listFiles(directory);
+  const paths = [...(await listPhotosByName(context, directories)).values()];
   const fileName = await exportArchive(
     context,
     {
       fileNamePrefix: 'Evenline-photos',
       sources: paths,
-      sourceDirectory: directory,
+      sourceDirectories: directories,
       async addSource(zip, path) {
         await zip.addStoredItem(getFileName(path), await files.readBytes(path));
       },

@@ -6,12 +6,15 @@ import type { AppContext } from '../context';
 import { restoreDraft } from '../draft/restoreDraft';
 import { loadEntitlement } from '../entitlement';
 import { logRejection } from '../errorLog';
+import { runJournalWrite } from '../journalWrite';
 import { restoreNoteEdits } from '../noteEdits';
 import { clearPickerCache } from '../photo/unsavedPhotos';
 import { rebuildMissingThumbnails } from '../rebuildThumbnails';
 import { loadSettings } from '../settings';
 import { cleanUpOrphans } from './cleanUpOrphans';
 import { openJournal } from './openJournal';
+import { rebuildDatabase } from './rebuildDatabase';
+import { readDatabaseFile } from './salvageEntries';
 
 async function loadJournalAndDraft(context: AppContext): Promise<LaunchStatus> {
   const status = await openJournal(context);
@@ -39,6 +42,14 @@ export async function launchApp(context: AppContext): Promise<void> {
     await logRejection(context, 'recoverLostPhotos', recoverLostPhotos(context));
   }
   context.stores.launch.getState().setStatus(status);
+}
+
+/** Rebuilds a database that fails to open for a reason other than known damage, and launches. */
+export async function repairAndLaunch(context: AppContext): Promise<void> {
+  await runJournalWrite(context, async () =>
+    rebuildDatabase(context, await readDatabaseFile(context)),
+  );
+  await launchApp(context);
 }
 
 /** Runs once the journal is ready. Never rejects: the next launch repeats a step that failed. */

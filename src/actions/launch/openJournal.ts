@@ -8,7 +8,7 @@ import { logError, logRejection } from '../errorLog';
 import { isStorageFull } from '../journalWrite';
 import { rebuildDatabase } from './rebuildDatabase';
 import { loadRecoveredPhotoCount, markRowsLost } from './recoveryDirectory';
-import { loadRepairReport } from './repairReport';
+import { loadRepairState } from './repairReport';
 import { readDatabaseFile } from './salvageEntries';
 
 /** Checks the whole database and resolves with its version. An unfinished rebuild counts as damage. */
@@ -35,7 +35,7 @@ export async function loadEntries(context: AppContext): Promise<Entry[]> {
 
 /** Loads what Home says about lost and repaired entries. Never rejects. */
 export async function loadNotices(context: AppContext): Promise<void> {
-  await logRejection(context, 'loadRepairReport', loadRepairReport(context));
+  await logRejection(context, 'loadRepairState', loadRepairState(context));
   await logRejection(context, 'loadRecoveredPhotoCount', loadRecoveredPhotoCount(context));
 }
 

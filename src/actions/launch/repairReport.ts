@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { REPAIR_REPORT_PATH } from '@/domain/journal/repairPaths';
+import { REPAIR_DIRECTORY, REPAIR_REPORT_PATH } from '@/domain/journal/repairPaths';
 import { type RepairReport, repairReportSchema } from '@/domain/journal/repairReport';
 
 import type { AppContext } from '../context';
@@ -10,8 +10,10 @@ export function writeRepairReport({ services }: AppContext, report: RepairReport
   return services.files.writeBytes(REPAIR_REPORT_PATH, bytes);
 }
 
-export async function loadRepairReport({ services, stores }: AppContext): Promise<void> {
-  if (!(await services.files.hasFile(REPAIR_REPORT_PATH))) return;
+export async function loadRepairState({ services, stores }: AppContext): Promise<void> {
+  const paths = await services.files.listFiles(REPAIR_DIRECTORY);
+  stores.launch.getState().setHasDamagedDatabase(paths.some((path) => path.endsWith('.db')));
+  if (!paths.includes(REPAIR_REPORT_PATH)) return;
   const json = new TextDecoder().decode(await services.files.readBytes(REPAIR_REPORT_PATH));
   stores.launch.getState().setRepairReport(v.parse(repairReportSchema, JSON.parse(json)));
 }

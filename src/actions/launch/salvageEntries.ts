@@ -1,3 +1,4 @@
+import { inspectJpeg } from '@/domain/backup/jpegStructure';
 import { getToday } from '@/domain/calendar/entryDate';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
 import { ENTRY_COLUMNS, isPhotoSide, type UncheckedRow } from '@/domain/journal/entryRow';
@@ -9,7 +10,6 @@ import { scanRecords } from '@/services/repository/scanRecords';
 
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
-import { runWithDecodedImage } from '../photo/decodeImage';
 
 /** For a row whose size is damaged and whose photo is missing or unreadable. */
 const FALLBACK_PHOTO_SIZE = { width: 4, height: 3 };
@@ -37,10 +37,9 @@ function scanRows(fileBytes: Uint8Array): UncheckedRow[] {
 async function getPhotoSize(context: AppContext, id: string, row: UncheckedRow): Promise<Size> {
   const { photoWidth: width, photoHeight: height } = row;
   if (isPhotoSide(width) && isPhotoSide(height)) return { width, height };
-  const uri = context.services.files.getUri(getEntryPaths(id).photoPath);
-  const source = { uri, ...FALLBACK_PHOTO_SIZE, maxSidePx: 8192 };
-  const decoding = runWithDecodedImage<Size>(context, source, async (image) => image);
-  return (await logRejection(context, 'readPhotoSize', decoding)) ?? FALLBACK_PHOTO_SIZE;
+  const reading = context.services.files.readBytes(getEntryPaths(id).photoPath);
+  const photoBytes = await logRejection(context, 'readPhotoSize', reading);
+  return (photoBytes && inspectJpeg(photoBytes)) ?? FALLBACK_PHOTO_SIZE;
 }
 
 /** Returns every entry that `fileBytes`, a database in any state, still holds. Writes nothing. */

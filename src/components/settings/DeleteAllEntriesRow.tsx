@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { AppDialog } from '@/components/common/AppDialog';
@@ -9,12 +10,14 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useEntries } from '@/hooks/useEntries';
 import { showSuccess } from '@/messages/flashMessages';
+import { selectHasKeptFiles } from '@/stores/launch.store';
 
 import { SettingsRow } from './SettingsRow';
 
 export function DeleteAllEntriesRow(): ReactElement {
   const context = useAppContext();
   const hasEntries = useEntries().length > 0;
+  const hasKeptFiles = useStore(context.stores.launch, selectHasKeptFiles);
   const { isRunning, runTask } = useAsyncTask("Your entries couldn't be deleted");
   const [confirmationStep, setConfirmationStep] = useState<'first' | 'second' | null>(null);
 
@@ -32,7 +35,7 @@ export function DeleteAllEntriesRow(): ReactElement {
         icon="trash-can-outline"
         label="Delete all entries"
         isDestructive
-        isDisabled={!hasEntries}
+        isDisabled={!hasEntries && !hasKeptFiles}
         isLoading={isRunning}
         onPress={() => setConfirmationStep('first')}
       />

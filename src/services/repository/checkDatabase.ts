@@ -38,7 +38,7 @@ export async function checkDatabase(connection: SqlConnection): Promise<number> 
   if (row?.integrity_check !== 'ok') {
     throw new DamagedDatabaseError(`integrity_check returned ${row?.integrity_check}`);
   }
-  // Fails if damage has marked the file as read-only, which `integrity_check` accepts.
-  await connection.execAsync('BEGIN IMMEDIATE; ROLLBACK');
+  // Deletes nothing, but fails if damage has marked the file as read-only.
+  if (version > 0) await connection.execAsync('DELETE FROM entries WHERE FALSE');
   return version;
 }

@@ -13,7 +13,6 @@ import { runTransaction } from './transaction';
 export interface EntryRepository {
   /** Checks the whole file and resolves with its version. May reject with `NewerDatabaseError`. */
   checkDatabase(): Promise<number>;
-  checkIntegrity(): Promise<boolean>;
   applyMigrations(): Promise<void>;
   /** Returns every entry in wall order. An invalid row counts as damage. */
   listEntries(): Promise<Entry[]>;
@@ -109,7 +108,6 @@ export function createEntryRepository(database: DatabaseService): EntryRepositor
 
   return {
     checkDatabase: () => runExclusive(checkDatabase),
-    checkIntegrity: () => runExclusive(checkDatabase).then(() => true),
     applyMigrations: () => runExclusive(applyMigrations),
     listEntries: () => runExclusive(listEntries),
     insertEntries: (entries) => runExclusive((connection) => insertEntries(connection, entries)),

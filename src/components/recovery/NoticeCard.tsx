@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon, type IconName } from '@/components/common/Icon';
+
+interface NoticeCardProps {
+  icon: IconName;
+  iconColor: string;
+  title: string;
+  message: string;
+  /** Text buttons. */
+  children: ReactNode;
+}
+
+export function NoticeCard({
+  icon,
+  iconColor,
+  title,
+  message,
+  children,
+}: NoticeCardProps): ReactElement {
+  return (
+    <Card>
+      <View className="flex-row gap-3 px-4 pt-4">
+        <Icon name={icon} color={iconColor} />
+        <View className="flex-1 gap-1">
+          <AppText variant="bodyStrong" role="heading">
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="secondary">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap justify-end gap-x-1 p-1">{children}</View>
+    </Card>
+  );
+}

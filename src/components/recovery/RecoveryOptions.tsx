@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+
+import { TransferDialog } from '@/components/backup/TransferDialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { SettingsRow } from '@/components/settings/SettingsRow';
+import { ContactSupport } from '@/components/support/ContactSupport';
+import { useBackupTransfer } from '@/hooks/useBackupTransfer';
+import { formatEntryCount } from '@/messages/backupNotices';
+import { formatCount } from '@/utils/plural';
+
+import { usePhotoExport } from './usePhotoExport';
+import { ALL_PHOTO_DIRECTORIES, useReadableCounts } from './useReadableCounts';
+
+interface RecoveryOptionsProps {
+  /** Called when the user has read an import's report. */
+  onImported: () => void;
+  /** Asked before the file picker opens. */
+  importWarning?: string;
+  /** Adds a row for it, if any entry is readable. */
+  onRepair?: () => void;
+}
+
+/** Export, import and support. None of them needs an open journal or navigation. */
+export function RecoveryOptions({
+  onImported,
+  importWarning,
+  onRepair,
+}: RecoveryOptionsProps): ReactElement {
+  const counts = useReadableCounts();
+  const backup = useBackupTransfer({ onImported });
+  const photoExport = usePhotoExport(ALL_PHOTO_DIRECTORIES);
+  const [isWarningVisible, setIsWarningVisible] = useState(false);
+
+  function acceptWarning(): void {
+    setIsWarningVisible(false);
+    backup.startImport();
+  }
+
+  return (
+    <>
+      <SettingsGroup>
+        {counts?.entryCount !== 0 && (
+          <SettingsRow
+            icon="tray-arrow-up"
+            label="Export backup"
+            value={counts ? formatEntryCount(counts.entryCount) : undefined}
+            onPress={backup.startExport}
+          />
+        )}
+        {counts?.photoCount !== 0 && (
+          <SettingsRow
+            icon="image-multiple-outline"
+            label="Export photos"
+            value={counts ? formatCount(counts.photoCount, 'photo') : undefined}
+            onPress={photoExport.startExport}
+          />
+        )}
+        {onRepair && counts?.entryCount !== 0 && (
+          <SettingsRow
+            icon="database-refresh-outline"
+            label="Repair journal"
+            isDisabled={!counts}
+            onPress={onRepair}
+          />
+        )}
+        <SettingsRow
+          icon="tray-arrow-down"
+          label="Import backup"
+          onPress={importWarning ? () => setIsWarningVisible(true) : backup.startImport}
+        />
+        <ContactSupport
+          renderControl={(props) => <SettingsRow icon="email-outline" {...props} />}
+        />
+      </SettingsGroup>
+      <TransferDialog state={backup.state} />
+      <TransferDialog state={photoExport.state} />
+      {importWarning && (
+        <ConfirmDialog
+          isVisible={isWarningVisible}
+          title="Import without updating?"
+          message={importWarning}
+          confirmLabel="Choose backup"
+          onConfirm={acceptWarning}
+          onCancel={() => setIsWarningVisible(false)}
+        />
+      )}
+    </>
+  );
+}
