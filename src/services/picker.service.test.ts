@@ -1,6 +1,8 @@
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
+import { UnavailablePhotoError } from '@/domain/photo/errors';
+
 import { createFile } from '../../tests/support/nativeFiles';
 import { createPickerService } from './picker.service';
 
@@ -26,6 +28,28 @@ describe('pickPhoto', () => {
       takenDate: '2026-03-05',
       takenTime: '23:30:00',
     });
+  });
+
+  test("rejects with UnavailablePhotoError for iOS's FailedToReadImageException", async () => {
+    const error = Object.assign(new Error('Failed to read picked image'), {
+      code: 'ERR_FAILED_TO_READ_IMAGE',
+    });
+    ImagePicker.launchImageLibraryAsync.mockRejectedValue(error);
+
+    await expect(picker.pickPhoto()).rejects.toThrow(UnavailablePhotoError);
+  });
+
+  test('has the file copied, and not decoded and encoded again', async () => {
+    // The condition for the fast path in MediaHandler.swift.
+    ImagePicker.launchImageLibraryAsync.mockImplementation(async (options) => {
+      const isCopied =
+        !options.allowsEditing &&
+        options.quality >= 1 &&
+        options.preferredAssetRepresentationMode === 'current';
+      return { assets: [isCopied ? ASSET : { ...ASSET, uri: 'file:///cache/ImagePicker/a.jpg' }] };
+    });
+
+    expect((await picker.pickPhoto()).uri).toBe(ASSET.uri);
   });
 
   test('resolves with null when the user cancels', async () => {

@@ -1,7 +1,7 @@
 import { createAppContext } from '@/actions/context';
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { deleteEntry } from '@/actions/deleteEntry';
-import { discardDraft, editDraftPhoto } from '@/actions/draft/editDraft';
+import { discardDraft, editDraftPhoto, returnToPreviousPhoto } from '@/actions/draft/editDraft';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 import { launchApp } from '@/actions/launch/launchApp';
 import { saveEntry } from '@/actions/saveEntry';
@@ -50,6 +50,41 @@ describe('a relaunch', () => {
 
     expect(getDraft(await relaunchProcess(appProcess)).photo.analysis.status).toBe('measured');
   });
+});
+
+describe('a measured photo that a refused one replaced', () => {
+  async function launchWithRefusedPhoto() {
+    const appProcess = await launchWithDraft();
+    await choosePhoto(appProcess, createSmallPhoto({ kind: 'face' }));
+    return appProcess;
+  }
+
+  test('can be saved after a relaunch', async () => {
+    const appProcess = await relaunchProcess(await launchWithRefusedPhoto());
+
+    await returnToPreviousPhoto(appProcess.context);
+    await saveEntry(appProcess.context);
+
+    expect(listNotes(await expectConsistentJournal(appProcess))).toContain('Draft');
+  });
+
+  test('is deleted once another photo is measured', async () => {
+    const appProcess = await launchWithRefusedPhoto();
+    const { id } = getDraft(appProcess).previousPhoto;
+
+    await choosePhoto(appProcess);
+
+    expect(listAllFiles(appProcess.services).join()).not.toContain(id);
+  });
+});
+
+test('Save writes no file', async () => {
+  const appProcess = await launchWithDraft();
+  appProcess.injector.injectFault({});
+
+  await saveEntry(appProcess.context);
+
+  expect(appProcess.injector.stepNames.join()).not.toMatch(/writeBytes|moveFile|encodeJpeg/);
 });
 
 describe('a pick that outlives the activity', () => {
@@ -116,7 +151,7 @@ describe('during a save', () => {
   });
 });
 
-test('Delete all keeps the photo of a draft whose failed save could not be undone', async () => {
+test('Delete all keeps the photo of a draft whose save failed', async () => {
   const appProcess = await launchWithDraft();
   await runWithFault(appProcess, { kind: 'diskFull', stepPattern: /COMMIT/ }, saveEntry);
 
@@ -139,6 +174,24 @@ describe("the picker's copy, which holds the EXIF data, is deleted", () => {
     const { services } = await launchWithDraft();
 
     expect([...services.cache.contents.keys()]).toEqual([]);
+  });
+
+  test('when the photo has no horizon', async () => {
+    const appProcess = await launchJournal();
+
+    await choosePhoto(appProcess, createSmallPhoto({ kind: 'face' }));
+
+    expect([...appProcess.services.cache.contents.keys()]).toEqual([]);
+  });
+
+  test('by the next launch when the photo can never be stored', async () => {
+    const appProcess = await launchJournal();
+    jest.spyOn(appProcess.services.files, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
+    await choosePhoto(appProcess);
+
+    await relaunchProcess(appProcess);
+
+    expect(listAllFiles(appProcess.services)).toEqual([]);
   });
 
   test('when the file cannot be decoded', async () => {

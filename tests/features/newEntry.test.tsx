@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { UnavailablePhotoError } from '@/domain/photo/errors';
+
 import {
   advanceTime,
   openPreview,
@@ -64,6 +66,14 @@ describe('picker', () => {
     await pressButton("Today's horizon");
 
     expect(screen.getByText("This photo couldn't be opened")).toBeOnTheScreen();
+  });
+
+  test('an iCloud photo that cannot be downloaded has its own message', async () => {
+    const { picker } = await renderApp();
+    picker.pickPhoto.mockRejectedValueOnce(new UnavailablePhotoError());
+    await pressButton("Today's horizon");
+
+    expect(screen.getByText("This photo couldn't be downloaded")).toBeOnTheScreen();
   });
 
   test('an unreadable file is named as such', async () => {
