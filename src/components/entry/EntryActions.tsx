@@ -23,9 +23,8 @@ export function EntryActions({
   onEditNote,
   onDelete,
 }: EntryActionsProps): ReactElement {
-  const { isLocked, activeVariant, startShare } = useShareEntry(entry);
-  // The native spinner keeps turning while rendering blocks JavaScript.
-  const shareIcon = activeVariant ? (
+  const { isLocked, isSharing, startShare } = useShareEntry(entry);
+  const shareIcon = isSharing ? (
     <ActivityIndicator className="size-6" color={colors.level} aria-label="Preparing the image" />
   ) : (
     <Icon name={isLocked ? 'lock-outline' : 'export-variant'} />
