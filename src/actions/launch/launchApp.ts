@@ -8,6 +8,7 @@ import { loadEntitlement } from '../entitlement';
 import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
 import { restoreNoteEdits } from '../noteEdits';
+import { restoreBatch } from '../pastDays/startBatch';
 import { clearPickerCache } from '../photo/unsavedPhotos';
 import { rebuildMissingThumbnails } from '../rebuildThumbnails';
 import { loadSettings } from '../settings';
@@ -18,10 +19,15 @@ import { readDatabaseFile } from './salvageEntries';
 
 async function loadJournalAndDraft(context: AppContext): Promise<LaunchStatus> {
   const status = await openJournal(context);
-  // Before `restoreDraft`, which can start an encode.
+  // Before the restores, which can start an encode.
   await logRejection(context, 'clearEncoderCache', context.services.images.clearEncoderCache());
-  // `restoreDraft` also clears the picker's cache, whose copies hold EXIF data.
-  await (status === 'ready' ? restoreDraft(context) : clearPickerCache(context));
+  if (status === 'ready') {
+    await restoreBatch(context);
+    await restoreDraft(context);
+  } else {
+    // The picker's copies hold EXIF data. `restoreDraft` clears them otherwise.
+    await clearPickerCache(context);
+  }
   return status;
 }
 
