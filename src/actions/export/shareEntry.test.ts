@@ -123,7 +123,7 @@ describe('a postcard', () => {
 
     expect(texts.map(({ text }) => text)).toEqual([
       'Windy 🌊',
-      '12 October 2026',
+      'October 12, 2026',
       '1.9° counter-clockwise',
     ]);
   });
