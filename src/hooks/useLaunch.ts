@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { startEntryAnalysis } from '@/actions/analyzeEntries';
 import type { AppContext } from '@/actions/context';
 import { startEntitlementSync } from '@/actions/entitlement';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
@@ -23,11 +24,13 @@ export function useLaunch(context: AppContext): void {
     const stopEntitlementSync = startEntitlementSync(context);
     const stopWidgetSync = startWidgetSync(context);
     const stopReminderSync = startReminderSync(context);
+    const stopEntryAnalysis = startEntryAnalysis(context);
     const timer = setTimeout(() => void runMaintenance(context), MAINTENANCE_DELAY_MS);
     return () => {
       stopEntitlementSync();
       stopWidgetSync();
       stopReminderSync();
+      stopEntryAnalysis();
       clearTimeout(timer);
     };
   }, [context, isReady]);

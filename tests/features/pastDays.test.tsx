@@ -51,6 +51,21 @@ test('the header counts the measured photos', async () => {
   expect(screen.getByText('0 of 2 measured')).toBeVisible();
 });
 
+test('a measured row takes a note while a later photo is measured', async () => {
+  const services = createPaidServices();
+  const { decodeImage } = services.images;
+  services.images.decodeImage = jest
+    .fn(() => new Promise(() => undefined))
+    .mockImplementationOnce(decodeImage);
+  await openBatch(createPhotos(1, 2), services);
+
+  await pressButton('Add a note');
+  typeNote('First evening');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('First evening');
+  expect(screen.getByText('1 of 2 measured')).toBeVisible();
+});
+
 test("a row's note is saved with its entry", async () => {
   const services = await openBatch(createPhotos(19));
   await pressButton('Add a note');
