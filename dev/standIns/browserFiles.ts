@@ -63,6 +63,6 @@ export async function createBrowserFiles(
     },
     getDirectoryBytes: async (directory) =>
       listPaths(directory).reduce((sum, path) => sum + getBlob(path).size, 0),
-    getAvailableBytes: () => (isDiskFull() ? 0 : Number.POSITIVE_INFINITY),
+    getAvailableBytes: async () => (isDiskFull() ? 0 : Number.POSITIVE_INFINITY),
   };
 }

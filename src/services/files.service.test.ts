@@ -4,6 +4,8 @@ import { StorageFullError } from '@/domain/journal/errors';
 
 import { createFileService, deleteIfExists } from './files.service';
 
+jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => 9e9 }));
+
 // These tests run on the in-memory native module that expo-file-system publishes for Jest.
 const root = new Directory(Paths.document, 'journal');
 const files = createFileService(root);
@@ -66,6 +68,12 @@ test('getDirectoryBytes sums the sizes of the files', async () => {
   await files.writeBytes('photos/b.jpg', BYTES);
 
   expect(await files.getDirectoryBytes('photos')).toBe(2 * BYTES.length);
+});
+
+test('getAvailableBytes includes purgeable space', async () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1e6);
+
+  expect(await files.getAvailableBytes()).toBe(9e9);
 });
 
 test('deleteDirectory deletes the files in it', async () => {

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { StorageFullError } from '@/domain/journal/errors';
 
@@ -18,7 +19,8 @@ export interface FileService {
   /** Does nothing if `directory` does not exist. */
   deleteDirectory(directory: string): Promise<void>;
   getDirectoryBytes(directory: string): Promise<number>;
-  getAvailableBytes(): number;
+  /** Includes the space that iOS frees on demand, which `Paths.availableDiskSpace` leaves out. */
+  getAvailableBytes(): Promise<number>;
 }
 
 export function createFileService(root: Directory): FileService {
@@ -51,7 +53,7 @@ export function createFileService(root: Directory): FileService {
       const directory = new Directory(root, path);
       return directory.exists ? (directory.size ?? 0) : 0;
     },
-    getAvailableBytes: () => Paths.availableDiskSpace,
+    getAvailableBytes: getFreeDiskStorageAsync,
   };
 }
 

@@ -28,7 +28,7 @@ export function createMemoryFiles(rootUri) {
       listPaths(directory).forEach((path) => contents.delete(path)),
     getDirectoryBytes: async (directory) =>
       listPaths(directory).reduce((sum, path) => sum + getBytes(path).length, 0),
-    getAvailableBytes: () => 64 * 1024 ** 3,
+    getAvailableBytes: async () => 64 * 1024 ** 3,
   };
   return files;
 }

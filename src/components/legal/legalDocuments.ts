@@ -30,7 +30,11 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: 'Your photos',
-      text: 'Evenline receives only the photo you pick and measures it on this device. It keeps its own copy, without the location or camera details, and never changes the original.',
+      text: 'Evenline receives only the photos you pick and measures them on this device. It keeps its own copies, without the location or camera details, and never changes the originals.',
+    },
+    {
+      heading: 'Daily reminder',
+      text: 'The reminder is off until you turn it on. This device schedules and shows it, with no server, and its text never includes anything from your journal.',
     },
     { heading: 'Device backups', text: SYSTEM_BACKUP_TEXT },
     {
@@ -66,7 +70,7 @@ export const TERMS_OF_USE: LegalDocument = {
     },
     {
       heading: 'Free and paid plans',
-      text: `The free plan holds ${FREE_ENTRY_LIMIT} entries and never expires. A paid plan adds unlimited entries to fill your year wall, the home-screen widget and share export.`,
+      text: `The free plan holds ${FREE_ENTRY_LIMIT} entries and never expires. A paid plan adds unlimited entries to fill your year wall, the home-screen widget, sharing, and the exports of photos and montages.`,
     },
     {
       heading: 'Subscriptions',
@@ -82,7 +86,7 @@ export const TERMS_OF_USE: LegalDocument = {
     },
     {
       heading: 'When a plan ends',
-      text: `You can still view, edit and delete every entry. Sharing and the widget lock, and you can add an entry only while you have fewer than ${FREE_ENTRY_LIMIT}. Refunds are handled by ${STOREFRONT_NAME}.`,
+      text: `You can still view, edit and delete every entry. Sharing, image exports and the widget lock, backups stay available, and you can add an entry only while you have fewer than ${FREE_ENTRY_LIMIT}. Refunds are handled by ${STOREFRONT_NAME}.`,
     },
     {
       heading: 'No guarantees',
