@@ -1,20 +1,14 @@
 import { test } from '@playwright/test';
 
-import { chooseFile, createPhotoFile, getButton, getNoteInput, openApp } from '../support/app';
+import { getButton, getNoteInput, openApp } from '../support/app';
+import { openSampleEntry, SAMPLE_INDEXES, saveNote } from '../support/entry';
 import { captureState } from './captureState';
 import { LONG_NOTE } from './longNote';
 
-async function openNewEntry(page, sceneOptions, note) {
-  await openApp(page);
-  await chooseFile(page, await createPhotoFile(sceneOptions));
-  await getNoteInput(page).fill(note);
-  await getButton(page, 'Save').click();
-  await getButton(page, /^Latest entry/).click();
-}
+const PHOTO_POINT = { x: 195, y: 330 };
 
-test('paid entry', async ({ page }) => {
-  await openApp(page, '/wall?entryCount=6&purchased=annual');
-  await page.getByTestId('wall-tile').nth(4).click();
+test('paid favourite', async ({ page }) => {
+  await openSampleEntry(page, SAMPLE_INDEXES.favorite, '&purchased=annual');
   await captureState(page, 'entry');
   await page.getByRole('switch', { name: 'Straighten' }).click();
   await captureState(page, 'entry-straightened');
@@ -22,18 +16,43 @@ test('paid entry', async ({ page }) => {
   await captureState(page, 'entry-delete');
 });
 
+test('menu and its editors', async ({ page }) => {
+  await openSampleEntry(page, SAMPLE_INDEXES.estimate);
+  await captureState(page, 'entry-estimate');
+  await getButton(page, 'More').click();
+  await captureState(page, 'entry-menu');
+  await getButton(page, 'Change date').click();
+  await captureState(page, 'entry-date');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Adjust tilt').click();
+  await captureState(page, 'entry-adjust');
+});
+
+test('zoom and hidden controls', async ({ page }) => {
+  await openSampleEntry(page, SAMPLE_INDEXES.landscape);
+  await page.mouse.dblclick(PHOTO_POINT.x, PHOTO_POINT.y);
+  await captureState(page, 'entry-zoomed');
+  await page.mouse.click(PHOTO_POINT.x, PHOTO_POINT.y);
+  await captureState(page, 'entry-controls-hidden');
+});
+
 test('portrait photo with a full note, with Share locked', async ({ page }) => {
-  await openNewEntry(page, { angleDeg: 12.4, width: 900, height: 1600 }, LONG_NOTE);
+  await openSampleEntry(page, SAMPLE_INDEXES.tallPortrait);
+  await saveNote(page, LONG_NOTE);
   await captureState(page, 'entry-portrait-locked');
+  await getButton(page, 'Read more').click();
+  await captureState(page, 'entry-note-expanded');
   await getButton(page, 'Edit note').click();
   await captureState(page, 'entry-edit');
-  await getNoteInput(page).fill('Changed');
+  await getNoteInput(page).fill(`Changed. ${LONG_NOTE}`);
+  await captureState(page, 'entry-edit-cut');
   await getButton(page, 'Back').click();
   await captureState(page, 'entry-discard');
 });
 
 test('panorama without a note', async ({ page }) => {
-  await openNewEntry(page, { angleDeg: 0, width: 3000, height: 600 }, '');
+  await openSampleEntry(page, SAMPLE_INDEXES.panorama);
   await captureState(page, 'entry-panorama');
 });
 

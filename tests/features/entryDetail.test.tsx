@@ -206,3 +206,11 @@ describe('Share', () => {
     expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
   });
 });
+
+test('Export in the More menu opens the Export screen for the entry', async () => {
+  await openEntry({}, createPaidServices());
+  await pressButton('More');
+  await pressButton('Export');
+
+  expect(screen).toHavePathnameWithParams('/export?id=first');
+});

@@ -163,3 +163,47 @@ describe('Change date', () => {
     expect(screen.getByRole('button', { name: /^Latest entry.*Older/ })).toBeVisible();
   });
 });
+
+describe('Adjust tilt', () => {
+  async function turnLineClockwise() {
+    const services = await openEntry({ angleDeg: -2.3 });
+    await pressButton('More');
+    await pressButton('Adjust tilt');
+    await pressButton('Turn the line clockwise');
+    return services;
+  }
+
+  test('Done stores the new angle and keeps the detected one', async () => {
+    const services = await turnLineClockwise();
+    await pressButton('Done');
+
+    expect(await readStoredEntries(services)).toMatchObject([
+      { angleDeg: -2.4, detectedAngleDeg: -2.3 },
+    ]);
+  });
+
+  test('the badge shows the new angle', async () => {
+    await turnLineClockwise();
+    await pressButton('Done');
+
+    expect(screen.getByText('Tilted 2.4 degrees clockwise')).toBeVisible();
+  });
+
+  test('Close keeps the stored angle', async () => {
+    const services = await turnLineClockwise();
+    await pressButton('Close');
+
+    expect(await readStoredEntries(services)).toMatchObject([{ angleDeg: -2.3 }]);
+  });
+
+  test('a failed write keeps the adjustment for another try', async () => {
+    const services = await turnLineClockwise();
+    jest
+      .spyOn(services.database.connection, 'runAsync')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await pressButton('Done');
+    await pressButton('Done');
+
+    expect(await readStoredEntries(services)).toMatchObject([{ angleDeg: -2.4 }]);
+  });
+});

@@ -20,7 +20,7 @@ import { EntryPanel } from './EntryPanel';
 import { NoteEditor } from './NoteEditor';
 import { PhotoBackdrop } from './PhotoBackdrop';
 import { PhotoBadge } from './PhotoBadge';
-import { getPhotoRect } from './photoLayout';
+import { getPhotoRect, HEADER_HEIGHT_PT } from './photoLayout';
 import { PhotoViewer } from './PhotoViewer';
 import { useEntryList } from './useEntryList';
 
@@ -40,9 +40,11 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
   const [failedPhotoKey, setFailedPhotoKey] = useState<string | null>(null);
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const [isStraightened, setIsStraightened] = useState(false);
+  const [isZoomed, setIsZoomed] = useState(false);
   const isEditing = editedNote !== undefined;
   const areControlsVisible = isEditing || !areControlsHidden;
   const photoRect = getPhotoRect(getPhotoSize(entry), viewport, insets);
+  const isPhotoUnderHeader = photoRect.y < insets.top + HEADER_HEIGHT_PT;
 
   function handleTap(): void {
     if (isEditing) Keyboard.dismiss();
@@ -58,6 +60,8 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
         photoRect={photoRect}
         hasOverlay={areControlsVisible}
         isStraightened={isStraightened}
+        isZoomed={isZoomed}
+        onZoomChange={setIsZoomed}
         onTap={handleTap}
         onError={() => setFailedPhotoKey(photoKey)}
         onShowPrevious={isEditing ? undefined : list.showPrevious}
@@ -65,7 +69,7 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
       />
       <ControlLayer
         isVisible={areControlsVisible}
-        header={<EntryHeader entry={entry} />}
+        header={<EntryHeader entry={entry} isOverPhoto={isZoomed || isPhotoUnderHeader} />}
         badge={<PhotoBadge entry={entry} photoRect={photoRect} />}
       >
         <EntryPanel>

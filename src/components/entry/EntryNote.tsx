@@ -9,8 +9,8 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewport } from '@/hooks/useViewport';
 import { typeScale } from '@/theme/tokens';
 
-/** Up to this height in portrait, a collapsed note has two lines. */
-const MAX_SHORT_VIEWPORT_HEIGHT_PT = 700;
+/** Of the screen's height: four lines on a typical phone, and two on a small one in portrait. */
+const COLLAPSED_HEIGHT_SHARES = { portrait: 0.14, landscape: 0.33 };
 
 function getTiltRemark(entry: Entry): string | null {
   if (isAdjusted(entry)) return formatAdjustment(entry.detectedAngleDeg);
@@ -21,10 +21,9 @@ function getTiltRemark(entry: Entry): string | null {
 function useCollapsedHeight(): number {
   const { height, isLandscape } = useViewport();
   const { fontScale } = useWindowDimensions();
-  const isShort = height <= MAX_SHORT_VIEWPORT_HEIGHT_PT;
-  const portraitLineCount = isShort ? 2 : 4;
-  const lineCount = Math.ceil((isLandscape ? 3 : portraitLineCount) / fontScale);
-  return lineCount * typeScale.title.lineHeight * fontScale;
+  const lineHeight = typeScale.title.lineHeight * fontScale;
+  const maxHeight = height * COLLAPSED_HEIGHT_SHARES[isLandscape ? 'landscape' : 'portrait'];
+  return Math.max(1, Math.floor(maxHeight / lineHeight)) * lineHeight;
 }
 
 interface EntryNoteProps {

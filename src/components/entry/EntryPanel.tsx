@@ -9,10 +9,7 @@ import { colors } from '@/theme/tokens';
 import { LANDSCAPE_PANEL_WIDTH_PT } from './photoLayout';
 
 const FADE_COLORS = [colors.transparent, colors.panel] as const;
-const FADE_LENGTH_PT = 40;
-const TOP_FADE_PROPS = {
-  style: { position: 'absolute', left: 0, right: 0, top: -FADE_LENGTH_PT, height: FADE_LENGTH_PT },
-} as const;
+const FADE_STYLE = { position: 'absolute', left: 0, right: 0, top: -40, height: 40 } as const;
 
 interface EntryPanelProps {
   children: ReactNode;
@@ -34,7 +31,7 @@ export function EntryPanel({ children }: EntryPanelProps): ReactElement {
       style={isLandscape ? landscapeStyle : { paddingBottom: insets.bottom }}
     >
       {!isLandscape && (
-        <LinearGradient colors={FADE_COLORS} pointerEvents="none" {...TOP_FADE_PROPS} />
+        <LinearGradient colors={FADE_COLORS} pointerEvents="none" style={FADE_STYLE} />
       )}
       <View className="w-full max-w-content shrink self-center pb-1">{children}</View>
     </View>

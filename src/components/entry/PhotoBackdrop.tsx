@@ -21,7 +21,7 @@ export function PhotoBackdrop({ entry }: PhotoBackdropProps): ReactElement {
   return (
     <View pointerEvents="none" className="absolute inset-0 overflow-hidden">
       {/* Larger than the screen, because a blur is transparent at its edges. */}
-      <View className="absolute -inset-20 opacity-30">
+      <View className="absolute -inset-20 opacity-25">
         <PhotoImage uri={uri} blurRadius={BLUR_RADIUS} />
       </View>
       <LinearGradient

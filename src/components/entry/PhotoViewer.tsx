@@ -1,5 +1,5 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -13,8 +13,9 @@ import { SwipeableView } from './SwipeableView';
 /** A longer movement is a swipe. */
 const MAX_TAP_DISTANCE_PT = 12;
 
-interface PhotoViewerProps extends Omit<EntryPhotoProps, 'size' | 'zoomScale' | 'isZoomed'> {
+interface PhotoViewerProps extends Omit<EntryPhotoProps, 'size' | 'zoomScale'> {
   photoRect: Rect;
+  onZoomChange: (isZoomed: boolean) => void;
   onTap: () => void;
   onShowPrevious: (() => void) | undefined;
   onShowNext: (() => void) | undefined;
@@ -23,18 +24,19 @@ interface PhotoViewerProps extends Omit<EntryPhotoProps, 'size' | 'zoomScale' | 
 /** Pinch and double tap zoom the photo. While it is not zoomed, a swipe shows a neighbour. */
 export function PhotoViewer({
   photoRect: { x, y, width, height },
+  isZoomed,
+  onZoomChange,
   onTap,
   onShowPrevious,
   onShowNext,
   ...photoProps
 }: PhotoViewerProps): ReactElement {
-  const [isZoomed, setIsZoomed] = useState(false);
   const zoomScale = useSharedValue(1);
 
   useAnimatedReaction(
     () => zoomScale.get() > 1,
     (current, previous) => {
-      if (current !== (previous ?? false)) scheduleOnRN(setIsZoomed, current);
+      if (current !== previous) scheduleOnRN(onZoomChange, current);
     },
   );
 

@@ -19,15 +19,15 @@ export interface MenuItem {
   onPress: () => void;
 }
 
-interface MoreMenuProps {
+interface PopupMenuProps {
   isVisible: boolean;
   items: MenuItem[];
-  /** Called for a chosen item too. */
+  /** Called for a tap outside the menu and for Android's Back. */
   onDismiss: () => void;
 }
 
 /** Opens under the header's trailing button. */
-export function MoreMenu({ isVisible, items, onDismiss }: MoreMenuProps): ReactElement {
+export function PopupMenu({ isVisible, items, onDismiss }: PopupMenuProps): ReactElement {
   useHiddenBackground(isVisible);
   const insets = useSafeAreaInsets();
   const contentStyle = {
@@ -53,10 +53,7 @@ export function MoreMenu({ isVisible, items, onDismiss }: MoreMenuProps): ReactE
               role="button"
               aria-label={label}
               className="min-h-12 flex-row items-center gap-3 px-4 active:bg-border"
-              onPress={() => {
-                onDismiss();
-                onPress();
-              }}
+              onPress={onPress}
             >
               <Icon name={icon} size={22} color={colors.secondary} />
               <AppText>{label}</AppText>
