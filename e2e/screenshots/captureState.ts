@@ -1,6 +1,10 @@
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
+
 import { ROOT_DIRECTORY } from '../support/baseConfig';
+import { measureTextContrast, MIN_CONTRAST_RATIO } from './contrast';
+import { runWithTextScale } from './textScale';
 
 /** The default size comes last, so that a test continues at it. */
 const VIEWPORTS = [
@@ -11,20 +15,30 @@ const VIEWPORTS = [
 ];
 const ANIMATION_DURATION_MS = 500;
 
+async function saveScreenshot(page, fileName) {
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'output/screenshots', fileName),
+    animations: 'disabled',
+  });
+}
+
 /**
- * Saves the current state at every size, as `output/screenshots/NAME-WIDTHxHEIGHT.png`.
- * `prepareState` runs at each size, for a state such as a message that disappears by itself.
+ * Saves the current state at every size, as `output/screenshots/NAME-WIDTHxHEIGHT.png`, and with
+ * 200% text, as `NAME-text200.png`. It also fails the test if a text has too little contrast.
+ * `prepareState` runs before each image, for a state such as a message that disappears by itself.
  */
 export async function captureState(page, name, prepareState) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await prepareState?.();
-    await page.mouse.move(0, 0);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    const fileName = `${name}-${viewport.width}x${viewport.height}.png`;
-    await page.screenshot({
-      path: path.join(ROOT_DIRECTORY, 'output/screenshots', fileName),
-      animations: 'disabled',
-    });
+    await saveScreenshot(page, `${name}-${viewport.width}x${viewport.height}.png`);
   }
+  const contrasts = await measureTextContrast(page);
+  const faintTexts = contrasts.filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO);
+  expect.soft(faintTexts, `Texts below ${MIN_CONTRAST_RATIO}:1 in ${name}`).toEqual([]);
+
+  await prepareState?.();
+  await runWithTextScale(page, 2, () => saveScreenshot(page, `${name}-text200.png`));
 }
