@@ -31,7 +31,9 @@ function listTexts() {
     const node = walker.currentNode;
     const element = node.parentElement;
     if (!node.data.trim() || element.closest('[aria-hidden=true], [aria-disabled=true]')) continue;
-    const [red, green, blue, colorAlpha = 1] = getComputedStyle(element).color.match(/[\d.]+/g).map(Number);
+    const [red, green, blue, colorAlpha = 1] = getComputedStyle(element)
+      .color.match(/[\d.]+/g)
+      .map(Number);
     let alpha = colorAlpha;
     for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
       alpha *= Number(getComputedStyle(ancestor).opacity);

@@ -5,7 +5,7 @@ import { editBatchPhoto, editBatchRow } from '@/actions/pastDays/writeBatch';
 import { getUnsavedPhotoSource } from '@/actions/photo/unsavedPhotos';
 import { AdjustView } from '@/components/adjust/AdjustView';
 import { StatusMessage } from '@/components/common/StatusMessage';
-import { DateDialog } from '@/components/preview/DateDialog';
+import { DateDialog } from '@/components/date/DateDialog';
 import type { Measurement } from '@/domain/journal/unsavedPhoto';
 import { type BatchRow, isMeasuring, listSelectedRows } from '@/domain/pastDays/batch';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -73,7 +73,7 @@ export function BatchReview({ rows, isSaving, onSave }: BatchReviewProps): React
       />
       <DateDialog
         isVisible={editing?.editor === 'date'}
-        entryDate={editedRow?.entryDate ?? today}
+        entryDate={editedRow?.entryDate ?? null}
         today={today}
         onSelect={changeDate}
         onDismiss={closeEditor}
