@@ -16,12 +16,6 @@ import { fontFamilies } from '@/theme/tokens';
 
 import type { AppContext } from '../context';
 
-export interface RenderEntryOptions {
-  /** The entry's photo or its thumbnail. Every format has the same layout for both. */
-  sourcePath: string;
-  maxSidePx: number;
-}
-
 async function createDrawing(
   { services: { fonts, text } }: AppContext,
   entry: Entry,
@@ -43,10 +37,10 @@ export async function renderEntry(
   context: AppContext,
   entry: Entry,
   format: EntryFormat,
-  { sourcePath, maxSidePx }: RenderEntryOptions,
+  maxSidePx: number,
 ): Promise<Uint8Array> {
   const { files, worker } = context.services;
-  const photoBytes = await files.readBytes(sourcePath);
+  const photoBytes = await files.readBytes(entry.photoPath);
   const photo = decodeJpeg(photoBytes);
   try {
     const drawing = await createDrawing(context, entry, format, photo);

@@ -14,8 +14,7 @@ export type ShareOutcome = 'shared' | 'cancelled' | 'locked';
 function createImage(context: AppContext, entry: Entry, format: EntryFormat): Promise<Uint8Array> {
   // Encoding the stored photo again would only lose quality.
   if (format === 'plain') return context.services.files.readBytes(entry.photoPath);
-  const options = { sourcePath: entry.photoPath, maxSidePx: MAX_EXPORT_SIDE_PX };
-  return renderEntry(context, entry, format, options);
+  return renderEntry(context, entry, format, MAX_EXPORT_SIDE_PX);
 }
 
 /** Makes a new image from the stored photo, which is only read, and opens the share sheet. */

@@ -25,9 +25,9 @@ export function EntryExport({ entry }: EntryExportProps): ReactElement {
       <View className="mx-4 mb-4 flex-1">
         <FormatImage key={selectedFormat} entry={entry} format={selectedFormat} />
       </View>
-      <View className={isLandscape ? 'w-80 justify-end' : undefined}>
+      <View className={isLandscape ? 'w-96 max-w-[58%] justify-end' : undefined}>
         <ScreenFooter>
-          <View role="radiogroup" aria-label="Format" className="mb-2 flex-row">
+          <View role="radiogroup" aria-label="Format" className="mb-2 flex-row flex-wrap gap-y-2">
             {ENTRY_FORMATS.map((format) => (
               <FormatOption
                 key={format}

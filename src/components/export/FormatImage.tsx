@@ -10,9 +10,6 @@ import { colors } from '@/theme/tokens';
 import { FORMAT_LABELS } from './formatLabels';
 import { useFormatImage } from './useFormatImage';
 
-/** About the width of a large phone, in pixels. */
-const MAX_SIDE_PX = 1400;
-
 interface FormatImageProps {
   entry: Entry;
   format: EntryFormat;
@@ -20,8 +17,7 @@ interface FormatImageProps {
 
 /** Fills its parent with the image that will be shared, whole. */
 export function FormatImage({ entry, format }: FormatImageProps): ReactElement {
-  const options = { sourcePath: entry.photoPath, maxSidePx: MAX_SIDE_PX };
-  const { status, uri } = useFormatImage(entry, format, options);
+  const { status, uri } = useFormatImage(entry, format);
 
   if (status === 'failed') {
     return (

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { PhotoImage } from '@/components/photo/PhotoImage';
+import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
 import type { EntryFormat } from '@/domain/export/entryFormats';
 import type { Entry } from '@/domain/journal/entry';
+import { getStraighteningScale } from '@/rendering/geometry';
+import { postcardColors } from '@/theme/tokens';
 
 import { FORMAT_LABELS } from './formatLabels';
-import { useFormatImage } from './useFormatImage';
 
-const MAX_SIDE_PX = 400;
+const SQUARE = { width: 1, height: 1 };
 
 interface FormatOptionProps {
   entry: Entry;
@@ -18,15 +19,36 @@ interface FormatOptionProps {
   onSelect: () => void;
 }
 
+function FormatThumbnail({
+  entry,
+  format,
+}: Pick<FormatOptionProps, 'entry' | 'format'>): ReactElement {
+  const thumbnail = <EntryThumbnail entry={entry} hasLine={format === 'measured'} />;
+  if (format === 'straightened') {
+    const scale = getStraighteningScale(SQUARE, entry.angleDeg);
+    const transform = [{ rotate: `${entry.angleDeg}deg` }, { scale }];
+    return (
+      <View className="flex-1" style={{ transform }}>
+        {thumbnail}
+      </View>
+    );
+  }
+  if (format === 'postcard') {
+    return (
+      <View className="flex-1 p-1.5 pb-5" style={{ backgroundColor: postcardColors.paper }}>
+        <View className="flex-1 overflow-hidden">{thumbnail}</View>
+      </View>
+    );
+  }
+  return thumbnail;
+}
+
 export function FormatOption({
   entry,
   format,
   isSelected,
   onSelect,
 }: FormatOptionProps): ReactElement {
-  const options = { sourcePath: entry.thumbPath, maxSidePx: MAX_SIDE_PX };
-  const { uri } = useFormatImage(entry, format, options);
-
   return (
     <Pressable
       role="radio"
@@ -39,7 +61,7 @@ export function FormatOption({
         className={`rounded-control border-2 p-0.5 ${isSelected ? 'border-level' : 'border-transparent'}`}
       >
         <View className="size-[60px] overflow-hidden rounded-tile bg-surface">
-          {uri !== null && <PhotoImage uri={uri} />}
+          <FormatThumbnail entry={entry} format={format} />
         </View>
       </View>
       <AppText

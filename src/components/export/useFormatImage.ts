@@ -2,10 +2,13 @@ import { fromByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
 
 import { logRejection } from '@/actions/errorLog';
-import { renderEntry, type RenderEntryOptions } from '@/actions/export/renderEntry';
+import { renderEntry } from '@/actions/export/renderEntry';
 import type { EntryFormat } from '@/domain/export/entryFormats';
 import type { Entry } from '@/domain/journal/entry';
 import { useAppContext } from '@/hooks/useAppContext';
+
+/** About the width of a large phone, in pixels. */
+const MAX_SIDE_PX = 1400;
 
 type FormatImage = { status: 'rendering' | 'failed'; uri: null } | { status: 'ready'; uri: string };
 
@@ -15,17 +18,13 @@ function toDataUri(jpegBytes: Uint8Array): string {
 }
 
 /** Renders `entry` in `format` for the screen. Give the caller a `key` that changes with `format`. */
-export function useFormatImage(
-  entry: Entry,
-  format: EntryFormat,
-  { sourcePath, maxSidePx }: RenderEntryOptions,
-): FormatImage {
+export function useFormatImage(entry: Entry, format: EntryFormat): FormatImage {
   const context = useAppContext();
   const [image, setImage] = useState<FormatImage>({ status: 'rendering', uri: null });
 
   useEffect(() => {
     let isCurrent = true;
-    const rendering = renderEntry(context, entry, format, { sourcePath, maxSidePx });
+    const rendering = renderEntry(context, entry, format, MAX_SIDE_PX);
     void logRejection(context, 'renderEntry', rendering).then((bytes) => {
       if (!isCurrent) return;
       setImage(
@@ -35,7 +34,7 @@ export function useFormatImage(
     return () => {
       isCurrent = false;
     };
-  }, [context, entry, format, sourcePath, maxSidePx]);
+  }, [context, entry, format]);
 
   return image;
 }
