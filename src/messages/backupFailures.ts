@@ -35,7 +35,8 @@ const PROBLEM_TEXT: Record<BackupProblem, FailureText> = {
   },
   damaged: {
     title: 'This backup is incomplete or damaged',
-    description: 'It may have been cut short while it was copied. Copy it again, or use another.',
+    description:
+      'It may have been cut short or corrupted while it was copied. Copy it again, or use another.',
   },
   nested: {
     title: 'The backup is inside this zip file',

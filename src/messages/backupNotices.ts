@@ -7,7 +7,7 @@ import { formatCount } from '@/utils/plural';
 const MAX_LISTED_DATES = 12;
 
 export interface NoticeLine {
-  kind: 'planned' | 'completed' | 'skipped' | 'warning' | 'file';
+  kind: 'planned' | 'choice' | 'completed' | 'skipped' | 'warning' | 'file';
   text: string;
   /** Names the entries that `text` counts. */
   detail?: string;
@@ -57,10 +57,7 @@ function formatPhotoCount(count: number): string {
 }
 
 /** `kind` is `planned` before the import, and `completed` after it. */
-export function listImportLines(
-  summary: ImportSummary,
-  kind: 'planned' | 'completed',
-): NoticeLine[] {
+function listImportLines(summary: ImportSummary, kind: 'planned' | 'completed'): NoticeLine[] {
   const { addedCount, updatedCount, restoredPhotoCount, unchangedCount } = summary;
   const { invalidCount, backupCount, unreadableBackupCount } = summary;
   const tense = kind === 'planned' ? ' will be' : '';
@@ -69,18 +66,13 @@ export function listImportLines(
     ...listCountLine(addedCount, kind, `${formatEntryCount(addedCount)}${tense} added`),
     ...listCountLine(
       updatedCount,
-      kind,
-      `${formatEntryCount(updatedCount)}${kind === 'planned' ? ' can be' : ''} updated to a newer edit`,
+      kind === 'planned' ? 'choice' : kind,
+      `${formatEntryCount(updatedCount)} ${kind === 'planned' ? 'with a newer edit: choose below' : 'updated to a newer edit'}`,
     ),
     ...listCountLine(
       restoredPhotoCount,
       kind,
       `${formatCount(restoredPhotoCount, 'missing or damaged photo')}${tense} restored`,
-    ),
-    ...listCountLine(
-      unchangedCount,
-      'skipped',
-      `${formatEntryCount(unchangedCount)}${tense} skipped: already in your journal`,
     ),
     ...listCountLine(
       unreadableBackupCount,
@@ -105,7 +97,24 @@ export function listImportLines(
       summary.futureDates,
       (count) => `${formatEntryCount(count)} dated in the future${tense} moved to today`,
     ),
+    ...listCountLine(
+      unchangedCount,
+      'skipped',
+      `${formatEntryCount(unchangedCount)}${tense} skipped: already in your journal`,
+    ),
   ];
+}
+
+export function describeImportPlan(summary: ImportSummary): Omit<Notice, 'title'> {
+  const sentences = [
+    'No entry in your journal will be deleted.',
+    summary.missingPhotoDates.length > 0 && 'An intact backup can add the photos later.',
+    summary.futureDates.length > 0 && "If this phone's date is wrong, correct it first.",
+  ];
+  return {
+    lines: listImportLines(summary, 'planned'),
+    description: sentences.filter(Boolean).join(' '),
+  };
 }
 
 export function describeImport(report: ImportReport): Notice {

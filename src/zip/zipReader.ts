@@ -1,8 +1,7 @@
-import { buf as computeSignedCrc32 } from 'crc-32';
-
 import { concatenateBytes, createView } from '@/utils/bytes';
 
 import { locateDirectory, MAX_TRAILER_LENGTH, parseDirectory } from './centralDirectory';
+import { computeCrc32 } from './checksum';
 import { inflateChunks } from './inflateChunks';
 import { InvalidZipError, runDecoder } from './zipErrors';
 import { DEFLATE_METHOD, LOCAL_HEADER, STORE_METHOD, type ZipItem } from './zipFormat';
@@ -91,7 +90,7 @@ export async function readZipItem(
   const data = await readItemData(file, item);
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  let signedCrc32 = 0;
+  let crc32 = 0;
 
   function addChunk(chunk: Uint8Array): void {
     byteCount += chunk.length;
@@ -99,14 +98,14 @@ export async function readZipItem(
       throw new InvalidZipError('damaged', `${describeItem(item)} exceeds size ${item.size}`);
     }
     inspectChunk?.(chunk);
-    if (!isVerified) signedCrc32 = computeSignedCrc32(chunk, signedCrc32);
+    if (!isVerified) crc32 = computeCrc32(chunk, crc32);
     chunks.push(chunk);
   }
 
   const isStored = item.compressionMethod === STORE_METHOD;
   if (isStored) addChunk(data);
   else await inflateChunks(data, addChunk);
-  if (!isVerified && signedCrc32 >>> 0 !== item.crc32) {
+  if (!isVerified && crc32 !== item.crc32) {
     const message = `${describeItem(item)} does not match crc32 ${item.crc32}`;
     throw new InvalidZipError('damaged', message);
   }

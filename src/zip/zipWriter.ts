@@ -1,6 +1,6 @@
-import { buf as computeSignedCrc32 } from 'crc-32';
 import { deflateSync } from 'fflate';
 
+import { computeCrc32 } from './checksum';
 import { DEFLATE_METHOD, STORE_METHOD, type ZipItem } from './zipFormat';
 import { encodeDirectory, encodeLocalHeader, toDosTime } from './zipHeaders';
 
@@ -34,7 +34,7 @@ export function createZipWriter(output: ZipOutput, modifiedAt: Date): ZipWriter 
       name,
       isEncrypted: false,
       compressionMethod,
-      crc32: computeSignedCrc32(bytes) >>> 0,
+      crc32: computeCrc32(bytes),
       compressedSize: data.length,
       size: bytes.length,
       offset,

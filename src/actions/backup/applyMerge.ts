@@ -13,6 +13,7 @@ import { deleteImageFiles, writeFileAtomically } from '../photoFiles';
 import { writeThumbnail } from '../rebuildThumbnails';
 import { updateSettings } from '../settings';
 import { readStorablePhoto } from './importedPhoto';
+import { deletePhotoChecksums } from './photoChecksums';
 import { runWithProgress, type TransferOptions } from './transfer';
 
 async function writeImageFiles(
@@ -57,13 +58,15 @@ async function applyStep(
   return { ...step, entry, photoItem: photo && step.photoItem };
 }
 
+function listPhotoIds(steps: ImportStep[]): string[] {
+  return steps.filter(({ photoItem }) => photoItem !== null).map(({ entry }) => entry.id);
+}
+
 /** A store update costs the length of the journal, so one per entry would be quadratic. */
 function publishSteps({ stores }: AppContext, appliedSteps: ImportStep[]): void {
   const { entries, setEntries, incrementImageRevisions } = stores.entries.getState();
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  const restoredIds = appliedSteps
-    .filter(({ entry, photoItem }) => photoItem !== null && entriesById.has(entry.id))
-    .map(({ entry }) => entry.id);
+  const restoredIds = listPhotoIds(appliedSteps).filter((id) => entriesById.has(id));
   for (const { entry } of appliedSteps) entriesById.set(entry.id, entry);
   setEntries([...entriesById.values()].sort(compareWallOrder));
   if (restoredIds.length > 0) incrementImageRevisions(restoredIds);
@@ -96,6 +99,8 @@ export function applyMerge(
     await prepareJournalForImport(context);
     const { entries } = context.stores.entries.getState();
     const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+    // First, so that a kill leaves no outdated checksum. A damaged photo keeps its own until replaced.
+    await deletePhotoChecksums(context, listPhotoIds(steps.filter((step) => !step.storedEntry)));
     const appliedSteps: ImportStep[] = [];
     try {
       await runWithProgress('importing', steps, options, async (step) => {
@@ -103,6 +108,7 @@ export function applyMerge(
       });
       return appliedSteps;
     } finally {
+      await deletePhotoChecksums(context, listPhotoIds(appliedSteps));
       await recordBackedUpSteps(context, appliedSteps);
       publishSteps(context, appliedSteps);
     }

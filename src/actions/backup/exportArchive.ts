@@ -20,8 +20,7 @@ interface ArchiveContent<Source> {
   fileNamePrefix: string;
   sources: Source[];
   /** The directories that hold the sources' files, for the free-space check. */
-  sourceDirectories?: string[];
-  sourceDirectory?: string;
+  sourceDirectories: string[];
   addSource(zip: ZipWriter, source: Source): Promise<void>;
   /** Runs after the last source. */
   addManifest?(zip: ZipWriter): Promise<unknown>;
@@ -56,18 +55,14 @@ export async function exportArchive<Source>(
   options: TransferOptions,
 ): Promise<string | null> {
   const { archive, cache, files } = context.services;
-  const {
-    fileNamePrefix,
-    sources,
-    sourceDirectory = '',
-    sourceDirectories = [sourceDirectory],
-  } = content;
+  const { fileNamePrefix, sources, sourceDirectories } = content;
   const fileName = `${fileNamePrefix}-${lightFormat(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
   try {
     let requiredBytes = sources.length * OVERHEAD_BYTES_PER_SOURCE;
-    for (const directory of sourceDirectories)
+    for (const directory of sourceDirectories) {
       requiredBytes += await files.getDirectoryBytes(directory);
+    }
     await assertAvailableSpace(context, requiredBytes);
     const directoryUri = await archive.pickDirectory();
     if (directoryUri === null) return null;

@@ -17,19 +17,25 @@ import type { AppContext } from '../context';
 import { readCheckedEntries } from '../launch/checkedEntries';
 import { updateSettings } from '../settings';
 import { exportArchive } from './exportArchive';
+import { readPhotoChecksums, writePhotoChecksums } from './photoChecksums';
 import { classifyTransferError, type TransferOptions } from './transfer';
 
-/** Holds what is left of each damaged photo. No record refers to it, so import ignores it. */
+/** Holds what is left of a photo that is no JPEG any more. No record refers to it, so import ignores it. */
 const DAMAGED_NAME_PREFIX = 'damaged-';
 
 export interface ExportReport {
   fileName: string;
   entryCount: number;
-  /** The dates of the entries that were exported without a photo, by cause. */
+  /** The dates of the entries that were exported without an intact photo, by cause. */
   missingPhotoDates: string[];
   damagedPhotoDates: string[];
   /** Entries that the backup lacks, because the database is damaged. */
   unreadableCount: number;
+}
+
+interface ExportedPhoto {
+  photo: BackupPhoto | null;
+  problem: 'missing' | 'damaged' | null;
 }
 
 /** A read error fails the export, since a retry may succeed. */
@@ -37,14 +43,28 @@ async function addPhoto(
   { services: { files } }: AppContext,
   zip: ZipWriter,
   entry: Entry,
-): Promise<BackupPhoto | 'missing' | 'damaged'> {
-  if (!(await files.hasFile(entry.photoPath))) return 'missing';
+  expectedCrc32: number | undefined,
+): Promise<ExportedPhoto> {
+  if (!(await files.hasFile(entry.photoPath))) return { photo: null, problem: 'missing' };
   const bytes = await files.readBytes(entry.photoPath);
   const name = getBackupPhotoName(entry);
-  if (inspectJpeg(bytes)) return { name, crc32: await zip.addStoredItem(name, bytes) };
+  if (!inspectJpeg(bytes)) {
+    if (bytes.length > 0) await zip.addStoredItem(DAMAGED_NAME_PREFIX + name, bytes);
+    return { photo: null, problem: 'damaged' };
+  }
+  const actualCrc32 = await zip.addStoredItem(name, bytes);
+  // A changed photo may still be viewable. Its original checksum tells import that it has changed.
+  const crc32 = expectedCrc32 ?? actualCrc32;
+  return { photo: { name, crc32 }, problem: crc32 === actualCrc32 ? null : 'damaged' };
+}
 
-  if (bytes.length > 0) await zip.addStoredItem(DAMAGED_NAME_PREFIX + name, bytes);
-  return 'damaged';
+async function recordBackup(context: AppContext, records: BackupRecord[]): Promise<void> {
+  const checksums = records.flatMap(({ id, photo }) => (photo ? [[id, photo.crc32]] : []));
+  await updateSettings(context, {
+    lastBackupAt: Date.now(),
+    backedUpVersions: toVersions(records),
+  });
+  await writePhotoChecksums(context, Object.fromEntries(checksums));
 }
 
 /**
@@ -62,6 +82,7 @@ export async function exportBackup(
   );
   if (entries.length === 0) throw new EmptyJournalError('The database has no readable entry');
 
+  const checksums = await readPhotoChecksums(context);
   const records: BackupRecord[] = [];
   const datesByProblem = { missing: [] as string[], damaged: [] as string[] };
   const fileName = await exportArchive(
@@ -71,9 +92,9 @@ export async function exportBackup(
       sources: entries,
       sourceDirectories: [PHOTO_DIRECTORY],
       async addSource(zip, entry) {
-        const result = await addPhoto(context, zip, entry);
-        if (typeof result === 'string') datesByProblem[result].push(entry.entryDate);
-        records.push(toBackupRecord(entry, typeof result === 'string' ? null : result));
+        const { photo, problem } = await addPhoto(context, zip, entry, checksums[entry.id]);
+        if (problem) datesByProblem[problem].push(entry.entryDate);
+        records.push(toBackupRecord(entry, photo));
       },
       addManifest: (zip) => zip.addDeflatedItem(MANIFEST_NAME, encodeManifest(records, new Date())),
     },
@@ -81,12 +102,7 @@ export async function exportBackup(
   );
   if (fileName === null) return null;
 
-  if (unreadableCount === 0) {
-    await updateSettings(context, {
-      lastBackupAt: Date.now(),
-      backedUpVersions: toVersions(entries),
-    });
-  }
+  if (unreadableCount === 0) await recordBackup(context, records);
   return {
     fileName,
     entryCount: records.length,

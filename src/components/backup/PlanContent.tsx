@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ImportPlan } from '@/actions/backup/importBackup';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { listImportLines } from '@/messages/backupNotices';
+import { describeImportPlan } from '@/messages/backupNotices';
 
 import { EntryChangeChoice } from './EntryChangeChoice';
 import { NoticeContent } from './NoticeContent';
@@ -23,9 +23,6 @@ export function PlanContent({ plan, keptIds, onKeptIdsChange }: PlanContentProps
   const { changes } = plan;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const areAllKept = keptIds.size === changes.length;
-  const lines = listImportLines(plan, 'planned');
-  const clockAdvice =
-    plan.futureDates.length > 0 ? " If this phone's date is wrong, correct it first." : '';
 
   function setKept(id: string, isKept: boolean): void {
     const nextIds = new Set(keptIds);
@@ -40,9 +37,7 @@ export function PlanContent({ plan, keptIds, onKeptIdsChange }: PlanContentProps
 
   return (
     <>
-      <NoticeContent
-        notice={{ lines, description: `No entry in your journal will be deleted.${clockAdvice}` }}
-      />
+      <NoticeContent notice={describeImportPlan(plan)} />
       {changes.length > 0 && (
         <View className="gap-4 border-t border-border pt-3">
           <AppText variant="bodyStrong" role="heading">

@@ -17,7 +17,7 @@ export interface BackupGap {
   editedCount: number;
 }
 
-export function toVersions(entries: Entry[]): BackedUpVersions {
+export function toVersions(entries: Pick<Entry, 'id' | 'updatedAt'>[]): BackedUpVersions {
   return Object.fromEntries(entries.map(({ id, updatedAt }) => [id, updatedAt]));
 }
 

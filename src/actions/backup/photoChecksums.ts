@@ -1,0 +1,33 @@
+/**
+ * A stored photo never changes, so the CRC-32 from its first export reveals later damage that
+ * leaves the JPEG's structure whole, such as a changed bit.
+ */
+
+import * as v from 'valibot';
+
+import type { AppContext } from '../context';
+import { readStoredValue, writeStoredValue } from '../storedValues';
+
+const STORAGE_KEY = 'photoChecksums';
+const checksumsSchema = v.record(v.string(), v.number());
+
+/** By entry id. */
+export type PhotoChecksums = v.InferOutput<typeof checksumsSchema>;
+
+export async function readPhotoChecksums(context: AppContext): Promise<PhotoChecksums> {
+  return (await readStoredValue(context, STORAGE_KEY, checksumsSchema)) ?? {};
+}
+
+export async function writePhotoChecksums(
+  context: AppContext,
+  checksums: PhotoChecksums,
+): Promise<void> {
+  await writeStoredValue(context, STORAGE_KEY, checksums);
+}
+
+/** For photos that an import writes, whose bytes change if it removes their metadata. */
+export async function deletePhotoChecksums(context: AppContext, ids: string[]): Promise<void> {
+  const checksums = await readPhotoChecksums(context);
+  for (const id of ids) delete checksums[id];
+  await writePhotoChecksums(context, checksums);
+}
