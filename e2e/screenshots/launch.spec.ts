@@ -10,14 +10,14 @@ async function openWithFault(page, fault) {
 for (const fault of ['unreadable', 'newerVersion', 'storageFull', 'crash']) {
   test(fault, async ({ page }) => {
     await openWithFault(page, fault);
-    await getButton(page, 'Export backup, 12 entries').waitFor();
+    await getVisibleText(page, 'Ready to export · 12 entries, 12 photos').waitFor();
     await captureState(page, `launch-${fault}`);
   });
 }
 
 test('export from the error screen', async ({ page }) => {
   await openWithFault(page, 'unreadable');
-  await downloadFile(page, 'Export backup, 12 entries');
+  await downloadFile(page, 'Export backup');
   await getButton(page, 'OK').waitFor();
   await captureState(page, 'launch-exported');
 });

@@ -26,7 +26,7 @@ export function CrashScreen({ error }: ErrorBoundaryProps): ReactElement {
     <ErrorLayout
       icon="alert-circle-outline"
       title="Something went wrong"
-      description="Your saved entries are safe. If this keeps happening, export a backup and write to us."
+      description="Your saved entries are safe. If this keeps happening, export a backup and contact support."
       primaryButton={<Button label="Back to Home" onPress={resetToHome} />}
     >
       <RecoveryOptions onImported={resetToHome} />

@@ -14,12 +14,12 @@ const FAILURE_CONTENT = {
     icon: 'database-alert-outline',
     title: "Your journal couldn't be opened",
     description:
-      'Nothing has been deleted. Restart the phone and try again. Export before you reinstall, because that removes your journal.',
+      'Nothing has been deleted. Restart the phone and try again. Reinstalling removes your journal, so export it first.',
   },
   newerVersion: {
     icon: 'update',
     title: 'Update Evenline to open your journal',
-    description: 'It was saved by a newer version of the app. Nothing has been changed or deleted.',
+    description: 'A newer version of the app saved it. Nothing has been changed or deleted.',
   },
   storageFull: { icon: 'harddisk', ...STORAGE_FULL_TEXT },
 } as const;

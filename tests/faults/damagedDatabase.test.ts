@@ -13,6 +13,7 @@ import {
   hideLastRow,
   PAGE_BYTES,
 } from '../support/databaseFile';
+import { choosePhoto } from '../support/draft';
 import { FAULT_KINDS, runAtEveryStep } from '../support/faults';
 import { createFormat1Services, readFormat1Json } from '../support/format1';
 import { listAllFiles, listNotes, readStoredEntries } from '../support/journal';
@@ -221,6 +222,20 @@ describe('readCheckedEntries', () => {
     const result = await readCheckedEntries(context);
 
     expect(result).toMatchObject({ entries: [{ note: 'First' }], unreadableCount: 1 });
+  });
+
+  test("does not count an unsaved draft's photo as a lost row", async () => {
+    const services = await createFileJournalServices(TWO_ENTRIES);
+    await choosePhoto(await launchProcess(services));
+    const { context } = await launchProcess(services, {
+      kind: 'failure',
+      stepPattern: /integrity/,
+    });
+    await zeroHeader(services.database);
+
+    const { unreadableCount } = await readCheckedEntries(context);
+
+    expect(unreadableCount).toBe(0);
   });
 
   test('returns the entries of a newer version', async () => {

@@ -61,11 +61,17 @@ describe.each([
   },
   { title: 'Something went wrong', launchApp: launchCrashing },
 ])('the screen "$title"', ({ title, launchApp, warningButton }) => {
+  test('says how much is readable', async () => {
+    await launchApp();
+
+    expect(screen.getByText(title)).toBeVisible();
+    expect(screen.getByText('Ready to export · 2 entries, 2 photos')).toBeVisible();
+  });
+
   test('exports the readable entries', async () => {
     const services = await launchApp();
-    expect(screen.getByText(title)).toBeVisible();
 
-    await pressButton('Export backup, 2 entries');
+    await pressButton('Export backup');
 
     expect(listNotes(readManifest(getSavedZip(services)).entries)).toEqual(JOURNAL_NOTES);
   });
@@ -107,7 +113,7 @@ describe('an unreadable journal', () => {
     const services = await launchUnreadable();
     await services.files.writeBytes('recovery/lost.jpg', new Uint8Array(1));
 
-    await pressButton(/^Export photos/);
+    await pressButton('Export photos');
 
     expect(Object.keys(unzipSync(getSavedZip(services)))).toHaveLength(3);
   });

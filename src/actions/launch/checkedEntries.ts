@@ -1,11 +1,13 @@
+import { listDraftPhotos } from '@/domain/journal/draft';
 import type { Entry } from '@/domain/journal/entry';
 import { PENDING_DATABASE_PATH } from '@/domain/journal/repairPaths';
-import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+import { getEntryPaths, PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
 import { DamagedDatabaseError } from '@/services/repository/errors';
 
 import type { AppContext } from '../context';
+import { readPersistedDraft } from '../draft/writeDraft';
 import { logError, logRejection } from '../errorLog';
-import { findOrphans } from './cleanUpOrphans';
+import { readPersistedBatch } from '../pastDays/writeBatch';
 import { checkJournal, getLaunchFailure, loadEntries, loadNotices } from './openJournal';
 import { rebuildDatabase } from './rebuildDatabase';
 import { readDatabaseFile, salvageEntries } from './salvageEntries';
@@ -27,10 +29,19 @@ async function readDatabaseFileOrEmpty(context: AppContext): Promise<Uint8Array>
   return fileBytes ?? new Uint8Array();
 }
 
+/** From AsyncStorage, because a launch that failed has not restored them to their stores. */
+async function readUnsavedPhotoIds(context: AppContext): Promise<string[]> {
+  const draftPhotos = listDraftPhotos(await readPersistedDraft(context));
+  const batchRows = (await readPersistedBatch(context))?.rows ?? [];
+  return [...draftPhotos, ...batchRows.map(({ photo }) => photo)].map(({ id }) => id);
+}
+
 async function readSalvagedEntries(context: AppContext): Promise<CheckedEntries> {
   const { entries } = await salvageEntries(context, await readDatabaseFileOrEmpty(context));
   const photoPaths = await context.services.files.listFiles(PHOTO_DIRECTORY);
-  return { entries, unreadableCount: findOrphans(context, photoPaths, entries).length };
+  const ownerIds = [...entries.map(({ id }) => id), ...(await readUnsavedPhotoIds(context))];
+  const ownedPaths = new Set(ownerIds.map((id) => getEntryPaths(id).photoPath));
+  return { entries, unreadableCount: photoPaths.filter((path) => !ownedPaths.has(path)).length };
 }
 
 /**
@@ -39,12 +50,11 @@ async function readSalvagedEntries(context: AppContext): Promise<CheckedEntries>
  */
 export function readCheckedEntries(context: AppContext): Promise<CheckedEntries> {
   return context.journalMutex.runExclusive(async () => {
-    if (!isJournalOpen(context)) return readSalvagedEntries(context);
     try {
       await checkJournal(context);
       return { entries: await context.repository.listEntries(), unreadableCount: 0 };
     } catch (error) {
-      if (!(error instanceof DamagedDatabaseError)) throw error;
+      if (isJournalOpen(context) && !(error instanceof DamagedDatabaseError)) throw error;
       logError(context, 'readCheckedEntries', error);
       return readSalvagedEntries(context);
     }

@@ -14,7 +14,7 @@ import { checkJournal } from './openJournal';
 import { movePhotosToRecovery } from './recoveryDirectory';
 
 /** Returns the `paths` that neither one of `entries` nor an unsaved photo refers to. */
-export function findOrphans(context: AppContext, paths: string[], entries: Entry[]): string[] {
+function findOrphans(context: AppContext, paths: string[], entries: Entry[]): string[] {
   const referencedPaths = new Set([
     ...entries.flatMap(listImagePaths),
     ...listUnsavedPaths(context),

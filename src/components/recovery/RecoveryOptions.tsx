@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { TransferDialog } from '@/components/backup/TransferDialog';
+import { AppText } from '@/components/common/AppText';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
@@ -38,21 +40,21 @@ export function RecoveryOptions({
   }
 
   return (
-    <>
+    <View className="gap-2">
+      {counts && counts.entryCount + counts.photoCount > 0 && (
+        <AppText variant="caption" tone="secondary" role="heading" className="px-1">
+          Ready to export · {formatEntryCount(counts.entryCount)},{' '}
+          {formatCount(counts.photoCount, 'photo')}
+        </AppText>
+      )}
       <SettingsGroup>
         {counts?.entryCount !== 0 && (
-          <SettingsRow
-            icon="tray-arrow-up"
-            label="Export backup"
-            value={counts ? formatEntryCount(counts.entryCount) : undefined}
-            onPress={backup.startExport}
-          />
+          <SettingsRow icon="tray-arrow-up" label="Export backup" onPress={backup.startExport} />
         )}
         {counts?.photoCount !== 0 && (
           <SettingsRow
             icon="image-multiple-outline"
             label="Export photos"
-            value={counts ? formatCount(counts.photoCount, 'photo') : undefined}
             onPress={photoExport.startExport}
           />
         )}
@@ -85,6 +87,6 @@ export function RecoveryOptions({
           onCancel={() => setIsWarningVisible(false)}
         />
       )}
-    </>
+    </View>
   );
 }
