@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { getButton, openApp } from '../support/app';
+import { chooseFile, createPhotoFile, getButton, openApp } from '../support/app';
 import { captureState } from './captureState';
 
 test('first launch', async ({ page }) => {
@@ -15,7 +15,29 @@ test('free journal', async ({ page }) => {
   await captureState(page, 'home-free');
 });
 
+for (const [shape, width, height] of [
+  ['tall', 720, 1280],
+  ['panorama', 2000, 500],
+]) {
+  test(`today logged with a ${shape} photo`, async ({ page }) => {
+    await openApp(page, '/?entryCount=2');
+    await chooseFile(page, await createPhotoFile({ width, height }));
+    await getButton(page, 'Save').click();
+    await captureState(page, `home-logged-${shape}`);
+  });
+}
+
 test('paid journal', async ({ page }) => {
-  await openApp(page, '/?entryCount=400&purchased=annual');
+  await openApp(page, '/?entryCount=1100&purchased=annual');
   await captureState(page, 'home-paid');
+  await captureState(page, 'home-memory', () =>
+    getButton(page, /^One year ago today/).scrollIntoViewIfNeeded(),
+  );
+  await getButton(page, /^On this day/).click();
+  await captureState(page, 'memories');
+});
+
+test('no memories', async ({ page }) => {
+  await openApp(page, '/memories');
+  await captureState(page, 'memories-empty');
 });

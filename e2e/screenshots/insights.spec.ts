@@ -13,7 +13,20 @@ test('three years', async ({ page }) => {
   await getButton(page, 'Previous year').click();
   await captureState(page, 'insights', () => page.getByRole('tablist').scrollIntoViewIfNeeded());
   await page.getByRole('tab', { name: 'All' }).click();
-  await captureState(page, 'insights-all', () =>
+  await captureState(page, 'insights-chart', () =>
+    page.getByText(/^A bar is/).scrollIntoViewIfNeeded(),
+  );
+  await captureState(page, 'insights-calendar', () =>
     page.getByText(/^Brighter/).scrollIntoViewIfNeeded(),
   );
+  await getButton(page, /^Level shots/).click();
+  await captureState(page, 'insights-level-shots');
+});
+
+test('empty range', async ({ page }) => {
+  await page.clock.setSystemTime(new Date(2026, 9, 10, 12));
+  await openApp(page, '/insights?entryCount=12');
+  await page.clock.setSystemTime(new Date(2027, 0, 10, 12));
+  await openApp(page, '/insights');
+  await captureState(page, 'insights-empty-range');
 });

@@ -13,10 +13,16 @@ test('full wall', async ({ page }) => {
   await captureState(page, 'wall');
   await getButton(page, 'Jump to a month').click();
   await captureState(page, 'wall-months');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Search').click();
-  await page.getByPlaceholder('Search notes').fill('cafe');
-  await captureState(page, 'wall-search');
-  await page.getByPlaceholder('Search notes').fill('volcano');
-  await captureState(page, 'wall-no-results');
+});
+
+test('search', async ({ page }) => {
+  await openApp(page, '/search?entryCount=400&purchased=annual');
+  await captureState(page, 'search-start');
+  await page.getByPlaceholder('Notes or dates').fill('light');
+  await captureState(page, 'search-words');
+  await page.getByPlaceholder('Notes or dates').fill('july');
+  await page.getByRole('checkbox', { name: 'Favourites' }).click();
+  await captureState(page, 'search-favorites');
+  await page.getByPlaceholder('Notes or dates').fill('volcano');
+  await captureState(page, 'search-no-results');
 });

@@ -1,25 +1,24 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BackupPromptCard } from '@/components/backup/BackupPromptCard';
 import { RecoveryNotice } from '@/components/backup/RecoveryNotice';
-import { Button } from '@/components/common/Button';
-import { HorizonIllustration } from '@/components/common/HorizonIllustration';
-import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
-import { ScreenFooter } from '@/components/common/ScreenFooter';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { useRestoredNoteEdit } from '@/components/entry/useRestoredNoteEdit';
 import { EmptyJournal } from '@/components/home/EmptyJournal';
+import { HomeFooter } from '@/components/home/HomeFooter';
+import { HomeHeader } from '@/components/home/HomeHeader';
 import { LatestEntryCard } from '@/components/home/LatestEntryCard';
-import { MemoryCard } from '@/components/home/MemoryCard';
+import { MemorySection } from '@/components/home/MemorySection';
 import { PhotoAccessDialog } from '@/components/home/PhotoAccessDialog';
-import { QuotaChip } from '@/components/home/QuotaChip';
+import { SampleScene } from '@/components/home/SampleScene';
 import { WeekStrip } from '@/components/home/WeekStrip';
-import { findMemory } from '@/domain/browsing/memories';
+import { MonthMontageCard } from '@/components/montage/MonthMontageCard';
+import { findMemories } from '@/domain/browsing/memories';
 import { getToday } from '@/domain/calendar/entryDate';
+import { findCurrentStreak } from '@/domain/insights/streaks';
 import { useEntries } from '@/hooks/useEntries';
-import { useIsPaid } from '@/hooks/useIsPaid';
 import { useNewEntry } from '@/hooks/useNewEntry';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { useRestoredDraft } from '@/hooks/useRestoredDraft';
@@ -27,46 +26,36 @@ import { useToday } from '@/hooks/useToday';
 import { useViewport } from '@/hooks/useViewport';
 
 export function HomeScreen(): ReactElement {
-  const router = useRouter();
   const entries = useEntries();
   const today = useToday();
-  const isPaid = useIsPaid();
   const openEntry = useOpenEntry();
   const newEntry = useNewEntry();
   const { isLandscape } = useViewport();
   useRestoredDraft();
+  useRestoredNoteEdit();
 
   const [latestEntry] = entries;
-  const memory = findMemory(entries, today);
+  const memories = findMemories(entries, today);
   const mainImage = latestEntry ? (
-    <LatestEntryCard entry={latestEntry} today={today} onOpen={openEntry} />
+    <LatestEntryCard
+      entry={latestEntry}
+      streak={findCurrentStreak(entries, today)}
+      today={today}
+      onOpen={openEntry}
+    />
   ) : (
-    <HorizonIllustration className="max-h-[560px] min-h-32 grow-[3]" />
+    <SampleScene />
   );
 
   return (
     <Screen>
-      <ScreenHeader title="Evenline">
-        {latestEntry && (
-          <IconButton
-            icon="chart-line"
-            label="Insights"
-            onPress={() => router.navigate('/insights')}
-          />
-        )}
-        <IconButton
-          icon="view-grid-outline"
-          label="Year wall"
-          onPress={() => router.navigate('/wall')}
-        />
-        <IconButton
-          icon="cog-outline"
-          label="Settings"
-          onPress={() => router.navigate('/settings')}
-        />
-      </ScreenHeader>
+      <HomeHeader hasEntries={entries.length > 0} />
       <View className="flex-1 flex-row">
-        {isLandscape && <View className="flex-1 pb-4 pl-4">{mainImage}</View>}
+        {isLandscape && (
+          <View className="-mr-4 flex-1">
+            <ScrollContent>{mainImage}</ScrollContent>
+          </View>
+        )}
         <View className="flex-1">
           <ScrollContent>
             <RecoveryNotice />
@@ -81,16 +70,15 @@ export function HomeScreen(): ReactElement {
             ) : (
               <EmptyJournal />
             )}
-            {memory && <MemoryCard memory={memory} onOpen={openEntry} />}
+            <MonthMontageCard />
+            {memories[0] && <MemorySection memory={memories[0]} memories={memories} hasLink />}
+            <BackupPromptCard />
           </ScrollContent>
-          <ScreenFooter>
-            {!isPaid && <QuotaChip entryCount={entries.length} />}
-            <Button
-              icon="image-plus-outline"
-              label="Today's horizon"
-              onPress={() => newEntry.startEntry(getToday())}
-            />
-          </ScreenFooter>
+          <HomeFooter
+            entryCount={entries.length}
+            isLoadingPhoto={newEntry.isLoadingPhoto}
+            onAddToday={() => newEntry.startEntry(getToday())}
+          />
         </View>
       </View>
       <PhotoAccessDialog

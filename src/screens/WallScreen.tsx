@@ -1,104 +1,65 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRoute, useRouter } from 'expo-router';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 
+import { AddPastDaysButton } from '@/components/browsing/AddPastDaysButton';
 import { BackButton } from '@/components/common/BackButton';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { KeyboardAvoidingContent } from '@/components/common/KeyboardAvoidingContent';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { StatusMessage } from '@/components/common/StatusMessage';
 import { MonthDialog } from '@/components/wall/MonthDialog';
-import { SearchHeader } from '@/components/wall/SearchHeader';
-import { WallRowView } from '@/components/wall/WallRowView';
-import { searchEntries } from '@/domain/browsing/search';
-import { createWallRows, findMonthIndex, type WallRow } from '@/domain/browsing/wallRows';
+import { WallList, type WallListHandle } from '@/components/wall/WallList';
+import { createWallRows } from '@/domain/browsing/wallRows';
+import { useAddPastDays } from '@/hooks/useAddPastDays';
 import { useEntries } from '@/hooks/useEntries';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
-import { layout } from '@/theme/tokens';
 
 export function WallScreen(): ReactElement {
   const router = useRouter();
-  const { month: initialMonth } = useLocalSearchParams<{ month?: string }>();
+  const params: { month?: string } | undefined = useRoute().params;
   const entries = useEntries();
-  const openEntry = useOpenEntry();
-  const insets = useSafeAreaInsets();
-  const list = useRef<FlashListRef<WallRow>>(null);
-  /** Null while the search field is closed. */
-  const [query, setQuery] = useState<string | null>(null);
+  const { isPicking, startPicking } = useAddPastDays();
+  const list = useRef<WallListHandle>(null);
   const [isMonthDialogVisible, setIsMonthDialogVisible] = useState(false);
-  const rows = useMemo(() => createWallRows(searchEntries(entries, query ?? '')), [entries, query]);
+  const rows = useMemo(() => createWallRows(entries), [entries]);
   const hasEntries = entries.length > 0;
 
-  function changeQuery(changedQuery: string | null): void {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    setQuery(changedQuery);
-  }
+  // Each navigation gives a new `params` object, so a second link to the same month scrolls too.
+  useEffect(() => {
+    if (params?.month) list.current?.scrollToMonth(params.month);
+  }, [params]);
 
   function jumpToMonth(month: string): void {
     setIsMonthDialogVisible(false);
-    void list.current?.scrollToIndex({ index: findMonthIndex(rows, month), animated: false });
+    list.current?.scrollToMonth(month);
   }
 
   return (
-    <Screen hasBottomInset={false}>
-      <KeyboardAvoidingContent>
-        {hasEntries && query !== null ? (
-          <SearchHeader query={query} onChange={changeQuery} onClose={() => changeQuery(null)} />
-        ) : (
-          <ScreenHeader title="Year wall" leading={<BackButton />}>
-            {hasEntries && (
-              <>
-                <IconButton
-                  icon="calendar-month-outline"
-                  label="Jump to a month"
-                  onPress={() => setIsMonthDialogVisible(true)}
-                />
-                <IconButton icon="magnify" label="Search" onPress={() => setQuery('')} />
-              </>
-            )}
-          </ScreenHeader>
+    <Screen hasBottomInset={!hasEntries}>
+      <ScreenHeader title="Year wall" leading={<BackButton />}>
+        {hasEntries && (
+          <>
+            <AddPastDaysButton variant="icon" isLoading={isPicking} onPress={startPicking} />
+            <IconButton
+              icon="calendar-month-outline"
+              label="Jump to a month"
+              onPress={() => setIsMonthDialogVisible(true)}
+            />
+            <IconButton icon="magnify" label="Search" onPress={() => router.navigate('/search')} />
+          </>
         )}
-        {rows.length > 0 ? (
-          <FlashList
-            ref={list}
-            testID="wall-list"
-            data={rows}
-            keyExtractor={(row) => row.key}
-            getItemType={(row) => row.type}
-            renderItem={({ item }) => <WallRowView row={item} onOpen={openEntry} />}
-            initialScrollIndex={
-              initialMonth && query === null ? findMonthIndex(rows, initialMonth) : undefined
-            }
-            // Rows change only by search or delete, after which the offset must stay where it is.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom: insets.bottom + layout.margin }}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-          />
-        ) : (
-          <ScrollContent>
-            {hasEntries ? (
-              <StatusMessage
-                icon="magnify"
-                title="No notes match"
-                description="Try another word, or a shorter one."
-              />
-            ) : (
-              <StatusMessage icon="view-grid-outline" title="Your wall fills as you log horizons.">
-                <Button
-                  variant="secondary"
-                  label="Back to Home"
-                  onPress={() => router.dismissTo('/')}
-                />
-              </StatusMessage>
-            )}
-          </ScrollContent>
-        )}
-      </KeyboardAvoidingContent>
+      </ScreenHeader>
+      {hasEntries ? (
+        <WallList ref={list} rows={rows} />
+      ) : (
+        <ScrollContent>
+          <StatusMessage icon="view-grid-outline" title="Your wall fills as you log horizons.">
+            <AddPastDaysButton variant="primary" isLoading={isPicking} onPress={startPicking} />
+            <Button variant="text" label="Back to Home" onPress={() => router.dismissTo('/')} />
+          </StatusMessage>
+        </ScrollContent>
+      )}
       <MonthDialog
         isVisible={isMonthDialogVisible}
         months={rows.flatMap((row) => (row.type === 'month' ? row.month : []))}

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
+import { CaptionScrim } from '@/components/browsing/CaptionScrim';
+import { EntryCover } from '@/components/browsing/EntryCover';
 import { AppText } from '@/components/common/AppText';
-import { CARD_CLASSES } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
-import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
+import { DirectionIcon } from '@/components/tilt/DirectionIcon';
 import { formatMemoryAge, type Memory } from '@/domain/browsing/memories';
 import type { Entry } from '@/domain/journal/entry';
 import { getFirstLine } from '@/domain/journal/note';
-import { formatTiltLabel } from '@/domain/tilt/tilt';
-import { colors } from '@/theme/tokens';
+import { formatShortTiltLabel, formatTiltLabel } from '@/domain/tilt/tilt';
 
 interface MemoryCardProps {
   memory: Memory;
@@ -18,25 +17,24 @@ interface MemoryCardProps {
 
 export function MemoryCard({ memory, onOpen }: MemoryCardProps): ReactElement {
   const { entry } = memory;
-  const age = formatMemoryAge(memory);
-  const summary = getFirstLine(entry.note) || formatTiltLabel(entry.angleDeg);
+  const firstLine = getFirstLine(entry.note);
   return (
     <Pressable
       role="button"
-      aria-label={`${age}. ${summary}`}
-      className={`${CARD_CLASSES} flex-row items-center gap-3 p-3 active:opacity-80`}
+      aria-label={`${formatMemoryAge(memory)}. ${firstLine || formatTiltLabel(entry.angleDeg)}`}
+      className="aspect-[2/1] w-full overflow-hidden rounded-card bg-surface active:opacity-80"
       onPress={() => onOpen(entry)}
     >
-      <View className="h-14 w-16 overflow-hidden rounded-tile">
-        <EntryThumbnail entry={entry} />
-      </View>
-      <View className="flex-1">
-        <AppText variant="caption" tone="secondary">
-          {age}
+      <EntryCover entry={entry} />
+      <CaptionScrim className="flex-row items-center gap-1 px-4 pb-3">
+        <AppText numberOfLines={1} className="flex-1 pr-2">
+          {firstLine}
         </AppText>
-        <AppText numberOfLines={1}>{summary}</AppText>
-      </View>
-      <Icon name="chevron-right" size={20} color={colors.secondary} />
+        <DirectionIcon direction={entry.direction} size={14} />
+        <AppText variant="captionStrong" isTabular>
+          {formatShortTiltLabel(entry.angleDeg)}
+        </AppText>
+      </CaptionScrim>
     </Pressable>
   );
 }

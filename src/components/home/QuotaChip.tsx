@@ -11,14 +11,14 @@ interface QuotaChipProps {
 export function QuotaChip({ entryCount }: QuotaChipProps): ReactElement {
   const remainingCount = getRemainingFreeEntries(entryCount);
   return (
-    <View className="mb-1 min-h-8 max-w-full flex-row items-center gap-1 self-center rounded-control bg-surface px-3 py-1">
+    <View className="max-w-full flex-row items-center gap-1 self-center py-0.5">
       {Array.from({ length: FREE_ENTRY_LIMIT }, (_, index) => (
         <View
           key={index}
           className={`size-2 rounded-full ${index < remainingCount ? 'bg-level' : 'bg-outline'}`}
         />
       ))}
-      <AppText variant="caption" isTabular className="ml-1 shrink">
+      <AppText variant="caption" tone="secondary" isTabular className="ml-1 shrink">
         {remainingCount} of {FREE_ENTRY_LIMIT} free entries left
       </AppText>
     </View>

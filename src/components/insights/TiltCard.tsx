@@ -1,43 +1,45 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { StatusChip } from '@/components/browsing/StatusChip';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { formatCompactDate } from '@/domain/calendar/dateFormat';
 import { countByDirection, getLean, type Lean } from '@/domain/insights/statistics';
-import type { TiltSeries } from '@/domain/insights/tiltSeries';
-import { formatDegrees, formatDirection, getDirection } from '@/domain/tilt/tilt';
+import type { TiltBar, TiltSeries } from '@/domain/insights/tiltSeries';
+import { type Direction, formatDegrees, formatDirection } from '@/domain/tilt/tilt';
+import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { colors } from '@/theme/tokens';
 import { formatCount } from '@/utils/plural';
 
+import { Finding, type FindingProps } from './Finding';
 import { TiltChart } from './TiltChart';
+import { useOpenRange } from './useOpenRange';
 
-const LEGEND = [
-  { icon: 'arrow-up', color: colors.counterclockwise, label: 'Counter-clockwise' },
-  { icon: 'arrow-down', color: colors.clockwise, label: 'Clockwise' },
-] as const;
+/** Each icon shows which way that direction's bars point. */
+const LEGEND: { direction: Direction; icon: IconName }[] = [
+  { direction: 'counterclockwise', icon: 'arrow-up' },
+  { direction: 'clockwise', icon: 'arrow-down' },
+];
 
-function describeLean(lean: Lean): { title: string; detail: string } {
+function describeLean(lean: Lean): FindingProps {
   switch (lean.type) {
     case 'tooFewEntries':
       return {
         title: 'Tilt over time',
         detail: `${formatCount(lean.missingCount, 'more horizon')} will show which way you lean`,
       };
+    case 'mostlyLevel':
+      return { title: 'Tilt over time', detail: 'Too few tilted shots to show a lean' };
     case 'balanced':
       return { title: 'No steady lean', detail: 'Neither direction stands out' };
     case 'leaning':
       return {
-        title: `You lean ${formatDirection(getDirection(lean.angleDeg))}`,
-        detail: `By ${formatDegrees(lean.angleDeg)} on a typical day`,
+        title: `You lean ${formatDirection(lean.direction)}`,
+        detail: `Typically by ${formatDegrees(lean.typicalTiltDeg)}`,
       };
   }
-}
-
-function summarizeSeries({ entries }: TiltSeries): string {
-  const { clockwise, counterclockwise, level } = countByDirection(entries);
-  return `Chart of tilt over time: ${clockwise} clockwise, ${counterclockwise} counter-clockwise, ${level} level`;
 }
 
 interface TiltCardProps {
@@ -45,20 +47,23 @@ interface TiltCardProps {
 }
 
 export function TiltCard({ series }: TiltCardProps): ReactElement {
-  const { startDate, endDate, daysPerBar } = series;
-  const { title, detail } = describeLean(getLean(series.entries));
+  const openEntry = useOpenEntry();
+  const openRange = useOpenRange();
+  const { startDate, endDate, daysPerBar, entries } = series;
+  const counts = countByDirection(entries);
+
+  function openBar(bar: TiltBar): void {
+    const [entry] = bar.entries;
+    // A bar is narrower than a finger, so the neighbours of a single entry are a swipe away.
+    if (entry && bar.entries.length === 1) openEntry(entry, entries);
+    else openRange(bar);
+  }
+
   return (
-    <Card className="gap-3 p-4">
+    <Card className="gap-3 px-4 pb-2 pt-3">
+      <Finding {...describeLean(getLean(entries))} />
       <View>
-        <AppText variant="bodyStrong" role="heading">
-          {title}
-        </AppText>
-        <AppText variant="caption" tone="secondary">
-          {detail}
-        </AppText>
-      </View>
-      <View accessible role="img" aria-label={summarizeSeries(series)}>
-        <TiltChart anglesDeg={series.anglesDeg} />
+        <TiltChart series={series} onOpenBar={openBar} />
         <View className="ml-8 flex-row flex-wrap justify-between gap-x-2">
           {[startDate, endDate].map((date) => (
             <AppText key={date} variant="caption" tone="secondary">
@@ -67,20 +72,20 @@ export function TiltCard({ series }: TiltCardProps): ReactElement {
           ))}
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-1 border-t border-border pt-3">
-        {LEGEND.map(({ icon, color, label }) => (
-          <View key={label} className="flex-row items-center gap-1">
-            <Icon name={icon} size={14} color={color} />
-            <AppText variant="caption" tone="secondary">
-              {label}
-            </AppText>
-          </View>
+      <AppText variant="caption" tone="secondary">
+        {daysPerBar === 1
+          ? 'Green is a level shot. Tap a bar to open its day.'
+          : `A bar is the middle shot each way in ${daysPerBar} days, and green is a level one. Tap it to open them.`}
+      </AppText>
+      <View className="-mt-1 flex-row flex-wrap gap-x-2">
+        {LEGEND.filter(({ direction }) => counts[direction] > 0).map(({ direction, icon }) => (
+          <StatusChip
+            key={direction}
+            label={`${counts[direction].toLocaleString()} ${formatDirection(direction)}`}
+            indicator={<Icon name={icon} size={14} color={colors[direction]} />}
+            onPress={() => openRange(series, direction)}
+          />
         ))}
-        {daysPerBar > 1 && (
-          <AppText variant="caption" tone="secondary">
-            {daysPerBar} days a bar
-          </AppText>
-        )}
       </View>
     </Card>
   );

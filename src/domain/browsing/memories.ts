@@ -1,4 +1,7 @@
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { isLeapYear } from 'date-fns/isLeapYear';
+
+import { formatCount } from '@/utils/plural';
 
 import { getDayOfMonth, parseEntryDate, shiftEntryDate } from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
@@ -29,19 +32,41 @@ function isAnniversary({ ageInMonths }: Memory): boolean {
   return ageInMonths % MONTHS_IN_YEAR === 0;
 }
 
-/** Returns the latest entry on this day of an earlier year, or else of an earlier month. */
-export function findMemory(entries: Entry[], today: string): Memory | undefined {
+function createMemory(entry: Entry, today: string): Memory {
+  const entryDay = parseEntryDate(entry.entryDate);
+  return { entry, ageInMonths: differenceInCalendarMonths(parseEntryDate(today), entryDay) };
+}
+
+/** Returns the MM-DD endings of the dates whose anniversary is `today`. */
+function getAnniversarySuffixes(today: string): string[] {
+  const isLeapDaySkipped = today.endsWith('02-28') && !isLeapYear(parseEntryDate(today));
+  return isLeapDaySkipped ? ['02-28', '02-29'] : [today.slice(5)];
+}
+
+/**
+ * Returns the entries on this day of every earlier year, newest first. A journal without one
+ * gives the latest entry on this day of an earlier month.
+ */
+export function findMemories(entries: Entry[], today: string): Memory[] {
+  const pastEntries = entries.filter(({ entryDate }) => entryDate < today);
+  const suffixes = getAnniversarySuffixes(today);
+  const anniversaries = pastEntries.filter(({ entryDate }) =>
+    suffixes.includes(entryDate.slice(5)),
+  );
+  if (anniversaries.length > 0) return anniversaries.map((entry) => createMemory(entry, today));
+
   const dayOfMonth = getDayOfMonth(today);
-  const memories = entries
-    .filter(({ entryDate }) => entryDate < today && getDayOfMonth(entryDate) === dayOfMonth)
-    .map((entry) => ({
-      entry,
-      ageInMonths: differenceInCalendarMonths(
-        parseEntryDate(today),
-        parseEntryDate(entry.entryDate),
-      ),
-    }));
-  return memories.find(isAnniversary) ?? memories[0];
+  const entry = pastEntries.find(({ entryDate }) => getDayOfMonth(entryDate) === dayOfMonth);
+  return entry ? [createMemory(entry, today)] : [];
+}
+
+/** Describes the memories after the first, for example "2 more years". Undefined for none. */
+export function formatRemainingMemories(memories: Memory[]): string | undefined {
+  if (memories.length < 2) return undefined;
+  const yearCount = new Set(memories.map(({ ageInMonths }) => ageInMonths)).size;
+  return yearCount > 1
+    ? formatCount(yearCount - 1, 'more year')
+    : formatCount(memories.length - 1, 'more horizon');
 }
 
 /** Returns, for example, "One year ago today" or "3 months ago today". */

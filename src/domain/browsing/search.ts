@@ -1,35 +1,41 @@
 import type { Entry } from '../journal/entry';
+import { isDateMatched, toDateWord } from './dateSearch';
+import { findWordIndex, foldText, splitFoldedWords } from './foldText';
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-
-/** Characters that Unicode does not decompose, and the apostrophe that iOS keyboards type. */
-const EQUIVALENTS: Record<string, string> = {
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ς: 'σ',
-  '’': "'",
-};
-const EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(EQUIVALENTS).join('')}]`, 'g');
-
-function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(EQUIVALENT_PATTERN, (character) => EQUIVALENTS[character] ?? character);
+export interface SearchQuery {
+  text: string;
+  isFavoritesOnly?: boolean;
+  isLevelOnly?: boolean;
 }
 
-/** Returns the entries whose note holds every word of `query`, ignoring case and accents. */
-export function searchEntries(entries: Entry[], query: string): Entry[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return entries;
-  return entries.filter((entry) => {
-    const note = normalizeText(entry.note);
-    return words.every((word) => note.includes(word));
-  });
+/** An edit replaces the entry object, so a cached note is never stale. */
+const foldedNotes = new WeakMap<Entry, string>();
+
+function getFoldedNote(entry: Entry): string {
+  let note = foldedNotes.get(entry);
+  if (note === undefined) {
+    note = foldText(entry.note);
+    foldedNotes.set(entry, note);
+  }
+  return note;
+}
+
+function filterByWord(entries: Entry[], word: string): Entry[] {
+  const dateWord = toDateWord(word);
+  return entries.filter(
+    (entry) =>
+      findWordIndex(getFoldedNote(entry), word) >= 0 || isDateMatched(entry.entryDate, dateWord),
+  );
+}
+
+/** Returns the entries that pass the filters, and have every word of `text` in their note or date. */
+export function searchEntries(
+  entries: Entry[],
+  { text, isFavoritesOnly, isLevelOnly }: SearchQuery,
+): Entry[] {
+  const candidates = entries.filter(
+    ({ isFavorite, direction }) =>
+      (isFavorite || !isFavoritesOnly) && (direction === 'level' || !isLevelOnly),
+  );
+  return splitFoldedWords(text).reduce(filterByWord, candidates);
 }

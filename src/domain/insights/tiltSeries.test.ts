@@ -10,11 +10,25 @@ test('30 days have one bar a day, and omit older entries', () => {
     createEntry({ entryDate: '2026-12-11', angleDeg: 9 }),
   ];
 
-  expect(createTiltSeries(entries, 'month', TODAY).anglesDeg).toEqual([
-    -2,
-    ...Array(28).fill(null),
-    1,
-  ]);
+  const { bars } = createTiltSeries(entries, 'month', TODAY);
+
+  expect(bars.map((bar) => bar.entries.length)).toEqual([1, ...Array(28).fill(0), 1]);
+});
+
+test('opposite shots on one day show in both directions, and not as level', () => {
+  const entries = [1.2, -1.2].map((angleDeg) => createEntry({ entryDate: TODAY, angleDeg }));
+
+  expect(createTiltSeries(entries, 'month', TODAY).bars.at(-1).tiltsDeg).toEqual({
+    level: null,
+    clockwise: 1.2,
+    counterclockwise: 1.2,
+  });
+});
+
+test('a bar of two shots has the tilt of one of them, and not their average', () => {
+  const entries = [1, 3].map((angleDeg) => createEntry({ entryDate: TODAY, angleDeg }));
+
+  expect(createTiltSeries(entries, 'month', TODAY).bars.at(-1).tiltsDeg.counterclockwise).toBe(3);
 });
 
 test.each([
@@ -28,14 +42,24 @@ test.each([
   expect(createTiltSeries(entries, range, TODAY).entries).toHaveLength(expectedCount);
 });
 
-test("a year's bar is the median of a week", () => {
+test("a year's bar holds a week", () => {
   const entries = [
     createEntry({ entryDate: TODAY, angleDeg: 1 }),
     createEntry({ entryDate: '2027-01-04', angleDeg: 2 }),
     createEntry({ entryDate: '2027-01-03', angleDeg: 9 }),
   ];
 
-  expect(createTiltSeries(entries, 'year', TODAY).anglesDeg.slice(-2)).toEqual([9, 1.5]);
+  expect(createTiltSeries(entries, 'year', TODAY).bars.at(-1)).toMatchObject({
+    startDate: '2027-01-04',
+    endDate: TODAY,
+    entries: entries.slice(0, 2),
+  });
+});
+
+test('the oldest bar does not reach before the range', () => {
+  const series = createTiltSeries([], 'year', TODAY);
+
+  expect(series.bars[0].startDate).toBe(series.startDate);
 });
 
 test('the whole range starts with the oldest entry', () => {
@@ -46,13 +70,13 @@ test('the whole range starts with the oldest entry', () => {
   );
 
   expect(series.startDate).toBe('2017-05-01');
-  expect(series.anglesDeg[0]).toBe(3);
+  expect(series.bars[0].tiltsDeg.counterclockwise).toBe(3);
 });
 
 test('an entry dated tomorrow in another time zone is included', () => {
   const entries = [createEntry({ entryDate: '2027-01-11', angleDeg: 3 })];
 
-  expect(createTiltSeries(entries, 'month', TODAY).anglesDeg.at(-1)).toBe(3);
+  expect(createTiltSeries(entries, 'month', TODAY).bars.at(-1).entries).toEqual(entries);
 });
 
 test('an entry dated far in the future does not move the range', () => {

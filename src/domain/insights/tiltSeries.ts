@@ -1,25 +1,46 @@
 import { groupBy } from '@/utils/groupBy';
 
+import { type DateRange, filterByDateRange } from '../browsing/dateRange';
 import { getDayNumber, shiftEntryDate } from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
-import { getMedianAngle } from './statistics';
+import type { Direction } from '../tilt/tilt';
+import { getTilt } from './statistics';
 
-export const TIME_RANGES = ['month', 'year', 'all'] as const;
-export type TimeRange = (typeof TIME_RANGES)[number];
+export type TimeRange = 'month' | 'year' | 'all';
 
 const MONTH_DAY_COUNT = 30;
 const YEAR_DAY_COUNT = 365;
 /** Gives a year one bar a week. */
 const MAX_BAR_COUNT = 53;
 
-export interface TiltSeries {
-  startDate: string;
-  endDate: string;
+export interface TiltBar extends DateRange {
+  /** In wall order. */
+  entries: Entry[];
+  /** The tilt of the middle shot in each direction. Null where there is no such shot. */
+  tiltsDeg: Record<Direction, number | null>;
+}
+
+export interface TiltSeries extends DateRange {
   /** The entries from `startDate` to `endDate`, in wall order. */
   entries: Entry[];
   daysPerBar: number;
-  /** The median signed angle of each bar, oldest first. Null where there is no entry. */
-  anglesDeg: (number | null)[];
+  /** Oldest first. */
+  bars: TiltBar[];
+}
+
+/** Unlike a median, this is always the tilt of a real shot, and never a value between two. */
+function getMiddleTilt(entries: Entry[], direction: Direction): number | null {
+  const tiltsDeg = entries.filter((entry) => entry.direction === direction).map(getTilt);
+  return new Float64Array(tiltsDeg).sort()[Math.floor(tiltsDeg.length / 2)] ?? null;
+}
+
+function createBar(range: DateRange, entries: Entry[]): TiltBar {
+  const tiltsDeg = {
+    level: getMiddleTilt(entries, 'level'),
+    clockwise: getMiddleTilt(entries, 'clockwise'),
+    counterclockwise: getMiddleTilt(entries, 'counterclockwise'),
+  };
+  return { ...range, entries, tiltsDeg };
 }
 
 function getDayCount(entries: Entry[], range: TimeRange, endDate: string): number {
@@ -36,19 +57,20 @@ export function createTiltSeries(allEntries: Entry[], range: TimeRange, today: s
   const endDate = allEntries[0]?.entryDate === tomorrow ? tomorrow : today;
   const dayCount = getDayCount(allEntries, range, endDate);
   const startDate = shiftEntryDate(endDate, 1 - dayCount);
-  const entries = allEntries.filter(
-    ({ entryDate }) => entryDate >= startDate && entryDate <= endDate,
-  );
+  const entries = filterByDateRange(allEntries, { startDate, endDate });
 
   const daysPerBar = Math.ceil(dayCount / MAX_BAR_COUNT);
-  const barCount = Math.ceil(dayCount / daysPerBar);
   const endDay = getDayNumber(endDate);
-  const entriesByBar = groupBy(
-    entries,
-    ({ entryDate }) => barCount - 1 - Math.floor((endDay - getDayNumber(entryDate)) / daysPerBar),
+  // Bars are counted back from `endDate`, so that only the oldest can be incomplete.
+  const entriesByBar = groupBy(entries, ({ entryDate }) =>
+    Math.floor((endDay - getDayNumber(entryDate)) / daysPerBar),
   );
-  const anglesDeg = Array.from({ length: barCount }, (_, index) =>
-    getMedianAngle(entriesByBar.get(index) ?? []),
-  );
-  return { startDate, endDate, entries, daysPerBar, anglesDeg };
+  const bars = Array.from({ length: Math.ceil(dayCount / daysPerBar) }, (_, index) => {
+    const barRange = {
+      startDate: shiftEntryDate(endDate, 1 - Math.min((index + 1) * daysPerBar, dayCount)),
+      endDate: shiftEntryDate(endDate, -index * daysPerBar),
+    };
+    return createBar(barRange, entriesByBar.get(index) ?? []);
+  });
+  return { startDate, endDate, entries, daysPerBar, bars: bars.reverse() };
 }

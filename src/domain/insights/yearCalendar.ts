@@ -25,7 +25,8 @@ export function createYearCalendar(entries: Entry[], year: number): CalendarMont
     const firstDay = parseEntryDate(`${month}-01`);
     const dayTilts = Array.from({ length: getDaysInMonth(firstDay) }, (_, index) => {
       const entryDate = `${month}-${String(index + 1).padStart(2, '0')}`;
-      return getTypicalTilt(entriesByDate.get(entryDate) ?? []);
+      const dayEntries = entriesByDate.get(entryDate);
+      return dayEntries ? getTypicalTilt(dayEntries) : null;
     });
     return {
       month,

@@ -1,0 +1,1 @@
+export { DateRangeScreen as default } from '@/screens/DateRangeScreen';
