@@ -96,7 +96,7 @@ describe('note edit', () => {
   test('a cut paste is reported', async () => {
     await editNote('x'.repeat(368));
 
-    expect(screen.getByText("The rest didn't fit and was cut")).toBeVisible();
+    expect(screen.getByText('Too long, so it was cut')).toBeVisible();
   });
 });
 

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { useViewport } from '@/hooks/useViewport';
 
 const FADE_DURATION_MS = 180;
@@ -11,6 +12,7 @@ const FILL_STYLE = { flex: 1 };
 
 interface ControlLayerProps {
   isVisible: boolean;
+  /** Gives way to the note editor when the keyboard leaves little room. */
   header: ReactNode;
   /** Fills the area between the header and the panel. */
   badge: ReactNode;
@@ -26,6 +28,7 @@ export function ControlLayer({
   children,
 }: ControlLayerProps): ReactElement {
   const { isLandscape } = useViewport();
+  const isCompact = useIsCompactEditor();
   const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
@@ -44,15 +47,9 @@ export function ControlLayer({
         pointerEvents="box-none"
         style={FILL_STYLE}
       >
-        {header}
+        {!isCompact && header}
         <View pointerEvents="box-none" className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
-          <View
-            pointerEvents="none"
-            className="flex-1 overflow-hidden"
-            style={{ marginLeft: insets.left }}
-          >
-            {badge}
-          </View>
+          {badge}
           {children}
         </View>
       </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { useViewport } from '@/hooks/useViewport';
 import { colors } from '@/theme/tokens';
 
@@ -17,18 +18,19 @@ interface EntryPanelProps {
 
 /** Keeps `children` readable over any photo, and aligns them to the bottom of the screen. */
 export function EntryPanel({ children }: EntryPanelProps): ReactElement {
-  const { isLandscape } = useViewport();
+  const { width, isLandscape } = useViewport();
+  const isCompact = useIsCompactEditor();
   const insets = useSafeAreaInsets();
-  const landscapeStyle = {
-    width: LANDSCAPE_PANEL_WIDTH_PT,
-    marginRight: insets.right,
-    marginBottom: insets.bottom,
-  };
+  const landscapeWidth = isCompact ? width : LANDSCAPE_PANEL_WIDTH_PT + insets.right;
 
   return (
     <View
       className={`shrink bg-panel ${isLandscape ? 'max-h-full self-end rounded-tl-card pt-3' : ''}`}
-      style={isLandscape ? landscapeStyle : { paddingBottom: insets.bottom }}
+      style={{
+        width: isLandscape ? landscapeWidth : width,
+        paddingRight: insets.right,
+        paddingBottom: insets.bottom,
+      }}
     >
       {!isLandscape && (
         <LinearGradient colors={FADE_COLORS} pointerEvents="none" style={FADE_STYLE} />

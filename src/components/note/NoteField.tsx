@@ -11,7 +11,7 @@ import { colors, typeScale } from '@/theme/tokens';
 
 import { useNoteLimit } from './useNoteLimit';
 
-const CUT_MESSAGE = "The rest didn't fit and was cut";
+const CUT_MESSAGE = 'Too long, so it was cut';
 const { lineHeight } = typeScale.body;
 const INPUT_STYLE = {
   ...typeScale.body,
@@ -71,6 +71,7 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
           variant="caption"
           tone={noteLength === MAX_NOTE_LENGTH ? 'foreground' : 'secondary'}
           isTabular
+          className="shrink-0"
           aria-label={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
         >
           {noteLength} / {MAX_NOTE_LENGTH}
