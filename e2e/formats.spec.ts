@@ -55,7 +55,7 @@ function chooseBytes(buffer) {
   return chooseFile(page, { name: 'photo.jpeg', mimeType: 'image/jpeg', buffer });
 }
 
-/** Returns an object URL for each path under the preview's documents and cache directories. */
+/** Returns an object URL for each path under the browser build's documents and cache directories. */
 function getStoredFileUrls() {
   return page.evaluate(async () => {
     const getResult = (request) =>
@@ -85,7 +85,7 @@ async function readObjectUrl(objectUrl) {
 async function saveEntry(buffer) {
   const previousPaths = await listStoredPaths();
   await chooseBytes(buffer);
-  const badge = page.getByTestId('draft-photo').getByText(/^(Tilted|Level)/);
+  const badge = page.getByTestId('draft-readout').getByText(/^(Tilted|Level)/);
   const label = await badge.textContent();
   await getButton(page, 'Save').click();
   await expect(page.getByTestId('draft-photo')).toHaveCount(0);

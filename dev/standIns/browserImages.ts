@@ -5,14 +5,10 @@ import { getResizeSteps } from '@/domain/photo/resizeSteps';
 import type { Bitmap, ImageService } from '@/services/images.service';
 
 import type { PhoneConditions } from '../browser/phoneConditions';
+import { readBrowserFile } from './readBrowserFile';
 
 function throwUnreadable(cause: unknown): never {
   throw new UnreadableImageError('The file is missing, or the browser cannot decode it', { cause });
-}
-
-async function fetchBlob(uri: string): Promise<Blob> {
-  const response = await fetch(uri).catch(throwUnreadable);
-  return response.blob();
 }
 
 /** One bilinear pass, as on Android. */
@@ -40,7 +36,8 @@ export function createBrowserImages(conditions: PhoneConditions): ImageService {
     const { decoder } = conditions.getState();
     if (decoder === 'hanging') return new Promise(() => undefined);
 
-    const bitmap = await createImageBitmap(await fetchBlob(uri)).catch(throwUnreadable);
+    const { blob } = await readBrowserFile(uri).catch(throwUnreadable);
+    const bitmap = await createImageBitmap(blob).catch(throwUnreadable);
     const size = getBoundedSize(bitmap, maxSidePx);
     const boundingSteps = getResizeSteps(bitmap, size);
     return {
@@ -55,8 +52,8 @@ export function createBrowserImages(conditions: PhoneConditions): ImageService {
 
   return {
     async inspectFile(uri, inspect) {
-      const blob = await fetchBlob(uri);
-      return inspect(toByteSource(new Uint8Array(await blob.arrayBuffer())));
+      const { bytes } = await readBrowserFile(uri).catch(throwUnreadable);
+      return inspect(toByteSource(bytes));
     },
     decodeImage,
     decodeFirstFrame: (uri) => decodeImage(uri, Infinity),

@@ -11,10 +11,15 @@ import {
 import { captureState } from './captureState';
 import { LONG_NOTE } from './longNote';
 
+function waitForSweep(page, degrees) {
+  return page.getByTestId('draft-readout').getByText(degrees).waitFor();
+}
+
 test('result', async ({ page }) => {
   await openApp(page);
-  await chooseFile(page, await createPhotoFile({ angleDeg: -4.8, seed: 4 }));
+  await chooseFile(page, await createPhotoFile({ angleDeg: -4.8, horizonY: 0.68, seed: 4 }));
   await getNoteInput(page).fill('Windy');
+  await waitForSweep(page, '4.8°');
   await captureState(page, 'preview-result');
   await getButton(page, /^Date/).click();
   await captureState(page, 'preview-date-picker');
@@ -27,7 +32,11 @@ test('portrait photo with a correction, a photo date and a full note', async ({ 
   const exif = { IFD2: { DateTimeOriginal: '2025:09:28 07:15:00' } };
   await openApp(page);
   await chooseFile(page, await createPhotoFile({ angleDeg: 12.4, width: 900, height: 1600, exif }));
+  await getButton(page, 'Adjust').click();
   await getButton(page, 'Turn the line clockwise').click();
+  await captureState(page, 'adjust-portrait');
+  await getButton(page, 'Done').click();
+  await waitForSweep(page, '12.3°');
   await captureState(page, 'preview-portrait-adjusted');
   await getNoteInput(page).fill(LONG_NOTE);
   await captureState(page, 'preview-full-note', () =>
@@ -38,9 +47,42 @@ test('portrait photo with a correction, a photo date and a full note', async ({ 
 test('panorama on a full disk', async ({ page }) => {
   await openApp(page, '/?storage=full');
   await chooseFile(page, await createPhotoFile({ angleDeg: 0, width: 3000, height: 600 }));
-  await getButton(page, 'Save').waitFor();
-  await captureState(page, 'preview-panorama');
+  await waitForSweep(page, '0.0°');
+  await captureState(page, 'preview-level-panorama');
   await captureState(page, 'preview-storage-full', () => getButton(page, 'Save').click());
+});
+
+test('Adjust, and a refused photo after a correction', async ({ page }) => {
+  await openApp(page);
+  await chooseFile(page, await createPhotoFile({ horizonY: 0.62 }));
+  await getNoteInput(page).fill('Windy');
+  await getButton(page, 'Adjust').click();
+  await captureState(page, 'adjust');
+  await captureState(page, 'adjust-loupe', async () => {
+    await page.mouse.up();
+    await page.getByTestId('right-handle').hover();
+    await page.mouse.down();
+  });
+  await page.mouse.up();
+  await getButton(page, 'Done').click();
+  await chooseFile(page, await createPhotoFile({ kind: 'face' }), 'Choose another');
+  await getVisibleText(page, 'No clear horizon found').waitFor();
+  await captureState(page, 'preview-previous-photo');
+});
+
+test('an earlier day, and the same photo again', async ({ page }) => {
+  const file = await createPhotoFile({
+    exif: { IFD2: { DateTimeOriginal: '2025:09:28 07:15:00' } },
+  });
+  await openApp(page);
+  await chooseFile(page, file);
+  await getButton(page, /^Use the photo's date/).click();
+  await getButton(page, 'Save').click();
+  await captureState(page, 'preview-saved-earlier-day');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await chooseFile(page, file);
+  await waitForSweep(page, '2.3°');
+  await captureState(page, 'preview-duplicate');
 });
 
 test('no horizon and unreadable file', async ({ page }) => {
@@ -48,6 +90,12 @@ test('no horizon and unreadable file', async ({ page }) => {
   await chooseFile(page, await createPhotoFile({ kind: 'face' }));
   await getVisibleText(page, 'No clear horizon found').waitFor();
   await captureState(page, 'preview-no-horizon');
+  await getButton(page, 'Point to the horizon').click();
+  await captureState(page, 'adjust-point');
+  await page.getByRole('slider', { name: 'Point to measure' }).click({ position: { x: 9, y: 9 } });
+  await page.getByText(/^No clear edge there/).waitFor();
+  await captureState(page, 'adjust-no-edge');
+  await getButton(page, 'Close').click();
   const textFile = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
   await chooseFile(page, textFile, 'Choose another');
   await captureState(page, 'preview-unreadable');

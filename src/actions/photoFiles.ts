@@ -13,8 +13,6 @@ import type { DecodedImage } from './photo/decodeImage';
 const PHOTO_QUALITY = 0.9;
 const THUMBNAIL_QUALITY = 0.8;
 
-export { runWithDecodedImage } from './photo/decodeImage';
-
 export function encodePhoto(image: DecodedImage): Promise<Uint8Array> {
   return image.encodeJpeg(image, PHOTO_QUALITY);
 }

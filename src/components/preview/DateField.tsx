@@ -3,11 +3,10 @@ import { Keyboard, Pressable } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { DateDialog } from '@/components/date/DateDialog';
 import { formatCompactDate, formatRelativeDate } from '@/domain/calendar/dateFormat';
 import { useToday } from '@/hooks/useToday';
 import { colors } from '@/theme/tokens';
-
-import { DateDialog } from './DateDialog';
 
 const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-border';
 

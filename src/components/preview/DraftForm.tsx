@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { setDraftDate, setDraftNote } from '@/actions/draft/editDraft';
@@ -12,6 +12,32 @@ import { DateField } from './DateField';
 import { DraftNotices } from './DraftNotices';
 import { DraftReadout, PendingReadout } from './DraftReadout';
 
+interface DraftFieldsProps {
+  entryDate: string;
+  takenDate: string | null;
+  note: string;
+}
+
+/** Memoized, so that neither the result nor Save waits for the text field and calendar to render. */
+const DraftFields = memo(function DraftFields({
+  entryDate,
+  takenDate,
+  note,
+}: DraftFieldsProps): ReactElement {
+  const context = useAppContext();
+  return (
+    <Card>
+      <DateField
+        entryDate={entryDate}
+        takenDate={takenDate}
+        onChange={(chosenDate) => setDraftDate(context, chosenDate)}
+      />
+      <View className="h-px bg-border" />
+      <NoteField note={note} onChange={(editedNote) => setDraftNote(context, editedNote)} />
+    </Card>
+  );
+});
+
 interface DraftFormProps {
   draft: Draft;
   photo: UnsavedPhoto;
@@ -20,7 +46,6 @@ interface DraftFormProps {
 
 /** It is shown while the photo is still being measured, so that the result only fills the readout. */
 export function DraftForm({ draft, photo, onAdjust }: DraftFormProps): ReactElement {
-  const context = useAppContext();
   const { analysis } = photo;
   return (
     <>
@@ -34,15 +59,11 @@ export function DraftForm({ draft, photo, onAdjust }: DraftFormProps): ReactElem
           <PendingReadout />
         )}
       </View>
-      <Card>
-        <DateField
-          entryDate={draft.entryDate}
-          takenDate={photo.source.takenDate}
-          onChange={(entryDate) => setDraftDate(context, entryDate)}
-        />
-        <View className="h-px bg-border" />
-        <NoteField note={draft.note} onChange={(note) => setDraftNote(context, note)} />
-      </Card>
+      <DraftFields
+        entryDate={draft.entryDate}
+        takenDate={photo.source.takenDate}
+        note={draft.note}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -37,7 +37,9 @@ interface DraftPhotoViewProps {
 }
 
 /** The photo under its gauge, cropped around the horizon where it does not fit. */
-export function DraftPhotoView({ photo }: DraftPhotoViewProps): ReactElement {
+export const DraftPhotoView = memo(function DraftPhotoView({
+  photo,
+}: DraftPhotoViewProps): ReactElement {
   const { analysis } = photo;
   const { isLandscape } = useViewport();
   const [frameSize, handleLayout] = useLayoutSize();
@@ -74,4 +76,4 @@ export function DraftPhotoView({ photo }: DraftPhotoViewProps): ReactElement {
       )}
     </View>
   );
-}
+});

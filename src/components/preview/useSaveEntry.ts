@@ -9,6 +9,11 @@ import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { usePaywall } from '@/hooks/usePaywall';
 import { showFailure, showSuccess } from '@/messages/flashMessages';
 
+import { useDelayedFlag } from './useDelayedFlag';
+
+/** A save is usually one insert. A spinner would flicker, and take longer to render than that. */
+const BUSY_DELAY_MS = 200;
+
 interface SaveFlow {
   isSaving: boolean;
   startSave: () => void;
@@ -42,5 +47,5 @@ export function useSaveEntry(): SaveFlow {
     });
   }
 
-  return { isSaving: isRunning, startSave };
+  return { isSaving: useDelayedFlag(isRunning, BUSY_DELAY_MS), startSave };
 }
