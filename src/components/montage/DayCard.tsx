@@ -37,7 +37,7 @@ export function DayCard({ day, onPress }: DayCardProps): ReactElement {
       </View>
       <View className="flex-1 justify-center" style={{ height: TEXT_HEIGHT * fontScale }}>
         <AppText variant="caption" tone="secondary" numberOfLines={1}>
-          {entry ? `${dateText} · ${formatShortTiltLabel(entry.angleDeg)}` : dateText}
+          {entry?.note ? `${dateText} · ${formatShortTiltLabel(entry.angleDeg)}` : dateText}
         </AppText>
         <AppText numberOfLines={NOTE_LINE_COUNT}>
           {entry ? entry.note || formatTiltLabel(entry.angleDeg) : 'Add a horizon for this day'}

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { playHapticTick } from '@/actions/device';
+import { AppText } from '@/components/common/AppText';
 import type { Entry } from '@/domain/journal/entry';
 import { listMonthDays, type MontageDay } from '@/domain/montage/days';
 import { layOutSlices } from '@/domain/montage/slices';
@@ -63,6 +64,16 @@ export function MonthView({
             onSelect={selectDay}
             onOpen={openDay}
           />
+        )}
+        {dailyEntries.length === 0 && (
+          <View pointerEvents="none" className="h-1/2 items-center justify-center px-4">
+            <AppText variant="title" role="heading" className="text-center">
+              No horizons this month
+            </AppText>
+            <AppText tone="secondary" className="text-center">
+              Drag to a day, and add its photo.
+            </AppText>
+          </View>
         )}
       </View>
       <View

@@ -82,26 +82,25 @@ function composePoster({ entries, month, today }: ExportSubject, size: Size): Co
   };
 }
 
-function composePanorama({ entries, month, today }: ExportSubject, size: Size): Composition {
-  const slices = layOutSlices(listMonthDays(entries, month, today));
-  const fontSize = size.height / 32;
+/** Leaves out missed days, which nobody can fill in a shared image. */
+function composeMonth({ entries, month }: ExportSubject, size: Size): Composition {
+  return composeStrip(layOutEntries(selectDailyEntries(entries, month)), size, 1);
+}
+
+function composePanorama(subject: ExportSubject, size: Size): Composition {
+  const fontSize = size.height / 36;
   const caption: Caption = {
-    text: `${formatMonthAndYear(month)} · Evenline`,
+    text: `${formatMonthAndYear(subject.month)} · Evenline`,
     x: 2 * fontSize,
     centerY: size.height - 2.25 * fontSize,
     align: 'left',
     fontSize,
     variant: 'badge',
   };
-  return { ...composeStrip(slices, size, Math.ceil(size.height / 320)), captions: [caption] };
+  return { ...composeMonth(subject, size), captions: [caption] };
 }
 
-/** Has neither gaps nor text, which would compete with the clock and the icons. */
-function composeWallpaper({ entries, month }: ExportSubject, size: Size): Composition {
-  return composeStrip(layOutEntries(selectDailyEntries(entries, month)), size, 1);
-}
-
-const COMPOSERS = { poster: composePoster, panorama: composePanorama, wallpaper: composeWallpaper };
+const COMPOSERS = { poster: composePoster, panorama: composePanorama, wallpaper: composeMonth };
 
 /** `size` has the format's aspect ratio, and is smaller for the image on screen. */
 export function composeExport(

@@ -10,7 +10,7 @@ const CANDIDATE_COLUMNS = Array.from({ length: 49 }, (_, index) => (index + 1) /
 /** Stands in for a position that is not known yet. */
 const CENTER = 0.5;
 /** Keeps the anchor off the photo's edge, where no scale covers the frame. */
-const EDGE_MARGIN = 0.01;
+const MIN_EDGE_DISTANCE = 0.01;
 
 /** To draw a photo: rotate it clockwise by `angleDeg` and scale it, about the anchor. */
 export interface Placement {
@@ -23,29 +23,42 @@ export interface Placement {
   coveringScale: number;
 }
 
-type Anchor = Omit<Placement, 'scale'>;
-
-function clampToPhoto(share: number): number {
-  return Math.min(1 - EDGE_MARGIN, Math.max(EDGE_MARGIN, share));
+/** A possible anchor, and the scales at which the frame fits within the photo's width and height. */
+interface Candidate {
+  anchorX: number;
+  anchorY: number;
+  widthScale: number;
+  heightScale: number;
 }
 
-function getAnchor(entry: Entry, frame: Size, anchorX: number): Anchor {
+function clampToPhoto(position: number): number {
+  return Math.min(1 - MIN_EDGE_DISTANCE, Math.max(MIN_EDGE_DISTANCE, position));
+}
+
+/** Returns the largest share of the photo that is centred on `position`. */
+function getCenteredSpan(position: number): number {
+  return 2 * Math.min(position, 1 - position);
+}
+
+/** Returns null if the horizon has left the photo at `anchorX`. It never has at the centre. */
+function createCandidate(entry: Entry, frame: Size, anchorX: number): Candidate | null {
   const { photoWidth, photoHeight } = entry;
   const angleRad = (entry.angleDeg * Math.PI) / 180;
   const rise = (Math.tan(angleRad) * (anchorX - CENTER) * photoWidth) / photoHeight;
-  const anchorY = (entry.horizonY ?? CENTER) - rise;
+  const anchorY = clampToPhoto(entry.horizonY ?? CENTER) - rise;
+  if (anchorY !== clampToPhoto(anchorY)) return null;
 
-  // The frame's bounding box along the photo's axes must fit around the anchor.
+  // The frame's bounding box, along the photo's axes.
   const cosine = Math.cos(angleRad);
   const sine = Math.abs(Math.sin(angleRad));
   const boxWidth = frame.width * cosine + frame.height * sine;
   const boxHeight = frame.width * sine + frame.height * cosine;
-  const getCenteredSpan = (share: number): number => 2 * clampToPhoto(Math.min(share, 1 - share));
-  const coveringScale = Math.max(
-    boxWidth / (getCenteredSpan(anchorX) * photoWidth),
-    boxHeight / (getCenteredSpan(anchorY) * photoHeight),
-  );
-  return { anchorX, anchorY, coveringScale };
+  return {
+    anchorX,
+    anchorY,
+    widthScale: boxWidth / (getCenteredSpan(anchorX) * photoWidth),
+    heightScale: boxHeight / (getCenteredSpan(anchorY) * photoHeight),
+  };
 }
 
 /**
@@ -56,15 +69,20 @@ export function placePhoto(entry: Entry, frame: Size): Placement {
   const preferredX = clampToPhoto(entry.horizonVisibleX ?? CENTER);
   const maxScale =
     MAX_ZOOM * Math.max(frame.width / entry.photoWidth, frame.height / entry.photoHeight);
-  const anchors = [preferredX, ...CANDIDATE_COLUMNS].map((x) => getAnchor(entry, frame, x));
-  const minScale = Math.min(...anchors.map(({ coveringScale }) => coveringScale));
-  const acceptedScale = Math.max(minScale, Math.min(minScale * MAX_EXTRA_ZOOM, maxScale));
-  const getDistance = ({ anchorX }: Anchor): number => Math.abs(anchorX - preferredX);
+  // Sky or ground can be extended, whereas an extension to the side would bend the horizon.
+  const getRequiredScale = ({ widthScale, heightScale }: Candidate): number =>
+    Math.max(widthScale, Math.min(heightScale, maxScale));
+  const getDistance = ({ anchorX }: Candidate): number => Math.abs(anchorX - preferredX);
 
-  const anchor = anchors
-    .filter(({ coveringScale }) => coveringScale <= acceptedScale)
+  const candidates = [preferredX, ...CANDIDATE_COLUMNS].flatMap((anchorX) => createCandidate(entry, frame, anchorX) ?? []);
+  const minScale = Math.min(...candidates.map(getRequiredScale));
+  const acceptedScale = Math.max(minScale, Math.min(minScale * MAX_EXTRA_ZOOM, maxScale));
+  const { anchorX, anchorY, widthScale, heightScale } = candidates
+    .filter((candidate) => getRequiredScale(candidate) <= acceptedScale)
     .reduce((nearest, other) => (getDistance(other) < getDistance(nearest) ? other : nearest));
-  return { ...anchor, scale: Math.min(anchor.coveringScale, maxScale) };
+
+  const coveringScale = Math.max(widthScale, heightScale);
+  return { anchorX, anchorY, scale: Math.min(coveringScale, maxScale), coveringScale };
 }
 
 /** Returns the size to decode the photo at for `scale`, within its own size and `maxPixelCount`. */

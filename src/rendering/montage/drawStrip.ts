@@ -6,7 +6,7 @@ import { colors } from '@/theme/tokens';
 import { runAndDispose } from '../skiaImage';
 
 /** In line widths. Dividers between narrower gaps would look like hatching. */
-const MIN_DIVIDED_GAP_WIDTH = 8;
+const MIN_DIVIDED_GAP_WIDTH = 16;
 
 export function clipToStrip(canvas: SkCanvas, { frame, cornerRadius }: Strip): void {
   canvas.clipRRect(Skia.RRectXY(frame, cornerRadius, cornerRadius), ClipOp.Intersect, true);
