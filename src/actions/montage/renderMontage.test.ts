@@ -9,6 +9,7 @@ import {
   NEVER_ABORTED,
   writeMatchingScenes,
 } from '../../../tests/support/montage';
+import { measureHorizonOffset, readLuma } from '../../../tests/support/montagePixels';
 import { renderMontage } from './renderMontage';
 
 const MONTH = '2026-03';
@@ -18,8 +19,6 @@ const PORTRAIT = { photoWidth: 480, photoHeight: 640 };
 const PANORAMA = { photoWidth: 1500, photoHeight: 420 };
 /** The luma of `colors.surface`. */
 const GAP_LUMA = 23;
-/** In luma a row. Sky and calm water change more slowly than this. */
-const MIN_EDGE_STEP = 5;
 
 async function renderMonth(context, size = SCREEN_SIZE, options = {}) {
   const { composition } = createMonthRequest(context, MONTH, size);
@@ -44,31 +43,6 @@ async function launchScenes(fieldSets) {
   );
   await writeMatchingScenes(context);
   return context;
-}
-
-/** Returns the mean luma of `columnCount` pixels from (`x`, `y`) to the right. */
-function readLuma({ data, width }, x, y, columnCount = 1) {
-  let sum = 0;
-  for (let column = x; column < x + columnCount; column++) {
-    const offset = 4 * (y * width + column);
-    sum += 0.299 * data[offset] + 0.587 * data[offset + 1] + 0.114 * data[offset + 2];
-  }
-  return sum / columnCount;
-}
-
-/** Returns the offset from the middle row of the steepest edge in 12 columns from `x`. */
-function measureHorizonOffset(image, x) {
-  const offsets = Array.from({ length: 13 }, (_, index) => index - 6);
-  const steps = offsets.map((offset) => {
-    const y = image.height / 2 + offset;
-    return Math.abs(readLuma(image, x, y, 12) - readLuma(image, x, y - 1, 12));
-  });
-  if (Math.max(...steps) < MIN_EDGE_STEP) return Infinity;
-  // Enlarging spreads the edge over several rows, so this takes their centroid.
-  const threshold = Math.max(...steps) / 2;
-  const weights = steps.map((step) => Math.max(0, step - threshold));
-  const sumWeights = (getFactor) => weights.reduce((sum, w, i) => sum + w * getFactor(i), 0);
-  return sumWeights((index) => offsets[index]) / sumWeights(() => 1);
 }
 
 /** Measures at both ends of every slice, so that a remaining tilt counts too. */
