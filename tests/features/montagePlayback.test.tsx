@@ -101,7 +101,10 @@ test('Play again starts from the first day', async () => {
 test('a scrub shows the day under the finger', async () => {
   await startPlayback();
   fireLayout(screen.getByRole('adjustable'), { width: 300, height: 48 });
-  act(() => fireGestureHandler(getByGestureTestId('playback-scrub'), [{ x: 220 }]));
+  await advanceTime();
+  act(() =>
+    fireGestureHandler(getByGestureTestId('playback-scrub'), [{ x: 220 }, { x: 220 }, { x: 220 }]),
+  );
   finishLoading();
   expect(screen.getByText('Note 5')).toBeOnTheScreen();
 });

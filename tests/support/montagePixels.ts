@@ -25,4 +25,3 @@ export function measureHorizonOffset(image, x) {
   const sumWeights = (getFactor) => weights.reduce((sum, w, i) => sum + w * getFactor(i), 0);
   return sumWeights((index) => offsets[index]) / sumWeights(() => 1);
 }
-

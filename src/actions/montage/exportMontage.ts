@@ -20,7 +20,9 @@ export async function exportMontage(
 
   const { entries } = stores.entries.getState();
   const composition = composeExport(format, { entries, month, today: getToday() });
-  const montage = await renderMontage(context, composition, { ...options, quality: 'high' });
+  // The poster's rows are low, and its surface of 48 MB leaves no room for a full-size photo.
+  const quality = format === 'poster' ? 'high' : 'maximum';
+  const montage = await renderMontage(context, composition, { ...options, quality });
   if (!montage || options.signal.aborted) return 'cancelled';
 
   const fileName = `Evenline-${getExportPeriod(format, month)}-${format}.jpg`;

@@ -1,20 +1,19 @@
 import { type Entry, getPhotoSize } from '@/domain/journal/entry';
 import type { MontageQuality } from '@/domain/montage/montageCachePath';
-import { getDecodeSize, placePhoto } from '@/domain/montage/placement';
+import { getDecodeSize, placePhoto, REDUCED_PIXEL_COUNT } from '@/domain/montage/placement';
 import { getThumbnailSize, type Size } from '@/domain/photo/photoSize';
 
 import type { AppContext } from '../context';
 import { runWithDecodedImage } from '../photo/decodeImage';
 
-/** How far a thumbnail is enlarged before the photo is read instead, which is much slower. */
-const MAX_THUMBNAIL_ZOOM: Record<MontageQuality, number> = {
-  draft: Infinity,
-  standard: 2.5,
-  high: 1.25,
+/** Beyond `maxThumbnailZoom`, the photo is read instead of the thumbnail, which is much slower. */
+const LIMITS: Record<MontageQuality, { maxThumbnailZoom: number; maxPixelCount: number }> = {
+  draft: { maxThumbnailZoom: Infinity, maxPixelCount: REDUCED_PIXEL_COUNT },
+  standard: { maxThumbnailZoom: 2.5, maxPixelCount: REDUCED_PIXEL_COUNT },
+  high: { maxThumbnailZoom: 1.25, maxPixelCount: REDUCED_PIXEL_COUNT },
+  maximum: { maxThumbnailZoom: 1, maxPixelCount: Infinity },
 };
 
-/** 24 MB decoded. The decoder holds two copies, beside a poster's surface of 48 MB. */
-const MAX_PIXEL_COUNT = 6_000_000;
 const REDUCED_PHOTO_QUALITY = 0.92;
 
 type JpegReader = () => Promise<Uint8Array>;
@@ -38,11 +37,12 @@ export function createPhotoReaders(
   frame: Size,
   quality: MontageQuality,
 ): JpegReader[] {
-  const size = getDecodeSize(entry, placePhoto(entry, frame).scale, MAX_PIXEL_COUNT);
+  const { maxThumbnailZoom, maxPixelCount } = LIMITS[quality];
+  const size = getDecodeSize(entry, placePhoto(entry, frame).scale, maxPixelCount);
   const thumbnailZoom = size.width / getThumbnailSize(getPhotoSize(entry)).width;
   const readThumbnail: JpegReader = () => context.services.files.readBytes(entry.thumbPath);
   const readPhoto: JpegReader = () => readReducedPhoto(context, entry, size);
-  return thumbnailZoom <= MAX_THUMBNAIL_ZOOM[quality]
+  return thumbnailZoom <= maxThumbnailZoom
     ? [readThumbnail, readPhoto]
     : [readPhoto, readThumbnail];
 }

@@ -8,7 +8,6 @@ import {
   type Strip,
 } from '@/domain/montage/composition';
 import type { MontageQuality } from '@/domain/montage/montageCachePath';
-import { CAPTION_FONT_FAMILY } from '@/rendering/montage/drawCaptions';
 import { createMontageSurface, type MontageSurface } from '@/rendering/montage/montageSurface';
 import { createTimeSlicedYield } from '@/utils/yieldToEventLoop';
 
@@ -72,7 +71,7 @@ async function drawAndEncode(
   composition: Composition,
   { quality, signal, onProgress }: RenderOptions,
 ): Promise<RenderedMontage | null> {
-  const { fonts, worker } = context.services;
+  const { text, worker } = context.services;
   const slices = listPhotoSlices(composition);
   const yieldIfDue = createTimeSlicedYield(TIME_SLICE_MS);
   const surface = createMontageSurface(composition, worker.runWorklet);
@@ -84,9 +83,7 @@ async function drawAndEncode(
       await yieldIfDue();
       if (signal.aborted) return null;
     }
-    if (composition.captions.length > 0) {
-      surface.drawCaptions(composition.captions, await fonts.readFontBytes(CAPTION_FONT_FAMILY));
-    }
+    for (const caption of composition.captions) await surface.drawCaption(caption, text.layOutText);
     return { jpegBytes: await surface.encodeJpeg(), unreadableFileCount };
   } finally {
     surface.dispose();

@@ -17,13 +17,15 @@ export interface Strip {
 
 export interface Caption {
   text: string;
-  /** The edge that `align` names. */
+  /** With `width`, the range within which `align` applies. */
   x: number;
+  width: number;
   centerY: number;
-  align: 'left' | 'right';
+  align: 'start' | 'end';
   fontSize: number;
-  /** `badge` has a dark background, for text over photos. */
-  variant: 'primary' | 'secondary' | 'badge';
+  tone: 'foreground' | 'secondary';
+  /** A dark area with soft edges, for text over photos. */
+  scrim?: Frame;
 }
 
 /** Everything that one montage image shows, in pixels. */

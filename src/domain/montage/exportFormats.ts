@@ -48,10 +48,11 @@ function composePoster({ entries, month, today }: ExportSubject, size: Size): Co
   const createCaption = (text: string, centerY: number, fontSize: number): Caption => ({
     text,
     x: left,
+    width: right - left,
     centerY: toPixels(centerY),
-    align: 'left',
+    align: 'start',
     fontSize: toPixels(fontSize),
-    variant: 'secondary',
+    tone: 'secondary',
   });
 
   const year = getEntryYear(month);
@@ -64,7 +65,7 @@ function composePoster({ entries, month, today }: ExportSubject, size: Size): Co
       cornerRadius: toPixels(16),
       lineWidth: Math.max(1, toPixels(4)),
     };
-    const label = createCaption(formatShortMonth(rowMonth), top + POSTER.rowHeight / 2, 48);
+    const label = createCaption(formatShortMonth(rowMonth), top + POSTER.rowHeight / 2, 52);
     return { strip, label };
   });
   const dayCount = selectDailyEntries(entries, String(year)).length;
@@ -74,10 +75,10 @@ function composePoster({ entries, month, today }: ExportSubject, size: Size): Co
     size,
     strips: rows.map(({ strip }) => strip),
     captions: [
-      { ...createCaption(String(year), POSTER.titleY, 220), variant: 'primary' },
-      { ...createCaption(subtitle, POSTER.titleY + 54, 72), x: right, align: 'right' },
+      { ...createCaption(String(year), POSTER.titleY, 220), tone: 'foreground' },
+      { ...createCaption(subtitle, POSTER.titleY + 54, 72), align: 'end' },
       ...rows.map(({ label }) => label),
-      { ...createCaption('Evenline', POSTER.footerY, 48), x: right, align: 'right' },
+      { ...createCaption('Evenline', POSTER.footerY, 48), align: 'end' },
     ],
   };
 }
@@ -88,14 +89,17 @@ function composeMonth({ entries, month }: ExportSubject, size: Size): Compositio
 }
 
 function composePanorama(subject: ExportSubject, size: Size): Composition {
-  const fontSize = size.height / 36;
+  const fontSize = size.height / 30;
+  const margin = 1.25 * fontSize;
   const caption: Caption = {
     text: `${formatMonthAndYear(subject.month)} · Evenline`,
-    x: 2 * fontSize,
-    centerY: size.height - 2.25 * fontSize,
-    align: 'left',
+    x: margin,
+    width: size.width - 2 * margin,
+    centerY: size.height - margin,
+    align: 'start',
     fontSize,
-    variant: 'badge',
+    tone: 'foreground',
+    scrim: { x: -size.width, y: size.height - 2.5 * margin, width: 3 * size.width, height: 4 * margin },
   };
   return { ...composeMonth(subject, size), captions: [caption] };
 }

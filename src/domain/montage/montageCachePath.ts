@@ -12,7 +12,7 @@ export const MONTAGE_CACHE_DIRECTORY = 'montage';
 const RENDERER_VERSION = 1;
 
 /** `draft` enlarges thumbnails without limit. The others read the photo when it adds detail. */
-export type MontageQuality = 'draft' | 'standard' | 'high';
+export type MontageQuality = 'draft' | 'standard' | 'high' | 'maximum';
 
 export interface MontageRequest {
   /** Contains every entry of `composition`. */

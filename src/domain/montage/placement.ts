@@ -4,6 +4,9 @@ import { scaleSize, type Size } from '../photo/photoSize';
 /** Relative to the scale at which the unrotated, centred photo covers the frame. */
 export const MAX_ZOOM = 3;
 
+/** Just under a quarter of 12 MP, which Android decodes without a full-size bitmap in between. */
+export const REDUCED_PIXEL_COUNT = 3_000_000;
+
 /** The enlargement that is accepted in exchange for a cut nearer to `horizonVisibleX`. */
 const MAX_EXTRA_ZOOM = 1.2;
 const CANDIDATE_COLUMNS = Array.from({ length: 49 }, (_, index) => (index + 1) / 50);
@@ -74,7 +77,9 @@ export function placePhoto(entry: Entry, frame: Size): Placement {
     Math.max(widthScale, Math.min(heightScale, maxScale));
   const getDistance = ({ anchorX }: Candidate): number => Math.abs(anchorX - preferredX);
 
-  const candidates = [preferredX, ...CANDIDATE_COLUMNS].flatMap((anchorX) => createCandidate(entry, frame, anchorX) ?? []);
+  const candidates = [preferredX, ...CANDIDATE_COLUMNS].flatMap(
+    (anchorX) => createCandidate(entry, frame, anchorX) ?? [],
+  );
   const minScale = Math.min(...candidates.map(getRequiredScale));
   const acceptedScale = Math.max(minScale, Math.min(minScale * MAX_EXTRA_ZOOM, maxScale));
   const { anchorX, anchorY, widthScale, heightScale } = candidates

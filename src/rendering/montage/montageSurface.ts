@@ -11,7 +11,8 @@ import type { Caption, Composition, Frame, Strip } from '@/domain/montage/compos
 import { colors } from '@/theme/tokens';
 
 import { type ColorProfile, readColorProfile, replaceColorProfile } from '../colorProfile';
-import { drawCaptions } from './drawCaptions';
+import type { LayOutText } from '../textBlock';
+import { drawCaption } from './drawCaption';
 import { clipToStrip, drawEmptyStrip } from './drawStrip';
 import { createPhotoPaint } from './photoPaint';
 
@@ -25,8 +26,10 @@ type RunWorklet = <Args extends unknown[], Result>(
 /** A raster surface is not thread-safe, so each call must finish before the next one starts. */
 export interface MontageSurface {
   drawPhoto(jpegBytes: Uint8Array, entry: Entry, frame: Frame, strip: Strip): Promise<void>;
-  drawCaptions(captions: Caption[], fontBytes: Uint8Array): void;
+  drawCaption(caption: Caption, layOutText: LayOutText): Promise<void>;
+  /** Disposes the surface. */
   encodeJpeg(): Promise<Uint8Array>;
+  /** Does nothing the second time. */
   dispose(): void;
 }
 
@@ -64,6 +67,12 @@ export function createMontageSurface(
   drawBackground(canvas, strips);
   /** That of the first photo, to which the others are converted. Undefined until it is drawn. */
   let colorProfile: ColorProfile | null | undefined;
+  let isDisposed = false;
+
+  const dispose = (): void => {
+    if (!isDisposed) surface.dispose();
+    isDisposed = true;
+  };
 
   return {
     async drawPhoto(jpegBytes, entry, frame, strip) {
@@ -78,9 +87,11 @@ export function createMontageSurface(
         paint.dispose();
       }
     },
-    drawCaptions: (captions, fontBytes) => drawCaptions(canvas, captions, fontBytes),
+    drawCaption: (caption, layOutText) => drawCaption(canvas, caption, layOutText),
     async encodeJpeg() {
       const image = surface.makeImageSnapshot();
+      // Where the snapshot is a copy, this makes room for the encoder's 3 bytes a pixel.
+      dispose();
       try {
         const bytes = await runWorklet(encodeImage, image, ImageFormat.JPEG, JPEG_QUALITY_PERCENT);
         if (!bytes) throw new Error(`Cannot encode a ${size.width}x${size.height} JPEG`);
@@ -89,6 +100,6 @@ export function createMontageSurface(
         image.dispose();
       }
     },
-    dispose: () => surface.dispose(),
+    dispose,
   };
 }

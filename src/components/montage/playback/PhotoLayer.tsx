@@ -10,14 +10,12 @@ import Animated, {
 import { logError } from '@/actions/errorLog';
 import { AppText } from '@/components/common/AppText';
 import { type Entry, getPhotoSize } from '@/domain/journal/entry';
-import { getDecodeSize, placePhoto } from '@/domain/montage/placement';
+import { getDecodeSize, placePhoto, REDUCED_PIXEL_COUNT } from '@/domain/montage/placement';
 import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
 import { useAppContext } from '@/hooks/useAppContext';
 
 import { LevelledImage } from './LevelledImage';
 
-/** Just under a quarter of 12 MP, which Android then decodes by subsampling. */
-const MAX_PIXEL_COUNT = 3_000_000;
 const BACKDROP_SIDE_PX = 128;
 const BACKDROP_BLUR_RADIUS = 4;
 
@@ -83,7 +81,11 @@ export function PhotoLayer({
             path={path}
             stageSize={stageSize}
             placement={placement}
-            decodeSize={getDecodeSize(entry, placement.scale * PixelRatio.get(), MAX_PIXEL_COUNT)}
+            decodeSize={getDecodeSize(
+              entry,
+              placement.scale * PixelRatio.get(),
+              REDUCED_PIXEL_COUNT,
+            )}
             onLoad={onLoad}
             onError={handleError}
           />
