@@ -99,7 +99,12 @@ function composePanorama(subject: ExportSubject, size: Size): Composition {
     align: 'start',
     fontSize,
     tone: 'foreground',
-    scrim: { x: -size.width, y: size.height - 2.5 * margin, width: 3 * size.width, height: 4 * margin },
+    scrim: {
+      x: -size.width,
+      y: size.height - 2.5 * margin,
+      width: 3 * size.width,
+      height: 4 * margin,
+    },
   };
   return { ...composeMonth(subject, size), captions: [caption] };
 }
