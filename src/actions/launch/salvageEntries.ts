@@ -1,7 +1,12 @@
 import { inspectJpeg } from '@/domain/backup/jpegStructure';
 import { getToday } from '@/domain/calendar/entryDate';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
-import { ENTRY_COLUMNS, isPhotoSide, type UncheckedRow } from '@/domain/journal/entryRow';
+import {
+  ENTRY_COLUMNS,
+  isPhotoSide,
+  toUncheckedRow,
+  type UncheckedRow,
+} from '@/domain/journal/entryRow';
 import { PENDING_DATABASE_PATH } from '@/domain/journal/repairPaths';
 import { findRowId, type RepairedRow, repairRow } from '@/domain/journal/repairRow';
 import { getEntryPaths, PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
@@ -28,12 +33,6 @@ export async function readDatabaseFile({ services }: AppContext): Promise<Uint8A
   return isRebuildPending ? files.readBytes(PENDING_DATABASE_PATH) : database.readFile();
 }
 
-function scanRows(fileBytes: Uint8Array): UncheckedRow[] {
-  return scanRecords(fileBytes, ENTRY_COLUMNS.length).map((values) =>
-    Object.fromEntries(ENTRY_COLUMNS.map((column, index) => [column, values[index]])),
-  );
-}
-
 async function getPhotoSize(context: AppContext, id: string, row: UncheckedRow): Promise<Size> {
   const { photoWidth: width, photoHeight: height } = row;
   if (isPhotoSide(width) && isPhotoSide(height)) return { width, height };
@@ -47,7 +46,7 @@ export async function salvageEntries(context: AppContext, fileBytes: Uint8Array)
   const photoPaths = new Set(await context.services.files.listFiles(PHOTO_DIRECTORY));
   const today = getToday();
   const rowsById = new Map<string, RepairedRow>();
-  for (const row of scanRows(fileBytes)) {
+  for (const row of scanRecords(fileBytes, ENTRY_COLUMNS.length).map(toUncheckedRow)) {
     const id = findRowId(row, photoPaths);
     // A damaged cell pointer can lead into the middle of an intact row, and so repeat its id.
     if (id === null || rowsById.get(id)?.needsReview === false) continue;

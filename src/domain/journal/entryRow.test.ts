@@ -1,5 +1,5 @@
 import { createEntry } from '../../../tests/support/createEntry';
-import { findInvalidColumn } from './entryRow';
+import { ENTRY_COLUMNS, findInvalidColumn, toUncheckedRow } from './entryRow';
 
 function createRow(fields = {}) {
   return { ...createEntry({ angleDeg: -2.3 }), isFavorite: 0, ...fields };
@@ -37,4 +37,10 @@ test.each([
   ['fingerprint', 0],
 ])('rejects %s %j', (column, value) => {
   expect(findInvalidColumn(createRow({ [column]: value }))).toBe(column);
+});
+
+test('toUncheckedRow follows the order of ENTRY_COLUMNS', () => {
+  const expectedPairs = ENTRY_COLUMNS.map((column) => [column, column]);
+
+  expect(Object.entries(toUncheckedRow(ENTRY_COLUMNS))).toEqual(expectedPairs);
 });

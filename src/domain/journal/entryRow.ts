@@ -28,12 +28,35 @@ export const ENTRY_COLUMNS = [
 export type EntryColumn = (typeof ENTRY_COLUMNS)[number];
 
 /** A row as it was read. In a damaged file, any column can hold any value. */
-export type UncheckedRow = Partial<Record<EntryColumn, unknown>>;
+export type UncheckedRow = Record<EntryColumn, unknown>;
 
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const MAX_JPEG_SIDE_PX = 65_535;
 /** A steep horizon can cross the centre column outside the photo, so this is more than 1. */
 const MAX_HORIZON_SHARE = 100;
+
+/** `values` are in the order of `ENTRY_COLUMNS`. On Hermes, a literal is faster than a loop. */
+export function toUncheckedRow(values: unknown[]): UncheckedRow {
+  return {
+    id: values[0],
+    entryDate: values[1],
+    createdAt: values[2],
+    updatedAt: values[3],
+    photoPath: values[4],
+    thumbPath: values[5],
+    photoWidth: values[6],
+    photoHeight: values[7],
+    angleDeg: values[8],
+    detectedAngleDeg: values[9],
+    direction: values[10],
+    confidence: values[11],
+    note: values[12],
+    isFavorite: values[13],
+    horizonY: values[14],
+    horizonVisibleX: values[15],
+    fingerprint: values[16],
+  };
+}
 
 function isNumberBetween(value: unknown, min: number, max: number): value is number {
   return typeof value === 'number' && value >= min && value <= max;

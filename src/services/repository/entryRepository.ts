@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Entry } from '@/domain/journal/entry';
-import { ENTRY_COLUMNS, findInvalidColumn, type UncheckedRow } from '@/domain/journal/entryRow';
+import { ENTRY_COLUMNS, findInvalidColumn, toUncheckedRow } from '@/domain/journal/entryRow';
 
 import type { DatabaseService, SqlConnection, SqlValue } from '../database.service';
 import { checkDatabase } from './checkDatabase';
@@ -33,9 +33,8 @@ const PARAMETER_LIST = ENTRY_COLUMNS.map((column) => (column === 'note' ? "? ->>
 );
 const INSERT_SQL = `INSERT INTO entries (${COLUMN_LIST}) VALUES (${PARAMETER_LIST})`;
 const UPDATE_SQL = `UPDATE entries SET (${COLUMN_LIST}) = (${PARAMETER_LIST}) WHERE id = ?`;
-const JSON_FIELDS = ENTRY_COLUMNS.map((column) => `'${column}', ${column}`).join(', ');
 /** One JSON string crosses from native code far faster than a value for each column of each row. */
-const SELECT_SQL = `SELECT json_group_array(json_object(${JSON_FIELDS})) AS json
+const SELECT_SQL = `SELECT json_group_array(json_array(${COLUMN_LIST})) AS json
   FROM (SELECT * FROM entries ORDER BY entryDate DESC, createdAt DESC)`;
 
 function toSqlValues(entry: Entry): SqlValue[] {
@@ -43,9 +42,9 @@ function toSqlValues(entry: Entry): SqlValue[] {
   return ENTRY_COLUMNS.map((column) => row[column]);
 }
 
-function parseRows(json: string): UncheckedRow[] {
+function parseRows(json: string): unknown[][] {
   try {
-    return JSON.parse(json) as UncheckedRow[];
+    return JSON.parse(json) as unknown[][];
   } catch {
     // On Android, a byte that is not UTF-8 can absorb a quote. The parser's message quotes notes.
     throw new DamagedDatabaseError(`The ${json.length} characters of rows are not JSON`);
@@ -54,7 +53,8 @@ function parseRows(json: string): UncheckedRow[] {
 
 /** Validates `json`, the result of `SELECT_SQL`. */
 export function parseEntries(json: string): Entry[] {
-  return parseRows(json).map((row, rowIndex) => {
+  return parseRows(json).map((values, rowIndex) => {
+    const row = toUncheckedRow(values);
     const column = findInvalidColumn(row);
     if (column) throw new DamagedDatabaseError(`${column} is invalid at rowIndex ${rowIndex}`);
     // SQLite has no boolean type. In place, because copying every row costs more than validating it.
