@@ -56,7 +56,7 @@ export function PastDaysScreen(): ReactElement {
                 variant="caption"
                 tone="secondary"
                 isTabular
-                className="max-w-[30%] pr-3 text-right"
+                className="max-w-[36%] pr-3 text-right"
               >
                 {measuredCount} of {rows.length} measured
               </AppText>

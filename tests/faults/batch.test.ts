@@ -121,8 +121,12 @@ test('a pick that finished after Android ended the app becomes the batch', async
 
 test('a disk that fills up keeps the saved entry, and reports the other row', async () => {
   const appProcess = await launchWithBatch();
-  const stepPattern = new RegExp(`hasFile photos/${getRows(appProcess)[1].photo.id}`);
-  appProcess.injector.injectFault({ kind: 'diskFull', stepPattern });
+  const [, { photo }] = getRows(appProcess);
+  const { files, cache } = appProcess.services;
+  // The state of a photo whose write failed: the picker's copy is its only file.
+  await cache.writeBytes(photo.source.uri.slice(cache.rootUri.length + 1), PHOTOS[1].bytes);
+  await files.deleteFile(`photos/${photo.id}.jpg`);
+  appProcess.injector.injectFault({ kind: 'diskFull', stepPattern: /^files\.writeBytes/ });
 
   const { savedEntries, errors } = await saveBatch(appProcess.context);
 

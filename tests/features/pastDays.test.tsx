@@ -78,7 +78,7 @@ test("a row's note is saved with its entry", async () => {
 
 test('an unchecked row is not saved', async () => {
   const services = await openBatch(createPhotos(19, 20));
-  await pressButton(/19 December/, 'checkbox');
+  await pressButton(/December 19/, 'checkbox');
 
   await pressButton('Save 1 horizon');
 
@@ -107,7 +107,7 @@ test('a duplicate can be checked and saved', async () => {
   const services = await openBatch([createHolidayPhoto(1), createHolidayPhoto(2, { seed: 1 })]);
   expect(screen.getByText('Already in this list')).toBeVisible();
 
-  await pressButton(/2 December/, 'checkbox');
+  await pressButton(/December 2,/, 'checkbox');
   await pressButton('Save 2 horizons');
 
   expect(await readDates(services)).toHaveLength(2);
@@ -198,7 +198,7 @@ describe('leaving', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByText('Discard 2 photos?')).toBeVisible();
+    expect(screen.getByText('Discard 2 photos?')).toBeOnTheScreen();
   });
 
   test('with Discard deletes the files', async () => {

@@ -1,6 +1,7 @@
 import { getRemainingFreeEntries } from '@/domain/billing/quota';
 import { isFutureDate } from '@/domain/calendar/entryDate';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
+import { getEntryPaths } from '@/domain/journal/storagePaths';
 import { buildBatchEntry, listSelectedRows, type SavableRow } from '@/domain/pastDays/batch';
 import { selectIsPaid } from '@/stores/entitlement.store';
 
@@ -21,18 +22,41 @@ function exceedsQuota({ stores }: AppContext, addedCount: number): boolean {
   return addedCount > getRemainingFreeEntries(stores.entries.getState().entries.length);
 }
 
-async function insertRow(context: AppContext, row: SavableRow, index: number): Promise<Entry> {
-  const { photo, entryDate } = row;
-  if (isFutureDate(entryDate)) throw new Error(`entryDate ${entryDate} is after today`);
-  const storedSize = photo.storedSize ?? (await writePhotoFiles(context, photo));
-  if (!photo.storedSize) void editBatchPhoto(context, photo.id, { storedSize });
+async function isPhotoStored({ services }: AppContext, { photo }: SavableRow): Promise<boolean> {
+  return photo.storedSize !== null && services.files.hasFile(getEntryPaths(photo.id).photoPath);
+}
 
-  const entry = buildBatchEntry({ ...row, photo: { ...photo, storedSize } }, index, Date.now());
-  if (!(await context.services.files.hasFile(entry.photoPath))) {
-    throw new Error(`Batch photo ${entry.photoPath} is missing`);
+/** Repeats the write of a photo that could not be stored when it was measured. */
+async function storePhoto(context: AppContext, row: SavableRow): Promise<SavableRow> {
+  const storedSize = await writePhotoFiles(context, row.photo);
+  void editBatchPhoto(context, row.photo.id, { storedSize });
+  return { ...row, photo: { ...row.photo, storedSize } };
+}
+
+async function insertRows(context: AppContext, rows: SavableRow[]): Promise<Entry[]> {
+  const now = Date.now();
+  const entries = rows.map((row, index) => buildBatchEntry(row, index, now));
+  await context.repository.insertEntries(entries);
+  return entries;
+}
+
+/**
+ * The stored photos need only their rows, which take one transaction. Each other photo is then
+ * written and inserted on its own, so that a full disk costs as few as possible.
+ */
+async function saveRows(context: AppContext, rows: SavableRow[]): Promise<BatchReport> {
+  const storedFlags = await Promise.all(rows.map((row) => isPhotoStored(context, row)));
+  const storedRows = rows.filter((_, index) => storedFlags[index]);
+  const report: BatchReport = { savedEntries: await insertRows(context, storedRows), errors: [] };
+  for (const row of rows.filter((_, index) => !storedFlags[index])) {
+    try {
+      report.savedEntries.push(...(await insertRows(context, [await storePhoto(context, row)])));
+    } catch (error) {
+      logError(context, 'saveBatchRow', error);
+      report.errors.push(await classifyWriteError(context, error));
+    }
   }
-  await context.repository.insertEntries([entry]);
-  return entry;
+  return report;
 }
 
 /** One store update for all, since each costs the length of the journal. */
@@ -44,8 +68,10 @@ function publishEntries(context: AppContext, savedEntries: Entry[]): void {
   void writeBatch(context, remainingRows);
 }
 
-/** Inserts each selected row on its own, so that a failure or a kill costs no other row. */
-export function saveBatch(context: AppContext): Promise<BatchReport | 'quotaReached'> {
+/** Turns the selected rows into entries. A row that is not saved stays in the batch. */
+export function saveBatch(
+  context: AppContext,
+): Promise<BatchReport | 'quotaReached' | 'futureDate'> {
   // The button counted these rows. Others may finish measuring while the save waits for its turn.
   const selectedIds = new Set(listSelectedRows(getBatchRows(context)).map(({ photo }) => photo.id));
   return runJournalWrite(context, async () => {
@@ -53,16 +79,9 @@ export function saveBatch(context: AppContext): Promise<BatchReport | 'quotaReac
       selectedIds.has(photo.id),
     );
     if (exceedsQuota(context, rows.length)) return 'quotaReached';
+    if (rows.some(({ entryDate }) => isFutureDate(entryDate))) return 'futureDate';
 
-    const report: BatchReport = { savedEntries: [], errors: [] };
-    for (const [index, row] of rows.entries()) {
-      try {
-        report.savedEntries.push(await insertRow(context, row, index));
-      } catch (error) {
-        logError(context, 'saveBatchRow', error);
-        report.errors.push(await classifyWriteError(context, error));
-      }
-    }
+    const report = await saveRows(context, rows);
     publishEntries(context, report.savedEntries);
     return report;
   });

@@ -17,6 +17,9 @@ import { BatchRowAction, type RowEditor } from './BatchRowAction';
 import { BatchRowStatus } from './BatchRowStatus';
 import { BatchThumbnail } from './BatchThumbnail';
 
+/** The date shares the row with the thumbnail and the check box. */
+const MAX_DATE_FONT_SCALE = 1.5;
+
 function formatRowDate(entryDate: string | null, today: string): string {
   if (entryDate === null) return 'No date in the file';
   const isCurrentYear = getEntryYear(entryDate) === getEntryYear(today);
@@ -54,16 +57,18 @@ export const BatchRowView = memo(function BatchRowView({
         >
           <BatchThumbnail photo={row.photo} />
         </Pressable>
-        <View className="flex-1">
+        <View className="flex-1 self-start">
           <Pressable
             role="button"
             aria-label={`${dateText}, ${getRowStatusText(row) ?? tiltText}`}
             accessibilityHint="Changes the date"
             disabled={analysis.status === 'unreadable'}
-            className="min-h-12 justify-center py-0.5 active:opacity-70"
+            className="min-h-12 gap-0.5 pt-3.5 active:opacity-70"
             onPress={() => onEdit(id, 'date')}
           >
-            <AppText variant="bodyMedium">{dateText}</AppText>
+            <AppText variant="bodyMedium" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
+              {dateText}
+            </AppText>
             <BatchRowStatus row={row} />
           </Pressable>
           {!isEditingNote && <BatchRowAction row={row} onEdit={(editor) => onEdit(id, editor)} />}

@@ -28,6 +28,8 @@ export function useSaveBatch(): SaveBatchFlow {
       const result = await saveBatch(context);
       if (result === 'quotaReached') {
         openPaywall(startSave);
+      } else if (result === 'futureDate') {
+        showFailure('One of these dates is in the future', 'Choose today or an earlier day.');
       } else if (result.savedEntries.length > 0) {
         setReport(result);
       } else {
