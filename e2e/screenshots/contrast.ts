@@ -34,13 +34,18 @@ function listTexts() {
     const [red, green, blue, colorAlpha = 1] = getComputedStyle(element)
       .color.match(/[\d.]+/g)
       .map(Number);
-    let alpha = colorAlpha;
-    for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
-      alpha *= Number(getComputedStyle(ancestor).opacity);
-    }
     const range = document.createRange();
     range.selectNode(node);
-    const { left, top, right, bottom } = range.getBoundingClientRect();
+    let { left, top, right, bottom } = range.getBoundingClientRect();
+    let alpha = colorAlpha;
+    for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
+      const { opacity, overflow } = getComputedStyle(ancestor);
+      alpha *= Number(opacity);
+      if (overflow === 'visible') continue;
+      const clip = ancestor.getBoundingClientRect();
+      [left, top] = [Math.max(left, clip.left), Math.max(top, clip.top)];
+      [right, bottom] = [Math.min(right, clip.right), Math.min(bottom, clip.bottom)];
+    }
     if (alpha > 0) {
       texts.push({ text: node.data, color: [red, green, blue, alpha], left, top, right, bottom });
     }
