@@ -3,15 +3,26 @@ import { expect, type Page, test } from '@playwright/test';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { captureState } from './captureState';
 
-/** The preview shows its controls only in a wide window. */
-async function setBillingState(page: Page, state: string): Promise<void> {
-  await page.setViewportSize({ width: 1280, height: 900 });
-  await page.getByRole('group', { name: 'Billing state' }).getByText(state).click();
+// The controls exist only beside the phone frame, so these tests take the stand-ins themselves.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    window.addEventListener('standInsCreated', ({ detail }) => (window.standIns = detail));
+  }),
+);
+
+function setBillingState(page: Page, state: string): Promise<void> {
+  return page.evaluate((value) => window.standIns.billing.setState(value), state);
 }
 
 const INITIAL_STATES = [
   { name: 'trial', query: '', expectedText: 'First 7 days free' },
-  { name: 'monthly-subscriber', query: 'purchased=monthly', expectedText: 'Switch to annual' },
+  { name: 'one-entry', query: 'entryCount=1', expectedText: 'First 7 days free' },
+  { name: 'three-entries', query: 'entryCount=3', expectedText: 'First 7 days free' },
+  {
+    name: 'monthly-subscriber',
+    query: 'purchased=monthly&entryCount=40',
+    expectedText: 'Switch to annual',
+  },
   { name: 'annual-subscriber', query: 'purchased=annual', expectedText: 'Buy lifetime' },
   { name: 'loading', query: 'billingState=slow', expectedText: 'Loading plans…' },
   { name: 'unavailable', query: 'billingState=offline', expectedText: 'Try again' },

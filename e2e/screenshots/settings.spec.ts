@@ -3,6 +3,13 @@ import { expect, test } from '@playwright/test';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { captureState } from './captureState';
 
+function editCachedEntitlement(page, fields) {
+  return page.evaluate((changes) => {
+    const entitlement = JSON.parse(localStorage.getItem('entitlement'));
+    localStorage.setItem('entitlement', JSON.stringify({ ...entitlement, ...changes }));
+  }, fields);
+}
+
 const INITIAL_STATES = [
   { name: 'settings-free', url: '/settings', expectedText: 'Free' },
   {
@@ -39,14 +46,45 @@ test('settings-trial', async ({ page }) => {
 test('settings-cancelled', async ({ page }) => {
   await openApp(page, '/settings?purchased=monthly');
   await expect(getVisibleText(page, 'Monthly, active')).toBeVisible();
-  // The fake store always renews, so this state comes from the cached entitlement.
-  await page.evaluate(() => {
-    const entitlement = JSON.parse(localStorage.getItem('entitlement') ?? '{}');
-    localStorage.setItem('entitlement', JSON.stringify({ ...entitlement, willRenew: false }));
-  });
+  // Fake billing always renews, so this state comes from the cached entitlement.
+  await editCachedEntitlement(page, { willRenew: false });
   await openApp(page, '/settings?billingState=offline');
   await expect(page.getByText("Won't renew")).toBeVisible();
   await captureState(page, 'settings-cancelled');
+});
+
+test('settings-unconfirmed', async ({ page }) => {
+  await openApp(page, '/settings?purchased=monthly');
+  await expect(getVisibleText(page, 'Monthly, active')).toBeVisible();
+  await editCachedEntitlement(page, { expiresAt: 0 });
+  await openApp(page, '/settings?billingState=offline');
+  await expect(page.getByText('could not be confirmed')).toBeVisible();
+  await captureState(page, 'settings-unconfirmed');
+});
+
+test('settings-pending', async ({ page }) => {
+  await openApp(page, '/settings?billingState=pending');
+  await getButton(page, 'Upgrade').click();
+  await getButton(page, 'Start free trial').click();
+  await getButton(page, 'Done').click();
+  await expect(page.getByText('Monthly purchase pending')).toBeVisible();
+  await captureState(page, 'settings-pending');
+});
+
+test('settings-lifetime-renewing', async ({ page }) => {
+  await openApp(page, '/settings?purchased=annual');
+  await getButton(page, 'Upgrade').click();
+  await getButton(page, 'Buy lifetime').click();
+  await expect(page.getByText('Your subscription still renews')).toBeVisible();
+  await captureState(page, 'settings-lifetime-renewing');
+});
+
+test('settings-restored', async ({ page }) => {
+  await openApp(page, '/settings?purchased=annual');
+  await captureState(page, 'settings-restored', async () => {
+    await getButton(page, 'Restore purchases').click();
+    await expect(getVisibleText(page, 'Purchases restored')).toBeVisible();
+  });
 });
 
 test('settings-lapsed', async ({ page }) => {
@@ -86,4 +124,14 @@ test('settings-delete-all', async ({ page }) => {
   await getButton(page, 'Delete all').click();
   await expect(getVisibleText(page, 'All entries deleted')).toBeVisible();
   await captureState(page, 'settings-deleted');
+});
+
+test('a purchase message leaves the plan visible', async ({ page }) => {
+  await openApp(page, '/settings');
+  await getButton(page, 'Upgrade').click();
+  await getButton(page, 'Start free trial').click();
+  const message = await page.getByRole('alert').boundingBox();
+  const planName = await getVisibleText(page, 'Free trial, active').boundingBox();
+
+  expect(message.y).toBeGreaterThan(planName.y + planName.height);
 });

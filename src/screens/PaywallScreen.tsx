@@ -7,6 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { LegalLinks } from '@/components/paywall/LegalLinks';
+import { PaywallHero } from '@/components/paywall/PaywallHero';
 import { PaywallIntro } from '@/components/paywall/PaywallIntro';
 import { PurchasePanel } from '@/components/paywall/PurchasePanel';
 import { useGoBackOnUpgrade } from '@/components/paywall/useGoBackOnUpgrade';
@@ -14,9 +15,13 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { usePurchases } from '@/hooks/usePurchases';
 import { useViewport } from '@/hooks/useViewport';
 
+/** On a shorter screen the photos follow the purchase button, which they would push out of view. */
+const LEADING_HERO_MIN_HEIGHT = 660;
+
 export function PaywallScreen(): ReactElement {
   const goBack = useGoBack();
-  const { isLandscape } = useViewport();
+  const { height, isLandscape } = useViewport();
+  const isTall = height >= LEADING_HERO_MIN_HEIGHT;
   const { activeOperation, startRestore } = usePurchases();
   useGoBackOnUpgrade();
 
@@ -35,14 +40,17 @@ export function PaywallScreen(): ReactElement {
       <View className="flex-1 flex-row">
         {isLandscape && (
           <ScrollContent>
+            <PaywallHero />
             <PaywallIntro />
             <LegalLinks />
           </ScrollContent>
         )}
         <ScrollContent>
+          {!isLandscape && isTall && <PaywallHero />}
           {!isLandscape && <PaywallIntro />}
           <PurchasePanel onClose={goBack} />
           {!isLandscape && <LegalLinks />}
+          {!isLandscape && !isTall && <PaywallHero />}
         </ScrollContent>
       </View>
     </Screen>

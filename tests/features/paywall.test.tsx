@@ -16,6 +16,17 @@ import { createBillingServices, type TestServices } from '../support/scenarios';
 const HEADLINE = 'Keep every horizon';
 const UNAVAILABLE_TEXT = 'Store unavailable, try again';
 
+test.each([
+  [2, 'Your photos joining into one horizon'],
+  [2, 'The widget with your latest horizon'],
+  [0, 'Sample photos joined into one horizon'],
+  [0, 'The widget with a sample horizon'],
+])('with %i entries the Paywall shows "%s"', async (entryCount, name) => {
+  await openPaywall({ entryCount });
+
+  expect(screen.getByRole('img', { name })).toBeVisible();
+});
+
 describe('products', () => {
   test('the three plans show the localized prices', async () => {
     await openPaywall();
