@@ -1,18 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import {
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  View,
-} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findMonthIndex, type WallRow } from '@/domain/browsing/wallRows';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useViewport } from '@/hooks/useViewport';
 import { layout } from '@/theme/tokens';
 
 import { WallRowView } from './WallRowView';
+
+/** Square tiles would show barely one row on a phone held sideways. */
+const LANDSCAPE_ASPECT_RATIO = 16 / 9;
 
 /** Returns the index of the first row that is at least half visible. */
 function getTopRowIndex(list: FlashListRef<WallRow>): number {
@@ -31,14 +29,23 @@ interface WallListProps {
   rows: WallRow[];
 }
 
-/** A new width changes every row's height, so the list then mounts again at its top row. */
+/**
+ * Turning the phone changes every row's height, so FlashList's scroll offset and its measured rows
+ * become wrong. The list then mounts again, and scrolls to the row that was at the top.
+ */
 export function WallList({ ref, rows }: WallListProps): ReactElement {
   const openEntry = useOpenEntry();
   const insets = useSafeAreaInsets();
+  const tileAspectRatio = useViewport().isLandscape ? LANDSCAPE_ASPECT_RATIO : 1;
   const list = useRef<FlashListRef<WallRow>>(null);
-  const listWidth = useRef<number | null>(null);
   const topRowIndex = useRef(0);
-  const [resizeCount, setResizeCount] = useState(0);
+  /** Proportional to a tile's height. Null until the mounted list has loaded. */
+  const loadedRowScale = useRef<number | null>(null);
+  const [mountCount, setMountCount] = useState(0);
+
+  function getRowScale(): number {
+    return (list.current?.getWindowSize().width ?? 0) / tileAspectRatio;
+  }
 
   function scrollToRow(index: number): void {
     topRowIndex.current = index;
@@ -46,19 +53,19 @@ export function WallList({ ref, rows }: WallListProps): ReactElement {
   }
 
   function restoreTopRow(): void {
+    loadedRowScale.current = getRowScale();
     if (topRowIndex.current > 0) scrollToRow(topRowIndex.current);
   }
 
-  function recordTopRow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    // An event from the middle of a resize has an offset and row heights that do not match.
-    const isResizing = Math.abs(nativeEvent.layoutMeasurement.width - (listWidth.current ?? 0)) > 1;
-    if (list.current && !isResizing) topRowIndex.current = getTopRowIndex(list.current);
+  function recordTopRow(): void {
+    if (!list.current || loadedRowScale.current === null) return;
+    topRowIndex.current = getTopRowIndex(list.current);
   }
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const { width } = nativeEvent.layout;
-    if (listWidth.current !== null && listWidth.current !== width) setResizeCount(resizeCount + 1);
-    listWidth.current = width;
+  function remountIfResized(): void {
+    if (loadedRowScale.current === null || loadedRowScale.current === getRowScale()) return;
+    loadedRowScale.current = null;
+    setMountCount((count) => count + 1);
   }
 
   useImperativeHandle(ref, () => ({
@@ -66,21 +73,22 @@ export function WallList({ ref, rows }: WallListProps): ReactElement {
   }));
 
   return (
-    <View className="flex-1" onLayout={handleLayout}>
-      <FlashList
-        key={resizeCount}
-        ref={list}
-        testID="wall-list"
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item }) => <WallRowView row={item} onOpen={openEntry} />}
-        onLoad={restoreTopRow}
-        onScroll={recordTopRow}
-        // Rows that are added at the top must appear there, and not above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: insets.bottom + layout.margin }}
-      />
-    </View>
+    <FlashList
+      key={mountCount}
+      ref={list}
+      testID="wall-list"
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => (
+        <WallRowView row={item} tileAspectRatio={tileAspectRatio} onOpen={openEntry} />
+      )}
+      onLoad={restoreTopRow}
+      onScroll={recordTopRow}
+      onCommitLayoutEffect={remountIfResized}
+      // Rows that are added at the top must appear there, and not above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: insets.bottom + layout.margin }}
+    />
   );
 }
