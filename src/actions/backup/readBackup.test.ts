@@ -148,7 +148,7 @@ describe('records', () => {
     ['photoWidth', 0],
     ['updatedAt', '1000'],
     ['createdAt', 9e15],
-    ['note', null],
+    ['note', 7],
   ])('an invalid %s skips only its entry', async (field, value) => {
     const app = await launchJournal();
 
@@ -202,6 +202,8 @@ describe('records', () => {
   });
 
   test.each([
+    ['direction', 'Clockwise.', 'clockwise'],
+    ['note', null, ''],
     ['horizonY', 1.2, 1.2],
     ['horizonY', 'top', null],
     ['fingerprint', 'Not hexadecimal', null],

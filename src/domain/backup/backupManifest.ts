@@ -47,9 +47,10 @@ const recordSchema = v.object({
   photoHeight: photoSideSchema,
   angleDeg: angleSchema,
   detectedAngleDeg: angleSchema,
-  direction: v.picklist(DIRECTIONS),
+  /** For people who read the file. Import derives it from `angleDeg`. */
+  direction: v.fallback(v.picklist(DIRECTIONS), 'level'),
   confidence: v.custom<number>(isConfidence),
-  note: v.string(),
+  note: v.nullish(v.string(), ''),
   // Version 1 lacks these four. Background analysis fills in a null.
   isFavorite: v.optional(v.boolean(), false),
   horizonY: horizonSchema,

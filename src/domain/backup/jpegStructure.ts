@@ -35,6 +35,7 @@ interface Segment {
 
 /** The size is that of the pixels as stored, before any EXIF orientation. */
 export interface JpegStructure extends Size {
+  bytes: Uint8Array;
   segments: Segment[];
 }
 
@@ -84,7 +85,7 @@ export function inspectJpeg(bytes: Uint8Array): JpegStructure | null {
 
   const view = createView(frame.bytes);
   const size = { height: view.getUint16(5), width: view.getUint16(7) };
-  return size.width > 0 && size.height > 0 ? { ...size, segments } : null;
+  return size.width > 0 && size.height > 0 ? { ...size, bytes, segments } : null;
 }
 
 function hasIdentifier({ bytes }: Segment, identifier: string): boolean {
@@ -110,10 +111,12 @@ function isMetadata(segment: Segment): boolean {
 }
 
 /** Returns the same pixels without EXIF, XMP or IPTC data, or anything after the end marker. */
-export function removeJpegMetadata({ segments }: JpegStructure): Uint8Array {
-  return concatenateBytes([
+export function removeJpegMetadata({ bytes, segments }: JpegStructure): Uint8Array {
+  const parts = [
     Uint8Array.of(MARKER_PREFIX, START_OF_IMAGE),
-    ...segments.filter((segment) => !isMetadata(segment)).map(({ bytes }) => bytes),
+    ...segments.filter((segment) => !isMetadata(segment)).map((segment) => segment.bytes),
     Uint8Array.of(MARKER_PREFIX, END_OF_IMAGE),
-  ]);
+  ];
+  const byteCount = parts.reduce((sum, part) => sum + part.length, 0);
+  return byteCount === bytes.length ? bytes : concatenateBytes(parts);
 }

@@ -5,6 +5,11 @@ const COMMA = 0x2c;
 const OPENING_BRACKET = 0x5b;
 const BACKSLASH = 0x5c;
 const OPENING_BRACE = 0x7b;
+/**
+ * Expo's decoder appends one character at a time, and such a string can take ten times its size
+ * until it is searched. Each chunk is searched at once, which bounds that overhead.
+ */
+const DECODE_CHUNK_BYTES = 65_536;
 
 /**
  * Returns a function that takes consecutive chunks of JSON, and throws `InvalidBackupError` once
@@ -31,14 +36,24 @@ export function createValueLimiter(maxValueCount: number): (chunk: Uint8Array) =
   };
 }
 
-function decodeText(bytes: Uint8Array): string {
-  // UTF-16 without a byte order mark is valid UTF-8 as long as its text is ASCII.
-  if (bytes[0] === 0 || bytes[1] === 0) {
-    throw new InvalidBackupError('encoding', 'Manifest starts with a zero byte');
+/** Throws unless `bytes` is UTF-8 without a NUL. The decoder drops a byte order mark. */
+function decodeUtf8(bytes: Uint8Array): string {
+  // Without `fatal`, another encoding would garble notes.
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parts: string[] = [];
+  for (let start = 0; start < bytes.length; start += DECODE_CHUNK_BYTES) {
+    const end = start + DECODE_CHUNK_BYTES;
+    const part = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+    // UTF-16 without a byte order mark is valid UTF-8 as long as its text is ASCII.
+    if (part.includes('\0')) throw new TypeError(`bytes has a NUL after offset ${start}`);
+    parts.push(part);
   }
+  return parts.join('');
+}
+
+function decodeText(bytes: Uint8Array): string {
   try {
-    // The decoder drops a byte order mark. Without `fatal`, another encoding would garble notes.
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return decodeUtf8(bytes);
   } catch (cause) {
     throw new InvalidBackupError('encoding', 'Manifest is not UTF-8', { cause });
   }
