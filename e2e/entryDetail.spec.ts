@@ -1,22 +1,28 @@
 import { expect, test } from '@playwright/test';
 
 import { LONG_NOTE } from './screenshots/longNote';
-import { chooseFile, createPhotoFile, getButton, getNoteInput, getVisibleText, openApp } from './support/app';
+import {
+  chooseFile,
+  createPhotoFile,
+  getButton,
+  getNoteInput,
+  getVisibleText,
+  openApp,
+} from './support/app';
 import { editNote, openSampleEntry, SAMPLE_INDEXES, saveNote } from './support/entry';
 
-const DOUBLE_TAP_INTERVAL_MS = 150;
-
-/** Taps twice at one point of `locator`, at a share `shareX` of its width. */
-async function tapTwice(page, locator, shareX = 0.5) {
+/** Returns the point at a share `shareX` of the width of `locator`, once it receives touches. */
+async function getTapPoint(locator, shareX) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.click(x + width * shareX, y + height / 2);
-  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-  await page.mouse.click(x + width * shareX, y + height / 2);
+  return { x: x + width * shareX, y: y + height / 2 };
 }
 
 test.describe('note', () => {
-  test.beforeEach(({ page }) => openSampleEntry(page, SAMPLE_INDEXES.landscape));
+  test.beforeEach(async ({ page }) => {
+    await page.clock.install();
+    await openSampleEntry(page, SAMPLE_INDEXES.landscape);
+  });
 
   test('a paste over the whole note keeps its first 280 characters', async ({ page }) => {
     await editNote(page, 'Good morning.');
@@ -29,7 +35,7 @@ test.describe('note', () => {
   test('a paste over one word keeps the text after it', async ({ page }) => {
     await editNote(page, 'Good morning.');
     await page.keyboard.press('Home');
-    for (const _ of 'Good') await page.keyboard.press('Shift+ArrowRight');
+    await page.keyboard.press('Shift+ArrowRight+ArrowRight+ArrowRight+ArrowRight');
     await page.keyboard.insertText('x'.repeat(300));
 
     await expect(getNoteInput(page)).toHaveValue(`${'x'.repeat(271)} morning.`);
@@ -37,7 +43,9 @@ test.describe('note', () => {
 
   test('the caret stays while typing inside a full note', async ({ page }) => {
     await editNote(page, LONG_NOTE);
-    await getNoteInput(page).evaluate((input: HTMLTextAreaElement) => input.setSelectionRange(20, 20));
+    await getNoteInput(page).evaluate((input: HTMLTextAreaElement) =>
+      input.setSelectionRange(20, 20),
+    );
     await page.keyboard.type('xyz');
 
     await expect(getNoteInput(page)).toHaveJSProperty('selectionStart', 20);
@@ -45,7 +53,13 @@ test.describe('note', () => {
 
   test('a double tap on the right of Save note does not open Delete', async ({ page }) => {
     await editNote(page, 'Calm');
-    await tapTwice(page, getButton(page, 'Save note'), 0.9);
+    const { x, y } = await getTapPoint(getButton(page, 'Save note'), 0.9);
+    // With the clock paused, a slow machine cannot lengthen the interval between the taps.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.mouse.click(x, y);
+    await getButton(page, 'Delete').waitFor();
+    await page.mouse.click(x, y);
+    await page.clock.resume();
     // A click waits for the button to be uncovered, which an open dialog would prevent.
     await getButton(page, 'Edit note').click();
 
@@ -58,7 +72,10 @@ test.describe('control positions', () => {
     await page.setViewportSize({ width: 568, height: 320 });
     await openSampleEntry(page, SAMPLE_INDEXES.landscape);
     const straightenSwitch = page.getByRole('switch', { name: 'Straighten' });
-    await tapTwice(page, straightenSwitch);
+    const { x, y } = await getTapPoint(straightenSwitch, 0.5);
+    await page.mouse.click(x, y);
+    await expect(straightenSwitch).toBeChecked();
+    await page.mouse.click(x, y);
 
     await expect(straightenSwitch).not.toBeChecked();
   });

@@ -88,6 +88,14 @@ test("panning a zoomed panorama stops at the photo's edge", async ({ page }) => 
   await expect.poll(async () => (await getPhotoBounds(page)).y).toBeCloseTo(y, -0.5);
 });
 
+test('a rotation resets the zoom', async ({ page }) => {
+  await openEntry(page);
+  await zoomByDoubleTap(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect.poll(() => getPhotoWidth(page)).toBe(520);
+});
+
 test('a pinch zooms the photo', async ({ page, context }) => {
   await openEntry(page);
   const session = await context.newCDPSession(page);

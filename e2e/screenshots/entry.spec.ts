@@ -5,10 +5,11 @@ import { openSampleEntry, SAMPLE_INDEXES, saveNote } from '../support/entry';
 import { captureState } from './captureState';
 import { LONG_NOTE } from './longNote';
 
-const PHOTO_POINT = { x: 195, y: 330 };
+const RESIZE_DURATION_MS = 500;
 
-test('paid favourite', async ({ page }) => {
-  await openSampleEntry(page, SAMPLE_INDEXES.favorite, '&purchased=annual');
+test('paid entry', async ({ page }) => {
+  await openSampleEntry(page, SAMPLE_INDEXES.landscape, '&purchased=annual');
+  await getButton(page, 'Add to favourites').click();
   await captureState(page, 'entry');
   await page.getByRole('switch', { name: 'Straighten' }).click();
   await captureState(page, 'entry-straightened');
@@ -31,9 +32,13 @@ test('menu and its editors', async ({ page }) => {
 
 test('zoom and hidden controls', async ({ page }) => {
   await openSampleEntry(page, SAMPLE_INDEXES.landscape);
-  await page.mouse.dblclick(PHOTO_POINT.x, PHOTO_POINT.y);
-  await captureState(page, 'entry-zoomed');
-  await page.mouse.click(PHOTO_POINT.x, PHOTO_POINT.y);
+  const photo = page.getByRole('img', { name: 'Photo with its horizon line' });
+  await captureState(page, 'entry-zoomed', async () => {
+    // A resize resets the zoom.
+    await page.waitForTimeout(RESIZE_DURATION_MS);
+    if ((await page.getByTestId('zoomed-line').count()) === 0) await photo.dblclick();
+  });
+  await photo.click();
   await captureState(page, 'entry-controls-hidden');
 });
 

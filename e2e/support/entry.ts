@@ -1,7 +1,13 @@
 import { createSampleEntry } from '../../dev/samples/sampleEntries';
 import { getButton, getNoteInput, openApp } from './app';
 
-export const SAMPLE_INDEXES = { landscape: 0, levelPortrait: 2, favorite: 3, estimate: 5, panorama: 6, tallPortrait: 7 };
+export const SAMPLE_INDEXES = {
+  landscape: 0,
+  levelPortrait: 2,
+  estimate: 5,
+  panorama: 6,
+  tallPortrait: 7,
+};
 
 /** Opens the detail screen of the sample entry at `index`, in a journal that has an older one. */
 export async function openSampleEntry(page, index, query = '') {

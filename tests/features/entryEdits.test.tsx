@@ -60,6 +60,12 @@ describe('note edit', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Calm');
   });
 
+  test('a relaunch reopens the unsaved edit', async () => {
+    await relaunchApp(await editNote('Calm'));
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Calm');
+  });
+
   test.each([
     ['saved', ['Save note']],
     ['cancelled', ['Cancel', 'Discard']],

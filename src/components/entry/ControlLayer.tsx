@@ -49,7 +49,10 @@ export function ControlLayer({
       >
         {!isCompact && header}
         <View pointerEvents="box-none" className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
-          {badge}
+          {/* Above the panel's fade, which would dim the badge. */}
+          <View pointerEvents="none" className="z-10 flex-1" style={{ marginLeft: insets.left }}>
+            {badge}
+          </View>
           {children}
         </View>
       </KeyboardAvoidingView>

@@ -55,7 +55,8 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
     <View className="flex-1 bg-background">
       <PhotoBackdrop entry={entry} />
       <PhotoViewer
-        key={photoKey}
+        // A rotation resets the zoom, whose offset could be outside the resized photo.
+        key={`${photoKey}-${viewport.width}`}
         entry={entry}
         photoRect={photoRect}
         hasOverlay={areControlsVisible}
@@ -70,7 +71,7 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
       <ControlLayer
         isVisible={areControlsVisible}
         header={<EntryHeader entry={entry} isOverPhoto={isZoomed || isPhotoUnderHeader} />}
-        badge={<PhotoBadge entry={entry} photoRect={photoRect} />}
+        badge={!isEditing && <PhotoBadge entry={entry} photoRect={photoRect} />}
       >
         <EntryPanel>
           {failedPhotoKey === photoKey && (

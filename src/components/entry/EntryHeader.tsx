@@ -33,7 +33,10 @@ export function EntryHeader({ entry, isOverPhoto }: EntryHeaderProps): ReactElem
   const { id, isFavorite } = entry;
 
   return (
-    <View style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View
+      className="z-10"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       {/* Always mounted: on Android, gestures reach the photo through a view with no background. */}
       <LinearGradient
         colors={[isOverPhoto ? colors.scrim : colors.transparent, colors.transparent]}

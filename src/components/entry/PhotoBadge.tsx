@@ -29,13 +29,7 @@ export function PhotoBadge({ entry, photoRect }: PhotoBadgeProps): ReactElement 
   const placement = getBadgePlacement(entry, relativeRect, freeSize ?? viewport);
 
   return (
-    // Above the panel's fade, which would dim the label.
-    <View
-      pointerEvents="none"
-      className="z-10 flex-1"
-      style={{ marginLeft: insets.left }}
-      onLayout={handleLayout}
-    >
+    <View className="flex-1" onLayout={handleLayout}>
       {placement && (
         <View className="absolute" style={placement.frame}>
           <TiltBadge angleDeg={entry.angleDeg} corner={placement.corner} />

@@ -53,20 +53,20 @@ export function PhotoViewer({
           <View collapsable={false} className="absolute inset-0" />
         </GestureDetector>
         {/* `Zoomable` limits panning by its own size, so it must be exactly as large as the photo. */}
-        <View
-          pointerEvents="box-none"
-          className="absolute"
-          style={{ left: x, top: y, width, height }}
+        <Zoomable
+          style={{ position: 'absolute', left: x, top: y, width, height }}
+          scale={zoomScale}
+          isDoubleTapEnabled
+          isSingleTapEnabled
+          onSingleTap={onTap}
         >
-          <Zoomable scale={zoomScale} isDoubleTapEnabled isSingleTapEnabled onSingleTap={onTap}>
-            <EntryPhoto
-              {...photoProps}
-              size={{ width, height }}
-              zoomScale={zoomScale}
-              isZoomed={isZoomed}
-            />
-          </Zoomable>
-        </View>
+          <EntryPhoto
+            {...photoProps}
+            size={{ width, height }}
+            zoomScale={zoomScale}
+            isZoomed={isZoomed}
+          />
+        </Zoomable>
       </SwipeableView>
     </View>
   );

@@ -15,7 +15,7 @@ const MAX_FONT_SCALE = 1.5;
 interface TiltBadgeProps {
   angleDeg: number;
   /** Of the parent. */
-  corner?: Corner;
+  corner: Corner;
   /** Defaults to the tilt label. */
   label?: string;
 }
@@ -23,7 +23,7 @@ interface TiltBadgeProps {
 /** Native text, unlike the exported badge, so that it scales and screen readers can read it. */
 export function TiltBadge({
   angleDeg,
-  corner = { isTop: false, isLeft: true },
+  corner,
   label = formatTiltLabel(angleDeg),
 }: TiltBadgeProps): ReactElement {
   const verticalClass = corner.isTop ? 'top-0' : 'bottom-0';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-export const SWEEP_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
+const SWEEP_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
 
 /**
  * Returns `angleDeg` as a shared value. With `hasSweep` it starts at 0 and animates to each new

@@ -1,1 +1,0 @@
-export { DateDialog } from '@/components/date/DateDialog';
