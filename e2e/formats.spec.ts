@@ -72,8 +72,9 @@ function getStoredFileUrls() {
   });
 }
 
+/** The error log and Home's montage are written at times of their own. */
 async function listStoredPaths() {
-  return Object.keys(await getStoredFileUrls());
+  return Object.keys(await getStoredFileUrls()).filter((path) => !/^(logs|montage)\//.test(path));
 }
 
 async function readObjectUrl(objectUrl) {
@@ -91,7 +92,7 @@ async function saveEntry(buffer) {
   await expect(page.getByTestId('draft-photo')).toHaveCount(0);
 
   const urlsByPath = await getStoredFileUrls();
-  const addedPaths = Object.keys(urlsByPath).filter((path) => !previousPaths.includes(path));
+  const addedPaths = (await listStoredPaths()).filter((path) => !previousPaths.includes(path));
   expect(addedPaths.map((path) => path.split('/')[0])).toEqual(['photos', 'thumbnails']);
   const [photo, thumbnail] = await Promise.all(
     addedPaths.map((path) => readObjectUrl(urlsByPath[path])),

@@ -78,11 +78,30 @@ test('an earlier day, and the same photo again', async ({ page }) => {
   await chooseFile(page, file);
   await getButton(page, /^Use the photo's date/).click();
   await getButton(page, 'Save').click();
+  await page.getByRole('alert').waitFor();
   await captureState(page, 'preview-saved-earlier-day');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await chooseFile(page, file);
   await waitForSweep(page, '2.3°');
   await captureState(page, 'preview-duplicate');
+});
+
+test('estimate', async ({ page }) => {
+  await openApp(page);
+  await chooseFile(page, await createPhotoFile({ kind: 'ridge', angleDeg: 3 }));
+  await page.waitForFunction(() => JSON.parse(localStorage.draft)?.photo?.storedSize);
+  // No rendered scene is reliably an estimate, so the persisted draft is made into one.
+  await page.evaluate(() => {
+    const draft = JSON.parse(localStorage.draft);
+    draft.photo.analysis.confidence = 0.35;
+    localStorage.draft = JSON.stringify(draft);
+  });
+  await page.reload();
+  await page
+    .getByText(/^Estimate/)
+    .first()
+    .waitFor();
+  await captureState(page, 'preview-estimate');
 });
 
 test('no horizon and unreadable file', async ({ page }) => {

@@ -22,5 +22,9 @@ export const ANALYSIS_FAILURE_TEXT: Record<
     title: "This photo couldn't be opened",
     description: "The file may be damaged, or in a format this phone can't read.",
   },
+  expired: {
+    title: 'Choose this photo again',
+    description: "Evenline couldn't keep a copy of it. Check that this phone has free space.",
+  },
   storageFull: STORAGE_FULL_TEXT,
 };

@@ -194,6 +194,17 @@ describe("the picker's copy, which holds the EXIF data, is deleted", () => {
     expect(listAllFiles(appProcess.services)).toEqual([]);
   });
 
+  test('when it arrives after the draft was discarded', async () => {
+    const appProcess = await launchJournal();
+    const resumePick = suspendNextCall(appProcess.services.picker, 'pickPhoto');
+    const choosing = choosePhoto(appProcess);
+    await discardDraft(appProcess.context);
+
+    await Promise.all([resumePick(), choosing]);
+
+    expect(listAllFiles(appProcess.services)).toEqual([]);
+  });
+
   test('when the file cannot be decoded', async () => {
     const appProcess = await launchJournal();
 

@@ -33,6 +33,8 @@ export async function analyzeDraftPhoto(context: AppContext, photo: UnsavedPhoto
 /** Makes `source` the draft's photo and measures it. The note and the date stay. */
 export async function importPhoto(context: AppContext, source: PickedPhoto): Promise<void> {
   const photo = createUnsavedPhoto(context.services.device.createId(), source);
+  // The user can cancel the draft while an iCloud photo downloads.
+  if (!context.stores.draft.getState().draft) return deletePickerCopy(context, photo);
   void updateDraft(context, (draft) => replaceDraftPhoto(draft, photo));
   await analyzeDraftPhoto(context, photo);
 }

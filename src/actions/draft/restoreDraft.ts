@@ -1,7 +1,7 @@
 import { getToday } from '@/domain/calendar/entryDate';
 import { createDraft, type Draft, listDraftPhotos } from '@/domain/journal/draft';
 import { getDraftPaths, getEntryPaths } from '@/domain/journal/storagePaths';
-import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
+import { hasImage, type UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { selectEntry } from '@/stores/entries.store';
 
 import type { AppContext } from '../context';
@@ -47,7 +47,7 @@ async function resumePhoto(context: AppContext, photo: UnsavedPhoto): Promise<vo
     await analyzeDraftPhoto(context, photo);
   }
   if (listUnsavedPhotos(context).some(({ id, storedSize }) => id === photo.id && !storedSize)) {
-    await editDraftPhoto(context, photo.id, { analysis: { status: 'unreadable' } });
+    await editDraftPhoto(context, photo.id, { analysis: { status: 'expired' } });
     await deletePickerCopy(context, photo);
   }
 }
@@ -72,7 +72,9 @@ export async function restoreDraft(context: AppContext): Promise<void> {
   } else if (!draft?.photo) {
     void discardDraft(context);
   }
-  const unstoredPhotos = listDraftPhotos(draft).filter(({ storedSize }) => !storedSize);
+  const unstoredPhotos = listDraftPhotos(draft).filter(
+    (photo) => !photo.storedSize && hasImage(photo),
+  );
   for (const photo of unstoredPhotos) {
     // A pending pick has replaced a photo that was not measured.
     if (!pendingPhoto || photo.analysis.status === 'measured') void resumePhoto(context, photo);

@@ -6,7 +6,7 @@ import { analyzeDraftPhoto } from '@/actions/draft/analyzeDraftPhoto';
 import { pickPhoto } from '@/actions/draft/pickPhoto';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
-import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
+import { hasImage, type UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { useAppContext } from '@/hooks/useAppContext';
 import { usePickTask } from '@/hooks/usePickTask';
 
@@ -38,7 +38,7 @@ export function DraftActions({
   }
 
   const chooseProps = { label: 'Choose another', isLoading: isPicking, onPress: replacePhoto };
-  if (status === 'none' || status === 'unreadable') {
+  if (status === 'none' || !hasImage(photo)) {
     return (
       <ScreenFooter>
         <Button {...chooseProps} />

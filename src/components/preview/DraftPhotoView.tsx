@@ -6,17 +6,19 @@ import { getUnsavedPhotoSource } from '@/actions/photo/unsavedPhotos';
 import { Icon } from '@/components/common/Icon';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { GaugeOverlay } from '@/components/tilt/GaugeOverlay';
-import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
-import type { Size } from '@/domain/photo/photoSize';
+import { hasImage, type UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
+import { scaleSize, type Size } from '@/domain/photo/photoSize';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewport } from '@/hooks/useViewport';
 import { getGauge } from '@/rendering/gauge';
+import type { Point } from '@/rendering/geometry';
 import { getFocalPoint } from '@/rendering/horizonCrop';
 import { colors } from '@/theme/tokens';
 
 /** For a file whose size the picker could not read. */
 const DEFAULT_SIZE: Size = { width: 4, height: 3 };
+const CENTER: Point = { x: 0.5, y: 0.5 };
 /** Below this, the form scrolls instead. */
 const MIN_HEIGHT = 112;
 /** A wider panorama is cropped, because the gauge would not show on it. */
@@ -29,6 +31,23 @@ function usePortraitStyle({ width, height }: Size): ViewStyle {
     flexGrow: 1,
     height: isKeyboardVisible ? 0 : MIN_HEIGHT,
     maxHeight: useViewport().width / Math.min(MAX_ASPECT_RATIO, width / height),
+  };
+}
+
+/**
+ * Covers `frame` with the whole photo, in the crop of `getHorizonCrop`. The frame clips it, because
+ * an image decodes again whenever its own size changes, as it would while the keyboard slides in.
+ */
+function getImageStyle(photo: Size, frame: Size, focalPoint: Point = CENTER): ViewStyle {
+  const scale = Math.max(frame.width / photo.width, frame.height / photo.height);
+  const { width, height } = scaleSize(photo, scale);
+  return {
+    position: 'absolute',
+    width,
+    height,
+    left: `${focalPoint.x * 100}%`,
+    top: `${focalPoint.y * 100}%`,
+    transform: [{ translateX: -focalPoint.x * width }, { translateY: -focalPoint.y * height }],
   };
 }
 
@@ -61,15 +80,12 @@ export const DraftPhotoView = memo(function DraftPhotoView({
       style={isLandscape ? { flex: 1 } : portraitStyle}
       onLayout={handleLayout}
     >
-      {analysis.status === 'unreadable' ? (
-        <Icon name="image-broken-variant" size={48} color={colors.secondary} />
-      ) : (
-        // Without early resizing, iOS decodes the original at its full size.
-        <PhotoImage
-          uri={source.uri}
-          focalPoint={horizon && getFocalPoint(horizon)}
-          enforceEarlyResizing
-        />
+      {!hasImage(photo) && <Icon name="image-broken-variant" size={48} color={colors.secondary} />}
+      {hasImage(photo) && frameSize && (
+        <View style={getImageStyle(size, frameSize, horizon && getFocalPoint(horizon))}>
+          {/* Without early resizing, iOS decodes the original at its full size. */}
+          <PhotoImage uri={source.uri} enforceEarlyResizing />
+        </View>
       )}
       {horizon && frameSize && (
         <GaugeOverlay size={frameSize} gauge={getGauge(horizon, frameSize)} hasSweep />

@@ -14,19 +14,25 @@ import { CountingDegrees } from './CountingDegrees';
 import { LevelCelebration } from './LevelCelebration';
 import { useIsShortViewport } from './useIsShortViewport';
 
-function useReadoutVariant(): 'display' | 'readout' {
-  return useIsShortViewport() ? 'readout' : 'display';
+const TALL_VARIANTS = { degrees: 'display', label: 'body' } as const;
+const SHORT_VARIANTS = { degrees: 'readout', label: 'caption' } as const;
+
+function useTextVariants(): typeof TALL_VARIANTS | typeof SHORT_VARIANTS {
+  return useIsShortViewport() ? SHORT_VARIANTS : TALL_VARIANTS;
 }
 
 /** As tall as `DraftReadout`, so that nothing moves when the result arrives. */
 export function PendingReadout(): ReactElement {
-  const { lineHeight } = typeScale[useReadoutVariant()];
+  const variants = useTextVariants();
+  const { lineHeight } = typeScale[variants.degrees];
   return (
     <View>
       <View className="items-start justify-center" style={{ height: lineHeight }}>
         <ActivityIndicator size="large" color={colors.level} aria-label="Measuring" />
       </View>
-      <AppText tone="secondary">Finding the horizon…</AppText>
+      <AppText variant={variants.label} tone="secondary">
+        Finding the horizon…
+      </AppText>
     </View>
   );
 }
@@ -39,7 +45,7 @@ interface DraftReadoutProps {
 /** Mounts when a measurement arrives, and signals it by speech and a haptic tick. */
 export function DraftReadout({ angleDeg, onAdjust }: DraftReadoutProps): ReactElement {
   const context = useAppContext();
-  const variant = useReadoutVariant();
+  const variants = useTextVariants();
   const direction = getDirection(angleDeg);
   const label = formatTiltLabel(angleDeg);
   useAnnouncement(label);
@@ -49,7 +55,7 @@ export function DraftReadout({ angleDeg, onAdjust }: DraftReadoutProps): ReactEl
     <View testID="draft-readout">
       <View className="flex-row flex-wrap items-center justify-between">
         <View aria-hidden className="flex-row items-center gap-2">
-          <CountingDegrees angleDeg={angleDeg} variant={variant} />
+          <CountingDegrees angleDeg={angleDeg} variant={variants.degrees} />
           {direction === 'level' ? (
             <LevelCelebration />
           ) : (
@@ -58,7 +64,9 @@ export function DraftReadout({ angleDeg, onAdjust }: DraftReadoutProps): ReactEl
         </View>
         <Button variant="secondary" icon="vector-line" label="Adjust" onPress={onAdjust} />
       </View>
-      <AppText tone={direction === 'level' ? 'level' : 'secondary'}>{label}</AppText>
+      <AppText variant={variants.label} tone={direction === 'level' ? 'level' : 'secondary'}>
+        {label}
+      </AppText>
     </View>
   );
 }

@@ -26,7 +26,15 @@ const measurementSchema = v.object({
   horizonVisibleX: v.nullish(v.number(), null),
 });
 
-const analysisFailureSchema = v.picklist(['none', 'timeout', 'error', 'unreadable', 'storageFull']);
+/** `expired` is a photo that was still not stored when a later launch deleted the picker's copy. */
+const analysisFailureSchema = v.picklist([
+  'none',
+  'timeout',
+  'error',
+  'unreadable',
+  'storageFull',
+  'expired',
+]);
 
 const analysisSchema = v.union([
   measurementSchema,
@@ -53,6 +61,11 @@ export type UnsavedPhoto = v.InferOutput<typeof unsavedPhotoSchema>;
 
 export function createUnsavedPhoto(id: string, source: PickedPhoto): UnsavedPhoto {
   return { id, source, storedSize: null, fingerprint: null, analysis: { status: 'measuring' } };
+}
+
+/** False once neither the picker's copy nor a stored photo can be shown or measured. */
+export function hasImage({ analysis }: UnsavedPhoto): boolean {
+  return analysis.status !== 'unreadable' && analysis.status !== 'expired';
 }
 
 /** `photo` must be measured and stored. */
