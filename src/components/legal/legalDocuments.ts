@@ -55,7 +55,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: 'Deleting your data',
-      text: 'Delete one entry, or all of them in Settings, at any time. Removing the app deletes the journal from this device. Backups and shared images stay until you delete them.',
+      text: 'Delete one entry, or all of them in Settings, at any time. If the journal is ever damaged and repaired, Evenline keeps the damaged copy, with its notes, on this device until you use Delete all entries. Removing the app deletes the journal from this device. Backups and shared images stay until you delete them.',
     },
   ],
 };

@@ -10,6 +10,9 @@ import { useViewport, type Viewport } from '@/hooks/useViewport';
 import sampleMontage from '../../../assets/images/sample-montage.jpg';
 import { WidgetSample } from './WidgetSample';
 
+/** At a larger scale, "Widget" is wider than the smallest widget. */
+const MAX_CAPTION_FONT_SCALE = 1.5;
+
 function SampleMontage(): ReactElement {
   return (
     <View
@@ -25,7 +28,12 @@ function SampleMontage(): ReactElement {
 
 function Caption({ label }: { label: string }): ReactElement {
   return (
-    <AppText aria-hidden variant="caption" tone="secondary" numberOfLines={1}>
+    <AppText
+      aria-hidden
+      variant="caption"
+      tone="secondary"
+      maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+    >
       {label}
     </AppText>
   );
