@@ -31,6 +31,12 @@ describe('findRowId', () => {
     expect(findRowId({ id: 'first' }, new Set([ENTRY.photoPath]))).toBe('first');
   });
 
+  test('ignores two paths that a damaged length has cut alike', () => {
+    const row = { id: 'first', photoPath: 'photos/fir', thumbPath: 'st.jpgthumbnails/fir' };
+
+    expect(findRowId(row, new Set([ENTRY.photoPath]))).toBe('first');
+  });
+
   test('rejects a record that is not an entry', () => {
     expect(findRowId({ id: 'table' }, new Set([ENTRY.photoPath]))).toBeNull();
   });

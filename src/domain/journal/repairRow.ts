@@ -10,7 +10,7 @@ import {
   isTimestamp,
   type UncheckedRow,
 } from './entryRow';
-import { getEntryPaths, getFileName } from './storagePaths';
+import { getEntryPaths, getFileName, type ImagePaths } from './storagePaths';
 
 /** No photograph is older. */
 const MIN_PLAUSIBLE_DATE = '1826-01-01';
@@ -23,8 +23,10 @@ export interface RepairedRow {
   needsReview: boolean;
 }
 
-function getIdFromPath(path: unknown): unknown {
-  return typeof path === 'string' ? getFileName(path).replace(/\.jpg$/, '') : undefined;
+/** Only a whole path counts: a damaged length shifts both paths, and cuts the id in both alike. */
+function getIdFromPath(row: UncheckedRow, column: keyof ImagePaths): string | null {
+  const id = getFileName(String(row[column])).replace(/\.jpg$/, '');
+  return row[column] === getEntryPaths(id)[column] ? id : null;
 }
 
 /**
@@ -32,7 +34,7 @@ function getIdFromPath(path: unknown): unknown {
  * `photoPaths`, or else one that another copy confirms. Null means that the row is not an entry's.
  */
 export function findRowId(row: UncheckedRow, photoPaths: ReadonlySet<string>): string | null {
-  const ids = [row.id, getIdFromPath(row.photoPath), getIdFromPath(row.thumbPath)].filter(
+  const ids = [row.id, getIdFromPath(row, 'photoPath'), getIdFromPath(row, 'thumbPath')].filter(
     (id): id is string => typeof id === 'string' && /^[\w-]+$/.test(id),
   );
   return (
