@@ -6,6 +6,7 @@ import { SAMPLE_PHOTO } from '@/domain/browsing/samplePhoto';
 
 import { renderScene } from '../../dev/scenes/renderScene';
 import { ARTWORK } from './artwork';
+import { renderSampleMontage } from './renderSampleMontage';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../images');
 /** A dawn whose violet water sets off the amber of a clockwise gauge. */
@@ -38,3 +39,4 @@ async function renderSamplePhoto(): Promise<void> {
 
 void renderArtwork();
 void renderSamplePhoto();
+void renderSampleMontage(path.join(OUTPUT_DIRECTORY, 'sample-montage.jpg'));

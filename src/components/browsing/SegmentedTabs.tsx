@@ -3,6 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 
+/** Three labels share a small phone's width. */
+const MAX_FONT_SCALE = 1.4;
+
 interface SegmentedTabsProps<Value extends string> {
   tabs: readonly { value: Value; label: string }[];
   selectedValue: Value;
@@ -33,6 +36,8 @@ export function SegmentedTabs<Value extends string>({
               <AppText
                 variant="captionMedium"
                 tone={isSelected ? 'foreground' : 'secondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 className="text-center"
               >
                 {label}

@@ -1,3 +1,5 @@
+import { memoize } from '@/utils/memoize';
+
 import { formatDayAndMonth, formatMonthAndYear, formatShortMonth } from '../calendar/dateFormat';
 import { getDayOfMonth, getEntryMonth } from '../calendar/entryDate';
 import { splitFoldedWords } from './foldText';
@@ -7,20 +9,12 @@ const MIN_PREFIX_LENGTH = 3;
 const TRAILING_PUNCTUATION = /[.,]$/;
 const DAY_OF_MONTH = /^0?(\d\d?)(?:st|nd|rd|th)?$/;
 
-/** Cached, because a phone formats each date through a native call. */
-const termsByMonth = new Map<string, string[]>();
-
 /** Returns the folded words that name `month` (YYYY-MM) in the device's locale. */
-function getMonthTerms(month: string): string[] {
-  let terms = termsByMonth.get(month);
-  if (!terms) {
-    // Some languages inflect the month's name after a day, so that form is included, without the day.
-    const names = [formatMonthAndYear(month), formatShortMonth(month), formatDayAndMonth(month)];
-    terms = splitFoldedWords(names.join(' ')).filter((term) => !DAY_OF_MONTH.test(term));
-    termsByMonth.set(month, terms);
-  }
-  return terms;
-}
+const getMonthTerms = memoize((month) => {
+  // Some languages inflect the month's name after a day, so that form is included, without the day.
+  const names = [formatMonthAndYear(month), formatShortMonth(month), formatDayAndMonth(month)];
+  return splitFoldedWords(names.join(' ')).filter((term) => !DAY_OF_MONTH.test(term));
+});
 
 /** Writes a folded word as a date does: "july," becomes "july", and "04" and "4th" become "4". */
 export function toDateWord(queryWord: string): string {

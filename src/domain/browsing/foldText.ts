@@ -1,3 +1,5 @@
+import { memoize } from '@/utils/memoize';
+
 /** Characters that Unicode does not decompose, and the apostrophe that iOS keyboards type. */
 const EQUIVALENTS: Record<string, string> = {
   ø: 'o',
@@ -19,25 +21,28 @@ const INVISIBLE_CHARACTER = /\p{Default_Ignorable_Code_Point}/u;
 const SYLLABLE_MARK = /[\p{Alphabetic}\u3099\u309a]/u;
 /** The general combining marks, and the scripts from Hebrew to Arabic, whose vowels are optional. */
 const OPTIONAL_MARK_BLOCK = /[\u0300-\u08ff]/;
-const NON_ASCII_CHARACTER = /[^\0-\x7f]/gu;
 
-/** On Hermes, a Unicode property test costs about 25 times as much as a character range. */
-const foldedCharacters = new Map<string, string>();
+/** Common characters that `foldCharacter` would not change. Skipping them only saves time. */
+const PLAIN_RANGES = [
+  '\\x00-\\x7f', // ASCII
+  '\\u03b1-\\u03c1\\u03c3-\\u0482', // Greek and Cyrillic letters
+  '\\u05d0-\\u05ea', // Hebrew letters
+  '\\u0621-\\u063f\\u0641-\\u064a', // Arabic letters
+  '\\u1100-\\u1112\\u1161-\\u11c2', // Hangul jamo
+  '\\u3041-\\u3096\\u30a1-\\u30fc\\u4e00-\\u9fff', // Kana and Han
+];
+const FOLDABLE_CHARACTER = new RegExp(`[^${PLAIN_RANGES.join('')}]`, 'gu');
 
 function isOptionalMark(character: string): boolean {
   if (!MARK.test(character)) return false;
   return OPTIONAL_MARK_BLOCK.test(character) || !SYLLABLE_MARK.test(character);
 }
 
-function foldCharacter(character: string): string {
-  let folded = foldedCharacters.get(character);
-  if (folded === undefined) {
-    const isIgnored = INVISIBLE_CHARACTER.test(character) || isOptionalMark(character);
-    folded = isIgnored ? '' : (EQUIVALENTS[character] ?? character);
-    foldedCharacters.set(character, folded);
-  }
-  return folded;
-}
+/** Memoized, because a Unicode property test is slow on Hermes. */
+const foldCharacter = memoize((character) => {
+  if (INVISIBLE_CHARACTER.test(character) || isOptionalMark(character)) return '';
+  return EQUIVALENTS[character] ?? character;
+});
 
 /**
  * Returns `text` without case, optional marks and compatibility forms. The result is composed
@@ -47,7 +52,7 @@ export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(NON_ASCII_CHARACTER, foldCharacter)
+    .replace(FOLDABLE_CHARACTER, foldCharacter)
     .normalize('NFC');
 }
 

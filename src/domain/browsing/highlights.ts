@@ -1,5 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { memoize } from '@/utils/memoize';
+
 import { isDateTermMatched, toDateWord } from './dateSearch';
 import { findWordIndex, foldText, splitFoldedWords } from './foldText';
 
@@ -12,6 +14,9 @@ export interface TextSpan {
   text: string;
   isMatch: boolean;
 }
+
+/** Memoized, because a phone normalizes text through a native call. */
+const foldGrapheme = memoize(foldText);
 
 function mergeSpans(spans: TextSpan[]): TextSpan[] {
   const merged: TextSpan[] = [];
@@ -30,7 +35,7 @@ function markCharacters(text: string, words: string[]): TextSpan[] {
   const spanByFoldedIndex: TextSpan[] = [];
   let foldedText = '';
   for (const span of spans) {
-    foldedText += foldText(span.text);
+    foldedText += foldGrapheme(span.text);
     while (spanByFoldedIndex.length < foldedText.length) spanByFoldedIndex.push(span);
   }
 
