@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT, runCommand } from './expoCli';
@@ -44,17 +44,26 @@ function getExportedPath(modulePath: string): string {
   return `assets/${createHash('md5').update(content).digest('hex')}`;
 }
 
+// Metro caches under TMPDIR, and its keys do not cover a patch to a Babel plugin's data.
+const cacheDirectory = fs.mkdtempSync(path.join(tmpdir(), 'evenline-export-'));
+
+afterAll(() => fs.rmSync(cacheDirectory, { recursive: true, force: true }));
+
 beforeAll(async () => {
-  await runCommand(REPOSITORY_ROOT, [
-    'expo',
-    'export',
-    '--platform=android',
-    '--platform=ios',
-    '--source-maps',
-    `--max-workers=${availableParallelism()}`,
-    `--output-dir=${EXPORT_DIRECTORY}`,
-    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
-  ]);
+  await runCommand(
+    REPOSITORY_ROOT,
+    [
+      'expo',
+      'export',
+      '--platform=android',
+      '--platform=ios',
+      '--source-maps',
+      `--max-workers=${availableParallelism()}`,
+      `--output-dir=${EXPORT_DIRECTORY}`,
+      ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+    ],
+    { TMPDIR: cacheDirectory },
+  );
 });
 
 describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platform) => {
@@ -85,6 +94,13 @@ describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platfor
     const { size } = fs.statSync(path.join(EXPORT_DIRECTORY, readMetadata(platform).bundle));
 
     expect(size).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
+  });
+
+  test.each([
+    'react-native-paper/lib/module/index.js',
+    'gifted-charts-core/dist/LineChart/index.js',
+  ])('omits the unused %s', (modulePath) => {
+    expect(readSourceMap(platform).sources).not.toContain(`/node_modules/${modulePath}`);
   });
 
   test('ships only the three Inter weights and one icon set', () => {
