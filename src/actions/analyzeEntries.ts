@@ -23,7 +23,7 @@ function requiresAnalysis({ horizonY, fingerprint }: Entry): boolean {
   return horizonY === null || fingerprint === null;
 }
 
-/** Reads the thumbnail, which has a fiftieth of the photo's pixels and gives the same answers. */
+/** Reads the thumbnail, which has a fiftieth of a 12 MP photo's pixels. */
 async function analyzeEntry(context: AppContext, entry: Entry): Promise<EntryAnalysis> {
   const uri = context.services.files.getUri(entry.thumbPath);
   const source = { uri, ...getThumbnailSize(getPhotoSize(entry)) };

@@ -1,5 +1,6 @@
 import { createDraft } from '@/domain/journal/draft';
 import type { PhotoAccess } from '@/services/picker.service';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { AppContext } from '../context';
 import { classifyWriteError } from '../journalWrite';
@@ -28,8 +29,11 @@ export async function pickPhoto(context: AppContext, entryDate: string): Promise
   void writeDraft(context, draft ? { ...draft, entryDate } : createDraft(entryDate));
   try {
     const source = await context.services.picker.pickPhoto();
-    if (source) void importPhoto(context, source);
-    return source !== null;
+    if (!source) return false;
+    void importPhoto(context, source);
+    // Lets the native decode start, so that it runs while the caller renders Preview.
+    await yieldToEventLoop();
+    return true;
   } catch (error) {
     // Classified first, because deleting the partial copy frees space.
     const classifiedError = await classifyWriteError(context, error);

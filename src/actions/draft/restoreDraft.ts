@@ -14,12 +14,11 @@ import { analyzeDraftPhoto, importPhoto } from './analyzeDraftPhoto';
 import { discardDraft, editDraftPhoto } from './editDraft';
 import { readPersistedDraft } from './writeDraft';
 
-/** A stored photo is gone only if the user discarded the draft or deleted its entry. */
-async function isPhotoDeleted(context: AppContext, photo: UnsavedPhoto): Promise<boolean> {
-  if (!photo.storedSize) return false;
-  const paths = getEntryPaths(photo.id);
-  await moveImageFiles(context, getDraftPaths(photo.id), paths);
-  return !(await context.services.files.hasFile(paths.photoPath));
+/** Moves the files of a draft from version 1.0.0, and resolves with whether the photo exists. */
+async function locateStoredPhoto(context: AppContext, id: string): Promise<boolean> {
+  const paths = getEntryPaths(id);
+  await moveImageFiles(context, getDraftPaths(id), paths);
+  return context.services.files.hasFile(paths.photoPath);
 }
 
 async function readUnsavedDraft(context: AppContext): Promise<Draft | null> {
@@ -27,9 +26,10 @@ async function readUnsavedDraft(context: AppContext): Promise<Draft | null> {
   // A save that was interrupted after its insert is complete.
   const entriesState = context.stores.entries.getState();
   if (listDraftPhotos(draft).some(({ id }) => selectEntry(entriesState, id))) return null;
-  if (!draft?.photo) return draft;
-  const isDeleted = await logRejection(context, 'findDraft', isPhotoDeleted(context, draft.photo));
-  return isDeleted ? null : draft;
+  if (!draft?.photo?.storedSize) return draft;
+  const locating = locateStoredPhoto(context, draft.photo.id);
+  // A stored photo is gone only if the user discarded the draft or deleted its entry.
+  return (await logRejection(context, 'locateStoredPhoto', locating)) === false ? null : draft;
 }
 
 /** Skips the analysis, which would replace an angle that the user has corrected. */

@@ -55,11 +55,8 @@ export async function deletePickerCopy(context: AppContext, photo: UnsavedPhoto)
   await logRejection(context, 'deletePickerCopy', deleting);
 }
 
-/**
- * Deletes the picker's copy of `photo`, and its files unless it has become an entry. It waits for
- * `journalMutex`, so do not await it in `runJournalWrite`. Never rejects.
- */
-export function deleteUnsavedPhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
+/** Deletes the picker's copy of `photo`, and its files unless it has become an entry. */
+function deleteUnsavedPhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
   return context.journalMutex.runExclusive(async () => {
     await deletePickerCopy(context, photo);
     if (selectEntry(context.stores.entries.getState(), photo.id)) return;

@@ -74,18 +74,14 @@ export function computeFingerprint(image: PixelImage): string {
   return bits.replace(/.{4}/g, (digitBits) => parseInt(digitBits, 2).toString(16));
 }
 
-/** Counts the bits that differ, and stops once the count exceeds `maxDistance`. */
-export function getFingerprintDistance(
-  left: string,
-  right: string,
-  maxDistance = Infinity,
-): number {
+function isSamePicture(left: string, right: string): boolean {
   let distance = 0;
-  for (let index = 0; index < FINGERPRINT_LENGTH && distance <= maxDistance; index++) {
+  for (let index = 0; index < FINGERPRINT_LENGTH; index++) {
     const difference = parseInt(left.charAt(index), 16) ^ parseInt(right.charAt(index), 16);
     distance += DIGIT_BIT_COUNTS[difference]!;
+    if (distance > MAX_DUPLICATE_DISTANCE) return false;
   }
-  return distance;
+  return true;
 }
 
 /** Returns the first of `photos` that shows the same picture. A null fingerprint matches nothing. */
@@ -94,10 +90,5 @@ export function findDuplicate<Photo extends { fingerprint: string | null }>(
   photos: readonly Photo[],
 ): Photo | undefined {
   if (fingerprint === null) return undefined;
-  return photos.find(
-    (photo) =>
-      photo.fingerprint !== null &&
-      getFingerprintDistance(fingerprint, photo.fingerprint, MAX_DUPLICATE_DISTANCE) <=
-        MAX_DUPLICATE_DISTANCE,
-  );
+  return photos.find((photo) => photo.fingerprint !== null && isSamePicture(fingerprint, photo.fingerprint));
 }
