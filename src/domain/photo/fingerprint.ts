@@ -90,5 +90,7 @@ export function findDuplicate<Photo extends { fingerprint: string | null }>(
   photos: readonly Photo[],
 ): Photo | undefined {
   if (fingerprint === null) return undefined;
-  return photos.find((photo) => photo.fingerprint !== null && isSamePicture(fingerprint, photo.fingerprint));
+  return photos.find(
+    (photo) => photo.fingerprint !== null && isSamePicture(fingerprint, photo.fingerprint),
+  );
 }
