@@ -8,7 +8,7 @@ import { colors } from '@/theme/tokens';
 
 const LINE_ICONS: Record<NoticeLine['kind'], { name: IconName; color: string }> = {
   planned: { name: 'plus-circle-outline', color: colors.level },
-  choice: { name: 'pencil-circle-outline', color: colors.foreground },
+  choice: { name: 'pencil-outline', color: colors.foreground },
   completed: { name: 'check-circle-outline', color: colors.level },
   skipped: { name: 'minus-circle-outline', color: colors.secondary },
   warning: { name: 'alert-circle-outline', color: colors.destructive },
