@@ -20,7 +20,7 @@ export async function exportMontage(
 
   const { entries } = stores.entries.getState();
   const composition = composeExport(format, { entries, month, today: getToday() });
-  // The poster's rows are low, and its surface of 48 MB leaves no room for a full-size photo.
+  // The poster's surface of 48 MB leaves no room for a full-size photo.
   const quality = format === 'poster' ? 'high' : 'maximum';
   const montage = await renderMontage(context, composition, { ...options, quality });
   if (!montage || options.signal.aborted) return 'cancelled';

@@ -6,7 +6,7 @@ import type { Slice } from '@/domain/montage/slices';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 import { StripImage } from './StripImage';
-import { createStripRequest } from './stripRequest';
+import { composeScreenStrip } from './composeScreenStrip';
 import { useMontageImage } from './useMontageImage';
 
 interface MontageStripProps {
@@ -27,8 +27,8 @@ export function MontageStrip({
 }: MontageStripProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const hasEntry = slices.some(({ entry }) => entry);
-  const request = size && hasEntry ? createStripRequest(period, slices, size, 'standard') : null;
-  const { uri } = useMontageImage(request, imageOptions);
+  const composition = size && hasEntry ? composeScreenStrip(slices, size) : null;
+  const { uri } = useMontageImage(composition && { period, composition, quality: 'standard' }, imageOptions);
 
   return (
     <View testID="montage-strip" className={`overflow-hidden ${className}`} onLayout={handleLayout}>

@@ -9,8 +9,8 @@ import type { Size } from '@/domain/photo/photoSize';
 
 import { DAY_LABELS_HEIGHT, DayLabels } from './DayLabels';
 import { StripImage } from './StripImage';
-import { createStripRequest } from './stripRequest';
-import { useMontageImage } from './useMontageImage';
+import { composeScreenStrip } from './composeScreenStrip';
+import { useProgressiveImage } from './useProgressiveImage';
 import { usePanoramaGesture } from './usePanoramaGesture';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
@@ -26,15 +26,6 @@ interface MonthPanoramaProps {
   onOpen: (index: number) => void;
 }
 
-/** Thumbnails give a soft image at once, which the photos then replace with a sharp one. */
-function usePanoramaUri(month: string, slices: Slice[], size: Size): string | null {
-  const draftImage = useMontageImage(createStripRequest(month, slices, size, 'draft'));
-  const finalImage = useMontageImage(createStripRequest(month, slices, size, 'high'), {
-    reportsFailure: true,
-  });
-  return (finalImage.isCurrent && finalImage.uri) || draftImage.uri;
-}
-
 export function MonthPanorama({
   month,
   viewportSize,
@@ -44,7 +35,8 @@ export function MonthPanorama({
   const viewportWidth = viewportSize.width;
   const stripWidth = getStripWidth(slices, viewportWidth);
   const imageHeight = viewportSize.height - DAY_LABELS_HEIGHT - OUTLINE_OVERHANG_PT;
-  const uri = usePanoramaUri(month, slices, { width: stripWidth, height: imageHeight });
+  const composition = composeScreenStrip(slices, { width: stripWidth, height: imageHeight });
+  const uri = useProgressiveImage({ period: month, composition });
   const { gesture, offsetX } = usePanoramaGesture({ ...selection, stripWidth, viewportWidth });
   const panStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offsetX.get() }] }));
   const selectedSlice = slices[selectedIndex];

@@ -1,7 +1,7 @@
 import { formatCount } from '@/utils/plural';
 
 import { formatMonthAndYear, formatShortMonth } from '../calendar/dateFormat';
-import { getEntryYear, listMonths } from '../calendar/entryDate';
+import { getEntryMonth, getEntryYear } from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
 import type { Size } from '../photo/photoSize';
 import { type Caption, composeStrip, type Composition, type Strip } from './composition';
@@ -31,8 +31,8 @@ const POSTER = {
   titleY: 300,
   labelWidth: 170,
   rowsTop: 500,
-  rowHeight: 244,
-  rowPitch: 272,
+  rowsHeight: 3264,
+  rowGap: 28,
   footerY: 3850,
 };
 
@@ -56,20 +56,24 @@ function composePoster({ entries, month, today }: ExportSubject, size: Size): Co
   });
 
   const year = getEntryYear(month);
-  const rows = listMonths(year).map((rowMonth, index) => {
-    const top = POSTER.rowsTop + index * POSTER.rowPitch;
+  const dailyEntries = selectDailyEntries(entries, String(year));
+  // Months without an entry give their height to the others.
+  const months = [...new Set(dailyEntries.map(({ entryDate }) => getEntryMonth(entryDate)))];
+  const rowPitch = POSTER.rowsHeight / months.length;
+  const rowHeight = rowPitch - POSTER.rowGap;
+  const rows = months.map((rowMonth, index) => {
+    const top = POSTER.rowsTop + index * rowPitch;
     const x = toPixels(POSTER.margin + POSTER.labelWidth);
     const strip: Strip = {
-      frame: { x, y: toPixels(top), width: right - x, height: toPixels(POSTER.rowHeight) },
+      frame: { x, y: toPixels(top), width: right - x, height: toPixels(rowHeight) },
       slices: layOutSlices(listMonthDays(entries, rowMonth, today)),
       cornerRadius: toPixels(16),
       lineWidth: Math.max(1, toPixels(4)),
     };
-    const label = createCaption(formatShortMonth(rowMonth), top + POSTER.rowHeight / 2, 52);
+    const label = createCaption(formatShortMonth(rowMonth), top + rowHeight / 2, 52);
     return { strip, label };
   });
-  const dayCount = selectDailyEntries(entries, String(year)).length;
-  const subtitle = `${formatCount(dayCount, 'day')}, one horizon`;
+  const subtitle = `${formatCount(dailyEntries.length, 'day')}, one horizon`;
 
   return {
     size,

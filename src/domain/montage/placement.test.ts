@@ -64,7 +64,7 @@ test('below MAX_ZOOM, every corner of the frame is inside the photo', () => {
   fc.assert(
     fc.property(entryArbitrary, frameArbitrary, (entry, frame) => {
       const placement = placePhoto(entry, frame);
-      fc.pre(placement.scale === placement.coveringScale);
+      fc.pre(placement.coversFrame);
       for (const { x, y } of listCorners(entry, frame, placement)) {
         expect(Math.max(Math.abs(x - 0.5), Math.abs(y - 0.5))).toBeLessThan(0.5 + 1e-9);
       }

@@ -22,8 +22,8 @@ export interface Placement {
   anchorY: number;
   /** Frame units for each pixel of the stored photo. */
   scale: number;
-  /** The scale that leaves no empty corner. Larger than `scale` when `MAX_ZOOM` applies. */
-  coveringScale: number;
+  /** False when `MAX_ZOOM` leaves part of the frame outside the photo. */
+  coversFrame: boolean;
 }
 
 /** A possible anchor, and the scales at which the frame fits within the photo's width and height. */
@@ -87,7 +87,8 @@ export function placePhoto(entry: Entry, frame: Size): Placement {
     .reduce((nearest, other) => (getDistance(other) < getDistance(nearest) ? other : nearest));
 
   const coveringScale = Math.max(widthScale, heightScale);
-  return { anchorX, anchorY, scale: Math.min(coveringScale, maxScale), coveringScale };
+  const scale = Math.min(coveringScale, maxScale);
+  return { anchorX, anchorY, scale, coversFrame: scale === coveringScale };
 }
 
 /** Returns the size to decode the photo at for `scale`, within its own size and `maxPixelCount`. */

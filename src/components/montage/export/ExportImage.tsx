@@ -13,23 +13,23 @@ import { scaleSize, type Size } from '@/domain/photo/photoSize';
 import { getContainedSize } from '@/rendering/geometry';
 import { colors } from '@/theme/tokens';
 
-import { useMontageImage } from '../useMontageImage';
+import { useProgressiveImage } from '../useProgressiveImage';
 
 interface ExportImageProps {
   format: ExportFormat;
   subject: ExportSubject;
   bounds: Size;
   label: string;
+  /** Renders run one at a time, so this image makes way for the export. */
+  isExporting: boolean;
 }
 
-/** Shows what the export will look like, drawn from thumbnails. */
-export function ExportImage({ format, subject, bounds, label }: ExportImageProps): ReactElement {
+/** Shows what the export will look like. */
+export function ExportImage({ format, subject, bounds, label, isExporting }: ExportImageProps): ReactElement {
   const size = getContainedSize(EXPORT_SIZES[format], bounds);
   const composition = composeExport(format, subject, scaleSize(size, PixelRatio.get()));
-  const { uri } = useMontageImage(
-    { period: getExportPeriod(format, subject.month), composition, quality: 'draft' },
-    { reportsFailure: true },
-  );
+  const period = getExportPeriod(format, subject.month);
+  const uri = useProgressiveImage({ period, composition }, isExporting);
 
   return (
     <View

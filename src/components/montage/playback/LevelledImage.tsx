@@ -7,13 +7,19 @@ import type { Placement } from '@/domain/montage/placement';
 import type { Size } from '@/domain/photo/photoSize';
 import { useFileUri } from '@/hooks/useFileUri';
 
-interface LevelledImageProps extends Pick<ImageProps, 'blurRadius' | 'onError' | 'onLoad'> {
+/** The share of the photo's height that an edge extension shows, and how far it is stretched. */
+const EDGE_SHARE = 0.01;
+const EDGE_STRETCH = 40;
+
+interface LevelledImageProps extends Pick<ImageProps, 'onError' | 'onLoad'> {
   entry: Entry;
   path: string;
   stageSize: Size;
-  placement: Pick<Placement, 'anchorX' | 'anchorY' | 'scale'>;
+  placement: Placement;
   /** In pixels. */
   decodeSize: Size;
+  /** Stretches the photo's edge nearest to the horizon outwards, as Skia's clamping does. */
+  isEdgeExtension?: boolean;
 }
 
 /**
@@ -26,10 +32,17 @@ export function LevelledImage({
   stageSize,
   placement: { anchorX, anchorY, scale },
   decodeSize,
+  isEdgeExtension = false,
   ...imageProps
 }: LevelledImageProps): ReactElement {
   const width = decodeSize.width / PixelRatio.get();
   const height = decodeSize.height / PixelRatio.get();
+  const edgeOffsetY = Math.sign(anchorY - 0.5) * (0.5 - EDGE_SHARE) * height;
+  const edgeTransform = [
+{ translateY: edgeOffsetY },
+{ scaleY: EDGE_STRETCH },
+{ translateY: -edgeOffsetY },
+];
   const transform = [
     { translateX: (stageSize.width - width) / 2 },
     { translateY: (stageSize.height - height) / 2 },
@@ -37,6 +50,7 @@ export function LevelledImage({
     { scale: (scale * entry.photoWidth) / width },
     { translateX: (0.5 - anchorX) * width },
     { translateY: (0.5 - anchorY) * height },
+    ...(isEdgeExtension ? edgeTransform : []),
   ];
 
   return (

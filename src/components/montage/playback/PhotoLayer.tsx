@@ -16,8 +16,8 @@ import { useAppContext } from '@/hooks/useAppContext';
 
 import { LevelledImage } from './LevelledImage';
 
-const BACKDROP_SIDE_PX = 128;
-const BACKDROP_BLUR_RADIUS = 4;
+/** Small, so that the extended edge is soft. */
+const EXTENSION_SIDE_PX = 256;
 
 interface PhotoLayerProps {
   entry: Entry;
@@ -55,7 +55,10 @@ export function PhotoLayer({
   }
 
   return (
-    <Animated.View testID="playback-layer" style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <Animated.View
+// Android would otherwise fade the overlapping children one by one.
+needsOffscreenAlphaCompositing={!placement.coversFrame}
+style={[StyleSheet.absoluteFill, fadeStyle]}>
       {path === undefined ? (
         <View className="flex-1 justify-center bg-surface">
           <View className="h-px bg-secondary" />
@@ -65,16 +68,17 @@ export function PhotoLayer({
         </View>
       ) : (
         <>
-          {placement.scale < placement.coveringScale && (
-            // Fills the corners that the bounded zoom leaves empty.
-            <LevelledImage
-              entry={entry}
-              path={entry.thumbPath}
-              stageSize={stageSize}
-              placement={{ ...placement, scale: placement.coveringScale }}
-              decodeSize={getBoundedSize(getPhotoSize(entry), BACKDROP_SIDE_PX)}
-              blurRadius={BACKDROP_BLUR_RADIUS}
-            />
+          {!placement.coversFrame && (
+            <View className="absolute inset-0 bg-surface">
+              <LevelledImage
+                entry={entry}
+                path={entry.thumbPath}
+                stageSize={stageSize}
+                placement={placement}
+                decodeSize={getBoundedSize(getPhotoSize(entry), EXTENSION_SIDE_PX)}
+                isEdgeExtension
+              />
+            </View>
           )}
           <LevelledImage
             entry={entry}

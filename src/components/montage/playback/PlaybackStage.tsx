@@ -10,6 +10,7 @@ import type { Playback } from './usePlayback';
 /** Of each day's time on screen. The fade must end before the next one starts. */
 const FADE_SHARE = 0.75;
 const SEEK_FADE_DURATION_MS = 120;
+const HORIZON_MARK_CLASSES = 'h-[3px] w-4 border-[0.5px] border-outline bg-overlayLine';
 
 interface PlaybackStageProps {
   dailyEntries: Entry[];
@@ -44,8 +45,8 @@ export function PlaybackStage({ dailyEntries, playback }: PlaybackStageProps): R
         );
       })}
       <View className="flex-row justify-between">
-        <View className="h-0.5 w-4 bg-overlayLine" />
-        <View className="h-0.5 w-4 bg-overlayLine" />
+        <View className={HORIZON_MARK_CLASSES} />
+        <View className={HORIZON_MARK_CLASSES} />
       </View>
     </View>
   );
