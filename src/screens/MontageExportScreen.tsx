@@ -76,7 +76,7 @@ export function MontageExportScreen(): ReactElement {
                 format={format}
                 subject={{ entries, month, today }}
                 bounds={bounds}
-isExporting={progress !== null}
+                isExporting={progress !== null}
                 label={`${FORMAT_LABELS[format]} of ${periodText}`}
               />
             )}

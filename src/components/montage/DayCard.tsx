@@ -11,6 +11,8 @@ import { formatDayLabel } from '@/domain/montage/labels';
 import { formatShortTiltLabel, formatTiltLabel } from '@/domain/tilt/tilt';
 import { colors, typeScale } from '@/theme/tokens';
 
+/** Larger text would leave a small phone no room for the panorama. The entry shows it in full. */
+const MAX_FONT_SCALE = 1.5;
 const NOTE_LINE_COUNT = 2;
 const TEXT_HEIGHT = typeScale.caption.lineHeight + NOTE_LINE_COUNT * typeScale.body.lineHeight;
 
@@ -22,6 +24,7 @@ interface DayCardProps {
 /** Has one height for every day, because the panorama above takes the remaining space. */
 export function DayCard({ day, onPress }: DayCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const textHeight = TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   const { date, entry } = day;
   const dateText = formatWeekdayAndDate(date);
 
@@ -35,11 +38,16 @@ export function DayCard({ day, onPress }: DayCardProps): ReactElement {
       <View className="size-16 items-center justify-center overflow-hidden rounded-tile bg-border">
         {entry ? <EntryThumbnail entry={entry} /> : <Icon name="plus" color={colors.secondary} />}
       </View>
-      <View className="flex-1 justify-center" style={{ height: TEXT_HEIGHT * fontScale }}>
-        <AppText variant="caption" tone="secondary" numberOfLines={1}>
+      <View className="flex-1 justify-center" style={{ minHeight: textHeight }}>
+        <AppText
+          variant="caption"
+          tone="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {entry?.note ? `${dateText} · ${formatShortTiltLabel(entry.angleDeg)}` : dateText}
         </AppText>
-        <AppText numberOfLines={NOTE_LINE_COUNT}>
+        <AppText numberOfLines={NOTE_LINE_COUNT} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {entry ? entry.note || formatTiltLabel(entry.angleDeg) : 'Add a horizon for this day'}
         </AppText>
       </View>

@@ -5,8 +5,8 @@ import type { MontagePeriod } from '@/domain/montage/days';
 import type { Slice } from '@/domain/montage/slices';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-import { StripImage } from './StripImage';
 import { composeScreenStrip } from './composeScreenStrip';
+import { StripImage } from './StripImage';
 import { useMontageImage } from './useMontageImage';
 
 interface MontageStripProps {
@@ -28,7 +28,10 @@ export function MontageStrip({
   const [size, handleLayout] = useLayoutSize();
   const hasEntry = slices.some(({ entry }) => entry);
   const composition = size && hasEntry ? composeScreenStrip(slices, size) : null;
-  const { uri } = useMontageImage(composition && { period, composition, quality: 'standard' }, imageOptions);
+  const { uri } = useMontageImage(
+    composition && { period, composition, quality: 'standard' },
+    imageOptions,
+  );
 
   return (
     <View testID="montage-strip" className={`overflow-hidden ${className}`} onLayout={handleLayout}>

@@ -7,11 +7,11 @@ import { formatDayLabel } from '@/domain/montage/labels';
 import { getStripWidth, type Slice } from '@/domain/montage/slices';
 import type { Size } from '@/domain/photo/photoSize';
 
+import { composeScreenStrip } from './composeScreenStrip';
 import { DAY_LABELS_HEIGHT, DayLabels } from './DayLabels';
 import { StripImage } from './StripImage';
-import { composeScreenStrip } from './composeScreenStrip';
-import { useProgressiveImage } from './useProgressiveImage';
 import { usePanoramaGesture } from './usePanoramaGesture';
+import { useProgressiveImage } from './useProgressiveImage';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 /** The selection's outline extends this far above and below the photos. */

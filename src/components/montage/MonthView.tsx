@@ -13,6 +13,27 @@ import { useViewport } from '@/hooks/useViewport';
 import { DayCard } from './DayCard';
 import { MonthPanorama } from './MonthPanorama';
 
+/** Keeps the message above the line. */
+const MAX_FONT_SCALE = 1.3;
+
+function EmptyMonthMessage(): ReactElement {
+  return (
+    <View pointerEvents="none" className="h-1/2 items-center justify-center px-10">
+      <AppText
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="text-center"
+      >
+        No horizons this month
+      </AppText>
+      <AppText tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center">
+        Tap a day to add its photo.
+      </AppText>
+    </View>
+  );
+}
+
 interface MonthViewProps {
   month: string;
   /** One for each date of `month` that has an entry, oldest first. */
@@ -65,16 +86,7 @@ export function MonthView({
             onOpen={openDay}
           />
         )}
-        {dailyEntries.length === 0 && (
-          <View pointerEvents="none" className="h-1/2 items-center justify-center px-4">
-            <AppText variant="title" role="heading" className="text-center">
-              No horizons this month
-            </AppText>
-            <AppText tone="secondary" className="text-center">
-              Drag to a day, and add its photo.
-            </AppText>
-          </View>
-        )}
+        {dailyEntries.length === 0 && <EmptyMonthMessage />}
       </View>
       <View
         className={`w-full gap-3 self-center px-4 pb-4 pt-1 ${isLandscape ? 'flex-row items-center' : 'max-w-content'}`}

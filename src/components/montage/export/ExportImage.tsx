@@ -25,7 +25,13 @@ interface ExportImageProps {
 }
 
 /** Shows what the export will look like. */
-export function ExportImage({ format, subject, bounds, label, isExporting }: ExportImageProps): ReactElement {
+export function ExportImage({
+  format,
+  subject,
+  bounds,
+  label,
+  isExporting,
+}: ExportImageProps): ReactElement {
   const size = getContainedSize(EXPORT_SIZES[format], bounds);
   const composition = composeExport(format, subject, scaleSize(size, PixelRatio.get()));
   const period = getExportPeriod(format, subject.month);

@@ -39,10 +39,10 @@ export function LevelledImage({
   const height = decodeSize.height / PixelRatio.get();
   const edgeOffsetY = Math.sign(anchorY - 0.5) * (0.5 - EDGE_SHARE) * height;
   const edgeTransform = [
-{ translateY: edgeOffsetY },
-{ scaleY: EDGE_STRETCH },
-{ translateY: -edgeOffsetY },
-];
+    { translateY: edgeOffsetY },
+    { scaleY: EDGE_STRETCH },
+    { translateY: -edgeOffsetY },
+  ];
   const transform = [
     { translateX: (stageSize.width - width) / 2 },
     { translateY: (stageSize.height - height) / 2 },

@@ -56,9 +56,10 @@ export function PhotoLayer({
 
   return (
     <Animated.View
-// Android would otherwise fade the overlapping children one by one.
-needsOffscreenAlphaCompositing={!placement.coversFrame}
-style={[StyleSheet.absoluteFill, fadeStyle]}>
+      // Android would otherwise fade the overlapping children one by one.
+      needsOffscreenAlphaCompositing={!placement.coversFrame}
+      style={[StyleSheet.absoluteFill, fadeStyle]}
+    >
       {path === undefined ? (
         <View className="flex-1 justify-center bg-surface">
           <View className="h-px bg-secondary" />

@@ -7,6 +7,9 @@ import { IconButton } from '@/components/common/IconButton';
 
 import type { Playback, PlaybackStatus } from './usePlayback';
 
+/** Keeps the row on one line. */
+const MAX_FONT_SCALE = 1.3;
+
 const TOGGLE_BUTTONS: Record<PlaybackStatus, { icon: IconName; label: string }> = {
   playing: { icon: 'pause', label: 'Pause' },
   paused: { icon: 'play', label: 'Play' },
@@ -28,7 +31,12 @@ export function PlaybackButtons({ playback, isManual }: PlaybackButtonsProps): R
 
   return (
     <View className="flex-row items-center">
-      <AppText variant="caption" isTabular className="flex-1">
+      <AppText
+        variant="caption"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="flex-1"
+      >
         {targetIndex + 1} / {dayCount}
       </AppText>
       {isManual ? (
@@ -59,7 +67,7 @@ export function PlaybackButtons({ playback, isManual }: PlaybackButtonsProps): R
             onPress={playback.cycleRate}
           >
             <View className="rounded-full border border-outline bg-badge px-3 py-1.5">
-              <AppText variant="captionMedium" isTabular>
+              <AppText variant="captionMedium" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {rateText}
               </AppText>
             </View>
