@@ -98,6 +98,7 @@ export function MontageScreen(): ReactElement {
           month={month}
           dailyEntries={dailyEntries}
           today={today}
+          isLoadingPhoto={newEntry.isLoadingPhoto}
           onOpenDay={({ date, entry }) => (entry ? openEntry(entry) : newEntry.startEntry(date))}
           playButton={playButton}
         />

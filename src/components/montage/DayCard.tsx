@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { CARD_CLASSES } from '@/components/common/Card';
@@ -18,11 +18,13 @@ const TEXT_HEIGHT = typeScale.caption.lineHeight + NOTE_LINE_COUNT * typeScale.b
 
 interface DayCardProps {
   day: MontageDay;
+  /** True while the picker hands over a photo for this day. */
+  isLoadingPhoto: boolean;
   onPress: () => void;
 }
 
 /** Has one height for every day, because the panorama above takes the remaining space. */
-export function DayCard({ day, onPress }: DayCardProps): ReactElement {
+export function DayCard({ day, isLoadingPhoto, onPress }: DayCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const textHeight = TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   const { date, entry } = day;
@@ -51,7 +53,7 @@ export function DayCard({ day, onPress }: DayCardProps): ReactElement {
           {entry ? entry.note || formatTiltLabel(entry.angleDeg) : 'Add a horizon for this day'}
         </AppText>
       </View>
-      <Icon name="chevron-right" size={20} color={colors.secondary} />
+      {isLoadingPhoto ? <ActivityIndicator color={colors.level} aria-label="Loading photo" /> : <Icon name="chevron-right" size={20} color={colors.secondary} />}
     </Pressable>
   );
 }

@@ -39,6 +39,7 @@ interface MonthViewProps {
   /** One for each date of `month` that has an entry, oldest first. */
   dailyEntries: Entry[];
   today: string;
+  isLoadingPhoto: boolean;
   onOpenDay: (day: MontageDay) => void;
   playButton: ReactNode;
 }
@@ -47,6 +48,7 @@ export function MonthView({
   month,
   dailyEntries,
   today,
+  isLoadingPhoto,
   onOpenDay,
   playButton,
 }: MonthViewProps): ReactElement {
@@ -93,7 +95,7 @@ export function MonthView({
       >
         <View className={isLandscape ? 'flex-[2]' : undefined}>
           {selectedSlice && (
-            <DayCard day={selectedSlice} onPress={() => onOpenDay(selectedSlice)} />
+            <DayCard day={selectedSlice} isLoadingPhoto={isLoadingPhoto} onPress={() => onOpenDay(selectedSlice)} />
           )}
         </View>
         <View className={isLandscape ? 'flex-1' : undefined}>{playButton}</View>
