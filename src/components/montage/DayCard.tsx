@@ -53,7 +53,11 @@ export function DayCard({ day, isLoadingPhoto, onPress }: DayCardProps): ReactEl
           {entry ? entry.note || formatTiltLabel(entry.angleDeg) : 'Add a horizon for this day'}
         </AppText>
       </View>
-      {isLoadingPhoto ? <ActivityIndicator color={colors.level} aria-label="Loading photo" /> : <Icon name="chevron-right" size={20} color={colors.secondary} />}
+      {isLoadingPhoto ? (
+        <ActivityIndicator color={colors.level} aria-label="Loading photo" />
+      ) : (
+        <Icon name="chevron-right" size={20} color={colors.secondary} />
+      )}
     </Pressable>
   );
 }

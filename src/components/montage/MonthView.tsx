@@ -95,7 +95,11 @@ export function MonthView({
       >
         <View className={isLandscape ? 'flex-[2]' : undefined}>
           {selectedSlice && (
-            <DayCard day={selectedSlice} isLoadingPhoto={isLoadingPhoto} onPress={() => onOpenDay(selectedSlice)} />
+            <DayCard
+              day={selectedSlice}
+              isLoadingPhoto={isLoadingPhoto}
+              onPress={() => onOpenDay(selectedSlice)}
+            />
           )}
         </View>
         <View className={isLandscape ? 'flex-1' : undefined}>{playButton}</View>
