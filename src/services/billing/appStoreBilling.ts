@@ -55,7 +55,12 @@ export function createAppStoreBilling(storeKit: StoreKitModule): BillingService 
     const result = await storeKit.purchase(productId);
     if (result.status === 'userCancelled') return { status: 'cancelled' };
     if (result.status === 'pending') return { status: 'pending' };
-    if (result.status !== 'success' || !isEntitled(result.transaction)) return { status: 'failed' };
+    if (result.status !== 'success') {
+      throw new Error(`StoreKit returned status ${result.status} for productId ${productId}`);
+    }
+    if (!isEntitled(result.transaction)) {
+      throw new Error(`Transaction of productId ${productId} is unverified, upgraded or revoked`);
+    }
 
     await storeKit.finishTransaction(result.transaction.id);
     return { status: 'purchased', purchase: convertTransaction(result.transaction) };

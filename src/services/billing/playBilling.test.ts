@@ -136,6 +136,12 @@ describe('purchase', () => {
     await expect(billing.purchase(PRODUCT_IDS.annual)).resolves.toEqual({ status: 'cancelled' });
   });
 
+  test('rejects a successful flow that lacks the product', async () => {
+    client.launchBillingFlow.mockResolvedValue({ status: 'ok', purchases: [] });
+
+    await expect(billing.purchase(PRODUCT_IDS.annual)).rejects.toThrow(PRODUCT_IDS.annual);
+  });
+
   test('acknowledges a completed purchase', async () => {
     setFlowPurchase(createPurchase(PRODUCT_IDS.annual));
 

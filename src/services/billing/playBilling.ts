@@ -120,7 +120,7 @@ export function createPlayBilling({
   async function purchase(productId: string): Promise<PurchaseResult> {
     const productType = getProductType(productId);
     const [details] = await client.queryProductDetails(productType, [productId]);
-    if (!details) return { status: 'failed' };
+    if (!details) throw new Error(`Play returned no details for productId ${productId}`);
 
     const offer = selectOffer(details);
     const result = await client.launchBillingFlow({
@@ -134,12 +134,17 @@ export function createPlayBilling({
     const isNewPurchase = result.status === 'ok';
     const candidates = isNewPurchase ? result.purchases : await client.queryPurchases(productType);
     const playPurchase = candidates.find(({ productIds }) => productIds.includes(productId));
-    if (!playPurchase) return { status: 'failed' };
+    if (!playPurchase) {
+      throw new Error(`Play returned status ${result.status} without productId ${productId}`);
+    }
     if (playPurchase.purchaseState === 'pending') return { status: 'pending' };
 
     if (isNewPurchase) await recordTrial(playPurchase, getFreeTrial(offer));
     const ownedPurchase = await processPurchase(playPurchase);
-    return ownedPurchase ? { status: 'purchased', purchase: ownedPurchase } : { status: 'failed' };
+    if (!ownedPurchase) {
+      throw new Error(`Purchase of productId ${productId} is suspended or has no purchaseState`);
+    }
+    return { status: 'purchased', purchase: ownedPurchase };
   }
 
   async function getActiveEntitlements(): Promise<Purchase[]> {
