@@ -13,7 +13,7 @@ export function HighlightedText({ spans }: HighlightedTextProps): ReactElement {
     <>
       {spans.map(({ text, isMatch }, index) =>
         isMatch ? (
-          <Text key={index} testID="search-match" className="bg-primary text-foreground">
+          <Text key={index} testID="search-match" className="bg-primaryContainer text-level">
             {text}
           </Text>
         ) : (

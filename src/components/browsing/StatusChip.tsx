@@ -25,11 +25,11 @@ export function StatusChip({
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isChecked}
-      className="min-h-12 max-w-full justify-center active:opacity-70"
+      className="min-h-12 max-w-full justify-center py-1 active:opacity-70"
       onPress={onPress}
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-control border px-3 py-1 ${colorClasses}`}
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-control border px-2.5 py-1 ${colorClasses}`}
       >
         {indicator}
         <AppText variant="captionMedium" className="shrink">

@@ -13,7 +13,7 @@ const FIELD_STYLE = {
   borderWidth: 1,
   borderColor: colors.border,
 };
-const INPUT_STYLE = { minHeight: 0, paddingVertical: 0, paddingLeft: 0 };
+const INPUT_STYLE = { minHeight: 0, paddingVertical: 0, paddingLeft: 0, color: colors.foreground };
 /** The field has a fixed height. */
 const MAX_FONT_SCALE = 1.5;
 
