@@ -57,6 +57,7 @@ export function createBrowserImages(conditions: PhoneConditions): ImageService {
     },
     decodeImage,
     decodeFirstFrame: (uri) => decodeImage(uri, Infinity),
+    clearMemoryCache: async () => undefined,
     clearDecoderCache: async () => undefined,
     clearEncoderCache: async () => undefined,
   };

@@ -2,6 +2,7 @@ import { StorageFullError, UnreadableImageError } from '@/domain/journal/errors'
 import { UnavailablePhotoError } from '@/domain/photo/errors';
 
 import type { AppContext } from './context';
+import { logRejection } from './errorLog';
 
 /** Room for one stored photo, its encoder output and a database journal. */
 const MIN_AVAILABLE_BYTES = 16 * 1024 * 1024;
@@ -9,13 +10,15 @@ const STORAGE_FULL_PATTERN = /database or disk is full|ENOSPC|No space left/;
 
 /** File errors have no disk-full code and iOS localizes them, so free space is checked too. */
 export async function isStorageFull(
-  { services }: Pick<AppContext, 'services'>,
+  context: Pick<AppContext, 'services'>,
   error: unknown,
 ): Promise<boolean> {
   // These have a cause of their own, however little space is free.
   if (error instanceof UnreadableImageError || error instanceof UnavailablePhotoError) return false;
   if (error instanceof StorageFullError || STORAGE_FULL_PATTERN.test(String(error))) return true;
-  return (await services.files.getAvailableBytes()) < MIN_AVAILABLE_BYTES;
+  const query = context.services.files.getAvailableBytes();
+  const availableBytes = await logRejection(context, 'getAvailableBytes', query);
+  return availableBytes !== null && availableBytes < MIN_AVAILABLE_BYTES;
 }
 
 /** Returns a `StorageFullError` if a full disk caused `error`, and otherwise `error` itself. */

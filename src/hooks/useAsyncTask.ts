@@ -11,11 +11,8 @@ interface AsyncTask {
   runTask: (task: () => Promise<void>) => Promise<void>;
 }
 
-/**
- * Runs what a button started. A rejection shows `failureMessage` and is logged under it, so it must
- * contain no user input.
- */
-export function useAsyncTask(failureMessage: string): AsyncTask {
+/** Runs what a button started. A rejection is logged under `operation`, and shows `failureMessage`. */
+export function useAsyncTask(operation: string, failureMessage: string): AsyncTask {
   const context = useAppContext();
   const [isRunning, setIsRunning] = useState(false);
   // State alone is too late for two taps that arrive before the next render.
@@ -28,7 +25,7 @@ export function useAsyncTask(failureMessage: string): AsyncTask {
     try {
       await task();
     } catch (error) {
-      logError(context, failureMessage, error);
+      logError(context, operation, error);
       showError(error, failureMessage);
     } finally {
       isLocked.current = false;

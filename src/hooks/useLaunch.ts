@@ -17,6 +17,11 @@ export function useLaunch(context: AppContext): void {
 
   useEffect(() => {
     void launchApp(context);
+    // When Android recreates the activity, the next `App` resumes these from their persisted state.
+    return () => {
+      context.stores.batch.getState().abortMeasuring();
+      context.stores.draft.getState().analysisController?.abort();
+    };
   }, [context]);
 
   useEffect(() => {

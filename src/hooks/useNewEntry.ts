@@ -26,7 +26,7 @@ export function useNewEntry(): NewEntryFlow {
   const router = useRouter();
   const openPaywall = usePaywall();
   const pickTask = usePickTask();
-  const settingsTask = useAsyncTask("Settings couldn't be opened");
+  const settingsTask = useAsyncTask('openSystemSettings', "Settings couldn't be opened");
   const [deniedEntryDate, setDeniedEntryDate] = useState<string | null>(null);
 
   async function openPicker(entryDate: string): Promise<void> {

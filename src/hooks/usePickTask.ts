@@ -9,7 +9,7 @@ import { useAsyncTask } from './useAsyncTask';
 /** `useAsyncTask` for a task that opens the picker, with the picker's own failure messages. */
 export function usePickTask(): ReturnType<typeof useAsyncTask> {
   const context = useAppContext();
-  const { isRunning, runTask } = useAsyncTask(ANALYSIS_FAILURE_TEXT.unreadable.title);
+  const { isRunning, runTask } = useAsyncTask('pickPhoto', ANALYSIS_FAILURE_TEXT.unreadable.title);
 
   function reportUnavailablePhoto(error: unknown): void {
     if (!(error instanceof UnavailablePhotoError)) throw error;

@@ -19,7 +19,7 @@ export function useShareEntry(entry: Entry): ShareFlow {
   const context = useAppContext();
   const isLocked = !useIsPaid();
   const openPaywall = usePaywall();
-  const { isRunning, runTask } = useAsyncTask("This horizon couldn't be shared");
+  const { isRunning, runTask } = useAsyncTask('shareEntry', "This horizon couldn't be shared");
   const controller = useRef<AbortController | null>(null);
 
   // The share sheet must not open over another screen, or for an entry that was deleted.

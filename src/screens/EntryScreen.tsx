@@ -20,7 +20,7 @@ export function EntryScreen(): ReactElement {
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const entries = useEntries();
-  const { runTask } = useAsyncTask("This entry couldn't be deleted");
+  const { runTask } = useAsyncTask('deleteEntry', "This entry couldn't be deleted");
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   /** Stays on screen between its removal from the store and the return to the wall. */
   const [deletedEntry, setDeletedEntry] = useState<Entry | null>(null);

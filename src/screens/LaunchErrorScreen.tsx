@@ -33,7 +33,7 @@ interface LaunchErrorScreenProps {
 
 export function LaunchErrorScreen({ failure }: LaunchErrorScreenProps): ReactElement {
   const context = useAppContext();
-  const { isRunning, runTask } = useAsyncTask("Your journal couldn't be repaired");
+  const { isRunning, runTask } = useAsyncTask('repairJournal', "Your journal couldn't be repaired");
   const relaunchApp = (): void => void runTask(() => launchApp(context));
   const repairJournal = (): void => void runTask(() => repairAndLaunch(context));
 

@@ -1,4 +1,4 @@
-import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MontagePlayer } from '@/components/montage/playback/MontagePlayer';
@@ -14,8 +14,6 @@ export function MontagePlaybackScreen(): ReactElement {
 
   return (
     <>
-      {/* iOS 26 starts the back swipe anywhere, which would take the scrubber's drag. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {/* The player holds indices into `dailyEntries`, so another length restarts it. */}
       <MontagePlayer key={dailyEntries.length} period={period} dailyEntries={dailyEntries} />
     </>

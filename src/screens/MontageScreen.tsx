@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -80,8 +80,6 @@ export function MontageScreen(): ReactElement {
 
   return (
     <Screen>
-      {/* iOS 26 starts the back swipe anywhere, which would take the panorama's drag. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScreenHeader title={view === 'year' ? period : formatMonth(month)} leading={<BackButton />}>
         {isLandscape && <View className="mr-2 w-56">{tabs}</View>}
         <IconButton icon="chevron-left" label={`Previous ${view}`} onPress={getStepHandler(-1)} />

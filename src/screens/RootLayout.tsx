@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { logError } from '@/actions/errorLog';
 import { useAppContext } from '@/hooks/useAppContext';
 import { fontSources } from '@/theme/fonts';
 import { colors } from '@/theme/tokens';
@@ -17,7 +18,8 @@ const NAVIGATION_THEME = {
 };
 
 export function RootLayout(): ReactElement | null {
-  const status = useStore(useAppContext().stores.launch, (state) => state.status);
+  const context = useAppContext();
+  const status = useStore(context.stores.launch, (state) => state.status);
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   // The journal stays usable in the system font.
   const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
@@ -25,6 +27,10 @@ export function RootLayout(): ReactElement | null {
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
+
+  useEffect(() => {
+    if (fontError) logError(context, 'loadFonts', fontError);
+  }, [context, fontError]);
 
   if (isLoading) return null;
   return (
@@ -36,6 +42,8 @@ export function RootLayout(): ReactElement | null {
           {/* iOS 26 starts the back swipe anywhere, which would take these screens' own drags. */}
           <Stack.Screen name="preview" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="entry/[id]" options={{ fullScreenGestureEnabled: false }} />
+          <Stack.Screen name="montage/index" options={{ fullScreenGestureEnabled: false }} />
+          <Stack.Screen name="montage/play" options={{ fullScreenGestureEnabled: false }} />
           {/* Not a native modal: iOS cannot present the picker while one is being dismissed. */}
           <Stack.Screen name="paywall" options={{ animation: 'fade_from_bottom' }} />
         </Stack>

@@ -90,7 +90,9 @@ async function moveToDirectory(path: string, directoryUri: string): Promise<void
     try {
       deleteAddedFile(directory, name, previousUris);
     } catch (deleteError) {
-      throw new PartialFileError(name, { cause: deleteError });
+      throw new PartialFileError(name, {
+        cause: new Error(`${moveError}, and then ${deleteError}`),
+      });
     }
     throw moveError;
   }

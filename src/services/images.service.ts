@@ -27,6 +27,8 @@ export interface ImageService {
   decodeFirstFrame(uri: string): Promise<Bitmap>;
   /** Deletes the decoder's disk cache, which keeps original files with their EXIF data. */
   clearDecoderCache(): Promise<void>;
+  /** Drops the bitmaps that views have cached by URI. */
+  clearMemoryCache(): Promise<void>;
   /** Deletes encoder output that an interrupted run left behind. */
   clearEncoderCache(): Promise<void>;
 }
@@ -97,6 +99,9 @@ export function createImageService(): ImageService {
     decodeFirstFrame: renderBitmap,
     async clearDecoderCache() {
       await Image.clearDiskCache();
+    },
+    async clearMemoryCache() {
+      await Image.clearMemoryCache();
     },
     clearEncoderCache: async () => deleteIfExists(new Directory(Paths.cache, 'ImageManipulator')),
   };

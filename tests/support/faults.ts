@@ -6,7 +6,8 @@
 export const FAULT_KINDS = ['failure', 'diskFull', 'kill'];
 
 const IO_SERVICE_NAMES = ['archive', 'cache', 'database', 'files', 'images', 'picker', 'storage'];
-const SYNCHRONOUS_METHOD_NAMES = ['getUri', 'getAvailableBytes', 'release'];
+/** Synchronous methods, and the query that classifies another step's failure. */
+const EXEMPT_METHOD_NAMES = ['getUri', 'getAvailableBytes', 'release'];
 const WRITE_STEP_PATTERN = /\.(write\w*|moveFile|setItem|runAsync|encodeJpeg)\b|COMMIT/;
 
 function createFaultError(kind, stepName) {
@@ -63,11 +64,11 @@ export function createFaultInjector(services) {
   function wrapMethods(serviceName, target) {
     const wrapper = { ...target };
     for (const [name, member] of Object.entries(target)) {
-      if (typeof member !== 'function' || SYNCHRONOUS_METHOD_NAMES.includes(name)) continue;
+      if (typeof member !== 'function' || EXEMPT_METHOD_NAMES.includes(name)) continue;
       wrapper[name] = (...parameters) => runStep(serviceName, target, name, parameters);
     }
     if (target.getAvailableBytes) {
-      wrapper.getAvailableBytes = () => (isDiskFull ? 0 : target.getAvailableBytes());
+      wrapper.getAvailableBytes = async () => (isDiskFull ? 0 : target.getAvailableBytes());
     }
     return wrapper;
   }

@@ -35,6 +35,7 @@ export function createSkiaImages(readUri) {
       inspect(toByteSource(await readUri(uri).catch(throwUnreadable))),
     decodeImage,
     decodeFirstFrame: (uri) => decodeImage(uri, Infinity),
+    clearMemoryCache: jest.fn(async () => undefined),
     clearDecoderCache: jest.fn(async () => undefined),
     clearEncoderCache: jest.fn(async () => undefined),
   };

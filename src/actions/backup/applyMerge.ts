@@ -3,10 +3,11 @@ import { copyEdits } from '@/domain/backup/backupMerge';
 import type { ImportStep } from '@/domain/backup/importPlan';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
 import { UnreadableImageError } from '@/domain/journal/errors';
+import { MONTAGE_CACHE_DIRECTORY } from '@/domain/montage/montageCachePath';
 import type { ZipInput } from '@/zip/zipReader';
 
 import type { AppContext } from '../context';
-import { logError } from '../errorLog';
+import { logError, logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
 import { prepareJournalForImport } from '../launch/checkedEntries';
 import { deleteImageFiles, writeFileAtomically } from '../photoFiles';
@@ -62,7 +63,14 @@ function listPhotoIds(steps: ImportStep[]): string[] {
   return steps.filter(({ photoItem }) => photoItem !== null).map(({ entry }) => entry.id);
 }
 
-/** A store update costs the length of the journal, so one per entry would be quadratic. */
+/** A replaced photo keeps its path, by which these caches would go on showing the damaged one. */
+async function clearImageCaches(context: AppContext): Promise<void> {
+  const { cache, images } = context.services;
+  await logRejection(context, 'clearMemoryCache', images.clearMemoryCache());
+  await logRejection(context, 'deleteMontages', cache.deleteDirectory(MONTAGE_CACHE_DIRECTORY));
+}
+
+/** A store update is O(entry count), so one per entry would be quadratic. */
 function publishSteps({ stores }: AppContext, appliedSteps: ImportStep[]): void {
   const { entries, setEntries, incrementImageRevisions } = stores.entries.getState();
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
@@ -110,6 +118,8 @@ export function applyMerge(
     } finally {
       await deletePhotoChecksums(context, listPhotoIds(appliedSteps));
       await recordBackedUpSteps(context, appliedSteps);
+      if (listPhotoIds(appliedSteps).some((id) => entriesById.has(id)))
+        await clearImageCaches(context);
       publishSteps(context, appliedSteps);
     }
   });

@@ -143,3 +143,15 @@ describe('a database that omits a row after launch', () => {
     expect(app.context.stores.settings.getState().settings.lastBackupAt).toBeNull();
   });
 });
+
+test('restoring a photo drops the images that were cached from the damaged one', async () => {
+  const app = await launchJournal(backup.entries);
+  const { files, cache, images } = app.services;
+  await files.writeBytes(backup.entries[0].photoPath, new Uint8Array());
+  await cache.writeBytes('montage/2026-03_a_b.jpg', new Uint8Array(1));
+
+  await runImport(app, backup.zipBytes);
+
+  expect(images.clearMemoryCache).toHaveBeenCalled();
+  expect(await cache.listFiles('montage')).toEqual([]);
+});

@@ -7,6 +7,7 @@ import { restoreDraft } from '../draft/restoreDraft';
 import { loadEntitlement } from '../entitlement';
 import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
+import { deleteStaleMontages } from '../montage/montageCache';
 import { restoreNoteEdits } from '../noteEdits';
 import { restoreBatch } from '../pastDays/startBatch';
 import { clearPickerCache } from '../photo/unsavedPhotos';
@@ -66,6 +67,11 @@ export async function runMaintenance(context: AppContext): Promise<void> {
     logRejection(context, 'clearPickerCopies', archive.clearPickerCopies()),
     logRejection(context, 'clearDecoderCache', images.clearDecoderCache()),
     logRejection(context, 'cleanUpOrphans', cleanUpOrphans(context)),
+    logRejection(
+      context,
+      'deleteStaleMontages',
+      runJournalWrite(context, () => deleteStaleMontages(context)),
+    ),
     logRejection(context, 'rebuildMissingThumbnails', rebuildMissingThumbnails(context)),
   ]);
 }

@@ -3,6 +3,7 @@ import { PICKER_DIRECTORY } from '@/domain/journal/storagePaths';
 import { getEntries, launchJournal } from '../../../tests/support/appProcess';
 import { chooseBatch, createHolidayPhoto, getRows } from '../../../tests/support/batch';
 import { listAllFiles } from '../../../tests/support/journal';
+import { retryBatchPhoto } from './measureBatch';
 import { saveBatch } from './saveBatch';
 import { discardBatch, editBatchRow } from './writeBatch';
 
@@ -136,4 +137,13 @@ test('discarding deletes every file', async () => {
   await discardBatch(appProcess.context);
 
   expect(listAllFiles(appProcess.services)).toEqual([]);
+});
+
+test('a retry of a photo that was stored meanwhile keeps its result', async () => {
+  const appProcess = await launchWithPhotos([createHolidayPhoto(1, { kind: 'face' })]);
+  const [{ photo }] = getRows(appProcess);
+
+  await retryBatchPhoto(appProcess.context, { ...photo, storedSize: null });
+
+  expect(getRows(appProcess)[0].photo.analysis.status).toBe('none');
 });

@@ -1,5 +1,5 @@
 import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
-import { markDuplicate } from '@/domain/pastDays/batch';
+import { isMeasuring, markDuplicate } from '@/domain/pastDays/batch';
 import { MAX_DECODE_COUNT } from '@/stores/batch.store';
 
 import type { AppContext } from '../context';
@@ -22,7 +22,13 @@ async function prepareBatchPhoto(
   photo: UnsavedPhoto,
   signal: AbortSignal,
 ): Promise<void> {
-  if (signal.aborted) return;
+  const row = getBatchRows(context).find(({ photo: { id } }) => id === photo.id);
+  if (signal.aborted || !row) return;
+  // A write that was pending when a retry was queued has stored the photo and deleted its source.
+  if (row.photo.storedSize) {
+    if (isMeasuring(row)) applyChanges(context, photo.id, { analysis: photo.analysis });
+    return;
+  }
   await preparePhoto(context, photo, {
     signal,
     onChange(changes) {

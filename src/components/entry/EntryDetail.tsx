@@ -1,8 +1,10 @@
+import type { ImageErrorEventData } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { logError } from '@/actions/errorLog';
 import { setNoteEdit } from '@/actions/noteEdits';
 import { AppText } from '@/components/common/AppText';
 import { type Entry, getPhotoSize } from '@/domain/journal/entry';
@@ -46,6 +48,11 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
   const photoRect = getPhotoRect(getPhotoSize(entry), viewport, insets);
   const isPhotoUnderHeader = photoRect.y < insets.top + HEADER_HEIGHT_PT;
 
+  function handleError({ error }: ImageErrorEventData): void {
+    logError(context, 'loadEntryPhoto', error);
+    setFailedPhotoKey(photoKey);
+  }
+
   function handleTap(): void {
     if (isEditing) Keyboard.dismiss();
     else setAreControlsHidden(!areControlsHidden);
@@ -64,7 +71,7 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
         isZoomed={isZoomed}
         onZoomChange={setIsZoomed}
         onTap={handleTap}
-        onError={() => setFailedPhotoKey(photoKey)}
+        onError={handleError}
         onShowPrevious={isEditing ? undefined : list.showPrevious}
         onShowNext={isEditing ? undefined : list.showNext}
       />

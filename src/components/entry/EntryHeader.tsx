@@ -29,7 +29,7 @@ interface EntryHeaderProps {
 export function EntryHeader({ entry, isOverPhoto }: EntryHeaderProps): ReactElement {
   const context = useAppContext();
   const insets = useSafeAreaInsets();
-  const { runTask } = useAsyncTask("The change couldn't be saved");
+  const { runTask } = useAsyncTask('toggleFavorite', "The change couldn't be saved");
   const { id, isFavorite } = entry;
 
   return (

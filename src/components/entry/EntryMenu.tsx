@@ -26,7 +26,7 @@ export function EntryMenu({ entry }: EntryMenuProps): ReactElement {
   const router = useRouter();
   const today = useToday();
   const photoUri = useFileUri(entry.photoPath);
-  const { runTask } = useAsyncTask("The change couldn't be saved");
+  const { runTask } = useAsyncTask('editEntry', "The change couldn't be saved");
   const [visibleModal, setVisibleModal] = useState<Modal | null>(null);
 
   function openMenu(): void {

@@ -1,3 +1,4 @@
+import type { ImageErrorEventData } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -25,7 +26,7 @@ export interface EntryPhotoProps {
   isZoomed: boolean;
   hasOverlay: boolean;
   isStraightened: boolean;
-  onError: () => void;
+  onError: (event: ImageErrorEventData) => void;
 }
 
 /** The photo under its gauge, or under the line alone while zoomed. Straightened, it has neither. */

@@ -31,7 +31,7 @@ export function NoteEditor({ entry, note }: NoteEditorProps): ReactElement {
   const context = useAppContext();
   const navigation = useNavigation();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const { isRunning, runTask } = useAsyncTask("The note couldn't be saved");
+  const { isRunning, runTask } = useAsyncTask('saveNote', "The note couldn't be saved");
   const hasChanges = note.trim() !== entry.note;
   const leaveGuard = useLeaveGuard(hasChanges);
 

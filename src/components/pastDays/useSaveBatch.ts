@@ -19,7 +19,7 @@ interface SaveBatchFlow {
 export function useSaveBatch(): SaveBatchFlow {
   const context = useAppContext();
   const openPaywall = usePaywall();
-  const { isRunning, runTask } = useAsyncTask("These horizons couldn't be saved");
+  const { isRunning, runTask } = useAsyncTask('saveBatch', "These horizons couldn't be saved");
   const [report, setReport] = useState<BatchReport | null>(null);
 
   function startSave(): void {

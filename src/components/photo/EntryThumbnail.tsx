@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { logError } from '@/actions/errorLog';
 import { Icon } from '@/components/common/Icon';
 import { TileLine } from '@/components/tilt/TileLine';
 import type { Entry } from '@/domain/journal/entry';
+import { useAppContext } from '@/hooks/useAppContext';
 import { useFileUri } from '@/hooks/useFileUri';
 import { useImageRevision } from '@/hooks/useImageRevision';
 import { getFocalPoint, type PhotoHorizon } from '@/rendering/horizonCrop';
@@ -21,6 +23,7 @@ interface EntryThumbnailProps {
 
 /** Fills its parent with a crop that keeps the horizon, or with an icon while the file is missing. */
 export function EntryThumbnail({ entry, hasLine = false }: EntryThumbnailProps): ReactElement {
+  const context = useAppContext();
   const uri = useFileUri(entry.thumbPath);
   const imageKey = `${entry.thumbPath}-${useImageRevision(entry.id ?? '')}`;
   // A key, not a flag, so that a rewritten file or a recycled tile's next entry is loaded.
@@ -39,7 +42,10 @@ export function EntryThumbnail({ entry, hasLine = false }: EntryThumbnailProps):
         uri={uri}
         focalPoint={getFocalPoint(entry)}
         recyclingKey={imageKey}
-        onError={() => setFailedImageKey(imageKey)}
+        onError={({ error }) => {
+          logError(context, 'loadThumbnail', error);
+          setFailedImageKey(imageKey);
+        }}
       />
       {hasLine && <TileLine angleDeg={entry.angleDeg} />}
     </>

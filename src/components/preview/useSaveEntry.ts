@@ -23,7 +23,7 @@ export function useSaveEntry(): SaveFlow {
   const context = useAppContext();
   const router = useRouter();
   const openPaywall = usePaywall();
-  const { isRunning, runTask } = useAsyncTask("This horizon couldn't be saved");
+  const { isRunning, runTask } = useAsyncTask('saveEntry', "This horizon couldn't be saved");
 
   /** Home may look the same after an entry for an earlier day. */
   function confirmPastEntry(id: string, entryDate: string): void {

@@ -20,7 +20,7 @@ export function RecoveredPhotosCard(): ReactElement | null {
   const context = useAppContext();
   const photoCount = useStore(context.stores.launch, (state) => state.recoveredPhotoCount);
   const photoExport = usePhotoExport([RECOVERY_DIRECTORY]);
-  const deleteTask = useAsyncTask("The photos couldn't be deleted");
+  const deleteTask = useAsyncTask('deleteRecoveredPhotos', "The photos couldn't be deleted");
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (photoCount === 0) return null;

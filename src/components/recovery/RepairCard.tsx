@@ -18,7 +18,7 @@ export function RepairCard(): ReactElement | null {
   const report = useStore(context.stores.launch, (state) => state.repairReport);
   const entries = useEntries();
   const openEntry = useOpenEntry();
-  const { runTask } = useAsyncTask("The notice couldn't be closed");
+  const { runTask } = useAsyncTask('dismissRepairReport', "The notice couldn't be closed");
 
   if (!report) return null;
 

@@ -24,7 +24,7 @@ import { NotificationAccessDialog } from './NotificationAccessDialog';
 export function ReminderSection(): ReactElement {
   const context = useAppContext();
   const { settings, isBlocked } = useStore(context.stores.reminder);
-  const { runTask } = useAsyncTask("The reminder couldn't be changed");
+  const { runTask } = useAsyncTask('updateReminder', "The reminder couldn't be changed");
   const [openDialog, setOpenDialog] = useState<'time' | 'access' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 

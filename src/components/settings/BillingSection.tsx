@@ -18,7 +18,10 @@ export function BillingSection(): ReactElement {
   const entitlement = useEntitlement();
   const pendingPlan = usePendingPlan();
   const { activeOperation, startRestore } = usePurchases();
-  const manageTask = useAsyncTask("Your subscriptions couldn't be opened");
+  const manageTask = useAsyncTask(
+    'openManageSubscriptions',
+    "Your subscriptions couldn't be opened",
+  );
 
   return (
     <>

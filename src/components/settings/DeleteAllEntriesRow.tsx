@@ -18,7 +18,10 @@ export function DeleteAllEntriesRow(): ReactElement {
   const context = useAppContext();
   const hasEntries = useEntries().length > 0;
   const hasKeptFiles = useStore(context.stores.launch, selectHasKeptFiles);
-  const { isRunning, runTask } = useAsyncTask("Your entries couldn't be deleted");
+  const { isRunning, runTask } = useAsyncTask(
+    'deleteAllEntries',
+    "Your entries couldn't be deleted",
+  );
   const [confirmationStep, setConfirmationStep] = useState<'first' | 'second' | null>(null);
 
   const closeDialog = (): void => setConfirmationStep(null);

@@ -15,7 +15,7 @@ interface ContactSupportProps {
 /** Opens the support draft, or shows it for copying if the phone has no mail app. */
 export function ContactSupport({ renderControl }: ContactSupportProps): ReactElement {
   const context = useAppContext();
-  const { runTask } = useAsyncTask("Mail couldn't be opened");
+  const { runTask } = useAsyncTask('contactSupport', "Mail couldn't be opened");
   const [draft, setDraft] = useState<MailDraft | null>(null);
   const [isFallbackVisible, setIsFallbackVisible] = useState(false);
 

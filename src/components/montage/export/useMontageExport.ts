@@ -16,7 +16,7 @@ interface MontageExport {
 export function useMontageExport(): MontageExport {
   const context = useAppContext();
   const openPaywall = usePaywall();
-  const { isRunning, runTask } = useAsyncTask("This image couldn't be shared");
+  const { isRunning, runTask } = useAsyncTask('exportMontage', "This image couldn't be shared");
   const [percentage, setPercentage] = useState(0);
   const controller = useRef<AbortController | null>(null);
 
