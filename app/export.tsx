@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '@/screens/ExportScreen';
+export { EntryExportScreen as default } from '@/screens/EntryExportScreen';

@@ -11,11 +11,11 @@ import {
 } from './support/app';
 import { editNote, openSampleEntry, SAMPLE_INDEXES, saveNote } from './support/entry';
 
-/** Returns the point at a share `shareX` of the width of `locator`, once it receives touches. */
-async function getTapPoint(locator, shareX) {
+/** Returns the point at a share `fractionX` of the width of `locator`, once it receives touches. */
+async function getTapPoint(locator, fractionX) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width * shareX, y: y + height / 2 };
+  return { x: x + width * fractionX, y: y + height / 2 };
 }
 
 test.describe('note', () => {

@@ -11,7 +11,7 @@ import {
 
 const TILT_LABEL = 'Tilted 2.3 degrees clockwise';
 
-// One session of a new user: each test continues where the previous one ended.
+// One page, as a new user's first visit: each test continues where the previous one ended.
 test.describe.configure({ mode: 'serial' });
 
 const hostnames = new Set();
@@ -72,6 +72,6 @@ test('no request left localhost', () => {
   expect([...hostnames].filter(Boolean)).toEqual(['localhost']);
 });
 
-test('the session raised no error', () => {
+test('the page raised no error', () => {
   expect(errors).toEqual([]);
 });

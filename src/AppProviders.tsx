@@ -8,10 +8,10 @@ import { createAppContext } from '@/actions/context';
 import { DialogBackground } from '@/components/common/DialogBackground';
 import { MessageHost } from '@/components/common/MessageHost';
 import { AppContextProvider } from '@/hooks/useAppContext';
-import { useLaunch } from '@/hooks/useLaunch';
 import type { Services } from '@/services/services';
 import { paperTheme } from '@/theme/paperTheme';
 import { colors } from '@/theme/tokens';
+import { useLaunch } from '@/useLaunch';
 
 const ROOT_STYLE = { flex: 1, backgroundColor: colors.background };
 

@@ -2,7 +2,7 @@ import { PLANS } from '@/domain/billing/product';
 
 import { createFakeBilling, FAKE_BILLING_STATES, type FakeBilling } from '../fakeBilling';
 
-const STORAGE_KEY = 'preview.billing';
+const STORAGE_KEY = 'browser.billing';
 
 /** Purchases survive a reload, like a real account's. The billing state comes from the URL alone. */
 export function createBrowserBilling(parameters: URLSearchParams): FakeBilling {

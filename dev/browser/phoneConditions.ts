@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** Each key is also a URL parameter of the preview. */
+/** Each key is also a URL parameter of the browser build. */
 export const phoneConditionsSchema = v.object({
   photoAccess: v.fallback(v.picklist(['granted', 'limited', 'denied']), 'granted'),
   notifications: v.fallback(v.picklist(['granted', 'denied']), 'granted'),

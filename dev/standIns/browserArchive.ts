@@ -38,7 +38,7 @@ export function createBrowserArchive(
       await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     }
     if (conditions.getState().archive === 'failing')
-      throw new Error('Preview condition archive is "failing"');
+      throw new Error('The archive condition is "failing"');
   }
 
   return {

@@ -13,8 +13,8 @@ export async function createBrowserFiles(
   rootName: string,
   conditions: PhoneConditions,
 ): Promise<FileService> {
-  const store = createStore(`evenline-${rootName}`, 'files');
-  const blobs = new Map(await entries<string, Blob>(store));
+  const objectStore = createStore(`evenline-${rootName}`, 'files');
+  const blobs = new Map(await entries<string, Blob>(objectStore));
   const objectUrls = new WeakMap<Blob, string>();
   const isDiskFull = (): boolean => conditions.getState().storage === 'full';
 
@@ -30,12 +30,12 @@ export async function createBrowserFiles(
 
   async function writeBlob(path: string, blob: Blob): Promise<void> {
     if (isDiskFull()) throw new Error(`ENOSPC: cannot write ${path}`);
-    await set(path, blob, store);
+    await set(path, blob, objectStore);
     blobs.set(path, blob);
   }
 
   async function deleteFile(path: string): Promise<void> {
-    await del(path, store);
+    await del(path, objectStore);
     blobs.delete(path);
   }
 
@@ -58,7 +58,7 @@ export async function createBrowserFiles(
     deleteFile,
     async deleteDirectory(directory) {
       const paths = listPaths(directory);
-      await delMany(paths, store);
+      await delMany(paths, objectStore);
       for (const path of paths) blobs.delete(path);
     },
     getDirectoryBytes: async (directory) =>

@@ -1,11 +1,11 @@
 import { UnreadableImageError } from '@/domain/journal/errors';
-import { toByteSource } from '@/domain/photo/imageTruncation';
 import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
 import { getResizeSteps } from '@/domain/photo/resizeSteps';
 import type { Bitmap, ImageService } from '@/services/images.service';
 
 import type { PhoneConditions } from '../browser/phoneConditions';
 import { readBrowserFile } from './readBrowserFile';
+import { toByteSource } from './toByteSource';
 
 function throwUnreadable(cause: unknown): never {
   throw new UnreadableImageError('The file is missing, or the browser cannot decode it', { cause });

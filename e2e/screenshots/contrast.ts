@@ -3,7 +3,7 @@ import sharp from 'sharp';
 export const MIN_CONTRAST_RATIO = 4.5;
 
 /** A few outliers, such as a line that crosses a glyph, do not make a text unreadable. */
-const IGNORED_PIXEL_SHARE = 0.05;
+const IGNORED_PIXEL_FRACTION = 0.05;
 const HIDDEN_TEXT_CSS = '* { -webkit-text-fill-color: transparent !important; }';
 
 /** WCAG 2's relative luminance of sRGB channels from 0 to 255. */
@@ -75,7 +75,7 @@ export async function measureTextContrast(page) {
         if (isGlyph) ratios.push(getContrastRatio(color, pixel));
       }
     }
-    const ratio = ratios.sort((a, b) => a - b)[Math.floor(IGNORED_PIXEL_SHARE * ratios.length)];
+    const ratio = ratios.sort((a, b) => a - b)[Math.floor(IGNORED_PIXEL_FRACTION * ratios.length)];
     return ratio === undefined ? [] : [{ text, ratio }];
   });
 }

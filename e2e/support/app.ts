@@ -15,7 +15,7 @@ export async function createPhotoFile({ exif, ...sceneOptions } = {}) {
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-/** Opens `url`, which may carry preview parameters, and waits for the first screen. */
+/** Opens `url`, which may carry parameters of the browser build, and waits for the first screen. */
 export async function openApp(page, url = '/') {
   // Disconnects Fast Refresh, so that an edit during a run cannot reload the page.
   await page.routeWebSocket('**/hot', () => undefined);

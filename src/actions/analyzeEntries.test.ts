@@ -1,6 +1,6 @@
 import { getEntries, launchProcess, relaunchProcess } from '../../tests/support/appProcess';
 import { suspendNextCall } from '../../tests/support/faults';
-import { createPhoto, readStoredEntries, storeEntries } from '../../tests/support/journal';
+import { createPhoto, readStoredEntries, seedEntries } from '../../tests/support/journal';
 import { createTestServices } from '../../tests/support/testServices';
 import { analyzeEntries, startEntryAnalysis } from './analyzeEntries';
 import { deleteEntry } from './deleteEntry';
@@ -10,7 +10,7 @@ const LOW_HORIZON_FIELDS = { photoWidth: 480, photoHeight: 360, angleDeg: -2.3 }
 
 async function launchWithLowHorizon(fields = {}) {
   const services = createTestServices();
-  const [entry] = await storeEntries(services, [{ ...LOW_HORIZON_FIELDS, ...fields }]);
+  const [entry] = await seedEntries(services, [{ ...LOW_HORIZON_FIELDS, ...fields }]);
   await services.files.writeBytes(entry.thumbPath, createPhoto({ horizonY: 0.75 }).bytes);
   return { ...(await launchProcess(services)), entry };
 }
@@ -59,7 +59,7 @@ describe('analyzeEntries', () => {
 describe('startEntryAnalysis', () => {
   async function launchWithEntries(entryCount) {
     const services = createTestServices();
-    await storeEntries(services, new Array(entryCount).fill({}));
+    await seedEntries(services, new Array(entryCount).fill({}));
     return launchProcess(services);
   }
 
@@ -101,7 +101,7 @@ describe('startEntryAnalysis', () => {
     const appProcess = await launchWithEntries(0);
 
     await runAnalysis(appProcess, 10_000, async () => {
-      const entries = await storeEntries(appProcess.services, [{}]);
+      const entries = await seedEntries(appProcess.services, [{}]);
       appProcess.context.stores.entries.getState().setEntries(entries);
       await jest.advanceTimersByTimeAsync(10_000);
     });

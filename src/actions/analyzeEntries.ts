@@ -12,7 +12,7 @@ import { listUnsavedPhotos } from './photo/unsavedPhotos';
 
 /** Leaves time for launch maintenance, which rebuilds missing thumbnails. */
 const START_DELAY_MS = 3000;
-/** Between batches, so that the screen stays responsive and the phone cool. */
+/** Between batches, to limit the load on the JavaScript thread. */
 const BATCH_INTERVAL_MS = 200;
 /** Each store update makes the screens recompute over the whole journal. */
 const BATCH_SIZE = 8;
@@ -67,7 +67,7 @@ export async function analyzeEntries(context: AppContext, entries: Entry[]): Pro
   }
 }
 
-function isUserWaiting(context: AppContext): boolean {
+function hasForegroundTask(context: AppContext): boolean {
   return (
     context.journalMutex.isLocked() ||
     listUnsavedPhotos(context).some(({ analysis }) => analysis.status === 'measuring')
@@ -93,7 +93,7 @@ export function startEntryAnalysis(context: AppContext): () => void {
       .getState()
       .entries.filter((entry) => requiresAnalysis(entry) && !attemptedEntries.has(entry))
       .slice(0, BATCH_SIZE);
-    if (!isUserWaiting(context)) {
+    if (!hasForegroundTask(context)) {
       for (const entry of batch) attemptedEntries.add(entry);
       await analyzeEntries(context, batch);
     }

@@ -13,6 +13,9 @@ export interface AppContext {
   journalMutex: Mutex;
 }
 
+/** For an action that touches no store. */
+export type ServicesContext = Pick<AppContext, 'services'>;
+
 type SharedContext = Pick<AppContext, 'repository' | 'journalMutex'>;
 
 /**

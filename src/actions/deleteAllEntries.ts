@@ -14,7 +14,7 @@ import { discardAllNoteEdits } from './noteEdits';
 import { listUnsavedPaths } from './photo/unsavedPhotos';
 
 /** Deletes what no later launch would: damaged databases, recovered photos, montages and the log. */
-async function deleteKeptFiles({ services, stores }: AppContext): Promise<void> {
+async function deleteRecoveryAndCacheFiles({ services, stores }: AppContext): Promise<void> {
   const { setHasDamagedDatabase, setRecoveredPhotoCount, setRepairReport } =
     stores.launch.getState();
   await services.files.deleteDirectory(REPAIR_DIRECTORY);
@@ -41,7 +41,7 @@ export function deleteAllEntries(context: AppContext): Promise<void> {
   const { archive, cache } = context.services;
   return runJournalWrite(context, async () => {
     // First, so that after an interruption the entries still show, and the user deletes again.
-    await deleteKeptFiles(context);
+    await deleteRecoveryAndCacheFiles(context);
     await context.repository.deleteAllEntries();
     context.stores.entries.getState().setEntries([]);
     discardAllNoteEdits(context);

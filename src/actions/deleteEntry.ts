@@ -5,7 +5,7 @@ import type { AppContext } from './context';
 import { logRejection } from './errorLog';
 import { runJournalWrite } from './journalWrite';
 import { deleteStaleMontages } from './montage/montageCache';
-import { deleteImageFiles } from './photoFiles';
+import { deleteImageFiles } from './photo/photoFiles';
 
 /** Deletes the row first, so that an interruption leaves orphan files and never a broken entry. */
 export function deleteEntry(context: AppContext, entry: Entry): Promise<void> {

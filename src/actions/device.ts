@@ -9,3 +9,7 @@ export function openSystemSettings({ services }: AppContext): Promise<void> {
 export function playHapticTick({ services }: AppContext): void {
   void logRejection({ services }, 'playHapticTick', services.device.playHapticTick());
 }
+
+export function getAppVersion({ services }: AppContext): string {
+  return services.device.getInfo().appVersion;
+}

@@ -1,6 +1,4 @@
-import type { AppContext } from './context';
-
-type ServicesContext = Pick<AppContext, 'services'>;
+import type { ServicesContext } from './context';
 
 /** `operation` is a constant that names what failed, such as `saveEntry`. */
 export function logError({ services }: ServicesContext, operation: string, error: unknown): void {

@@ -1,7 +1,7 @@
 import { StorageFullError, UnreadableImageError } from '@/domain/journal/errors';
 import { UnavailablePhotoError } from '@/domain/photo/errors';
 
-import type { AppContext } from './context';
+import type { AppContext, ServicesContext } from './context';
 import { logRejection } from './errorLog';
 
 /** Room for one stored photo, its encoder output and a database journal. */
@@ -9,10 +9,7 @@ const MIN_AVAILABLE_BYTES = 16 * 1024 * 1024;
 const STORAGE_FULL_PATTERN = /database or disk is full|ENOSPC|No space left/;
 
 /** File errors have no disk-full code and iOS localizes them, so free space is checked too. */
-export async function isStorageFull(
-  context: Pick<AppContext, 'services'>,
-  error: unknown,
-): Promise<boolean> {
+export async function isStorageFull(context: ServicesContext, error: unknown): Promise<boolean> {
   // These have a cause of their own, however little space is free.
   if (error instanceof UnreadableImageError || error instanceof UnavailablePhotoError) return false;
   if (error instanceof StorageFullError || STORAGE_FULL_PATTERN.test(String(error))) return true;

@@ -5,14 +5,14 @@ import type { NoteEdits } from '@/stores/entryDetail.store';
 
 import type { AppContext } from './context';
 import { editEntry } from './editEntry';
-import { readStoredValue, writeStoredValue } from './storedValues';
+import { readPersistedValue, writePersistedValue } from './persistedValues';
 
 const NOTE_EDITS_STORAGE_KEY = 'noteEdits';
 const noteEditsSchema = v.record(v.string(), v.string());
 
 function replaceNoteEdits(context: AppContext, noteEdits: NoteEdits): void {
   context.stores.entryDetail.getState().setNoteEdits(noteEdits);
-  void writeStoredValue(context, NOTE_EDITS_STORAGE_KEY, noteEdits);
+  void writePersistedValue(context, NOTE_EDITS_STORAGE_KEY, noteEdits);
 }
 
 /** Opens or updates the note editor of the entry with `entryId`. The text survives a relaunch. */
@@ -42,7 +42,7 @@ export async function saveNoteEdit(
 
 /** Restores the edits that the previous run left unsaved. Needs the entries. Never rejects. */
 export async function restoreNoteEdits(context: AppContext): Promise<void> {
-  const persistedEdits = await readStoredValue(context, NOTE_EDITS_STORAGE_KEY, noteEditsSchema);
+  const persistedEdits = await readPersistedValue(context, NOTE_EDITS_STORAGE_KEY, noteEditsSchema);
   const edits = Object.entries(persistedEdits ?? {});
   if (edits.length === 0) return;
 

@@ -3,7 +3,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 import { LOCKED_SNAPSHOT } from '@/domain/journal/widgetSnapshot';
 
-import { storeEntries } from '../../tests/support/journal';
+import { seedEntries } from '../../tests/support/journal';
 import { createTestServices } from '../../tests/support/testServices';
 import { createAppContext } from './context';
 import { startWidgetSync } from './publishWidget';
@@ -16,7 +16,7 @@ async function startSync() {
   const context = createAppContext(services);
   const entriesState = context.stores.entries.getState();
   const { setEntitlement } = context.stores.entitlement.getState();
-  const entries = await storeEntries(services, [
+  const entries = await seedEntries(services, [
     { id: 'latest', entryDate: '2026-03-05' },
     { id: 'older', entryDate: '2026-03-01' },
   ]);

@@ -3,7 +3,7 @@ import { selectIsPaid } from '@/stores/entitlement.store';
 
 import type { AppContext } from './context';
 
-export function canAddEntry({ stores }: AppContext): boolean {
+export function canAddEntries({ stores }: AppContext, addedCount = 1): boolean {
   const entryCount = stores.entries.getState().entries.length;
-  return isWithinQuota(entryCount, selectIsPaid(stores.entitlement.getState()));
+  return isWithinQuota(entryCount, selectIsPaid(stores.entitlement.getState()), addedCount);
 }

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { AppState } from 'react-native';
 
 import { getToday } from '@/domain/calendar/entryDate';
 import {
@@ -8,10 +7,11 @@ import {
   type ReminderSettings,
   reminderSettingsSchema,
 } from '@/domain/reminder/reminder';
+import { addForegroundListener } from '@/services/addForegroundListener';
 
 import type { AppContext } from './context';
 import { logRejection } from './errorLog';
-import { readStoredValue, writeStoredValue } from './storedValues';
+import { readPersistedValue, writePersistedValue } from './persistedValues';
 
 const REMINDER_STORAGE_KEY = 'reminder';
 const REMINDER_TEXT = { title: "Today's horizon", body: 'How level was your day?' };
@@ -23,7 +23,7 @@ export async function updateReminder(
 ): Promise<void> {
   const { settings, setSettings } = context.stores.reminder.getState();
   const updatedSettings = { ...settings, ...changes };
-  if (!(await writeStoredValue(context, REMINDER_STORAGE_KEY, updatedSettings))) {
+  if (!(await writePersistedValue(context, REMINDER_STORAGE_KEY, updatedSettings))) {
     throw new Error(`Writing the AsyncStorage key ${REMINDER_STORAGE_KEY} failed`);
   }
   setSettings(updatedSettings);
@@ -47,7 +47,7 @@ function listDueReminders({ stores }: AppContext): Reminder[] {
 }
 
 async function loadReminderSettings(context: AppContext): Promise<void> {
-  const settings = await readStoredValue(context, REMINDER_STORAGE_KEY, reminderSettingsSchema);
+  const settings = await readPersistedValue(context, REMINDER_STORAGE_KEY, reminderSettingsSchema);
   if (settings) context.stores.reminder.getState().setSettings(settings);
 }
 
@@ -91,12 +91,10 @@ export function startReminderSync(context: AppContext): () => void {
   const unsubscribeReminder = reminderStore.subscribe((state, previousState) => {
     if (state.settings !== previousState.settings) requestSchedule();
   });
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') requestSchedule();
-  });
+  const removeForegroundListener = addForegroundListener(requestSchedule);
   return () => {
     unsubscribeEntries();
     unsubscribeReminder();
-    appStateSubscription.remove();
+    removeForegroundListener();
   };
 }

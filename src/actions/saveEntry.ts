@@ -5,7 +5,7 @@ import type { AppContext } from './context';
 import { discardDraft, editDraftPhoto } from './draft/editDraft';
 import { runJournalWrite } from './journalWrite';
 import { writePhotoFiles } from './photo/preparePhoto';
-import { canAddEntry } from './quota';
+import { canAddEntries } from './quota';
 
 /** `noDraft` is what the second of two concurrent saves gets. */
 export type SaveResult = 'saved' | 'quotaReached' | 'futureDate' | 'noDraft';
@@ -17,7 +17,7 @@ export function saveEntry(context: AppContext): Promise<SaveResult> {
     const { draft } = stores.draft.getState();
     const photo = draft?.photo;
     if (!draft || photo?.analysis.status !== 'measured') return 'noDraft';
-    if (!canAddEntry(context)) return 'quotaReached';
+    if (!canAddEntries(context)) return 'quotaReached';
     if (isFutureDate(draft.entryDate)) return 'futureDate';
 
     const storedSize = photo.storedSize ?? (await writePhotoFiles(context, photo));

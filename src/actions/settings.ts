@@ -1,12 +1,12 @@
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/journal/settings';
 
 import type { AppContext } from './context';
-import { readStoredValue, writeStoredValue } from './storedValues';
+import { readPersistedValue, writePersistedValue } from './persistedValues';
 
 const SETTINGS_STORAGE_KEY = 'settings';
 
 export async function loadSettings(context: AppContext): Promise<void> {
-  const settings = await readStoredValue(context, SETTINGS_STORAGE_KEY, settingsSchema);
+  const settings = await readPersistedValue(context, SETTINGS_STORAGE_KEY, settingsSchema);
   context.stores.settings.getState().setSettings(settings ?? DEFAULT_SETTINGS);
 }
 
@@ -17,5 +17,5 @@ export async function updateSettings(
   const { settings, setSettings } = context.stores.settings.getState();
   const updatedSettings = { ...settings, ...changes };
   setSettings(updatedSettings);
-  await writeStoredValue(context, SETTINGS_STORAGE_KEY, updatedSettings);
+  await writePersistedValue(context, SETTINGS_STORAGE_KEY, updatedSettings);
 }

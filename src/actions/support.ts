@@ -8,10 +8,6 @@ import { logError, logRejection } from './errorLog';
 const MAX_DRAFT_LOG_BYTES = 3000;
 const LOG_HEADING = 'Recent errors, without your notes or photos. You can delete these lines:';
 
-export function getAppVersion({ services }: AppContext): string {
-  return services.device.getInfo().appVersion;
-}
-
 export async function createSupportDraft(context: AppContext): Promise<MailDraft> {
   const { services, stores } = context;
   const { appVersion, osName, osVersion, modelName, supportAddress } = services.device.getInfo();

@@ -1,9 +1,8 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback } from 'react';
+import { useRouter } from 'expo-router';
 
 import { pickBatch } from '@/actions/pastDays/startBatch';
 import { getBatchRows } from '@/actions/pastDays/writeBatch';
-import { canAddEntry } from '@/actions/quota';
+import { canAddEntries } from '@/actions/quota';
 
 import { useAppContext } from './useAppContext';
 import { usePaywall } from './usePaywall';
@@ -15,24 +14,15 @@ interface AddPastDaysFlow {
   startPicking: () => void;
 }
 
-/** Checks the quota, opens the picker and then the review list. Also reopens a restored batch. */
+/** Checks the quota, opens the picker and then the review list. */
 export function useAddPastDays(): AddPastDaysFlow {
   const context = useAppContext();
   const router = useRouter();
   const openPaywall = usePaywall();
   const { isRunning, runTask } = usePickTask();
 
-  useFocusEffect(
-    useCallback(() => {
-      const { isRestored, setIsRestored } = context.stores.batch.getState();
-      if (!isRestored) return;
-      setIsRestored(false);
-      router.navigate('/past-days');
-    }, [context, router]),
-  );
-
   function startPicking(): void {
-    if (!canAddEntry(context)) {
+    if (!canAddEntries(context)) {
       openPaywall(startPicking);
       return;
     }

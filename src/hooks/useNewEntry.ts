@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import { openSystemSettings } from '@/actions/device';
 import { pickPhoto, requestPhotoAccess } from '@/actions/draft/pickPhoto';
-import { canAddEntry } from '@/actions/quota';
+import { canAddEntries } from '@/actions/quota';
+import type { PhotoAccessDialogProps } from '@/components/photo/PhotoAccessDialog';
 
 import { useAppContext } from './useAppContext';
 import { useAsyncTask } from './useAsyncTask';
@@ -14,10 +15,8 @@ interface NewEntryFlow {
   startEntry: (entryDate: string) => void;
   /** True until the picker hands over the photo, which can download after the picker closes. */
   isLoadingPhoto: boolean;
-  isAccessDenied: boolean;
-  pickWithoutAccess: () => void;
-  openSettings: () => void;
-  dismissAccessDenied: () => void;
+  /** For the dialog that explains a denied permission. */
+  accessDialogProps: PhotoAccessDialogProps;
 }
 
 /** Checks the quota and the photo permission, opens the picker, and navigates to Preview. */
@@ -34,7 +33,7 @@ export function useNewEntry(): NewEntryFlow {
   }
 
   function startEntry(entryDate: string): void {
-    if (!canAddEntry(context)) {
+    if (!canAddEntries(context)) {
       openPaywall(() => startEntry(entryDate));
       return;
     }
@@ -47,15 +46,17 @@ export function useNewEntry(): NewEntryFlow {
   return {
     startEntry,
     isLoadingPhoto: pickTask.isRunning,
-    isAccessDenied: deniedEntryDate !== null,
-    pickWithoutAccess() {
-      setDeniedEntryDate(null);
-      if (deniedEntryDate) void pickTask.runTask(() => openPicker(deniedEntryDate));
+    accessDialogProps: {
+      isVisible: deniedEntryDate !== null,
+      onPickPhoto() {
+        setDeniedEntryDate(null);
+        if (deniedEntryDate) void pickTask.runTask(() => openPicker(deniedEntryDate));
+      },
+      onOpenSettings() {
+        setDeniedEntryDate(null);
+        void settingsTask.runTask(() => openSystemSettings(context));
+      },
+      onDismiss: () => setDeniedEntryDate(null),
     },
-    openSettings() {
-      setDeniedEntryDate(null);
-      void settingsTask.runTask(() => openSystemSettings(context));
-    },
-    dismissAccessDenied: () => setDeniedEntryDate(null),
   };
 }

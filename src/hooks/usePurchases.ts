@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { purchaseProduct, restorePurchases } from '@/actions/purchases';
+import { purchaseProduct, restorePurchases } from '@/actions/billing/purchases';
 import type { Offer } from '@/domain/billing/offer';
 import { showPurchaseOutcome, showRestoreOutcome } from '@/messages/billingMessages';
 import type { BillingOperation } from '@/stores/entitlement.store';

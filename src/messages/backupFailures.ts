@@ -6,8 +6,8 @@ import {
   PartialFileError,
 } from '@/domain/backup/backupErrors';
 import { MAX_BACKUP_ENTRY_COUNT } from '@/domain/backup/backupManifest';
-import { formatByteCount } from '@/domain/backup/backupStatus';
 import { StorageFullError } from '@/domain/journal/errors';
+import { formatByteCount } from '@/utils/formatByteCount';
 import { MAX_ITEM_BYTES } from '@/zip/zipReader';
 
 import { formatEntryCount } from './backupNotices';

@@ -1,4 +1,4 @@
-import type { ExportReport } from '@/actions/backup/exportBackup';
+import type { BackupReport } from '@/actions/backup/exportBackup';
 import type { ImportReport, ImportSummary } from '@/actions/backup/importBackup';
 import { formatFullDate } from '@/domain/calendar/dateFormat';
 import { MAX_NOTE_LENGTH } from '@/domain/journal/note';
@@ -131,7 +131,7 @@ function getExportAdvice({
   unreadableCount,
   missingPhotoDates,
   damagedPhotoDates,
-}: ExportReport): string {
+}: BackupReport): string {
   if (unreadableCount > 0)
     return 'Keep your older backups too. Importing one can bring an entry back.';
   return missingPhotoDates.length + damagedPhotoDates.length > 0
@@ -139,7 +139,7 @@ function getExportAdvice({
     : 'Keep a copy somewhere other than this phone.';
 }
 
-export function describeExport(report: ExportReport): Notice {
+export function describeExport(report: BackupReport): Notice {
   const { fileName, entryCount, unreadableCount } = report;
   return {
     title: unreadableCount > 0 ? 'Incomplete backup saved' : 'Backup saved',

@@ -1,4 +1,4 @@
-import type { PurchaseOutcome, RestoreOutcome } from '@/actions/purchases';
+import type { PurchaseOutcome, RestoreOutcome } from '@/actions/billing/purchases';
 import type { Offer } from '@/domain/billing/offer';
 
 import { type AppMessage, showAndAnnounce, showFailure, showInfo } from './flashMessages';

@@ -8,6 +8,7 @@ import { createTypeface } from './typeface';
 
 /** In points, for the badge on screen and in the export. */
 export const BADGE_METRICS = { margin: 12, height: 36, padding: 12, iconSize: 16, gap: 6 } as const;
+export const BADGE_ROW_HEIGHT_PT = BADGE_METRICS.height + 2 * BADGE_METRICS.margin;
 
 export interface BadgeFonts {
   labelBytes: Uint8Array;

@@ -1,3 +1,4 @@
+import { concatenateBytes, createDataView } from '@/utils/bytes';
 /** The bytes of an ICC profile for RGB data, such as the Display P3 of an iPhone's photos. */
 export type ColorProfile = Uint8Array;
 
@@ -14,22 +15,8 @@ const MAX_CHUNK_BYTES = 65_519;
 
 const PROFILE_COLOR_SPACE_OFFSET = 16;
 
-export function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
 export function hasSignature(bytes: Uint8Array, offset: number, signature: string): boolean {
   return String.fromCharCode(...bytes.subarray(offset, offset + signature.length)) === signature;
-}
-
-function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }
 
 /** Splits a JPEG into its start marker, each header segment, and the rest. */

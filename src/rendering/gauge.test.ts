@@ -11,7 +11,7 @@ const GAUGE = { angleDeg: -10, direction: 'clockwise', horizonY: 0.8 };
 function readGaugeColor(gauge, x, y) {
   const jpegBytes = renderJpeg(SIZE, 1, (canvas) => {
     canvas.clear(Skia.Color('black'));
-    drawGauge(canvas, SIZE, gauge, 1);
+    drawGauge(canvas, SIZE, gauge);
   });
   const [red, green, blue] = readPixels(jpegBytes).data.subarray((y * SIZE.width + x) * 4);
   return { red, green, blue };

@@ -1,10 +1,11 @@
 import { ClipOp, PaintStyle, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/photo/photoSize';
+import type { Point } from '@/domain/photo/rect';
 import { type Direction, getDirection } from '@/domain/tilt/tilt';
 import { colors } from '@/theme/tokens';
 
-import { getHorizonSegment, getOverlayLine, type Point } from './geometry';
+import { getHorizonSegment, getOverlayLine } from './geometry';
 import { getCroppedHorizonY, getFocalPoint, type PhotoHorizon } from './horizonCrop';
 import { drawOverlayLine } from './overlayLine';
 
@@ -25,7 +26,7 @@ export interface Gauge {
   angleDeg: number;
   /** Sets the colour. It is not derived from `angleDeg`, which passes through level in a sweep. */
   direction: Direction;
-  /** As a share of the drawn image's height. Null omits the markers. */
+  /** As a fraction of the drawn image's height. Null omits the markers. */
   horizonY: number | null;
 }
 
@@ -109,22 +110,15 @@ export function drawMarkers(canvas: SkCanvas, size: Size, gauge: Gauge): void {
 
 /**
  * Draws the centre line, the dashed level line, the wedge between them and the horizon markers
- * over an image of `size` at the origin. `pixelsPerPoint` scales the strokes and the markers.
+ * over an image of `size`, in points, at the origin.
  */
-export function drawGauge(
-  canvas: SkCanvas,
-  size: Size,
-  gauge: Gauge,
-  pixelsPerPoint: number,
-): void {
+export function drawGauge(canvas: SkCanvas, size: Size, gauge: Gauge): void {
   'worklet';
-  const sizeInPoints = { width: size.width / pixelsPerPoint, height: size.height / pixelsPerPoint };
   canvas.save();
   canvas.clipRect(Skia.XYWHRect(0, 0, size.width, size.height), ClipOp.Intersect, true);
-  canvas.scale(pixelsPerPoint, pixelsPerPoint);
-  drawWedge(canvas, sizeInPoints, gauge);
-  drawLevelLine(canvas, sizeInPoints);
-  drawOverlayLine(canvas, sizeInPoints, gauge.angleDeg, 1);
-  drawMarkers(canvas, sizeInPoints, gauge);
+  drawWedge(canvas, size, gauge);
+  drawLevelLine(canvas, size);
+  drawOverlayLine(canvas, size, gauge.angleDeg);
+  drawMarkers(canvas, size, gauge);
   canvas.restore();
 }

@@ -1,11 +1,5 @@
 import type { Size } from '@/domain/photo/photoSize';
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Rect extends Point, Size {}
+import type { Point } from '@/domain/photo/rect';
 
 export interface LineSegment {
   start: Point;

@@ -1,7 +1,9 @@
 import type { Entry } from '@/domain/journal/entry';
 import type { Size } from '@/domain/photo/photoSize';
+import type { Point, Rect } from '@/domain/photo/rect';
+import { clamp } from '@/utils/clamp';
 
-import { getContainedSize, getSlope, type Point, type Rect } from './geometry';
+import { getContainedSize, getSlope } from './geometry';
 
 /** A photo's size and the position of its horizon. An `Entry` is one. */
 export type PhotoHorizon = Pick<
@@ -15,14 +17,14 @@ function getHorizonRow(photo: PhotoHorizon, horizonY: number, x: number): number
 }
 
 /**
- * Returns the point where the horizon is least obstructed, as shares of the photo's width and
+ * Returns the point where the horizon is least obstructed, as fractions of the photo's width and
  * height. It is the centre while `horizonY` is null.
  */
 export function getFocalPoint(photo: PhotoHorizon): Point {
   if (photo.horizonY === null) return { x: 0.5, y: 0.5 };
   const x = photo.horizonVisibleX ?? 0.5;
   const y = getHorizonRow(photo, photo.horizonY, x * photo.photoWidth) / photo.photoHeight;
-  return { x, y: Math.min(1, Math.max(0, y)) };
+  return { x, y: clamp(y, 0, 1) };
 }
 
 /**

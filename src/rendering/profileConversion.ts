@@ -6,7 +6,9 @@ import {
   Skia,
 } from '@shopify/react-native-skia';
 
-import { type ColorProfile, createDataView, hasSignature } from './colorProfile';
+import { createDataView } from '@/utils/bytes';
+
+import { type ColorProfile, hasSignature } from './colorProfile';
 
 type Colorant = [x: number, y: number, z: number];
 

@@ -12,6 +12,9 @@ import type { Size } from '@/domain/photo/photoSize';
 
 import { type ColorProfile, replaceColorProfile } from './colorProfile';
 
+/** For exports and montages. */
+export const JPEG_QUALITY_PERCENT = 92;
+
 /** Runs `task` and then frees `resource`, whose native memory the garbage collector frees late. */
 export function runAndDispose<Resource extends { dispose(): void }, Result>(
   resource: Resource,

@@ -2,26 +2,27 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BackupPromptCard } from '@/components/backup/BackupPromptCard';
-import { RecoveryNotice } from '@/components/backup/RecoveryNotice';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { useRestoredNoteEdit } from '@/components/entry/useRestoredNoteEdit';
 import { EmptyJournal } from '@/components/home/EmptyJournal';
 import { HomeFooter } from '@/components/home/HomeFooter';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { LatestEntryCard } from '@/components/home/LatestEntryCard';
 import { MemorySection } from '@/components/home/MemorySection';
-import { PhotoAccessDialog } from '@/components/home/PhotoAccessDialog';
 import { SampleScene } from '@/components/home/SampleScene';
+import { useRestoredBatch } from '@/components/home/useRestoredBatch';
+import { useRestoredDraft } from '@/components/home/useRestoredDraft';
+import { useRestoredNoteEdit } from '@/components/home/useRestoredNoteEdit';
 import { WeekStrip } from '@/components/home/WeekStrip';
 import { MonthMontageCard } from '@/components/montage/MonthMontageCard';
+import { PhotoAccessDialog } from '@/components/photo/PhotoAccessDialog';
+import { RecoveryNotice } from '@/components/recovery/RecoveryNotice';
 import { findMemories } from '@/domain/browsing/memories';
 import { getToday } from '@/domain/calendar/entryDate';
 import { findCurrentStreak } from '@/domain/insights/streaks';
 import { useEntries } from '@/hooks/useEntries';
 import { useNewEntry } from '@/hooks/useNewEntry';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
-import { useRestoredDraft } from '@/hooks/useRestoredDraft';
 import { useToday } from '@/hooks/useToday';
 import { useViewport } from '@/hooks/useViewport';
 
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
   const newEntry = useNewEntry();
   const { isLandscape } = useViewport();
   useRestoredDraft();
+  useRestoredBatch();
   useRestoredNoteEdit();
 
   const [latestEntry] = entries;
@@ -81,12 +83,7 @@ export function HomeScreen(): ReactElement {
           />
         </View>
       </View>
-      <PhotoAccessDialog
-        isVisible={newEntry.isAccessDenied}
-        onOpenSettings={newEntry.openSettings}
-        onPickPhoto={newEntry.pickWithoutAccess}
-        onDismiss={newEntry.dismissAccessDenied}
-      />
+      <PhotoAccessDialog {...newEntry.accessDialogProps} />
     </Screen>
   );
 }

@@ -16,10 +16,10 @@ import { useMontageExport } from '@/components/montage/export/useMontageExport';
 import { formatMonthAndYear } from '@/domain/calendar/dateFormat';
 import { selectDailyEntries } from '@/domain/montage/days';
 import {
-  EXPORT_FORMATS,
-  EXPORT_SIZES,
-  type ExportFormat,
   getExportPeriod,
+  MONTAGE_FORMATS,
+  MONTAGE_SIZES,
+  type MontageFormat,
 } from '@/domain/montage/exportFormats';
 import { parseMonth } from '@/domain/montage/navigation';
 import { useEntries } from '@/hooks/useEntries';
@@ -29,12 +29,12 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useToday } from '@/hooks/useToday';
 import { useViewport } from '@/hooks/useViewport';
 
-const FORMAT_LABELS: Record<ExportFormat, string> = {
+const FORMAT_LABELS: Record<MontageFormat, string> = {
   poster: 'Poster',
   panorama: 'Panorama',
   wallpaper: 'Wallpaper',
 };
-const TABS = EXPORT_FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
+const TABS = MONTAGE_FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
 
 export function MontageExportScreen(): ReactElement {
   const router = useRouter();
@@ -48,14 +48,14 @@ export function MontageExportScreen(): ReactElement {
   const { progress, startExport, cancelExport } = useMontageExport();
 
   const month = parseMonth(parameters.month, entries, today);
-  const format = EXPORT_FORMATS.find((value) => value === parameters.format) ?? 'poster';
+  const format = MONTAGE_FORMATS.find((value) => value === parameters.format) ?? 'poster';
   const period = getExportPeriod(format, month);
   const periodText = format === 'poster' ? period : formatMonthAndYear(month);
   const hasEntries = selectDailyEntries(entries, period).length > 0;
-  const { width, height } = EXPORT_SIZES[format];
+  const { width, height } = MONTAGE_SIZES[format];
   const formatName = FORMAT_LABELS[format].toLowerCase();
 
-  function selectFormat(selectedFormat: ExportFormat): void {
+  function selectFormat(selectedFormat: MontageFormat): void {
     cancelExport();
     router.setParams({ format: selectedFormat });
   }

@@ -9,9 +9,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { PhotoAccessDialog } from '@/components/home/PhotoAccessDialog';
 import { MonthView } from '@/components/montage/MonthView';
 import { YearView } from '@/components/montage/YearView';
+import { PhotoAccessDialog } from '@/components/photo/PhotoAccessDialog';
 import { formatMonthAndYear, formatShortMonthAndYear } from '@/domain/calendar/dateFormat';
 import { getEntryYear } from '@/domain/calendar/entryDate';
 import { selectDailyEntries } from '@/domain/montage/days';
@@ -111,12 +111,7 @@ export function MontageScreen(): ReactElement {
           <ScreenFooter>{playButton}</ScreenFooter>
         </>
       )}
-      <PhotoAccessDialog
-        isVisible={newEntry.isAccessDenied}
-        onOpenSettings={newEntry.openSettings}
-        onPickPhoto={newEntry.pickWithoutAccess}
-        onDismiss={newEntry.dismissAccessDenied}
-      />
+      <PhotoAccessDialog {...newEntry.accessDialogProps} />
     </Screen>
   );
 }

@@ -15,10 +15,8 @@ import { DraftActions } from '@/components/preview/DraftActions';
 import { DraftFailure } from '@/components/preview/DraftFailure';
 import { DraftForm } from '@/components/preview/DraftForm';
 import { DraftPhotoView } from '@/components/preview/DraftPhotoView';
-import {
-  useDiscardDraftOnLeave,
-  useLeaveWithoutDraft,
-} from '@/components/preview/useDraftLifetime';
+import { useDiscardDraftOnLeave } from '@/components/preview/useDiscardDraftOnLeave';
+import { useLeaveWithoutDraft } from '@/components/preview/useLeaveWithoutDraft';
 import { useSaveEntry } from '@/components/preview/useSaveEntry';
 import { hasUserEdits } from '@/domain/journal/draft';
 import { useAppContext } from '@/hooks/useAppContext';

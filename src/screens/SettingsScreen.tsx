@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getAppVersion } from '@/actions/support';
+import { getAppVersion } from '@/actions/device';
 import { BackupSection } from '@/components/backup/BackupSection';
 import { AppText } from '@/components/common/AppText';
 import { BackButton } from '@/components/common/BackButton';

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { runWithDecodedImage } from '@/actions/photo/decodeImage';
-import { encodePhoto, encodeThumbnail } from '@/actions/photoFiles';
+import { encodePhoto, encodeThumbnail } from '@/actions/photo/photoFiles';
 import { UnreadableImageError } from '@/domain/journal/errors';
 import { scaleSize } from '@/domain/photo/photoSize';
 

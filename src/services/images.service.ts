@@ -33,9 +33,9 @@ export interface ImageService {
   clearEncoderCache(): Promise<void>;
 }
 
-type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
+type ManipulatorSource = Parameters<typeof ImageManipulator.manipulate>[0];
 
-async function renderImage(source: ImageSource, resizeSteps: Size[]): Promise<ImageRef> {
+async function renderImage(source: ManipulatorSource, resizeSteps: Size[]): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     for (const size of resizeSteps) context.resize(size);
@@ -60,7 +60,7 @@ async function encodeJpeg(
   }
 }
 
-async function renderBitmap(source: ImageSource): Promise<Bitmap> {
+async function renderBitmap(source: ManipulatorSource): Promise<Bitmap> {
   const image = await renderImage(source, []);
   return {
     width: image.width,

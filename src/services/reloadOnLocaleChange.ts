@@ -1,5 +1,6 @@
 import { reloadAppAsync } from 'expo';
-import { AppState } from 'react-native';
+
+import { addForegroundListener } from './addForegroundListener';
 
 function getLocale(): string {
   return new Intl.DateTimeFormat().resolvedOptions().locale;
@@ -11,8 +12,7 @@ function getLocale(): string {
  */
 export function reloadOnLocaleChange(): void {
   const launchLocale = getLocale();
-  AppState.addEventListener('change', (appState) => {
-    if (appState === 'active' && getLocale() !== launchLocale)
-      void reloadAppAsync('Locale changed');
+  addForegroundListener(() => {
+    if (getLocale() !== launchLocale) void reloadAppAsync('Locale changed');
   });
 }

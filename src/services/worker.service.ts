@@ -4,13 +4,11 @@ import {
   type WorkletRuntime,
 } from 'react-native-worklets';
 
+import type { RunWorklet } from '@/utils/runWorklet';
+
 /** A second JavaScript thread, for native calls that are synchronous and slow. */
 export interface WorkerService {
-  /** `worklet` needs the `'worklet'` directive. Skia objects pass by reference, and arrays by copy. */
-  runWorklet<Args extends unknown[], Result>(
-    worklet: (...args: Args) => Result,
-    ...args: Args
-  ): Promise<Result>;
+  runWorklet: RunWorklet;
 }
 
 export function createWorkerService(): WorkerService {

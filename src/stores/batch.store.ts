@@ -12,7 +12,7 @@ export interface BatchState {
   /** True until a screen reopens the batch that the previous run left unsaved. */
   isRestored: boolean;
   /** Aborted when the batch is discarded. */
-  controller: AbortController;
+  measureController: AbortController;
   decodeSemaphore: Semaphore;
   setRows(rows: BatchRow[]): void;
   setIsRestored(isRestored: boolean): void;
@@ -23,13 +23,13 @@ export function createBatchStore(): StoreApi<BatchState> {
   return createStore<BatchState>()((set, get) => ({
     rows: [],
     isRestored: false,
-    controller: new AbortController(),
+    measureController: new AbortController(),
     decodeSemaphore: new Semaphore(MAX_DECODE_COUNT),
     setRows: (rows) => set({ rows }),
     setIsRestored: (isRestored) => set({ isRestored }),
     abortMeasuring() {
-      get().controller.abort();
-      set({ controller: new AbortController() });
+      get().measureController.abort();
+      set({ measureController: new AbortController() });
     },
   }));
 }

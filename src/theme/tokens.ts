@@ -56,3 +56,9 @@ export const layout = {
   /** Keeps a single column readable on a tablet. */
   maxContentWidth: 600,
 } as const;
+
+/** In drawing order, with widths in points. The outline keeps the line visible on white sky. */
+export const OVERLAY_STROKES = [
+  { color: colors.overlayOutline, width: 3.5 },
+  { color: colors.overlayLine, width: 2 },
+] as const;

@@ -1,5 +1,5 @@
 /** `bytes` can be a part of a larger buffer, which the view then excludes. */
-export function createView(bytes: Uint8Array): DataView {
+export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 

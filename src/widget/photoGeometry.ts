@@ -1,7 +1,8 @@
 import type { WidgetPhotoLayout } from '@/domain/journal/widgetSnapshot';
 import type { Size } from '@/domain/photo/photoSize';
-import { getOverlayLine, type Rect } from '@/rendering/geometry';
-import { colors } from '@/theme/tokens';
+import type { Rect } from '@/domain/photo/rect';
+import { getOverlayLine } from '@/rendering/geometry';
+import { OVERLAY_STROKES } from '@/theme/tokens';
 
 /**
  * Returns the photo's bounds when it covers a widget of `size`. The focal point has the same
@@ -20,8 +21,10 @@ export function createLineSvg(size: Size, angleDeg: number): string {
   const { width, height } = size;
   const { start, end } = getOverlayLine(size, angleDeg);
   const path = `M${start.x} ${start.y}L${end.x} ${end.y}`;
+  const strokes = OVERLAY_STROKES.map(
+    (stroke) => `<path d="${path}" stroke="${stroke.color}" stroke-width="${stroke.width}"/>`,
+  );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
-    <path d="${path}" stroke="${colors.overlayOutline}" stroke-width="3.5"/>
-    <path d="${path}" stroke="${colors.overlayLine}" stroke-width="2"/>
+    ${strokes.join('')}
   </svg>`;
 }

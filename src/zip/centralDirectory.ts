@@ -1,10 +1,9 @@
+import { createDataView } from '@/utils/bytes';
+
 /**
  * Decodes the records at the end of a zip file (PKWARE APPNOTE, sections 4.3.12 to 4.3.16). fflate
  * reads them only from an archive that is entirely in memory. Malformed input throws `RangeError`.
  */
-
-import { createView } from '@/utils/bytes';
-
 import {
   DIRECTORY_HEADER,
   END_RECORD,
@@ -35,7 +34,7 @@ function getUint64(view: DataView, offset: number): number {
 
 /** `trailer` is the end of the file, from `trailerOffset`. */
 export function locateDirectory(trailer: Uint8Array, trailerOffset: number): DirectoryLocation {
-  const view = createView(trailer);
+  const view = createDataView(trailer);
   let endIndex = trailer.length - END_RECORD.length;
   while (endIndex >= 0 && view.getUint32(endIndex, true) !== END_RECORD.signature) endIndex -= 1;
   if (endIndex < 0) throw new RangeError('trailer has no end of central directory record');
@@ -67,7 +66,7 @@ function applyZip64Field(item: ZipItem, extraFields: DataView): ZipItem {
 
 /** Decodes the header at the start of `bytes`. */
 function parseItemHeader(bytes: Uint8Array): { item: ZipItem; headerLength: number } {
-  const view = createView(bytes);
+  const view = createDataView(bytes);
   if (view.getUint32(0, true) !== DIRECTORY_HEADER.signature) {
     throw new RangeError('bytes does not start with a central directory header');
   }
@@ -83,7 +82,7 @@ function parseItemHeader(bytes: Uint8Array): { item: ZipItem; headerLength: numb
     offset: view.getUint32(42, true),
   };
   return {
-    item: applyZip64Field(item, createView(bytes.subarray(nameEnd, extraFieldsEnd))),
+    item: applyZip64Field(item, createDataView(bytes.subarray(nameEnd, extraFieldsEnd))),
     headerLength: extraFieldsEnd + view.getUint16(32, true),
   };
 }

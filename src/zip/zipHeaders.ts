@@ -2,8 +2,7 @@
  * Encodes the records of a zip file. fflate's streaming writer defers every size to a data
  * descriptor, and a streaming reader cannot find the end of a stored item without its size.
  */
-
-import { concatenateBytes, createView } from '@/utils/bytes';
+import { concatenateBytes, createDataView } from '@/utils/bytes';
 
 import {
   DIRECTORY_HEADER,
@@ -29,7 +28,7 @@ type Field = [byteCount: 2 | 4 | 8, value: number];
 
 function encodeFields(fields: Field[]): Uint8Array {
   const bytes = new Uint8Array(fields.reduce((sum, [byteCount]) => sum + byteCount, 0));
-  const view = createView(bytes);
+  const view = createDataView(bytes);
   let offset = 0;
   for (const [byteCount, value] of fields) {
     if (byteCount === 2) view.setUint16(offset, value, true);

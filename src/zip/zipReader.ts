@@ -1,7 +1,7 @@
-import { concatenateBytes, createView } from '@/utils/bytes';
+import { concatenateBytes, createDataView } from '@/utils/bytes';
+import { computeCrc32 } from '@/utils/crc32';
 
 import { locateDirectory, MAX_TRAILER_LENGTH, parseDirectory } from './centralDirectory';
-import { computeCrc32 } from './checksum';
 import { inflateChunks } from './inflateChunks';
 import { InvalidZipError, runDecoder } from './zipErrors';
 import { DEFLATE_METHOD, LOCAL_HEADER, STORE_METHOD, type ZipItem } from './zipFormat';
@@ -67,7 +67,7 @@ export function assertReadableItem(item: ZipItem): void {
 
 async function readItemData(file: ZipInput, item: ZipItem): Promise<Uint8Array> {
   assertReadableItem(item);
-  const header = createView(await readRange(file, item.offset, LOCAL_HEADER.length));
+  const header = createDataView(await readRange(file, item.offset, LOCAL_HEADER.length));
   const nameLength = header.getUint16(26, true);
   const extraFieldsLength = header.getUint16(28, true);
   const dataOffset = item.offset + LOCAL_HEADER.length + nameLength + extraFieldsLength;

@@ -1,6 +1,7 @@
 import { deflateSync } from 'fflate';
 
-import { computeCrc32 } from './checksum';
+import { computeCrc32 } from '@/utils/crc32';
+
 import { DEFLATE_METHOD, STORE_METHOD, type ZipItem } from './zipFormat';
 import { encodeDirectory, encodeLocalHeader, toDosTime } from './zipHeaders';
 

@@ -2,7 +2,7 @@ import { createAppContext } from '@/actions/context';
 import { deleteAllEntries } from '@/actions/deleteAllEntries';
 import { cleanUpOrphans } from '@/actions/launch/cleanUpOrphans';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
-import { rebuildMissingThumbnails } from '@/actions/rebuildThumbnails';
+import { rebuildMissingThumbnails } from '@/actions/photo/rebuildThumbnails';
 import { saveEntry } from '@/actions/saveEntry';
 import { PICKER_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
@@ -18,7 +18,7 @@ import {
 import { createFileJournalServices, hideLastRow } from '../support/databaseFile';
 import { launchWithDraft } from '../support/draft';
 import { FAULT_KINDS, runAtEveryStep, suspendNextCall } from '../support/faults';
-import { listAllFiles, listNotes, storeEntries } from '../support/journal';
+import { listAllFiles, listNotes, seedEntries } from '../support/journal';
 import { createJournalServices, TWO_ENTRIES } from '../support/scenarios';
 import { createSqliteDatabase } from '../support/sqliteDatabase';
 
@@ -37,7 +37,7 @@ describe('orphan cleanup', () => {
 
   test('keeps the files of a row that was inserted after the entries were loaded', async () => {
     const { context, services } = await launchJournal(TWO_ENTRIES);
-    const [{ photoPath }] = await storeEntries(services, [{ photoWidth: 8, photoHeight: 6 }]);
+    const [{ photoPath }] = await seedEntries(services, [{ photoWidth: 8, photoHeight: 6 }]);
 
     await cleanUpOrphans(context);
 

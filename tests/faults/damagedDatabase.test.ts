@@ -1,6 +1,7 @@
+import { prepareJournalForImport } from '@/actions/backup/prepareJournalForImport';
 import { editEntry } from '@/actions/editEntry';
 import { runJournalWrite } from '@/actions/journalWrite';
-import { prepareJournalForImport, readCheckedEntries } from '@/actions/launch/checkedEntries';
+import { readCheckedEntries } from '@/actions/launch/checkedEntries';
 import { REPAIR_DIRECTORY } from '@/domain/journal/repairPaths';
 import { PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
 import { DATABASE_VERSION } from '@/services/repository/migrations';

@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 
 import { advanceTime, openSettings, pressButton, relaunchApp, renderJournal } from '../support/app';
 import { corruptFirstPhoto, createBackup } from '../support/backup';
-import { listAllFiles, readStoredEntries, storeEntries } from '../support/journal';
+import { listAllFiles, readStoredEntries, seedEntries } from '../support/journal';
 import { createTestServices } from '../support/testServices';
 
 const FIRST_REMINDER = 'Export one to keep your journal if this phone is lost.';
@@ -80,7 +80,7 @@ describe('status', () => {
     for (const name of ['Export backup', 'OK', 'Delete all entries', 'Continue', 'Delete all']) {
       await pressButton(name);
     }
-    await storeEntries(services, [{}]);
+    await seedEntries(services, [{}]);
     await relaunchApp(services, '/settings');
 
     expect(screen.getByText('1 entry is in no backup.')).toBeVisible();

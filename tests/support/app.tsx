@@ -3,7 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/AppProviders';
 
-import { createPhoto, storeEntries } from './journal';
+import { createPhoto, seedEntries } from './journal';
 import { type BillingScenario, createBillingServices } from './scenarios';
 import { createTestServices } from './testServices';
 
@@ -73,7 +73,7 @@ export async function openPreview(photo = createPhoto()) {
 
 /** Launches a journal that holds one entry for each set of fields. */
 export async function renderJournal(fieldSets, initialUrl = '/', services = createTestServices()) {
-  await storeEntries(services, fieldSets);
+  await seedEntries(services, fieldSets);
   return renderApp(services, initialUrl);
 }
 

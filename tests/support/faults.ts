@@ -54,9 +54,9 @@ export function createFaultInjector(services) {
     if (kind === 'kill') injector.killProcess();
     if (parameters.some(ArrayBuffer.isView)) {
       // An interrupted write leaves the first half of its bytes.
-      const truncate = (value) =>
+      const truncateValue = (value) =>
         ArrayBuffer.isView(value) ? value.slice(0, value.length / 2) : value;
-      await target[methodName](...parameters.map(truncate));
+      await target[methodName](...parameters.map(truncateValue));
     }
     throw createFaultError(kind, stepName);
   }

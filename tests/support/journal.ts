@@ -19,7 +19,7 @@ export function createPhoto({ takenDate = null, takenTime = null, ...sceneOption
 }
 
 /** Stores one entry, with its files, for each set of fields, before the app launches. */
-export async function storeEntries(services, fieldSets) {
+export async function seedEntries(services, fieldSets) {
   const entries = fieldSets.map((fields) => createEntry({ ...STORED_PHOTO_FIELDS, ...fields }));
   for (const { angleDeg, photoWidth, photoHeight, photoPath, thumbPath } of entries) {
     const { bytes } = createPhoto({ angleDeg, width: photoWidth, height: photoHeight });

@@ -8,14 +8,14 @@ import { layOutSlices } from '@/domain/montage/slices';
 import { getThumbnailSize } from '@/domain/photo/photoSize';
 
 import { getSceneJpeg } from '../../dev/samples/seedJournal';
-import { storeEntries } from './journal';
+import { seedEntries } from './journal';
 import { createPaidServices } from './testServices';
 
 export const NEVER_ABORTED = new AbortController().signal;
 
 /** Returns the context of a launched journal that holds one entry for each set of fields. */
 export async function launchJournal(fieldSets, services = createPaidServices()) {
-  await storeEntries(services, fieldSets);
+  await seedEntries(services, fieldSets);
   const context = createAppContext(services);
   await launchApp(context);
   return context;

@@ -1,9 +1,9 @@
-import { ENTITLEMENT_STORAGE_KEY } from '@/actions/entitlement';
+import { ENTITLEMENT_STORAGE_KEY } from '@/actions/billing/persistEntitlement';
 import { deriveEntitlement } from '@/domain/billing/entitlement';
 import { type Plan, PRODUCT_IDS } from '@/domain/billing/product';
 
 import { createFakeBilling, type FakeBillingOptions } from '../../dev/fakeBilling';
-import { storeEntries } from './journal';
+import { seedEntries } from './journal';
 import { createTestServices } from './testServices';
 
 export type TestServices = ReturnType<typeof createTestServices>;
@@ -22,7 +22,7 @@ export async function createBillingServices({
   ...billingOptions
 }: BillingScenario = {}): Promise<TestServices> {
   const services = createTestServices({ billing: createFakeBilling(billingOptions) });
-  await storeEntries(
+  await seedEntries(
     services,
     Array.from({ length: entryCount }, () => ({})),
   );
@@ -43,7 +43,7 @@ export async function createJournalServices(fieldSets = [], overrides = {}): Pro
     cached: { plan: 'lifetime', expiresAt: null },
   });
   Object.assign(services, overrides);
-  await storeEntries(
+  await seedEntries(
     services,
     // Each photo is distinct, and the wall order is the order of `fieldSets`.
     fieldSets.map((fields, index) => ({

@@ -1,9 +1,10 @@
 import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 
 import { UnreadableImageError } from '@/domain/journal/errors';
-import { toByteSource } from '@/domain/photo/imageTruncation';
 import { getBoundedSize } from '@/domain/photo/photoSize';
 import { decodeJpeg, renderJpeg } from '@/rendering/skiaImage';
+
+import { toByteSource } from '../../dev/standIns/toByteSource';
 
 function throwUnreadable(cause) {
   throw new UnreadableImageError('The file is missing, or Skia cannot decode it', { cause });

@@ -9,15 +9,15 @@ import type { ZipInput } from '@/zip/zipReader';
 import type { AppContext } from '../context';
 import { logError, logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
-import { prepareJournalForImport } from '../launch/checkedEntries';
-import { deleteImageFiles, writeFileAtomically } from '../photoFiles';
-import { writeThumbnail } from '../rebuildThumbnails';
+import { deleteImageFiles, writeFileAtomically } from '../photo/photoFiles';
+import { writeThumbnail } from '../photo/rebuildThumbnails';
 import { updateSettings } from '../settings';
 import { readStorablePhoto } from './importedPhoto';
 import { deletePhotoChecksums } from './photoChecksums';
+import { prepareJournalForImport } from './prepareJournalForImport';
 import { runWithProgress, type TransferOptions } from './transfer';
 
-async function writeImageFiles(
+async function writeImportedPhoto(
   context: AppContext,
   entry: Entry,
   photoBytes: Uint8Array,
@@ -49,7 +49,7 @@ async function applyStep(
   const photoSize = photo && { photoWidth: photo.width, photoHeight: photo.height };
   const entry = { ...getMergedEntry(step, currentEntry), ...photoSize };
   try {
-    if (photo) await writeImageFiles(context, entry, photo.bytes);
+    if (photo) await writeImportedPhoto(context, entry, photo.bytes);
     if (currentEntry) await context.repository.updateEntry(entry);
     else await context.repository.insertEntries([entry]);
   } catch (error) {

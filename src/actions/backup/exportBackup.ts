@@ -8,9 +8,9 @@ import {
   MANIFEST_NAME,
   toBackupRecord,
 } from '@/domain/backup/backupManifest';
-import { inspectJpeg } from '@/domain/backup/jpegStructure';
 import type { Entry } from '@/domain/journal/entry';
 import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+import { inspectJpeg } from '@/domain/photo/jpegStructure';
 import type { ZipWriter } from '@/zip/zipWriter';
 
 import type { AppContext } from '../context';
@@ -23,7 +23,7 @@ import { classifyTransferError, type TransferOptions } from './transfer';
 /** Holds what is left of a photo that is no JPEG any more. No record refers to it, so import ignores it. */
 const DAMAGED_NAME_PREFIX = 'damaged-';
 
-export interface ExportReport {
+export interface BackupReport {
   fileName: string;
   entryCount: number;
   /** The dates of the entries that were exported without an intact photo, by cause. */
@@ -74,7 +74,7 @@ async function recordBackup(context: AppContext, records: BackupRecord[]): Promi
 export async function exportBackup(
   context: AppContext,
   options: TransferOptions,
-): Promise<ExportReport | null> {
+): Promise<BackupReport | null> {
   const { entries, unreadableCount } = await readCheckedEntries(context).catch(
     async (error: unknown) => {
       throw await classifyTransferError(context, error);

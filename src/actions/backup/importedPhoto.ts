@@ -1,11 +1,11 @@
+import { UnreadableImageError } from '@/domain/journal/errors';
+import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
 import {
   inspectJpeg,
   isUprightJpeg,
   type JpegStructure,
   removeJpegMetadata,
-} from '@/domain/backup/jpegStructure';
-import { UnreadableImageError } from '@/domain/journal/errors';
-import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
+} from '@/domain/photo/jpegStructure';
 import { getDecodeBound, type Size } from '@/domain/photo/photoSize';
 import { InvalidZipError } from '@/zip/zipErrors';
 import type { ZipItem } from '@/zip/zipFormat';
@@ -14,7 +14,7 @@ import { readZipItem, type ZipInput } from '@/zip/zipReader';
 import type { AppContext } from '../context';
 import { logError, logRejection } from '../errorLog';
 import { type DecodedImage, runWithDecodedImage } from '../photo/decodeImage';
-import { encodePhoto } from '../photoFiles';
+import { encodePhoto } from '../photo/photoFiles';
 import type { ArchivedPhoto } from './readBackup';
 
 const UNKNOWN_SIZE: Size = { width: 0, height: 0 };

@@ -6,7 +6,7 @@
 import * as v from 'valibot';
 
 import type { AppContext } from '../context';
-import { readStoredValue, writeStoredValue } from '../storedValues';
+import { readPersistedValue, writePersistedValue } from '../persistedValues';
 
 const STORAGE_KEY = 'photoChecksums';
 const checksumsSchema = v.record(v.string(), v.number());
@@ -15,14 +15,14 @@ const checksumsSchema = v.record(v.string(), v.number());
 export type PhotoChecksums = v.InferOutput<typeof checksumsSchema>;
 
 export async function readPhotoChecksums(context: AppContext): Promise<PhotoChecksums> {
-  return (await readStoredValue(context, STORAGE_KEY, checksumsSchema)) ?? {};
+  return (await readPersistedValue(context, STORAGE_KEY, checksumsSchema)) ?? {};
 }
 
 export async function writePhotoChecksums(
   context: AppContext,
   checksums: PhotoChecksums,
 ): Promise<void> {
-  await writeStoredValue(context, STORAGE_KEY, checksums);
+  await writePersistedValue(context, STORAGE_KEY, checksums);
 }
 
 /** For photos that an import writes, whose bytes change if it removes their metadata. */

@@ -1,9 +1,9 @@
 import { mergeRecords, type RowMerge } from '@/domain/backup/backupMerge';
 import type { ImportStep } from '@/domain/backup/importPlan';
-import { inspectJpeg } from '@/domain/backup/jpegStructure';
 import { getToday } from '@/domain/calendar/entryDate';
 import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
-import { computeCrc32 } from '@/zip/checksum';
+import { inspectJpeg } from '@/domain/photo/jpegStructure';
+import { computeCrc32 } from '@/utils/crc32';
 import type { ZipInput } from '@/zip/zipReader';
 
 import type { AppContext } from '../context';

@@ -4,7 +4,7 @@ import { includesProduct } from '@/domain/billing/entitlement';
 import type { PendingPurchase } from '@/domain/billing/product';
 
 import type { AppContext } from '../context';
-import { readStoredValue, writeStoredValue } from '../storedValues';
+import { readPersistedValue, writePersistedValue } from '../persistedValues';
 import { queryBilling } from './queryBilling';
 
 const STORAGE_KEY = 'pendingPurchase';
@@ -12,7 +12,7 @@ const STORAGE_KEY = 'pendingPurchase';
 const pendingPurchaseSchema = v.object({ productId: v.string(), startedAt: v.number() });
 
 export async function loadPendingPurchase(context: AppContext): Promise<void> {
-  const pendingPurchase = await readStoredValue(context, STORAGE_KEY, pendingPurchaseSchema);
+  const pendingPurchase = await readPersistedValue(context, STORAGE_KEY, pendingPurchaseSchema);
   context.stores.entitlement.getState().setPendingPurchase(pendingPurchase);
 }
 
@@ -21,7 +21,7 @@ export async function persistPendingPurchase(
   pendingPurchase: PendingPurchase | null,
 ): Promise<void> {
   context.stores.entitlement.getState().setPendingPurchase(pendingPurchase);
-  await writeStoredValue(context, STORAGE_KEY, pendingPurchase);
+  await writePersistedValue(context, STORAGE_KEY, pendingPurchase);
 }
 
 /** Clears a pending purchase that has completed or no longer can. Keeps it on a billing error. */

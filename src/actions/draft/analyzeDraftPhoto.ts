@@ -11,7 +11,7 @@ import { deletePickerCopy } from '../photo/unsavedPhotos';
 import { editDraftPhoto } from './editDraft';
 import { updateDraft } from './writeDraft';
 
-/** Measures and stores `photo`, in place of any analysis that is running. Never rejects. */
+/** Measures and writes `photo`, in place of any analysis that is running. Never rejects. */
 export async function analyzeDraftPhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
   const { analysisController, setAnalysisController } = context.stores.draft.getState();
   analysisController?.abort();

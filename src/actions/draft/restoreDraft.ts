@@ -1,15 +1,15 @@
 import { getToday } from '@/domain/calendar/entryDate';
 import { createDraft, type Draft, listDraftPhotos } from '@/domain/journal/draft';
-import { getDraftPaths, getEntryPaths } from '@/domain/journal/storagePaths';
+import { getEntryPaths, getLegacyDraftPaths } from '@/domain/journal/storagePaths';
 import { hasImage, type UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { selectEntry } from '@/stores/entries.store';
 
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
+import { moveImageFiles } from '../photo/photoFiles';
 import { writePhotoFiles } from '../photo/preparePhoto';
 import { clearPickerCache, deletePickerCopy, listUnsavedPhotos } from '../photo/unsavedPhotos';
-import { moveImageFiles } from '../photoFiles';
 import { analyzeDraftPhoto, importPhoto } from './analyzeDraftPhoto';
 import { discardDraft, editDraftPhoto } from './editDraft';
 import { readPersistedDraft } from './writeDraft';
@@ -17,7 +17,7 @@ import { readPersistedDraft } from './writeDraft';
 /** Moves the files of a draft from version 1.0.0, and resolves with whether the photo exists. */
 async function locateStoredPhoto(context: AppContext, id: string): Promise<boolean> {
   const paths = getEntryPaths(id);
-  await moveImageFiles(context, getDraftPaths(id), paths);
+  await moveImageFiles(context, getLegacyDraftPaths(id), paths);
   return context.services.files.hasFile(paths.photoPath);
 }
 
@@ -33,7 +33,7 @@ async function readUnsavedDraft(context: AppContext): Promise<Draft | null> {
 }
 
 /** Skips the analysis, which would replace an angle that the user has corrected. */
-function storeMeasuredPhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
+function writeMeasuredPhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
   return runJournalWrite(context, async () => {
     void editDraftPhoto(context, photo.id, { storedSize: await writePhotoFiles(context, photo) });
   });
@@ -42,7 +42,7 @@ function storeMeasuredPhoto(context: AppContext, photo: UnsavedPhoto): Promise<v
 /** The picker's copy holds EXIF data, so it gets this one more attempt and is then deleted. */
 async function resumePhoto(context: AppContext, photo: UnsavedPhoto): Promise<void> {
   if (photo.analysis.status === 'measured') {
-    await logRejection(context, 'storeMeasuredPhoto', storeMeasuredPhoto(context, photo));
+    await logRejection(context, 'writeMeasuredPhoto', writeMeasuredPhoto(context, photo));
   } else {
     await analyzeDraftPhoto(context, photo);
   }

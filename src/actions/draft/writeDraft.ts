@@ -1,13 +1,13 @@
 import { type Draft, draftSchema, listDraftPhotos } from '@/domain/journal/draft';
 
 import type { AppContext } from '../context';
+import { readPersistedValue, writePersistedValue } from '../persistedValues';
 import { deleteUnneededFiles } from '../photo/unsavedPhotos';
-import { readStoredValue, writeStoredValue } from '../storedValues';
 
 const DRAFT_STORAGE_KEY = 'draft';
 
 export function readPersistedDraft(context: AppContext): Promise<Draft | null> {
-  return readStoredValue(context, DRAFT_STORAGE_KEY, draftSchema);
+  return readPersistedValue(context, DRAFT_STORAGE_KEY, draftSchema);
 }
 
 /**
@@ -20,7 +20,7 @@ export async function writeDraft(context: AppContext, newDraft: Draft | null): P
   if (newDraft?.photo?.id !== oldDraft?.photo?.id) analysisController?.abort();
   setDraft(newDraft);
 
-  const isPersisted = await writeStoredValue(context, DRAFT_STORAGE_KEY, newDraft);
+  const isPersisted = await writePersistedValue(context, DRAFT_STORAGE_KEY, newDraft);
   // Without the write, a relaunch restores `oldDraft`, which needs its files. A discarded draft
   // loses them in any case, which is how a relaunch then knows that it was discarded.
   if (isPersisted || newDraft === null) {

@@ -1,20 +1,17 @@
 import { type EntryFormat, getExportFileName } from '@/domain/export/entryFormats';
 import type { Entry } from '@/domain/journal/entry';
+import { MAX_STORED_SIDE_PX } from '@/domain/photo/photoSize';
 import { selectIsPaid } from '@/stores/entitlement.store';
 
 import type { AppContext } from '../context';
-import { shareImage } from '../shareImage';
 import { renderEntry } from './renderEntry';
-
-/** The longest side of a stored photo. Only a postcard with many lines is reduced to it. */
-const MAX_EXPORT_SIDE_PX = 8192;
-
-export type ShareOutcome = 'shared' | 'cancelled' | 'locked';
+import type { ShareOutcome } from './shareImage';
+import { shareImage } from './shareImage';
 
 function createImage(context: AppContext, entry: Entry, format: EntryFormat): Promise<Uint8Array> {
   // Encoding the stored photo again would only lose quality.
   if (format === 'plain') return context.services.files.readBytes(entry.photoPath);
-  return renderEntry(context, entry, format, MAX_EXPORT_SIDE_PX);
+  return renderEntry(context, entry, format, MAX_STORED_SIDE_PX);
 }
 
 /** Makes a new image from the stored photo, which is only read, and opens the share sheet. */

@@ -1,6 +1,5 @@
 import { listDraftPhotos } from '@/domain/journal/draft';
 import type { Entry } from '@/domain/journal/entry';
-import { PENDING_DATABASE_PATH } from '@/domain/journal/repairPaths';
 import { getEntryPaths, PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
 import { DamagedDatabaseError } from '@/services/repository/errors';
 
@@ -8,8 +7,7 @@ import type { AppContext } from '../context';
 import { readPersistedDraft } from '../draft/writeDraft';
 import { logError, logRejection } from '../errorLog';
 import { readPersistedBatch } from '../pastDays/writeBatch';
-import { checkJournal, getLaunchFailure, loadEntries, loadNotices } from './openJournal';
-import { rebuildDatabase } from './rebuildDatabase';
+import { checkJournal } from './openJournal';
 import { readDatabaseFile, salvageEntries } from './salvageEntries';
 
 export interface CheckedEntries {
@@ -19,12 +17,12 @@ export interface CheckedEntries {
   unreadableCount: number;
 }
 
-function isJournalOpen({ stores }: AppContext): boolean {
+export function isJournalOpen({ stores }: AppContext): boolean {
   return stores.launch.getState().status === 'ready';
 }
 
 /** A file that cannot be read must not block the export of photos or the import of a backup. */
-async function readDatabaseFileOrEmpty(context: AppContext): Promise<Uint8Array> {
+export async function readDatabaseFileOrEmpty(context: AppContext): Promise<Uint8Array> {
   const fileBytes = await logRejection(context, 'readDatabaseFile', readDatabaseFile(context));
   return fileBytes ?? new Uint8Array();
 }
@@ -59,30 +57,4 @@ export function readCheckedEntries(context: AppContext): Promise<CheckedEntries>
       return readSalvagedEntries(context);
     }
   });
-}
-
-async function loadOrReplaceEntries(context: AppContext): Promise<Entry[]> {
-  try {
-    return await loadEntries(context);
-  } catch (error) {
-    const failure = await getLaunchFailure(context, error);
-    if (isJournalOpen(context)) {
-      // The next launch discards a half-built database, so nothing may be saved to it.
-      const isHalfBuilt = await context.services.files.hasFile(PENDING_DATABASE_PATH);
-      if (isHalfBuilt) context.stores.launch.getState().setStatus(failure);
-      throw error;
-    }
-    if (failure === 'storageFull') throw error;
-    logError(context, 'prepareJournalForImport', error);
-    return rebuildDatabase(context, await readDatabaseFileOrEmpty(context));
-  }
-}
-
-/**
- * Leaves an intact database, and its entries in their store. On the launch error screen, this also
- * rebuilds a database that is unreadable or too new. Call it in `runJournalWrite`.
- */
-export async function prepareJournalForImport(context: AppContext): Promise<void> {
-  context.stores.entries.getState().setEntries(await loadOrReplaceEntries(context));
-  await loadNotices(context);
 }

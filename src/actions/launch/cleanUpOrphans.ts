@@ -1,9 +1,9 @@
 import type { Entry } from '@/domain/journal/entry';
 import { LOST_ROWS_MARKER_PATH } from '@/domain/journal/repairPaths';
 import {
-  DRAFT_DIRECTORY,
   listImagePaths,
   PHOTO_DIRECTORY,
+  TEMPORARY_DIRECTORY,
   THUMBNAIL_DIRECTORY,
 } from '@/domain/journal/storagePaths';
 
@@ -23,7 +23,7 @@ function findOrphans(context: AppContext, paths: string[], entries: Entry[]): st
 }
 
 async function listImageFiles({ services: { files } }: AppContext): Promise<string[]> {
-  const directories = [PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY, DRAFT_DIRECTORY];
+  const directories = [PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY, TEMPORARY_DIRECTORY];
   return (await Promise.all(directories.map((directory) => files.listFiles(directory)))).flat();
 }
 

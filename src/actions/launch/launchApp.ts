@@ -2,16 +2,16 @@ import { LOST_ROWS_MARKER_PATH } from '@/domain/journal/repairPaths';
 import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
 import type { LaunchStatus } from '@/stores/launch.store';
 
+import { loadEntitlement } from '../billing/persistEntitlement';
 import type { AppContext } from '../context';
 import { restoreDraft } from '../draft/restoreDraft';
-import { loadEntitlement } from '../entitlement';
 import { logRejection } from '../errorLog';
 import { runJournalWrite } from '../journalWrite';
 import { deleteStaleMontages } from '../montage/montageCache';
 import { restoreNoteEdits } from '../noteEdits';
 import { restoreBatch } from '../pastDays/startBatch';
+import { rebuildMissingThumbnails } from '../photo/rebuildThumbnails';
 import { clearPickerCache } from '../photo/unsavedPhotos';
-import { rebuildMissingThumbnails } from '../rebuildThumbnails';
 import { loadSettings } from '../settings';
 import { cleanUpOrphans } from './cleanUpOrphans';
 import { openJournal } from './openJournal';

@@ -1,4 +1,3 @@
-import { inspectJpeg } from '@/domain/backup/jpegStructure';
 import { getToday } from '@/domain/calendar/entryDate';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
 import {
@@ -10,6 +9,7 @@ import {
 import { PENDING_DATABASE_PATH } from '@/domain/journal/repairPaths';
 import { findRowId, type RepairedRow, repairRow } from '@/domain/journal/repairRow';
 import { getEntryPaths, PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
+import { inspectJpeg } from '@/domain/photo/jpegStructure';
 import type { Size } from '@/domain/photo/photoSize';
 import { scanRecords } from '@/services/repository/scanRecords';
 
@@ -19,7 +19,7 @@ import { logRejection } from '../errorLog';
 /** For a row whose size is damaged and whose photo is missing or unreadable. */
 const FALLBACK_PHOTO_SIZE = { width: 4, height: 3 };
 
-export interface Salvage {
+export interface SalvageResult {
   /** In wall order. */
   entries: Entry[];
   /** The entries whose date, angle or note was damaged. */
@@ -33,7 +33,7 @@ export async function readDatabaseFile({ services }: AppContext): Promise<Uint8A
   return isRebuildPending ? files.readBytes(PENDING_DATABASE_PATH) : database.readFile();
 }
 
-async function getPhotoSize(context: AppContext, id: string, row: UncheckedRow): Promise<Size> {
+async function readRowPhotoSize(context: AppContext, id: string, row: UncheckedRow): Promise<Size> {
   const { photoWidth: width, photoHeight: height } = row;
   if (isPhotoSide(width) && isPhotoSide(height)) return { width, height };
   const reading = context.services.files.readBytes(getEntryPaths(id).photoPath);
@@ -42,7 +42,10 @@ async function getPhotoSize(context: AppContext, id: string, row: UncheckedRow):
 }
 
 /** Returns every entry that `fileBytes`, a database in any state, still holds. Writes nothing. */
-export async function salvageEntries(context: AppContext, fileBytes: Uint8Array): Promise<Salvage> {
+export async function salvageEntries(
+  context: AppContext,
+  fileBytes: Uint8Array,
+): Promise<SalvageResult> {
   const photoPaths = new Set(await context.services.files.listFiles(PHOTO_DIRECTORY));
   const today = getToday();
   const rowsById = new Map<string, RepairedRow>();
@@ -50,7 +53,7 @@ export async function salvageEntries(context: AppContext, fileBytes: Uint8Array)
     const id = findRowId(row, photoPaths);
     // A damaged cell pointer can lead into the middle of an intact row, and so repeat its id.
     if (id === null || rowsById.get(id)?.needsReview === false) continue;
-    const photoSize = await getPhotoSize(context, id, row);
+    const photoSize = await readRowPhotoSize(context, id, row);
     rowsById.set(id, repairRow(row, { id, photoSize, today }));
   }
 

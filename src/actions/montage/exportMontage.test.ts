@@ -7,7 +7,7 @@ import { createRandomGenerator } from '../../../dev/scenes/random';
 import { readSharedBytes } from '../../../tests/support/journal';
 import { launchJournal, NEVER_ABORTED, writeMatchingScenes } from '../../../tests/support/montage';
 import { createTestServices } from '../../../tests/support/testServices';
-import { reconcileEntitlement } from '../entitlement';
+import { reconcileEntitlement } from '../billing/reconcileEntitlement';
 import { exportMontage } from './exportMontage';
 
 const MONTH = '2026-03';

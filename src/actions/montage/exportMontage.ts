@@ -1,20 +1,19 @@
 import { getToday } from '@/domain/calendar/entryDate';
-import { composeExport, type ExportFormat, getExportPeriod } from '@/domain/montage/exportFormats';
+import { composeExport, getExportPeriod, type MontageFormat } from '@/domain/montage/exportFormats';
 import { selectIsPaid } from '@/stores/entitlement.store';
 
 import type { AppContext } from '../context';
-import { shareImage } from '../shareImage';
+import type { ShareOutcome } from '../export/shareImage';
+import { shareImage } from '../export/shareImage';
 import { renderMontage, type RenderOptions } from './renderMontage';
-
-export type ExportOutcome = 'shared' | 'cancelled' | 'locked';
 
 /** Renders `format` for `month`, or for its year, and opens the share sheet. */
 export async function exportMontage(
   context: AppContext,
-  format: ExportFormat,
+  format: MontageFormat,
   month: string,
   options: Omit<RenderOptions, 'quality'>,
-): Promise<ExportOutcome> {
+): Promise<ShareOutcome> {
   const { stores } = context;
   if (!selectIsPaid(stores.entitlement.getState())) return 'locked';
 

@@ -1,13 +1,9 @@
 import { Mutex } from 'async-mutex';
 
 import type { Entry } from '@/domain/journal/entry';
-import {
-  type Composition,
-  type Frame,
-  getSliceFrame,
-  type Strip,
-} from '@/domain/montage/composition';
+import { type Composition, getSliceFrame, type Strip } from '@/domain/montage/composition';
 import type { MontageQuality } from '@/domain/montage/montageCachePath';
+import type { Rect } from '@/domain/photo/rect';
 import { createMontageSurface, type MontageSurface } from '@/rendering/montage/montageSurface';
 import { createTimeSlicedYield } from '@/utils/yieldToEventLoop';
 
@@ -20,7 +16,7 @@ const TIME_SLICE_MS = 12;
 export interface RenderOptions {
   quality: MontageQuality;
   signal: AbortSignal;
-  /** Receives the share of the photos that are drawn. */
+  /** Receives the fraction of the photos that are drawn. */
   onProgress?: (fraction: number) => void;
 }
 
@@ -31,7 +27,7 @@ export interface RenderedMontage {
 
 interface PhotoSlice {
   entry: Entry;
-  frame: Frame;
+  frame: Rect;
   strip: Strip;
 }
 

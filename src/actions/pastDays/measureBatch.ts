@@ -38,17 +38,18 @@ async function prepareBatchPhoto(
   });
 }
 
-/** Measures and stores `photos` in order, `MAX_DECODE_COUNT` at a time. Never rejects. */
+/** Measures and writes `photos` in order, `MAX_DECODE_COUNT` at a time. Never rejects. */
 export async function measureBatchPhotos(
   context: AppContext,
   photos: UnsavedPhoto[],
 ): Promise<void> {
-  const { controller, decodeSemaphore } = context.stores.batch.getState();
+  const { measureController, decodeSemaphore } = context.stores.batch.getState();
   await Promise.all(
     photos.map((photo, index) => {
       // The first photo runs alone, so that its row appears as fast as a single pick.
       const weight = index === 0 ? MAX_DECODE_COUNT : 1;
-      const prepare = (): Promise<void> => prepareBatchPhoto(context, photo, controller.signal);
+      const prepare = (): Promise<void> =>
+        prepareBatchPhoto(context, photo, measureController.signal);
       return decodeSemaphore.runExclusive(prepare, weight);
     }),
   );

@@ -1,14 +1,13 @@
-import { getRemainingFreeEntries } from '@/domain/billing/quota';
 import { isFutureDate } from '@/domain/calendar/entryDate';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
 import { getEntryPaths } from '@/domain/journal/storagePaths';
 import { buildBatchEntry, listSelectedRows, type SavableRow } from '@/domain/pastDays/batch';
-import { selectIsPaid } from '@/stores/entitlement.store';
 
 import type { AppContext } from '../context';
 import { logError } from '../errorLog';
 import { classifyWriteError, runJournalWrite } from '../journalWrite';
 import { writePhotoFiles } from '../photo/preparePhoto';
+import { canAddEntries } from '../quota';
 import { editBatchPhoto, getBatchRows, writeBatch } from './writeBatch';
 
 export interface BatchReport {
@@ -17,17 +16,12 @@ export interface BatchReport {
   errors: unknown[];
 }
 
-function exceedsQuota({ stores }: AppContext, addedCount: number): boolean {
-  if (selectIsPaid(stores.entitlement.getState())) return false;
-  return addedCount > getRemainingFreeEntries(stores.entries.getState().entries.length);
-}
-
 async function isPhotoStored({ services }: AppContext, { photo }: SavableRow): Promise<boolean> {
   return photo.storedSize !== null && services.files.hasFile(getEntryPaths(photo.id).photoPath);
 }
 
 /** Repeats the write of a photo that could not be stored when it was measured. */
-async function storePhoto(context: AppContext, row: SavableRow): Promise<SavableRow> {
+async function writeRowPhoto(context: AppContext, row: SavableRow): Promise<SavableRow> {
   const storedSize = await writePhotoFiles(context, row.photo);
   void editBatchPhoto(context, row.photo.id, { storedSize });
   return { ...row, photo: { ...row.photo, storedSize } };
@@ -50,7 +44,7 @@ async function saveRows(context: AppContext, rows: SavableRow[]): Promise<BatchR
   const report: BatchReport = { savedEntries: await insertRows(context, storedRows), errors: [] };
   for (const row of rows.filter((_, index) => !storedFlags[index])) {
     try {
-      report.savedEntries.push(...(await insertRows(context, [await storePhoto(context, row)])));
+      report.savedEntries.push(...(await insertRows(context, [await writeRowPhoto(context, row)])));
     } catch (error) {
       logError(context, 'saveBatchRow', error);
       report.errors.push(await classifyWriteError(context, error));
@@ -59,7 +53,7 @@ async function saveRows(context: AppContext, rows: SavableRow[]): Promise<BatchR
   return report;
 }
 
-/** One store update for all, since each costs the length of the journal. */
+/** One store update for all, since each is O(entry count). */
 function publishEntries(context: AppContext, savedEntries: Entry[]): void {
   const { entries, setEntries } = context.stores.entries.getState();
   setEntries([...savedEntries, ...entries].sort(compareWallOrder));
@@ -78,7 +72,7 @@ export function saveBatch(
     const rows = listSelectedRows(getBatchRows(context)).filter(({ photo }) =>
       selectedIds.has(photo.id),
     );
-    if (exceedsQuota(context, rows.length)) return 'quotaReached';
+    if (!canAddEntries(context, rows.length)) return 'quotaReached';
     if (rows.some(({ entryDate }) => isFutureDate(entryDate))) return 'futureDate';
 
     const report = await saveRows(context, rows);

@@ -4,8 +4,8 @@ import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { type BatchRow, batchRowSchema, sortBatchRows } from '@/domain/pastDays/batch';
 
 import type { AppContext } from '../context';
+import { readPersistedValue, writePersistedValue } from '../persistedValues';
 import { deleteUnneededFiles } from '../photo/unsavedPhotos';
-import { readStoredValue, writeStoredValue } from '../storedValues';
 
 const BATCH_STORAGE_KEY = 'batch';
 
@@ -18,11 +18,11 @@ const persistedBatchSchema = v.object({
 type PersistedBatch = v.InferOutput<typeof persistedBatchSchema>;
 
 export function readPersistedBatch(context: AppContext): Promise<PersistedBatch | null> {
-  return readStoredValue(context, BATCH_STORAGE_KEY, persistedBatchSchema);
+  return readPersistedValue(context, BATCH_STORAGE_KEY, persistedBatchSchema);
 }
 
 export function persistBatch(context: AppContext, batch: PersistedBatch): Promise<boolean> {
-  return writeStoredValue(context, BATCH_STORAGE_KEY, batch);
+  return writePersistedValue(context, BATCH_STORAGE_KEY, batch);
 }
 
 export function getBatchRows({ stores }: AppContext): BatchRow[] {

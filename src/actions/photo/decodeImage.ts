@@ -5,10 +5,8 @@ import { getResizeSteps } from '@/domain/photo/resizeSteps';
 import { getSubsampledBound } from '@/domain/photo/subsampling';
 import type { Bitmap } from '@/services/images.service';
 
-import type { AppContext } from '../context';
+import type { ServicesContext } from '../context';
 import { logError, logRejection } from '../errorLog';
-
-type ServicesContext = Pick<AppContext, 'services'>;
 
 export interface ImageSource extends Size {
   uri: string;

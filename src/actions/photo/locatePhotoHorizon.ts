@@ -1,6 +1,6 @@
 import { locateHorizon } from '@/detection/locateHorizon';
 import type { HorizonPosition, PixelImage } from '@/detection/types';
-import { roundShare } from '@/domain/tilt/tiltCorrection';
+import { roundFraction } from '@/domain/tilt/tiltCorrection';
 
 import type { AppContext } from '../context';
 import { type ImageSource, runWithDecodedImage } from './decodeImage';
@@ -11,7 +11,7 @@ export async function locateInPixels(
   angleDeg: number,
 ): Promise<HorizonPosition> {
   const { horizonY, horizonVisibleX } = await locateHorizon(pixels, angleDeg);
-  return { horizonY: roundShare(horizonY), horizonVisibleX: roundShare(horizonVisibleX) };
+  return { horizonY: roundFraction(horizonY), horizonVisibleX: roundFraction(horizonVisibleX) };
 }
 
 /** Finds where a horizon of `angleDeg` lies in `source`. */

@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 /** Resolves with the result once `durationMs` has passed. */
-async function measure(photo, options = {}, durationMs = 100) {
+async function measureTestPhoto(photo, options = {}, durationMs = 100) {
   services.picker.selections.push(photo);
   const source = await services.picker.pickPhoto();
   const measuring = measurePhoto({ services }, source, { signal: controller.signal, ...options });
@@ -24,7 +24,7 @@ async function measure(photo, options = {}, durationMs = 100) {
 }
 
 test('a horizon is reported with its angle and height', async () => {
-  const { analysis } = await measure(createPhoto({ horizonY: 0.3 }));
+  const { analysis } = await measureTestPhoto(createPhoto({ horizonY: 0.3 }));
 
   expect(analysis).toMatchObject({
     angleDeg: expect.closeTo(-2.3, 1),
@@ -35,7 +35,7 @@ test('a horizon is reported with its angle and height', async () => {
 test('a truncated file is unreadable', async () => {
   const { bytes } = createPhoto();
 
-  const { analysis } = await measure({ bytes: bytes.slice(0, bytes.length / 2) });
+  const { analysis } = await measureTestPhoto({ bytes: bytes.slice(0, bytes.length / 2) });
 
   expect(analysis.status).toBe('unreadable');
 });
@@ -43,7 +43,7 @@ test('a truncated file is unreadable', async () => {
 test('an unreadable file is not blamed on low storage', async () => {
   services.files.getAvailableBytes = async () => 1000;
 
-  const { analysis } = await measure({ bytes: new TextEncoder().encode('Not an image') });
+  const { analysis } = await measureTestPhoto({ bytes: new TextEncoder().encode('Not an image') });
 
   expect(analysis.status).toBe('unreadable');
 });
@@ -51,14 +51,14 @@ test('an unreadable file is not blamed on low storage', async () => {
 test('an abort gives null', async () => {
   controller.abort();
 
-  expect(await measure(createPhoto())).toBeNull();
+  expect(await measureTestPhoto(createPhoto())).toBeNull();
 });
 
 describe('the timeout', () => {
   test('is reported as such', async () => {
     suspendNextCall(services.images, 'decodeImage');
 
-    const { analysis } = await measure(createPhoto(), {}, DETECTION_TIMEOUT_MS);
+    const { analysis } = await measureTestPhoto(createPhoto(), {}, DETECTION_TIMEOUT_MS);
 
     expect(analysis.status).toBe('timeout');
   });
@@ -66,7 +66,7 @@ describe('the timeout', () => {
   test('is final although the decode ends later', async () => {
     const resumeDecode = suspendNextCall(services.images, 'decodeImage');
     const onDetected = jest.fn();
-    await measure(createPhoto(), { onDetected }, DETECTION_TIMEOUT_MS);
+    await measureTestPhoto(createPhoto(), { onDetected }, DETECTION_TIMEOUT_MS);
 
     resumeDecode();
     await jest.advanceTimersByTimeAsync(100);
@@ -77,7 +77,11 @@ describe('the timeout', () => {
   test('does not cover the work after the result', async () => {
     const onDetected = () => new Promise((resolve) => setTimeout(resolve, DETECTION_TIMEOUT_MS));
 
-    const { analysis } = await measure(createPhoto(), { onDetected }, 2 * DETECTION_TIMEOUT_MS);
+    const { analysis } = await measureTestPhoto(
+      createPhoto(),
+      { onDetected },
+      2 * DETECTION_TIMEOUT_MS,
+    );
 
     expect(analysis.status).toBe('measured');
   });

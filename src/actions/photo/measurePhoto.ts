@@ -7,16 +7,14 @@ import { UnreadableImageError } from '@/domain/journal/errors';
 import type { Analysis, AnalysisFailure, UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { computeFingerprint } from '@/domain/photo/fingerprint';
 import { convertToAngleDeg } from '@/domain/tilt/tilt';
-import { roundShare } from '@/domain/tilt/tiltCorrection';
+import { roundFraction } from '@/domain/tilt/tiltCorrection';
 import { readPixels } from '@/rendering/skiaImage';
 import { createTimeSlicedYield } from '@/utils/yieldToEventLoop';
 
-import type { AppContext } from '../context';
+import type { ServicesContext } from '../context';
 import { logError } from '../errorLog';
 import { isStorageFull } from '../journalWrite';
 import { type DecodedImage, type ImageSource, runWithDecodedImage } from './decodeImage';
-
-type ServicesContext = Pick<AppContext, 'services'>;
 
 /** Two frames: a touch on Cancel waits no longer than this plus one stage. */
 const DETECTION_SLICE_MS = 32;
@@ -46,9 +44,9 @@ function toAnalysis(result: DetectionResult): Analysis {
     status: 'measured',
     angleDeg,
     detectedAngleDeg: angleDeg,
-    confidence: roundShare(result.confidence),
-    horizonY: roundShare(result.horizonY),
-    horizonVisibleX: roundShare(result.horizonVisibleX),
+    confidence: roundFraction(result.confidence),
+    horizonY: roundFraction(result.horizonY),
+    horizonVisibleX: roundFraction(result.horizonVisibleX),
   };
 }
 

@@ -6,9 +6,9 @@ import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
 import { classifyWriteError, runJournalWrite } from '../journalWrite';
-import { deleteImageFiles, encodePhoto, encodeThumbnail } from '../photoFiles';
 import { type DecodedImage, runWithDecodedImage } from './decodeImage';
 import { measurePhoto } from './measurePhoto';
+import { deleteImageFiles, encodePhoto, encodeThumbnail } from './photoFiles';
 
 export interface PrepareOptions {
   signal: AbortSignal;
@@ -16,7 +16,7 @@ export interface PrepareOptions {
   onChange: (changes: Partial<UnsavedPhoto>) => void;
 }
 
-async function writeImageFiles(
+async function writeDecodedPhoto(
   context: AppContext,
   id: string,
   image: DecodedImage,
@@ -41,7 +41,7 @@ async function writeImageFiles(
  */
 export function writePhotoFiles(context: AppContext, photo: UnsavedPhoto): Promise<Size> {
   return runWithDecodedImage(context, photo.source, (image) =>
-    writeImageFiles(context, photo.id, image),
+    writeDecodedPhoto(context, photo.id, image),
   );
 }
 
@@ -55,10 +55,11 @@ export async function preparePhoto(
   photo: UnsavedPhoto,
   { signal, onChange }: PrepareOptions,
 ): Promise<void> {
-  async function storeImage(image: DecodedImage): Promise<void> {
+  async function writeImage(image: DecodedImage): Promise<void> {
     // The result renders before the encode starts.
     await yieldToEventLoop();
-    if (!signal.aborted) onChange({ storedSize: await writeImageFiles(context, photo.id, image) });
+    if (!signal.aborted)
+      onChange({ storedSize: await writeDecodedPhoto(context, photo.id, image) });
   }
 
   let isDetected = false;
@@ -67,9 +68,9 @@ export async function preparePhoto(
     async onDetected(detectedResult, image) {
       isDetected = true;
       // Queued before the result is shown, so that a save or a deletion runs after the write.
-      const storing = runJournalWrite(context, () => storeImage(image));
+      const writing = runJournalWrite(context, () => writeImage(image));
       onChange(detectedResult);
-      await logRejection(context, 'storePhoto', storing);
+      await logRejection(context, 'writePhoto', writing);
     },
   });
   if (result && !isDetected) onChange(result);

@@ -1,8 +1,8 @@
 import { listDraftPhotos } from '@/domain/journal/draft';
 import {
-  getDraftPaths,
   getEntryPaths,
   getFileName,
+  getLegacyDraftPaths,
   listImagePaths,
   PICKER_DIRECTORY,
 } from '@/domain/journal/storagePaths';
@@ -11,8 +11,8 @@ import { selectEntry } from '@/stores/entries.store';
 
 import type { AppContext } from '../context';
 import { logRejection } from '../errorLog';
-import { deleteImageFiles } from '../photoFiles';
 import type { ImageSource } from './decodeImage';
+import { deleteImageFiles } from './photoFiles';
 
 /** The photos that have files, or need the picker's copy, although no entry refers to them. */
 export function listUnsavedPhotos({ stores }: AppContext): UnsavedPhoto[] {
@@ -23,7 +23,7 @@ export function listUnsavedPhotos({ stores }: AppContext): UnsavedPhoto[] {
 /** The paths that cleanup must spare. A launch that cannot move a legacy draft leaves it in place. */
 export function listUnsavedPaths(context: AppContext): string[] {
   return listUnsavedPhotos(context)
-    .flatMap(({ id }) => [getEntryPaths(id), getDraftPaths(id)])
+    .flatMap(({ id }) => [getEntryPaths(id), getLegacyDraftPaths(id)])
     .flatMap(listImagePaths);
 }
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import type { Size } from '@/domain/photo/photoSize';
+import type { Point } from '@/domain/photo/rect';
 import { getDirection } from '@/domain/tilt/tilt';
-import type { Point } from '@/rendering/geometry';
 import { colors, layout } from '@/theme/tokens';
 
 import {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Point } from '@/rendering/geometry';
+import type { Point } from '@/domain/photo/rect';
 
 const OUTLINE_WIDTH = 1;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { scaleSize, type Size } from '@/domain/photo/photoSize';
-import type { Point } from '@/rendering/geometry';
+import type { Point } from '@/domain/photo/rect';
 import { clamp } from '@/utils/clamp';
 
 import { GuideLine } from './GuideLine';

@@ -1,7 +1,8 @@
 import type { Size } from '@/domain/photo/photoSize';
+import type { Point } from '@/domain/photo/rect';
 import { convertToAngleDeg } from '@/domain/tilt/tilt';
-import { limitAngle, roundShare } from '@/domain/tilt/tiltCorrection';
-import { getHorizonSegment, getSlope, type Point } from '@/rendering/geometry';
+import { limitAngle, roundFraction } from '@/domain/tilt/tiltCorrection';
+import { getHorizonSegment, getSlope } from '@/rendering/geometry';
 import { layout } from '@/theme/tokens';
 import { clamp } from '@/utils/clamp';
 
@@ -12,10 +13,10 @@ export interface Guide {
 
 export type HandleSide = 'left' | 'right';
 
-/** Returns the point of `guide` at `shareX` of the width, or the nearest one that is on the photo. */
-export function getGuidePoint(size: Size, { angleDeg, horizonY }: Guide, shareX: number): Point {
+/** Returns the point of `guide` at `fractionX` of the width, or the nearest one that is on the photo. */
+export function getGuidePoint(size: Size, { angleDeg, horizonY }: Guide, fractionX: number): Point {
   const segment = getHorizonSegment(size, angleDeg, horizonY);
-  const x = clamp(shareX * size.width, segment?.start.x ?? 0, segment?.end.x ?? size.width);
+  const x = clamp(fractionX * size.width, segment?.start.x ?? 0, segment?.end.x ?? size.width);
   return { x, y: horizonY * size.height + getSlope(angleDeg) * (x - size.width / 2) };
 }
 
@@ -38,5 +39,5 @@ export function getGuideThrough(size: Size, fixedPoint: Point, point: Point): Gu
   const slope = (point.y - fixedPoint.y) / (point.x - fixedPoint.x);
   const angleDeg = limitAngle(convertToAngleDeg(-Math.atan(slope)));
   const centerY = fixedPoint.y + getSlope(angleDeg) * (size.width / 2 - fixedPoint.x);
-  return { angleDeg, horizonY: roundShare(centerY / size.height) };
+  return { angleDeg, horizonY: roundFraction(centerY / size.height) };
 }

@@ -14,7 +14,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 /** Enough for the detector's working copy of any photo, and much quicker than a full decode. */
 const DECODE_BOUND_PX = 1280;
 
-/** What became of the latest tap on the photo. */
+/** The state of the latest tap's measurement. */
 export type TapState =
   | { status: 'measuring'; point: ImagePoint }
   | { status: 'measured'; angleDeg: number }

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
-import { formatByteCount } from '@/domain/backup/backupStatus';
 import { useBackupTransfer } from '@/hooks/useBackupTransfer';
 import { useEntries } from '@/hooks/useEntries';
 import { formatEntryCount } from '@/messages/backupNotices';
+import { formatByteCount } from '@/utils/formatByteCount';
 
 import { BackupStatus } from './BackupStatus';
 import { TransferDialog } from './TransferDialog';

@@ -1,10 +1,10 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { TransferProgress } from '@/actions/backup/transfer';
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { useScreenWakeLock } from '@/hooks/useScreenWakeLock';
 import { colors } from '@/theme/tokens';
 
 const KEEP_OPEN_TEXT = 'Keep Evenline open until this finishes.';
@@ -15,8 +15,7 @@ interface ProgressContentProps {
 
 /** A bar for a stage that counts its work, and otherwise a spinner. */
 export function ProgressContent({ progress }: ProgressContentProps): ReactElement {
-  // The system suspends the app when the screen locks, and a large journal takes minutes.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenWakeLock();
 
   if (!progress || !('totalCount' in progress)) {
     return (

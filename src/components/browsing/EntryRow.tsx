@@ -3,12 +3,11 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
-import { DirectionIcon } from '@/components/tilt/DirectionIcon';
+import { TiltLabel } from '@/components/tilt/TiltLabel';
 import { highlightDate, highlightNote } from '@/domain/browsing/highlights';
 import { formatTileLabel } from '@/domain/browsing/tileLabel';
 import { formatFullDate } from '@/domain/calendar/dateFormat';
-import { type Entry, isEstimate } from '@/domain/journal/entry';
-import { formatShortTiltLabel } from '@/domain/tilt/tilt';
+import { type Entry } from '@/domain/journal/entry';
 
 import { FavoriteMark } from './FavoriteMark';
 import { HighlightedText } from './HighlightedText';
@@ -41,17 +40,7 @@ export const EntryRow = memo(function EntryRow({
           <AppText variant="caption" tone="secondary" className="shrink">
             <HighlightedText spans={highlightDate(formatFullDate(entry.entryDate), queryText)} />
           </AppText>
-          <View className="flex-row items-center gap-1">
-            <DirectionIcon direction={entry.direction} size={14} />
-            <AppText variant="captionMedium" isTabular>
-              {formatShortTiltLabel(entry.angleDeg)}
-            </AppText>
-            {isEstimate(entry) && (
-              <AppText variant="caption" tone="secondary">
-                · estimate
-              </AppText>
-            )}
-          </View>
+          <TiltLabel measurement={entry} />
         </View>
         {entry.note === '' ? (
           <AppText tone="secondary">No note</AppText>

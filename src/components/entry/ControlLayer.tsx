@@ -12,7 +12,7 @@ const FILL_STYLE = { flex: 1 };
 
 interface ControlLayerProps {
   isVisible: boolean;
-  /** Gives way to the note editor when the keyboard leaves little room. */
+  /** Hidden while `useIsCompactEditor` is true. */
   header: ReactNode;
   /** Fills the area between the header and the panel. */
   badge: ReactNode;

@@ -24,7 +24,7 @@ import { PhotoBackdrop } from './PhotoBackdrop';
 import { PhotoBadge } from './PhotoBadge';
 import { getPhotoRect, HEADER_HEIGHT_PT } from './photoLayout';
 import { PhotoViewer } from './PhotoViewer';
-import { useEntryList } from './useEntryList';
+import { useEntryPaging } from './useEntryPaging';
 
 interface EntryDetailProps {
   entry: Entry;
@@ -36,7 +36,7 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
   const context = useAppContext();
   const viewport = useViewport();
   const insets = useSafeAreaInsets();
-  const list = useEntryList(entry);
+  const list = useEntryPaging(entry);
   const editedNote = useStore(context.stores.entryDetail, (state) => state.noteEdits[entry.id]);
   const photoKey = `${entry.id}-${useImageRevision(entry.id)}`;
   const [failedPhotoKey, setFailedPhotoKey] = useState<string | null>(null);

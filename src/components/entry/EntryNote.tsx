@@ -10,7 +10,7 @@ import { useViewport } from '@/hooks/useViewport';
 import { typeScale } from '@/theme/tokens';
 
 /** Of the screen's height: four lines on a typical phone, and two on a small one in portrait. */
-const COLLAPSED_HEIGHT_SHARES = { portrait: 0.14, landscape: 0.33 };
+const COLLAPSED_HEIGHT_FRACTIONS = { portrait: 0.14, landscape: 0.33 };
 
 function getTiltRemark(entry: Entry): string | null {
   if (isAdjusted(entry)) return formatAdjustment(entry.detectedAngleDeg);
@@ -22,7 +22,7 @@ function useCollapsedHeight(): number {
   const { height, isLandscape } = useViewport();
   const { fontScale } = useWindowDimensions();
   const lineHeight = typeScale.title.lineHeight * fontScale;
-  const maxHeight = height * COLLAPSED_HEIGHT_SHARES[isLandscape ? 'landscape' : 'portrait'];
+  const maxHeight = height * COLLAPSED_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
   return Math.max(1, Math.floor(maxHeight / lineHeight)) * lineHeight;
 }
 

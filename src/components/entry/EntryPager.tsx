@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 
-import type { EntryList } from './useEntryList';
+import type { EntryPaging } from './useEntryPaging';
 
 interface EntryPagerProps {
-  list: EntryList;
+  list: EntryPaging;
 }
 
 /** The buttons that do what a swipe does. */

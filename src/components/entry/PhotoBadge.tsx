@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TiltBadge } from '@/components/tilt/TiltBadge';
 import type { Entry } from '@/domain/journal/entry';
+import type { Rect } from '@/domain/photo/rect';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewport } from '@/hooks/useViewport';
-import type { Rect } from '@/rendering/geometry';
 
 import { getBadgePlacement, HEADER_HEIGHT_PT } from './photoLayout';
 

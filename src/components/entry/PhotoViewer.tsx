@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Rect } from '@/rendering/geometry';
+import type { Rect } from '@/domain/photo/rect';
 
 import { EntryPhoto, type EntryPhotoProps } from './EntryPhoto';
 import { SwipeableView } from './SwipeableView';

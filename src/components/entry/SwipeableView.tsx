@@ -8,7 +8,7 @@ const ACTIVATION_DISTANCE_PT = 16;
 const SWIPE_DISTANCE_PT = 72;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
-/** The share of the finger's movement that the content follows towards a missing neighbour. */
+/** The fraction of the finger's movement that the content follows towards a missing neighbour. */
 const OVERSCROLL_FACTOR = 0.25;
 /** Left free for the iOS back swipe. */
 const BACK_GESTURE_WIDTH_PT = 24;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Size } from '@/domain/photo/photoSize';
-import { OVERLAY_STROKES } from '@/rendering/overlayLine';
+import { OVERLAY_STROKES } from '@/theme/tokens';
 
 const [OUTLINE, LINE] = OVERLAY_STROKES;
 

@@ -1,10 +1,11 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { Size } from '@/domain/photo/photoSize';
+import type { Rect } from '@/domain/photo/rect';
 import type { Viewport } from '@/hooks/useViewport';
-import { BADGE_METRICS } from '@/rendering/badge';
+import { BADGE_ROW_HEIGHT_PT } from '@/rendering/badge';
 import { type Corner, getBadgeCorner } from '@/rendering/gauge';
-import { getContainedSize, type Rect } from '@/rendering/geometry';
+import { getContainedSize } from '@/rendering/geometry';
 import type { PhotoHorizon } from '@/rendering/horizonCrop';
 
 export const HEADER_HEIGHT_PT = 64;
@@ -12,7 +13,6 @@ export const LANDSCAPE_PANEL_WIDTH_PT = 304;
 /** The panel's height with a typical note. A constant, so that a note's length never moves the photo. */
 const PORTRAIT_PANEL_HEIGHT_PT = 250;
 
-const BADGE_ROW_HEIGHT_PT = BADGE_METRICS.height + 2 * BADGE_METRICS.margin;
 /** In a photo of less height, the badge would cover the centre line. */
 const MIN_BADGED_PHOTO_HEIGHT_PT = 2 * BADGE_ROW_HEIGHT_PT + 24;
 /** In a narrower frame, the label would wrap. */
@@ -35,17 +35,17 @@ function getCenteredOffset(length: number, start: number, end: number): number {
  */
 export function getPhotoRect(photoSize: Size, viewport: Viewport, insets: EdgeInsets): Rect {
   const size = getContainedSize(photoSize, viewport);
-  const spareWidth = viewport.width - size.width;
-  const spareHeight = viewport.height - size.height;
+  const remainingWidth = viewport.width - size.width;
+  const remainingHeight = viewport.height - size.height;
 
   if (viewport.isLandscape) {
     const panelX = viewport.width - insets.right - LANDSCAPE_PANEL_WIDTH_PT;
-    const x = Math.min(spareWidth, getCenteredOffset(size.width, insets.left, panelX));
-    return { x, y: spareHeight / 2, ...size };
+    const x = Math.min(remainingWidth, getCenteredOffset(size.width, insets.left, panelX));
+    return { x, y: remainingHeight / 2, ...size };
   }
   const panelY = viewport.height - insets.bottom - PORTRAIT_PANEL_HEIGHT_PT;
   const y = getCenteredOffset(size.height, insets.top + HEADER_HEIGHT_PT, panelY);
-  return { x: spareWidth / 2, y: Math.min(spareHeight, y), ...size };
+  return { x: remainingWidth / 2, y: Math.min(remainingHeight, y), ...size };
 }
 
 /**

@@ -10,7 +10,8 @@ import { useAppContext } from '@/hooks/useAppContext';
 /** About the width of a large phone, in pixels. */
 const MAX_SIDE_PX = 1400;
 
-type FormatImage = { status: 'rendering' | 'failed'; uri: null } | { status: 'ready'; uri: string };
+type FormatImageState =
+  { status: 'rendering' | 'failed'; uri: null } | { status: 'ready'; uri: string };
 
 /** Not a file, so that no copy of the photo and the note outlives the screen. */
 function toDataUri(jpegBytes: Uint8Array): string {
@@ -18,9 +19,9 @@ function toDataUri(jpegBytes: Uint8Array): string {
 }
 
 /** Renders `entry` in `format` for the screen. Give the caller a `key` that changes with `format`. */
-export function useFormatImage(entry: Entry, format: EntryFormat): FormatImage {
+export function useFormatImage(entry: Entry, format: EntryFormat): FormatImageState {
   const context = useAppContext();
-  const [image, setImage] = useState<FormatImage>({ status: 'rendering', uri: null });
+  const [image, setImage] = useState<FormatImageState>({ status: 'rendering', uri: null });
 
   useEffect(() => {
     let isCurrent = true;

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { CARD_CLASSES } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
+import { ThumbnailStrip } from '@/components/photo/ThumbnailStrip';
 import { filterByDateRange, formatDateRange } from '@/domain/browsing/dateRange';
 import { findBestStreak } from '@/domain/insights/streaks';
 import type { Entry } from '@/domain/journal/entry';
@@ -12,8 +12,6 @@ import { formatCount } from '@/utils/plural';
 
 import { Finding } from './Finding';
 import { useOpenRange } from './useOpenRange';
-
-const MAX_THUMBNAIL_COUNT = 7;
 
 interface BestStreakCardProps {
   entries: Entry[];
@@ -28,7 +26,6 @@ export function BestStreakCard({ entries, today }: BestStreakCardProps): ReactEl
 
   const title = `Best streak: ${formatCount(streak.dayCount, 'day')}`;
   const detail = formatDateRange(streak, today);
-  const lastEntries = filterByDateRange(entries, streak).slice(0, MAX_THUMBNAIL_COUNT).reverse();
   return (
     <Pressable
       role="button"
@@ -36,13 +33,7 @@ export function BestStreakCard({ entries, today }: BestStreakCardProps): ReactEl
       className={`${CARD_CLASSES} active:opacity-80`}
       onPress={() => openRange(streak)}
     >
-      <View className="h-24 flex-row gap-px">
-        {lastEntries.map((entry) => (
-          <View key={entry.id} className="flex-1 overflow-hidden">
-            <EntryThumbnail entry={entry} />
-          </View>
-        ))}
-      </View>
+      <ThumbnailStrip entries={filterByDateRange(entries, streak).toReversed()} />
       <View className="flex-row items-center gap-3 py-3 pl-4 pr-3">
         <Finding title={title} detail={detail} />
         <Icon name="chevron-right" size={20} color={colors.secondary} />

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { getEntryYear } from '@/domain/calendar/entryDate';
 import { createYearCalendar } from '@/domain/insights/yearCalendar';
 import type { Entry } from '@/domain/journal/entry';
+import { clamp } from '@/utils/clamp';
 import { formatCount } from '@/utils/plural';
 
 import { MonthGrid } from './MonthGrid';
@@ -22,7 +23,7 @@ export function CalendarCard({ entries, today, onOpenMonth }: CalendarCardProps)
   const firstYear = getEntryYear(entries.at(-1)?.entryDate ?? today);
   const [selectedYear, setSelectedYear] = useState(lastYear);
   // Deleting entries can remove the selected year from the range.
-  const year = Math.min(lastYear, Math.max(firstYear, selectedYear));
+  const year = clamp(selectedYear, firstYear, lastYear);
   const months = createYearCalendar(entries, year);
   const loggedDayCount = months.reduce((sum, month) => sum + month.loggedDayCount, 0);
 

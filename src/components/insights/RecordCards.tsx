@@ -15,8 +15,8 @@ import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { getBadgeCorner } from '@/rendering/gauge';
 
 const RECORD_TITLES: Record<RecordType, string> = {
-  steadiest: 'Steadiest day',
-  wildest: 'Wildest day',
+  minTilt: 'Steadiest day',
+  maxTilt: 'Wildest day',
 };
 
 interface RecordCardsProps {
@@ -59,14 +59,14 @@ function RecordCard({ type, record, entries, today }: RecordCardProps): ReactEle
 }
 
 export function RecordCards({ entries, today }: RecordCardsProps): ReactElement | null {
-  const steadiest = findRecord(entries, 'steadiest');
-  const wildest = findRecord(entries, 'wildest');
-  if (!steadiest || !wildest) return null;
+  const minTilt = findRecord(entries, 'minTilt');
+  const maxTilt = findRecord(entries, 'maxTilt');
+  if (!minTilt || !maxTilt) return null;
   return (
     <View className="flex-row gap-2">
-      <RecordCard type="steadiest" record={steadiest} entries={entries} today={today} />
-      {wildest !== steadiest && (
-        <RecordCard type="wildest" record={wildest} entries={entries} today={today} />
+      <RecordCard type="minTilt" record={minTilt} entries={entries} today={today} />
+      {maxTilt !== minTilt && (
+        <RecordCard type="maxTilt" record={maxTilt} entries={entries} today={today} />
       )}
     </View>
   );

@@ -17,8 +17,8 @@ const TREND_STYLES: Record<Trend['type'], { title: string; icon: IconName; color
     icon: 'timer-sand',
     color: colors.secondary,
   },
-  steadier: { title: "You're getting steadier", icon: 'trending-down', color: colors.level },
-  wilder: { title: 'More tilt lately', icon: 'trending-up', color: colors.foreground },
+  decreasing: { title: "You're getting steadier", icon: 'trending-down', color: colors.level },
+  increasing: { title: 'More tilt lately', icon: 'trending-up', color: colors.foreground },
   unchanged: { title: 'As steady as before', icon: 'trending-neutral', color: colors.foreground },
 };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ALL_DATES, selectDailyEntries } from '@/domain/montage/days';
-import { layOutBeginning } from '@/domain/montage/slices';
+import { layOutWithFutureDays } from '@/domain/montage/slices';
 import { useEntries } from '@/hooks/useEntries';
 
 import { MontageStrip } from './MontageStrip';
@@ -28,7 +28,7 @@ export function MontageTeaser({ className }: MontageTeaserProps): ReactElement |
     >
       <MontageStrip
         period={ALL_DATES}
-        slices={layOutBeginning(entries)}
+        slices={layOutWithFutureDays(entries)}
         className="flex-1 rounded-card"
       />
     </View>

@@ -1,8 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { useScreenWakeLock } from '@/hooks/useScreenWakeLock';
 
 interface BatchProgressProps {
   /** From 0 to 1. */
@@ -10,8 +10,7 @@ interface BatchProgressProps {
 }
 
 export function BatchProgress({ fraction }: BatchProgressProps): ReactElement {
-  // The system suspends the app when the screen locks.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenWakeLock();
   return (
     <View className="absolute inset-x-4 top-0">
       <ProgressBar fraction={fraction} />

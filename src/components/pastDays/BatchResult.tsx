@@ -9,7 +9,7 @@ import { Card, CARD_CLASSES } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
+import { ThumbnailStrip } from '@/components/photo/ThumbnailStrip';
 import { formatMonthAndYear } from '@/domain/calendar/dateFormat';
 import { getEntryMonth } from '@/domain/calendar/entryDate';
 import type { Entry } from '@/domain/journal/entry';
@@ -18,8 +18,6 @@ import { formatSaveFailure } from '@/messages/batchMessages';
 import { colors } from '@/theme/tokens';
 import { groupBy } from '@/utils/groupBy';
 import { formatCount } from '@/utils/plural';
-
-const MAX_THUMBNAIL_COUNT = 6;
 
 interface MonthCardProps {
   month: string;
@@ -37,13 +35,7 @@ function MonthCard({ month, entries, onPress }: MonthCardProps): ReactElement {
       className={`${CARD_CLASSES} active:opacity-70`}
       onPress={onPress}
     >
-      <View className="h-28 flex-row gap-px">
-        {entries.slice(0, MAX_THUMBNAIL_COUNT).map((entry) => (
-          <View key={entry.id} className="flex-1 overflow-hidden">
-            <EntryThumbnail entry={entry} />
-          </View>
-        ))}
-      </View>
+      <ThumbnailStrip entries={entries} />
       <View className="min-h-12 flex-row items-center gap-1 py-2 pl-4 pr-2">
         <AppText variant="bodyStrong" className="flex-1">
           {monthText}

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { DirectionIcon } from '@/components/tilt/DirectionIcon';
-import { isEstimate } from '@/domain/journal/entry';
+import { TiltLabel } from '@/components/tilt/TiltLabel';
 import type { BatchRow } from '@/domain/pastDays/batch';
-import { formatShortTiltLabel, getDirection } from '@/domain/tilt/tilt';
 import { getRowStatusText } from '@/messages/batchMessages';
 
 interface BatchRowStatusProps {
@@ -23,17 +20,5 @@ export function BatchRowStatus({ row }: BatchRowStatusProps): ReactElement {
     );
   }
 
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-1">
-      <DirectionIcon direction={getDirection(analysis.angleDeg)} size={14} />
-      <AppText variant="captionMedium" isTabular>
-        {formatShortTiltLabel(analysis.angleDeg)}
-      </AppText>
-      {isEstimate(analysis) && (
-        <AppText variant="caption" tone="secondary">
-          · estimate
-        </AppText>
-      )}
-    </View>
-  );
+  return <TiltLabel measurement={analysis} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
-import { getRemainingFreeEntries } from '@/domain/billing/quota';
+import { getRemainingFreeEntries, isWithinQuota } from '@/domain/billing/quota';
 import { useEntries } from '@/hooks/useEntries';
 import { useIsPaid } from '@/hooks/useIsPaid';
 import { formatCount } from '@/utils/plural';
@@ -20,11 +20,12 @@ export function BatchSaveButton({
   onSave,
 }: BatchSaveButtonProps): ReactElement {
   const isPaid = useIsPaid();
-  const freeCount = getRemainingFreeEntries(useEntries().length);
+  const entryCount = useEntries().length;
+  const freeCount = getRemainingFreeEntries(entryCount);
 
   return (
     <ScreenFooter>
-      {!isPaid && selectedCount > freeCount && (
+      {!isWithinQuota(entryCount, isPaid, selectedCount) && (
         <AppText variant="caption" tone="secondary" className="text-center">
           {formatCount(freeCount, 'free entry', 'free entries')} left. Saving more needs the paid
           plan.

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { fetchProducts } from '@/actions/purchases';
+import { fetchProducts } from '@/actions/billing/purchases';
 import type { Product } from '@/domain/billing/product';
 import { useAppContext } from '@/hooks/useAppContext';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Point } from '@/rendering/geometry';
+import type { Point } from '@/domain/photo/rect';
 
 const FADE_DURATION_MS = 180;
 const CENTER: Point = { x: 0.5, y: 0.5 };

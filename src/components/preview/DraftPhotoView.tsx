@@ -8,11 +8,11 @@ import { PhotoImage } from '@/components/photo/PhotoImage';
 import { GaugeOverlay } from '@/components/tilt/GaugeOverlay';
 import { hasImage, type UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { scaleSize, type Size } from '@/domain/photo/photoSize';
+import type { Point } from '@/domain/photo/rect';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewport } from '@/hooks/useViewport';
 import { getGauge } from '@/rendering/gauge';
-import type { Point } from '@/rendering/geometry';
 import { getFocalPoint } from '@/rendering/horizonCrop';
 import { colors } from '@/theme/tokens';
 

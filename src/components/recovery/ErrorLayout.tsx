@@ -14,7 +14,7 @@ interface ErrorLayoutProps {
   title: string;
   description: string;
   primaryButton: ReactNode;
-  /** The other ways on, usually `RecoveryOptions`. */
+  /** The secondary actions, usually `RecoveryOptions`. */
   children: ReactNode;
 }
 

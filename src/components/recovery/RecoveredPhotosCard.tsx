@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { deleteRecoveredPhotos } from '@/actions/backup/recoveredPhotos';
+import { deleteRecoveredPhotos } from '@/actions/launch/deleteRecoveredPhotos';
 import { TransferDialog } from '@/components/backup/TransferDialog';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
@@ -12,7 +12,7 @@ import { describeRecoveredPhotos } from '@/messages/recoveryMessages';
 import { colors } from '@/theme/tokens';
 import { formatCount } from '@/utils/plural';
 
-import { NoticeCard } from './NoticeCard';
+import { NoticeCard } from '../common/NoticeCard';
 import { usePhotoExport } from './usePhotoExport';
 
 /** Offers the photos whose rows were lost. Renders nothing if there are none. */

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { TransferDialog } from '@/components/backup/TransferDialog';
 import { AppText } from '@/components/common/AppText';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { ContactSupportRow } from '@/components/settings/ContactSupportRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
-import { ContactSupport } from '@/components/support/ContactSupport';
 import { useBackupTransfer } from '@/hooks/useBackupTransfer';
 import { formatEntryCount } from '@/messages/backupNotices';
 import { formatCount } from '@/utils/plural';
@@ -71,9 +71,7 @@ export function RecoveryOptions({
           label="Import backup"
           onPress={importWarning ? () => setIsWarningVisible(true) : backup.startImport}
         />
-        <ContactSupport
-          renderControl={(props) => <SettingsRow icon="email-outline" {...props} />}
-        />
+        <ContactSupportRow />
       </SettingsGroup>
       <TransferDialog state={backup.state} />
       <TransferDialog state={photoExport.state} />

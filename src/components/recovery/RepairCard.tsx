@@ -10,7 +10,7 @@ import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { describeRepair } from '@/messages/recoveryMessages';
 import { colors } from '@/theme/tokens';
 
-import { NoticeCard } from './NoticeCard';
+import { NoticeCard } from '../common/NoticeCard';
 
 /** Says what the last rebuild of the database saved. Renders nothing once it is dismissed. */
 export function RepairCard(): ReactElement | null {

@@ -1,4 +1,4 @@
-import { exportPhotos } from '@/actions/backup/recoveredPhotos';
+import { exportPhotos } from '@/actions/backup/exportPhotos';
 import { useAppContext } from '@/hooks/useAppContext';
 import { type TransferState, useTransfer } from '@/hooks/useTransfer';
 import { EXPORT_FAILURE_TEXT } from '@/messages/backupFailures';

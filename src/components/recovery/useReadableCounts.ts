@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { listPhotosByName } from '@/actions/backup/recoveredPhotos';
+import { listPhotosByName } from '@/actions/backup/exportPhotos';
 import type { AppContext } from '@/actions/context';
 import { logRejection } from '@/actions/errorLog';
 import { readCheckedEntries } from '@/actions/launch/checkedEntries';

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { openManageSubscriptions } from '@/actions/purchases';
+import { openManageSubscriptions } from '@/actions/billing/purchases';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useEntitlement } from '@/hooks/useEntitlement';

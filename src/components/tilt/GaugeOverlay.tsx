@@ -19,7 +19,7 @@ interface GaugeOverlayProps {
 export function GaugeOverlay({ size, gauge, hasSweep = false }: GaugeOverlayProps): ReactElement {
   const angleDeg = useSweptAngle(gauge.angleDeg, hasSweep);
   const picture = useDerivedValue(() =>
-    createPicture((canvas) => drawGauge(canvas, size, { ...gauge, angleDeg: angleDeg.get() }, 1)),
+    createPicture((canvas) => drawGauge(canvas, size, { ...gauge, angleDeg: angleDeg.get() })),
   );
 
   return (

@@ -9,7 +9,7 @@ type BackupSettings = Pick<Settings, 'backedUpVersions' | 'lastBackupAt'>;
 /** By entry id, the `updatedAt` that a backup holds. */
 export type BackedUpVersions = Record<string, number>;
 
-/** What a lost phone would take with it. */
+/** The entries and edits that no backup contains. */
 export interface BackupGap {
   /** Entries that no backup holds. */
   missingEntries: Entry[];

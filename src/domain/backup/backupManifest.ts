@@ -5,7 +5,7 @@ import {
   isAngle,
   isCalendarDate,
   isConfidence,
-  isHorizonShare,
+  isHorizonFraction,
   isPhotoSide,
   isTimestamp,
 } from '../journal/entryRow';
@@ -27,7 +27,7 @@ const FINGERPRINT_PATTERN = /^[0-9a-f]{64}$/;
 const timestampSchema = v.custom<number>(isTimestamp);
 const photoSideSchema = v.custom<number>(isPhotoSide);
 const angleSchema = v.pipe(v.custom<number>(isAngle), v.transform(roundAngleDeg));
-const horizonSchema = v.fallback(v.nullable(v.custom<number>(isHorizonShare)), null);
+const horizonSchema = v.fallback(v.nullable(v.custom<number>(isHorizonFraction)), null);
 
 const photoSchema = v.object({
   /** Relative to the manifest. Only ever a key into the archive's index, never a file path. */

@@ -1,4 +1,6 @@
-import { formatByteCount, isBackupOld } from './backupStatus';
+import { formatByteCount } from '@/utils/formatByteCount';
+
+import { isBackupOld } from './backupStatus';
 
 test.each([
   [1, '1 KB'],

@@ -5,6 +5,6 @@ export function getRemainingFreeEntries(entryCount: number): number {
   return Math.max(0, FREE_ENTRY_LIMIT - entryCount);
 }
 
-export function isWithinQuota(entryCount: number, isPaid: boolean): boolean {
-  return isPaid || getRemainingFreeEntries(entryCount) > 0;
+export function isWithinQuota(entryCount: number, isPaid: boolean, addedCount = 1): boolean {
+  return isPaid || getRemainingFreeEntries(entryCount) >= addedCount;
 }

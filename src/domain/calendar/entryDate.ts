@@ -46,6 +46,11 @@ export function getDayOfMonth(entryDate: string): number {
   return Number(entryDate.slice(8));
 }
 
+/** `month` is YYYY-MM. */
+export function getDateInMonth(month: string, dayOfMonth: number): string {
+  return `${month}-${String(dayOfMonth).padStart(2, '0')}`;
+}
+
 /** Numbers calendar days consecutively, independent of time zone and daylight saving. */
 export function getDayNumber(entryDate: string): number {
   return Date.parse(entryDate) / millisecondsInDay;

@@ -12,8 +12,8 @@ const entries = [
 ];
 
 test.each([
-  ['steadiest', -0.3],
-  ['wildest', -6],
+  ['minTilt', -0.3],
+  ['maxTilt', -6],
 ])('the %s day ignores estimates', (type, expectedAngleDeg) => {
   expect(findRecord(entries, type).angleDeg).toBe(expectedAngleDeg);
 });
@@ -21,13 +21,13 @@ test.each([
 test('an estimate that the user has corrected can hold a record', () => {
   const corrected = createEntry({ angleDeg: 9, detectedAngleDeg: 8, ...ESTIMATE_FIELDS });
 
-  expect(findRecord([...entries, corrected], 'wildest')).toBe(corrected);
+  expect(findRecord([...entries, corrected], 'maxTilt')).toBe(corrected);
 });
 
 test('estimates alone give no record', () => {
-  expect(findRecord([createEntry(ESTIMATE_FIELDS)], 'steadiest')).toBeUndefined();
+  expect(findRecord([createEntry(ESTIMATE_FIELDS)], 'minTilt')).toBeUndefined();
 });
 
 test('a ranking goes from the record outwards', () => {
-  expect(rankEntries(entries, 'wildest').map(({ angleDeg }) => angleDeg)).toEqual([-6, 2, -0.3]);
+  expect(rankEntries(entries, 'maxTilt').map(({ angleDeg }) => angleDeg)).toEqual([-6, 2, -0.3]);
 });

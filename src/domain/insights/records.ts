@@ -1,12 +1,12 @@
 import type { Entry } from '../journal/entry';
 import { excludeEstimates, getTilt } from './statistics';
 
-export type RecordType = 'steadiest' | 'wildest';
+export type RecordType = 'minTilt' | 'maxTilt';
 
 /** Negative when `left` ranks before `right`. */
 const COMPARATORS: Record<RecordType, (left: Entry, right: Entry) => number> = {
-  steadiest: (left, right) => getTilt(left) - getTilt(right),
-  wildest: (left, right) => getTilt(right) - getTilt(left),
+  minTilt: (left, right) => getTilt(left) - getTilt(right),
+  maxTilt: (left, right) => getTilt(right) - getTilt(left),
 };
 
 /** Returns the measured entries, starting with the record. A tie keeps the order of `entries`. */

@@ -29,16 +29,16 @@ export interface TiltSeries extends DateRange {
 }
 
 /** Unlike a median, this is always the tilt of a real shot, and never a value between two. */
-function getMiddleTilt(entries: Entry[], direction: Direction): number | null {
+function getUpperMedianTilt(entries: Entry[], direction: Direction): number | null {
   const tiltsDeg = entries.filter((entry) => entry.direction === direction).map(getTilt);
   return new Float64Array(tiltsDeg).sort()[Math.floor(tiltsDeg.length / 2)] ?? null;
 }
 
 function createBar(range: DateRange, entries: Entry[]): TiltBar {
   const tiltsDeg = {
-    level: getMiddleTilt(entries, 'level'),
-    clockwise: getMiddleTilt(entries, 'clockwise'),
-    counterclockwise: getMiddleTilt(entries, 'counterclockwise'),
+    level: getUpperMedianTilt(entries, 'level'),
+    clockwise: getUpperMedianTilt(entries, 'clockwise'),
+    counterclockwise: getUpperMedianTilt(entries, 'counterclockwise'),
   };
   return { ...range, entries, tiltsDeg };
 }

@@ -10,14 +10,16 @@ function createEntries(anglesDeg, fields = {}) {
 
 test('smaller recent tilts are a steadier trend', () => {
   expect(getTrend(createEntries([...SMALL_ANGLES_DEG, ...LARGE_ANGLES_DEG]))).toEqual({
-    type: 'steadier',
+    type: 'decreasing',
     earlierTiltDeg: 2,
     recentTiltDeg: 0.5,
   });
 });
 
 test('larger recent tilts are a wilder trend', () => {
-  expect(getTrend(createEntries([...LARGE_ANGLES_DEG, ...SMALL_ANGLES_DEG])).type).toBe('wilder');
+  expect(getTrend(createEntries([...LARGE_ANGLES_DEG, ...SMALL_ANGLES_DEG])).type).toBe(
+    'increasing',
+  );
 });
 
 test('a difference that chance explains is no change', () => {

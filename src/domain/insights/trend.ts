@@ -6,7 +6,11 @@ const MIN_TREND_ENTRY_COUNT = 10;
 
 export type Trend =
   | { type: 'tooFewEntries'; missingCount: number }
-  | { type: 'steadier' | 'wilder' | 'unchanged'; earlierTiltDeg: number; recentTiltDeg: number };
+  | {
+      type: 'decreasing' | 'increasing' | 'unchanged';
+      earlierTiltDeg: number;
+      recentTiltDeg: number;
+    };
 
 /** Counts the pairs in which the value from `left` is greater. Both arrays are ascending. */
 function countGreaterPairs(left: Float64Array, right: Float64Array): number {
@@ -49,7 +53,7 @@ export function getTrend(entries: Entry[]): Trend {
   const changeDeg = getDisplayTilt(tilts.recentTiltDeg) - getDisplayTilt(tilts.earlierTiltDeg);
   const zScore = getRankZScore(recent, earlier);
 
-  if (changeDeg < 0 && zScore < -CRITICAL_Z_SCORE) return { type: 'steadier', ...tilts };
-  if (changeDeg > 0 && zScore > CRITICAL_Z_SCORE) return { type: 'wilder', ...tilts };
+  if (changeDeg < 0 && zScore < -CRITICAL_Z_SCORE) return { type: 'decreasing', ...tilts };
+  if (changeDeg > 0 && zScore > CRITICAL_Z_SCORE) return { type: 'increasing', ...tilts };
   return { type: 'unchanged', ...tilts };
 }

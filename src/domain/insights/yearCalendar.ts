@@ -3,7 +3,7 @@ import { getISODay } from 'date-fns/getISODay';
 
 import { groupBy } from '@/utils/groupBy';
 
-import { getEntryYear, listMonths, parseEntryDate } from '../calendar/entryDate';
+import { getDateInMonth, getEntryYear, listMonths, parseEntryDate } from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
 import { getTypicalTilt } from './statistics';
 
@@ -24,7 +24,7 @@ export function createYearCalendar(entries: Entry[], year: number): CalendarMont
   return listMonths(year).map((month) => {
     const firstDay = parseEntryDate(`${month}-01`);
     const dayTilts = Array.from({ length: getDaysInMonth(firstDay) }, (_, index) => {
-      const entryDate = `${month}-${String(index + 1).padStart(2, '0')}`;
+      const entryDate = getDateInMonth(month, index + 1);
       const dayEntries = entriesByDate.get(entryDate);
       return dayEntries ? getTypicalTilt(dayEntries) : null;
     });

@@ -21,9 +21,9 @@ export interface Entry {
   confidence: number;
   note: string;
   isFavorite: boolean;
-  /** The horizon's height at the centre column, as a share of `photoHeight` from the top. */
+  /** The horizon's height at the centre column, as a fraction of `photoHeight` from the top. */
   horizonY: number | null;
-  /** Where the horizon is least obstructed, as a share of `photoWidth` from the left. */
+  /** Where the horizon is least obstructed, as a fraction of `photoWidth` from the left. */
   horizonVisibleX: number | null;
   /** Identifies the photo by its pixels. Null, like the two above, until the photo is analysed. */
   fingerprint: string | null;

@@ -1,5 +1,5 @@
 import { formatFullDate } from '../calendar/dateFormat';
-import { formatDegrees, formatDirection, formatTiltLabel, getDirection } from '../tilt/tilt';
+import { formatDegreesAndDirection, formatTiltLabel } from '../tilt/tilt';
 import type { Entry } from './entry';
 
 /** What a screen reader says for an entry's thumbnail. */
@@ -9,7 +9,5 @@ export function formatEntryLabel({ entryDate, angleDeg }: Entry): string {
 
 /** Returns, for example, "Adjusted from 2.3° clockwise" or "Adjusted from level". */
 export function formatAdjustment(detectedAngleDeg: number): string {
-  const direction = getDirection(detectedAngleDeg);
-  if (direction === 'level') return 'Adjusted from level';
-  return `Adjusted from ${formatDegrees(detectedAngleDeg)} ${formatDirection(direction)}`;
+  return `Adjusted from ${formatDegreesAndDirection(detectedAngleDeg)}`;
 }

@@ -33,7 +33,7 @@ export type UncheckedRow = Record<EntryColumn, unknown>;
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const MAX_JPEG_SIDE_PX = 65_535;
 /** A steep horizon can cross the centre column outside the photo, so this is more than 1. */
-const MAX_HORIZON_SHARE = 100;
+const MAX_HORIZON_FRACTION = 100;
 
 /** `values` are in the order of `ENTRY_COLUMNS`. On Hermes, a literal is faster than a loop. */
 export function toUncheckedRow(values: unknown[]): UncheckedRow {
@@ -85,8 +85,8 @@ export function isConfidence(value: unknown): value is number {
   return isNumberBetween(value, 0, 1);
 }
 
-export function isHorizonShare(value: unknown): value is number {
-  return isNumberBetween(value, -MAX_HORIZON_SHARE, MAX_HORIZON_SHARE);
+export function isHorizonFraction(value: unknown): value is number {
+  return isNumberBetween(value, -MAX_HORIZON_FRACTION, MAX_HORIZON_FRACTION);
 }
 
 /** Returns the first column of `row` whose value no entry can have, or null if the row is valid. */
@@ -106,8 +106,8 @@ export function findInvalidColumn(row: UncheckedRow): EntryColumn | null {
   if (!isConfidence(row.confidence)) return 'confidence';
   if (typeof row.note !== 'string') return 'note';
   if (row.isFavorite !== 0 && row.isFavorite !== 1) return 'isFavorite';
-  if (row.horizonY !== null && !isHorizonShare(row.horizonY)) return 'horizonY';
-  if (row.horizonVisibleX !== null && !isHorizonShare(row.horizonVisibleX)) {
+  if (row.horizonY !== null && !isHorizonFraction(row.horizonY)) return 'horizonY';
+  if (row.horizonVisibleX !== null && !isHorizonFraction(row.horizonVisibleX)) {
     return 'horizonVisibleX';
   }
   if (row.fingerprint !== null && typeof row.fingerprint !== 'string') return 'fingerprint';

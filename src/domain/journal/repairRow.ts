@@ -6,7 +6,7 @@ import {
   isAngle,
   isCalendarDate,
   isConfidence,
-  isHorizonShare,
+  isHorizonFraction,
   isTimestamp,
   type UncheckedRow,
 } from './entryRow';
@@ -87,8 +87,8 @@ export function repairRow(
     note: typeof row.note === 'string' ? row.note : '',
     // A row that version 1 wrote ends before these four.
     isFavorite: row.isFavorite === 1,
-    horizonY: isHorizonShare(row.horizonY) ? row.horizonY : null,
-    horizonVisibleX: isHorizonShare(row.horizonVisibleX) ? row.horizonVisibleX : null,
+    horizonY: isHorizonFraction(row.horizonY) ? row.horizonY : null,
+    horizonVisibleX: isHorizonFraction(row.horizonVisibleX) ? row.horizonVisibleX : null,
     fingerprint: typeof row.fingerprint === 'string' ? row.fingerprint : null,
   };
   const needsReview =

@@ -4,7 +4,7 @@ import type { Entry } from './entry';
 export const PHOTO_DIRECTORY = 'photos';
 export const THUMBNAIL_DIRECTORY = 'thumbnails';
 /** Holds partial files. Cleanup empties it. */
-export const DRAFT_DIRECTORY = 'draft';
+export const TEMPORARY_DIRECTORY = 'draft';
 export const RECOVERY_DIRECTORY = 'recovery';
 
 /** Directory under the cache directory, for files handed to other apps. Emptied at launch. */
@@ -24,10 +24,10 @@ export function getEntryPaths(id: string): ImagePaths {
 }
 
 /** Where version 1.0.0 kept a draft's files. A launch moves them to `getEntryPaths`. */
-export function getDraftPaths(id: string): ImagePaths {
+export function getLegacyDraftPaths(id: string): ImagePaths {
   return {
-    photoPath: `${DRAFT_DIRECTORY}/${id}.jpg`,
-    thumbPath: `${DRAFT_DIRECTORY}/${id}.thumbnail.jpg`,
+    photoPath: `${TEMPORARY_DIRECTORY}/${id}.jpg`,
+    thumbPath: `${TEMPORARY_DIRECTORY}/${id}.thumbnail.jpg`,
   };
 }
 

@@ -5,7 +5,7 @@ import type { Entry } from './entry';
 /** How a widget of any shape crops the image and what it draws over it. */
 export interface WidgetPhotoLayout {
   aspectRatio: number;
-  /** A point on the horizon, as shares of the image's width and height. */
+  /** A point on the horizon, as fractions of the image's width and height. */
   focalX: number;
   focalY: number;
   /** Null if the image already contains the line. */
@@ -43,7 +43,7 @@ export const DEFAULT_PHOTO_LAYOUT: WidgetPhotoLayout = {
   isBadgeAtTop: false,
 };
 
-/** A badge at the bottom would cover a horizon below this share of the height. */
+/** A badge at the bottom would cover a horizon below this fraction of the height. */
 const LOW_HORIZON_Y = 0.6;
 
 const EMPTY_SNAPSHOT: WidgetSnapshot = {

@@ -1,14 +1,10 @@
 import type { Size } from '../photo/photoSize';
+import type { Rect } from '../photo/rect';
 import type { Slice } from './slices';
-
-export interface Frame extends Size {
-  x: number;
-  y: number;
-}
 
 /** A row of slices whose horizons lie on the middle row of `frame`. */
 export interface Strip {
-  frame: Frame;
+  frame: Rect;
   slices: Slice[];
   cornerRadius: number;
   /** Of the line that continues the horizon where there is no photo. */
@@ -25,7 +21,7 @@ export interface Caption {
   fontSize: number;
   tone: 'foreground' | 'secondary';
   /** A dark area with soft edges, for text over photos. */
-  scrim?: Frame;
+  scrim?: Rect;
 }
 
 /** Everything that one montage image shows, in pixels. */
@@ -42,7 +38,7 @@ export function composeStrip(slices: Slice[], size: Size, lineWidth: number): Co
 }
 
 /** Edges are whole pixels, so that neighbouring slices neither overlap nor leave a seam. */
-export function getSliceFrame({ frame }: Strip, { start, end }: Slice): Frame {
+export function getSliceFrame({ frame }: Strip, { start, end }: Slice): Rect {
   const left = Math.round(frame.x + start * frame.width);
   const right = Math.round(frame.x + end * frame.width);
   return { x: left, y: frame.y, width: right - left, height: frame.height };

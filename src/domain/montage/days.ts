@@ -1,6 +1,11 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { getDayOfMonth, getEntryMonth, parseEntryDate } from '../calendar/entryDate';
+import {
+  getDateInMonth,
+  getDayOfMonth,
+  getEntryMonth,
+  parseEntryDate,
+} from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
 
 /** A prefix of entry dates: YYYY-MM, YYYY or `ALL_DATES`. */
@@ -44,7 +49,7 @@ export function listMonthDays(entries: Entry[], month: string, today: string): M
   // After a change of time zone, an entry can be dated later than `today`.
   const dayCount = Math.max(countElapsedDays(month, today), ...entriesByDay.keys());
   return Array.from({ length: dayCount }, (_, index) => ({
-    date: `${month}-${String(index + 1).padStart(2, '0')}`,
+    date: getDateInMonth(month, index + 1),
     entry: entriesByDay.get(index + 1) ?? null,
   }));
 }

@@ -9,10 +9,10 @@ import { listMonthDays, type MontagePeriod, selectDailyEntries } from './days';
 import { getViewPeriod } from './navigation';
 import { layOutEntries, layOutSlices } from './slices';
 
-export const EXPORT_FORMATS = ['poster', 'panorama', 'wallpaper'] as const;
-export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+export const MONTAGE_FORMATS = ['poster', 'panorama', 'wallpaper'] as const;
+export type MontageFormat = (typeof MONTAGE_FORMATS)[number];
 
-export const EXPORT_SIZES: Record<ExportFormat, Size> = {
+export const MONTAGE_SIZES: Record<MontageFormat, Size> = {
   poster: { width: 3000, height: 4000 },
   panorama: { width: 3840, height: 1280 },
   wallpaper: { width: 1440, height: 3120 },
@@ -36,13 +36,13 @@ const POSTER = {
   footerY: 3850,
 };
 
-export function getExportPeriod(format: ExportFormat, month: string): MontagePeriod {
+export function getExportPeriod(format: MontageFormat, month: string): MontagePeriod {
   return getViewPeriod(format === 'poster' ? 'year' : 'month', month);
 }
 
 function composePoster({ entries, month, today }: ExportSubject, size: Size): Composition {
   const toPixels = (length: number): number =>
-    Math.round((length * size.width) / EXPORT_SIZES.poster.width);
+    Math.round((length * size.width) / MONTAGE_SIZES.poster.width);
   const left = toPixels(POSTER.margin);
   const right = size.width - left;
   const createCaption = (text: string, centerY: number, fontSize: number): Caption => ({
@@ -117,9 +117,9 @@ const COMPOSERS = { poster: composePoster, panorama: composePanorama, wallpaper:
 
 /** `size` has the format's aspect ratio, and is smaller for the image on screen. */
 export function composeExport(
-  format: ExportFormat,
+  format: MontageFormat,
   subject: ExportSubject,
-  size: Size = EXPORT_SIZES[format],
+  size: Size = MONTAGE_SIZES[format],
 ): Composition {
   return COMPOSERS[format](subject, size);
 }

@@ -1,4 +1,4 @@
-import { str as computeSignedCrc32 } from 'crc-32';
+import { computeTextCrc32 } from '@/utils/crc32';
 
 import type { Entry } from '../journal/entry';
 import { getFileName } from '../journal/storagePaths';
@@ -22,7 +22,7 @@ export interface MontageRequest {
 }
 
 function computeChecksum(text: string): string {
-  return (computeSignedCrc32(text) >>> 0).toString(36);
+  return computeTextCrc32(text).toString(36);
 }
 
 /** Changes with the entries that `period` shows and with their horizons, but not with a note. */

@@ -21,7 +21,7 @@ const frameArbitrary = fc.record({
   height: fc.integer({ min: 40, max: 3120 }),
 });
 
-/** Returns the frame's corners as shares of the photo's size. */
+/** Returns the frame's corners as fractions of the photo's size. */
 function listCorners(entry, frame, { anchorX, anchorY, scale }) {
   const angleRad = (entry.angleDeg * Math.PI) / 180;
   const [cosine, sine] = [Math.cos(angleRad), Math.sin(angleRad)];

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 import { type Entry, getPhotoSize } from '../journal/entry';
 import { scaleSize, type Size } from '../photo/photoSize';
 
@@ -17,7 +19,7 @@ const MIN_EDGE_DISTANCE = 0.01;
 
 /** To draw a photo: rotate it clockwise by `angleDeg` and scale it, about the anchor. */
 export interface Placement {
-  /** The point of the horizon that goes to the frame's centre, as shares of the photo's size. */
+  /** The point of the horizon that goes to the frame's centre, as fractions of the photo's size. */
   anchorX: number;
   anchorY: number;
   /** Frame units for each pixel of the stored photo. */
@@ -35,7 +37,7 @@ interface Candidate {
 }
 
 function clampToPhoto(position: number): number {
-  return Math.min(1 - MIN_EDGE_DISTANCE, Math.max(MIN_EDGE_DISTANCE, position));
+  return clamp(position, MIN_EDGE_DISTANCE, 1 - MIN_EDGE_DISTANCE);
 }
 
 /** Returns the largest share of the photo that is centred on `position`. */

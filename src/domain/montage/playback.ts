@@ -1,3 +1,4 @@
+import { clamp } from '@/utils/clamp';
 /** In days a second. A faster rate could exceed WCAG's limit of three flashes a second. */
 const PLAYBACK_RATES = [1, 2, 4];
 
@@ -59,7 +60,7 @@ function showPendingDay(state: PlaybackState): PlaybackState {
 }
 
 function seekToDay(state: PlaybackState, dayIndex: number): PlaybackState {
-  const targetIndex = Math.min(state.dayCount - 1, Math.max(0, dayIndex));
+  const targetIndex = clamp(dayIndex, 0, state.dayCount - 1);
   const soughtState = { ...state, targetIndex };
   // Replacing an earlier target's load would make a fast scrub show nothing until it stops.
   if (!hasReachedTarget(state) && !hasReachedTarget(soughtState)) return soughtState;

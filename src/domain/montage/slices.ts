@@ -2,7 +2,7 @@ import { shiftEntryDate } from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
 import { countEntries, type MontageDay } from './days';
 
-/** A day and its horizontal range, as shares of the strip's width. */
+/** A day and its horizontal range, as fractions of the strip's width. */
 export interface Slice extends MontageDay {
   start: number;
   end: number;
@@ -51,7 +51,7 @@ export function sampleEntries(entries: Entry[], maxCount: number): Entry[] {
 }
 
 /** Returns `entries` followed by a week of empty days. */
-export function layOutBeginning(entries: Entry[]): Slice[] {
+export function layOutWithFutureDays(entries: Entry[]): Slice[] {
   const days = entries.map((entry) => ({ date: entry.entryDate, entry }));
   const lastDate = days.at(-1)?.date;
   if (!lastDate) return [];
@@ -63,7 +63,7 @@ export function layOutBeginning(entries: Entry[]): Slice[] {
   return layOutWeightedDays([...days, ...emptyDays], gapWeight);
 }
 
-/** Returns the index of the slice at `position`, a share of the width, or of the nearest end. */
+/** Returns the index of the slice at `position`, a fraction of the width, or of the nearest end. */
 export function findSliceIndex(sliceEnds: number[], position: number): number {
   'worklet';
   const index = sliceEnds.findIndex((end) => position < end);
@@ -73,7 +73,7 @@ export function findSliceIndex(sliceEnds: number[], position: number): number {
 /** Returns `viewportWidth`, or a larger width if the photos would be too narrow to recognize. */
 export function getStripWidth(slices: Slice[], viewportWidth: number): number {
   const slice = slices.find(({ entry }) => entry);
-  const sliceShare = slice ? slice.end - slice.start : 1;
-  if (sliceShare * viewportWidth >= MIN_FITTED_SLICE_WIDTH_PT) return viewportWidth;
-  return Math.round(PANNED_SLICE_WIDTH_PT / sliceShare);
+  const sliceFraction = slice ? slice.end - slice.start : 1;
+  if (sliceFraction * viewportWidth >= MIN_FITTED_SLICE_WIDTH_PT) return viewportWidth;
+  return Math.round(PANNED_SLICE_WIDTH_PT / sliceFraction);
 }

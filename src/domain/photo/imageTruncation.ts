@@ -1,3 +1,4 @@
+import { createDataView } from '@/utils/bytes';
 export interface ByteSource {
   byteCount: number;
   /** The range never extends past `byteCount`. */
@@ -17,13 +18,6 @@ const PNG_END = encodeAscii('IEND');
 const WEBP_SIGNATURE = encodeAscii('WEBP');
 const SAMSUNG_TRAILER_END = encodeAscii('SEFT');
 
-export function toByteSource(bytes: Uint8Array): ByteSource {
-  return {
-    byteCount: bytes.length,
-    readRange: (offset, length) => bytes.subarray(offset, offset + length),
-  };
-}
-
 function encodeAscii(text: string): number[] {
   return [...text].map((character) => character.charCodeAt(0));
 }
@@ -33,8 +27,7 @@ function hasSequenceAt(bytes: Uint8Array, offset: number, sequence: number[]): b
 }
 
 function readView(source: ByteSource, offset: number, length: number): DataView {
-  const bytes = source.readRange(offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return createDataView(source.readRange(offset, length));
 }
 
 /** Reads chunks backwards, so that a whole file usually costs one read. */

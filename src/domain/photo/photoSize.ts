@@ -4,7 +4,7 @@ export interface Size {
 }
 
 const MAX_STORED_PIXELS = 13_000_000;
-const MAX_STORED_SIDE_PX = 8192;
+export const MAX_STORED_SIDE_PX = 8192;
 
 /** A square wall tile is about 120 pt wide, at three pixels a point. */
 const THUMBNAIL_SHORT_SIDE_PX = 400;

@@ -4,7 +4,7 @@ import { shiftEntryDate } from '../calendar/entryDate';
 import { createTimestampConverter } from '../calendar/localTime';
 
 /** A repeating notification cannot skip a day, so each day has its own. iOS keeps at most 64. */
-export const SCHEDULED_DAY_COUNT = 60;
+const SCHEDULED_DAY_COUNT = 60;
 
 export const reminderSettingsSchema = v.object({
   isEnabled: v.boolean(),

@@ -41,6 +41,14 @@ export function formatDegrees(angleDeg: number): string {
   return `${getDisplayTilt(angleDeg).toFixed(1)}°`;
 }
 
+/** Returns "level" or, for example, "2.3° clockwise". */
+export function formatDegreesAndDirection(angleDeg: number): string {
+  const direction = getDirection(angleDeg);
+  return direction === 'level'
+    ? direction
+    : `${formatDegrees(angleDeg)} ${formatDirection(direction)}`;
+}
+
 /** Returns "Level" or, for example, "2.3°". */
 export function formatShortTiltLabel(angleDeg: number): string {
   return getDirection(angleDeg) === 'level' ? 'Level' : formatDegrees(angleDeg);

@@ -24,7 +24,7 @@ export function stepAngle(angleDeg: number, stepCount: number): number {
 }
 
 /** Limits `share` to 0 to 1, and to few enough digits that SQLite's JSON output keeps them. */
-export function roundShare(share: number): number {
+export function roundFraction(share: number): number {
   return Number(clamp(share, 0, 1).toFixed(4));
 }
 

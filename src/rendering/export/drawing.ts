@@ -11,13 +11,9 @@ import {
 } from '@shopify/react-native-skia';
 
 import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
+import type { RunWorklet } from '@/utils/runWorklet';
 
-const JPEG_QUALITY_PERCENT = 92;
-
-type RunWorklet = <Args extends unknown[], Result>(
-  worklet: (...args: Args) => Result,
-  ...args: Args
-) => Promise<Result>;
+import { JPEG_QUALITY_PERCENT } from '../skiaImage';
 
 /** An exported image before it has pixels. */
 export interface Drawing {

@@ -4,6 +4,7 @@ import type { Entry } from '@/domain/journal/entry';
 import { getDirection } from '@/domain/tilt/tilt';
 import { colors } from '@/theme/tokens';
 
+import { BADGE_ROW_HEIGHT_PT } from '../badge';
 import { BADGE_METRICS, type BadgeFonts, drawBadge } from '../badge';
 import { drawMarkers } from '../gauge';
 import { getStraighteningScale } from '../geometry';
@@ -12,11 +13,10 @@ import { type Drawing, drawPhoto, getImageSize } from './drawing';
 
 /** The overlay is drawn as if the photo were this wide, so that it is readable on a phone. */
 const REFERENCE_WIDTH_PT = 480;
-const BADGE_AREA_HEIGHT_PT = BADGE_METRICS.height + 2 * BADGE_METRICS.margin;
 /** On a shorter photo the badge would cover the horizon, so it gets a band below the photo. */
 const MIN_BADGE_PHOTO_HEIGHT_PT = 180;
-/** The badge moves to the top when the horizon is lower than this share of the height. */
-const LOW_HORIZON_Y = 0.7;
+/** The badge moves to the top when the horizon is lower than this fraction of the height. */
+const TOP_BADGE_MIN_HORIZON_Y = 0.7;
 
 export function createPlainDrawing(photo: SkImage): Drawing {
   return { size: getImageSize(photo), draw: (canvas) => drawPhoto(canvas, photo) };
@@ -31,9 +31,9 @@ export function createMeasuredDrawing(
   const { width, height } = getImageSize(photo);
   const pixelsPerPoint = width / REFERENCE_WIDTH_PT;
   const photoSizePt = { width: REFERENCE_WIDTH_PT, height: height / pixelsPerPoint };
-  const bandHeightPt = photoSizePt.height < MIN_BADGE_PHOTO_HEIGHT_PT ? BADGE_AREA_HEIGHT_PT : 0;
-  const isBadgeAtTop = bandHeightPt === 0 && (horizonY ?? 0) > LOW_HORIZON_Y;
-  const badgeAreaY = isBadgeAtTop ? 0 : photoSizePt.height + bandHeightPt - BADGE_AREA_HEIGHT_PT;
+  const bandHeightPt = photoSizePt.height < MIN_BADGE_PHOTO_HEIGHT_PT ? BADGE_ROW_HEIGHT_PT : 0;
+  const isBadgeAtTop = bandHeightPt === 0 && (horizonY ?? 0) > TOP_BADGE_MIN_HORIZON_Y;
+  const badgeAreaY = isBadgeAtTop ? 0 : photoSizePt.height + bandHeightPt - BADGE_ROW_HEIGHT_PT;
 
   return {
     size: { width, height: height + Math.round(bandHeightPt * pixelsPerPoint) },
@@ -43,7 +43,7 @@ export function createMeasuredDrawing(
       canvas.scale(pixelsPerPoint, pixelsPerPoint);
       canvas.save();
       canvas.clipRect({ x: 0, y: 0, ...photoSizePt }, ClipOp.Intersect, true);
-      drawOverlayLine(canvas, photoSizePt, angleDeg, 1);
+      drawOverlayLine(canvas, photoSizePt, angleDeg);
       drawMarkers(canvas, photoSizePt, { angleDeg, direction: getDirection(angleDeg), horizonY });
       canvas.restore();
       canvas.translate(BADGE_METRICS.margin, badgeAreaY + BADGE_METRICS.margin);

@@ -3,7 +3,7 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { formatFullDate } from '@/domain/calendar/dateFormat';
 import { isRightToLeft } from '@/domain/export/textDirection';
 import type { Entry } from '@/domain/journal/entry';
-import { formatDirection, formatShortTiltLabel } from '@/domain/tilt/tilt';
+import { formatDegreesAndDirection } from '@/domain/tilt/tilt';
 import { postcardColors } from '@/theme/tokens';
 
 import type { LayOutText } from '../textBlock';
@@ -18,8 +18,7 @@ const NOTE_STYLE = { fontSize: 88, lineHeight: 128, color: postcardColors.ink };
 const CAPTION_STYLE = { fontSize: 72, lineHeight: 96, color: postcardColors.caption };
 
 function formatTiltCaption({ angleDeg, direction }: Entry): string {
-  const label = formatShortTiltLabel(angleDeg);
-  return direction === 'level' ? label : `${label} ${formatDirection(direction)}`;
+  return direction === 'level' ? 'Level' : formatDegreesAndDirection(angleDeg);
 }
 
 /** The photo on paper, above the note, the date and the tilt. */

@@ -1,6 +1,7 @@
 import { BlurStyle, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
-import type { Caption, Frame } from '@/domain/montage/composition';
+import type { Caption } from '@/domain/montage/composition';
+import type { Rect } from '@/domain/photo/rect';
 import { colors } from '@/theme/tokens';
 
 import { runAndDispose } from '../skiaImage';
@@ -8,7 +9,7 @@ import type { LayOutText } from '../textBlock';
 
 const LINE_HEIGHT_RATIO = 1.25;
 
-function drawScrim(canvas: SkCanvas, frame: Frame): void {
+function drawScrim(canvas: SkCanvas, frame: Rect): void {
   runAndDispose(Skia.Paint(), (paint) => {
     paint.setColor(Skia.Color(colors.scrim));
     paint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, frame.height / 3, true));

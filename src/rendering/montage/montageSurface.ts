@@ -7,25 +7,21 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { Entry } from '@/domain/journal/entry';
-import type { Caption, Composition, Frame, Strip } from '@/domain/montage/composition';
+import type { Caption, Composition, Strip } from '@/domain/montage/composition';
+import type { Rect } from '@/domain/photo/rect';
 import { colors } from '@/theme/tokens';
+import type { RunWorklet } from '@/utils/runWorklet';
 
 import { type ColorProfile, readColorProfile, replaceColorProfile } from '../colorProfile';
+import { JPEG_QUALITY_PERCENT } from '../skiaImage';
 import type { LayOutText } from '../textBlock';
 import { drawCaption } from './drawCaption';
 import { clipToStrip, drawEmptyStrip } from './drawStrip';
 import { createPhotoPaint } from './photoPaint';
 
-const JPEG_QUALITY_PERCENT = 92;
-
-type RunWorklet = <Args extends unknown[], Result>(
-  worklet: (...args: Args) => Result,
-  ...args: Args
-) => Promise<Result>;
-
 /** A raster surface is not thread-safe, so each call must finish before the next one starts. */
 export interface MontageSurface {
-  drawPhoto(jpegBytes: Uint8Array, entry: Entry, frame: Frame, strip: Strip): Promise<void>;
+  drawPhoto(jpegBytes: Uint8Array, entry: Entry, frame: Rect, strip: Strip): Promise<void>;
   drawCaption(caption: Caption, layOutText: LayOutText): Promise<void>;
   /** Disposes the surface. */
   encodeJpeg(): Promise<Uint8Array>;
@@ -33,7 +29,7 @@ export interface MontageSurface {
   dispose(): void;
 }
 
-function fillFrame(canvas: SkCanvas, frame: Frame, paint: SkPaint): void {
+function fillFrame(canvas: SkCanvas, frame: Rect, paint: SkPaint): void {
   'worklet';
   canvas.drawRect(frame, paint);
 }

@@ -1,8 +1,8 @@
 import { FilterMode, MipmapMode, Skia, type SkPaint, TileMode } from '@shopify/react-native-skia';
 
 import type { Entry } from '@/domain/journal/entry';
-import type { Frame } from '@/domain/montage/composition';
 import { placePhoto } from '@/domain/montage/placement';
+import type { Rect } from '@/domain/photo/rect';
 
 import { type ColorProfile, readColorProfile } from '../colorProfile';
 import { createProfileFilter } from '../profileConversion';
@@ -15,7 +15,7 @@ import { decodeJpeg, runAndDispose } from '../skiaImage';
 export function createPhotoPaint(
   jpegBytes: Uint8Array,
   entry: Entry,
-  frame: Frame,
+  frame: Rect,
   targetProfile: ColorProfile | null,
 ): SkPaint {
   const { anchorX, anchorY, scale } = placePhoto(entry, frame);

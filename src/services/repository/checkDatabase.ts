@@ -1,4 +1,4 @@
-import { str as getCrc32 } from 'crc-32';
+import { computeTextCrc32 } from '@/utils/crc32';
 
 import type { SqlConnection } from '../database.service';
 import { DamagedDatabaseError, NewerDatabaseError } from './errors';
@@ -11,7 +11,7 @@ export async function getSchemaChecksum(connection: SqlConnection): Promise<numb
     [],
   );
   const schema = rows.map(({ sql }) => String(sql)).join('');
-  return getCrc32(schema.replace(/\s/g, '')) >>> 0;
+  return computeTextCrc32(schema.replace(/\s/g, ''));
 }
 
 /** `user_version` can be damaged like any other bytes, so the schema has to confirm it. */

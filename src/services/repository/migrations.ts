@@ -29,7 +29,7 @@ export const DATABASE_VERSION = MIGRATIONS.length;
 
 /**
  * The result of `getSchemaChecksum` for each version. Every migration must change the schema: a
- * released app takes a higher `user_version` on a schema that it knows for damage.
+ * released app treats a higher `user_version` with a known schema checksum as damage.
  */
 export const SCHEMA_CHECKSUMS = [0, 0x16c4ae21, 0xc528021d];
 

@@ -4,10 +4,10 @@ import { ActivityIndicator, PixelRatio, View } from 'react-native';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import {
   composeExport,
-  EXPORT_SIZES,
-  type ExportFormat,
   type ExportSubject,
   getExportPeriod,
+  MONTAGE_SIZES,
+  type MontageFormat,
 } from '@/domain/montage/exportFormats';
 import { scaleSize, type Size } from '@/domain/photo/photoSize';
 import { getContainedSize } from '@/rendering/geometry';
@@ -16,7 +16,7 @@ import { colors } from '@/theme/tokens';
 import { useProgressiveImage } from '../useProgressiveImage';
 
 interface ExportImageProps {
-  format: ExportFormat;
+  format: MontageFormat;
   subject: ExportSubject;
   bounds: Size;
   label: string;
@@ -32,7 +32,7 @@ export function ExportImage({
   label,
   isExporting,
 }: ExportImageProps): ReactElement {
-  const size = getContainedSize(EXPORT_SIZES[format], bounds);
+  const size = getContainedSize(MONTAGE_SIZES[format], bounds);
   const composition = composeExport(format, subject, scaleSize(size, PixelRatio.get()));
   const period = getExportPeriod(format, subject.month);
   const uri = useProgressiveImage({ period, composition }, isExporting);

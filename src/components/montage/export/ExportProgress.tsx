@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useScreenWakeLock } from '@/hooks/useScreenWakeLock';
 
 interface ExportProgressProps {
   title: string;
@@ -15,7 +15,7 @@ interface ExportProgressProps {
 
 /** Takes the place of the primary button, at the same height. */
 export function ExportProgress({ title, fraction, onCancel }: ExportProgressProps): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenWakeLock();
   useAnnouncement(title);
   return (
     <View className="min-h-14 flex-row items-center gap-3">

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { exportMontage } from '@/actions/montage/exportMontage';
-import type { ExportFormat } from '@/domain/montage/exportFormats';
+import type { MontageFormat } from '@/domain/montage/exportFormats';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { usePaywall } from '@/hooks/usePaywall';
@@ -9,7 +9,7 @@ import { usePaywall } from '@/hooks/usePaywall';
 interface MontageExport {
   /** From 0 to 1, or null while no export runs. */
   progress: number | null;
-  startExport: (format: ExportFormat, month: string) => void;
+  startExport: (format: MontageFormat, month: string) => void;
   cancelExport: () => void;
 }
 
@@ -23,7 +23,7 @@ export function useMontageExport(): MontageExport {
   // The share sheet must not open over another screen.
   useEffect(() => () => controller.current?.abort(), []);
 
-  function startExport(format: ExportFormat, month: string): void {
+  function startExport(format: MontageFormat, month: string): void {
     void runTask(async () => {
       controller.current = new AbortController();
       setPercentage(0);

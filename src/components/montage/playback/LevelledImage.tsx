@@ -7,8 +7,8 @@ import type { Placement } from '@/domain/montage/placement';
 import type { Size } from '@/domain/photo/photoSize';
 import { useFileUri } from '@/hooks/useFileUri';
 
-/** The share of the photo's height that an edge extension shows, and how far it is stretched. */
-const EDGE_SHARE = 0.01;
+/** The fraction of the photo's height that an edge extension shows, and how far it is stretched. */
+const EDGE_FRACTION = 0.01;
 const EDGE_STRETCH = 40;
 
 interface LevelledImageProps extends Pick<ImageProps, 'onError' | 'onLoad'> {
@@ -37,7 +37,7 @@ export function LevelledImage({
 }: LevelledImageProps): ReactElement {
   const width = decodeSize.width / PixelRatio.get();
   const height = decodeSize.height / PixelRatio.get();
-  const edgeOffsetY = Math.sign(anchorY - 0.5) * (0.5 - EDGE_SHARE) * height;
+  const edgeOffsetY = Math.sign(anchorY - 0.5) * (0.5 - EDGE_FRACTION) * height;
   const edgeTransform = [
     { translateY: edgeOffsetY },
     { scaleY: EDGE_STRETCH },

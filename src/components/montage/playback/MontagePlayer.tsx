@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -13,6 +12,7 @@ import type { Entry } from '@/domain/journal/entry';
 import { getFirstLine } from '@/domain/journal/note';
 import type { MontagePeriod } from '@/domain/montage/days';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useScreenWakeLock } from '@/hooks/useScreenWakeLock';
 import { useViewport } from '@/hooks/useViewport';
 import { colors } from '@/theme/tokens';
 
@@ -31,7 +31,7 @@ interface MontagePlayerProps {
 }
 
 export function MontagePlayer({ period, dailyEntries }: MontagePlayerProps): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenWakeLock();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useViewport();

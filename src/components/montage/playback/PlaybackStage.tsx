@@ -8,7 +8,7 @@ import { PhotoLayer } from './PhotoLayer';
 import type { Playback } from './usePlayback';
 
 /** Of each day's time on screen. The fade must end before the next one starts. */
-const FADE_SHARE = 0.75;
+const FADE_FRACTION = 0.75;
 const SEEK_FADE_DURATION_MS = 120;
 const HORIZON_MARK_CLASSES = 'h-[3px] w-4 border-[0.5px] border-outline bg-overlayLine';
 
@@ -22,7 +22,7 @@ export function PlaybackStage({ dailyEntries, playback }: PlaybackStageProps): R
   const [stageSize, handleLayout] = useLayoutSize();
   const { previous, visible, pending } = playback.state;
   const fadeDurationMs =
-    playback.status === 'paused' ? SEEK_FADE_DURATION_MS : (FADE_SHARE * 1000) / playback.rate;
+    playback.status === 'paused' ? SEEK_FADE_DURATION_MS : (FADE_FRACTION * 1000) / playback.rate;
 
   return (
     <View

@@ -1,7 +1,6 @@
-import { getFileName, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
+import { getFileName } from '@/domain/journal/storagePaths';
 
 import type { AppContext } from '../context';
-import { runJournalWrite } from '../journalWrite';
 import { exportArchive } from './exportArchive';
 import type { TransferOptions } from './transfer';
 
@@ -40,11 +39,4 @@ export async function exportPhotos(
     options,
   );
   return fileName === null ? null : { fileName, photoCount: paths.length };
-}
-
-export function deleteRecoveredPhotos(context: AppContext): Promise<void> {
-  return runJournalWrite(context, async () => {
-    await context.services.files.deleteDirectory(RECOVERY_DIRECTORY);
-    context.stores.launch.getState().setRecoveredPhotoCount(0);
-  });
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppDialog } from '@/components/common/AppDialog';
-import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { AppDialog } from '../common/AppDialog';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 
-interface PhotoAccessDialogProps {
+export interface PhotoAccessDialogProps {
   isVisible: boolean;
   onOpenSettings: () => void;
   onPickPhoto: () => void;

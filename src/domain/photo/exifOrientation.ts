@@ -1,4 +1,4 @@
-import { createView } from '@/utils/bytes';
+import { createDataView } from '@/utils/bytes';
 
 const TIFF_HEADER_LENGTH = 8;
 /** "II" */
@@ -12,7 +12,7 @@ const UPRIGHT = 1;
 /** `tiffBytes` is the content of an EXIF segment. Returns 1, upright, if it has no orientation. */
 export function readExifOrientation(tiffBytes: Uint8Array): number {
   if (tiffBytes.length < TIFF_HEADER_LENGTH) return UPRIGHT;
-  const view = createView(tiffBytes);
+  const view = createDataView(tiffBytes);
   const isLittleEndian = view.getUint16(0) === LITTLE_ENDIAN_MARK;
   const tagsOffset = view.getUint32(4, isLittleEndian) + TAG_COUNT_LENGTH;
   if (tagsOffset > tiffBytes.length) return UPRIGHT;

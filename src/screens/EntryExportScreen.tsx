@@ -8,7 +8,7 @@ import { EntryExport } from '@/components/export/EntryExport';
 import { useEntries } from '@/hooks/useEntries';
 import { useGoBack } from '@/hooks/useGoBack';
 
-export function ExportScreen(): ReactElement {
+export function EntryExportScreen(): ReactElement {
   const { id = 'unknown' } = useLocalSearchParams<{ id?: string }>();
   const goBack = useGoBack();
   const entry = useEntries().find((candidate) => candidate.id === id);

@@ -4,14 +4,14 @@ import type { AppContext } from './context';
 import { logError, logRejection } from './errorLog';
 
 /** Returns null if the value at `key` is missing, unreadable or does not match `schema`. */
-export async function readStoredValue<Value>(
+export async function readPersistedValue<Value>(
   context: AppContext,
   key: string,
   schema: v.GenericSchema<unknown, Value>,
 ): Promise<Value | null> {
   const json = await logRejection(
     context,
-    'readStoredValue',
+    'readPersistedValue',
     context.services.storage.getItem(key),
   );
   // A cleared value is written as JSON's null.
@@ -19,7 +19,11 @@ export async function readStoredValue<Value>(
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
   if (result.success) return result.output;
   // Valibot's issues quote the value, which can be a note.
-  logError(context, 'readStoredValue', new Error(`Value at key ${key} does not match its schema`));
+  logError(
+    context,
+    'readPersistedValue',
+    new Error(`Value at key ${key} does not match its schema`),
+  );
   return null;
 }
 
@@ -27,7 +31,7 @@ export async function readStoredValue<Value>(
  * Resolves with whether `value` was written. Never rejects: the stores hold every such value too,
  * and a full disk must not fail the action that changed it.
  */
-export async function writeStoredValue(
+export async function writePersistedValue(
   context: AppContext,
   key: string,
   value: unknown,
@@ -36,7 +40,7 @@ export async function writeStoredValue(
     await context.services.storage.setItem(key, JSON.stringify(value));
     return true;
   } catch (error) {
-    logError(context, 'writeStoredValue', error);
+    logError(context, 'writePersistedValue', error);
     return false;
   }
 }

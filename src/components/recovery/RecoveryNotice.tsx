@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { RecoveredPhotosCard } from '@/components/recovery/RecoveredPhotosCard';
-import { RepairCard } from '@/components/recovery/RepairCard';
+import { RecoveredPhotosCard } from './RecoveredPhotosCard';
+import { RepairCard } from './RepairCard';
 
 /** What Home says after damage to the database. Renders nothing otherwise. */
 export function RecoveryNotice(): ReactElement {

@@ -1,7 +1,7 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useAppContext } from './useAppContext';
+import { useAppContext } from '@/hooks/useAppContext';
 
 /** Opens Preview, once, if the previous run left a draft unsaved. */
 export function useRestoredDraft(): void {

@@ -1,7 +1,9 @@
 import { SHARED_IMAGE_DIRECTORY } from '@/domain/journal/storagePaths';
 
-import type { AppContext } from './context';
-import { runJournalWrite } from './journalWrite';
+import type { AppContext } from '../context';
+import { runJournalWrite } from '../journalWrite';
+
+export type ShareOutcome = 'shared' | 'cancelled' | 'locked';
 
 /** Writes `jpegBytes` to the cache as `fileName`, and opens the share sheet. */
 export async function shareImage(

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { startEntryAnalysis } from '@/actions/analyzeEntries';
+import { startEntitlementSync } from '@/actions/billing/entitlementSync';
 import type { AppContext } from '@/actions/context';
-import { startEntitlementSync } from '@/actions/entitlement';
 import { launchApp, runMaintenance } from '@/actions/launch/launchApp';
 import { startWidgetSync } from '@/actions/publishWidget';
 import { startReminderSync } from '@/actions/reminder';

@@ -8,11 +8,12 @@ import type { PurchaseResult } from '@/services/billing.service';
 import { RestoreCancelledError } from '@/services/billing/errors';
 import type { BillingOperation } from '@/stores/entitlement.store';
 
-import { persistPendingPurchase, reconcilePendingPurchase } from './billing/pendingPurchase';
-import { queryBilling } from './billing/queryBilling';
-import type { AppContext } from './context';
-import { persistEntitlement, reconcileEntitlement } from './entitlement';
-import { logError } from './errorLog';
+import type { AppContext } from '../context';
+import { logError } from '../errorLog';
+import { persistPendingPurchase, reconcilePendingPurchase } from './pendingPurchase';
+import { persistEntitlement } from './persistEntitlement';
+import { queryBilling } from './queryBilling';
+import { reconcileEntitlement } from './reconcileEntitlement';
 
 export type PurchaseOutcome = PurchaseResult['status'] | 'busy';
 export type RestoreOutcome = 'restored' | 'empty' | 'cancelled' | 'unavailable' | 'busy';

@@ -1,14 +1,11 @@
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 
-import { type BillingScenario, createBillingServices } from '../../tests/support/scenarios';
-import { BILLING_TIMEOUT_MS } from './billing/queryBilling';
-import { createAppContext } from './context';
-import {
-  ENTITLEMENT_STORAGE_KEY,
-  loadEntitlement,
-  reconcileEntitlement,
-  startEntitlementSync,
-} from './entitlement';
+import { type BillingScenario, createBillingServices } from '../../../tests/support/scenarios';
+import { createAppContext } from '../context';
+import { startEntitlementSync } from './entitlementSync';
+import { ENTITLEMENT_STORAGE_KEY, loadEntitlement } from './persistEntitlement';
+import { BILLING_TIMEOUT_MS } from './queryBilling';
+import { reconcileEntitlement } from './reconcileEntitlement';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

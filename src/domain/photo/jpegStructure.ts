@@ -1,9 +1,8 @@
 /** Walks the segments of a JPEG (ITU T.81, annex B) without decoding its pixels. */
+import { concatenateBytes, createDataView } from '@/utils/bytes';
 
-import { concatenateBytes, createView } from '@/utils/bytes';
-
-import type { Size } from '../photo/photoSize';
 import { readExifOrientation } from './exifOrientation';
+import type { Size } from './photoSize';
 
 const MARKER_PREFIX = 0xff;
 const FIRST_SEGMENT_MARKER = 0xc0;
@@ -54,7 +53,7 @@ function findScanEnd(bytes: Uint8Array, startOffset: number): number {
 /** Returns the segments up to the end marker, or null if they do not lead to one. */
 function listSegments(bytes: Uint8Array): Segment[] | null {
   if (bytes[0] !== MARKER_PREFIX || bytes[1] !== START_OF_IMAGE) return null;
-  const view = createView(bytes);
+  const view = createDataView(bytes);
   const segments: Segment[] = [];
   let offset = MARKER_LENGTH;
   while (bytes[offset] === MARKER_PREFIX) {
@@ -83,7 +82,7 @@ export function inspectJpeg(bytes: Uint8Array): JpegStructure | null {
   const frame = segments.find(({ marker }) => FRAME_MARKERS.includes(marker));
   if (!frame || frame.bytes.length < MIN_FRAME_LENGTH) return null;
 
-  const view = createView(frame.bytes);
+  const view = createDataView(frame.bytes);
   const size = { height: view.getUint16(5), width: view.getUint16(7) };
   return size.width > 0 && size.height > 0 ? { ...size, bytes, segments } : null;
 }

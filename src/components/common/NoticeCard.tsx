@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { Icon, type IconName } from '@/components/common/Icon';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
 
 interface NoticeCardProps {
   icon: IconName;

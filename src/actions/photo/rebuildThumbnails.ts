@@ -2,10 +2,10 @@ import { type Entry, getPhotoSize } from '@/domain/journal/entry';
 import { THUMBNAIL_DIRECTORY } from '@/domain/journal/storagePaths';
 import { selectEntry } from '@/stores/entries.store';
 
-import type { AppContext } from './context';
-import { logRejection } from './errorLog';
-import { runJournalWrite } from './journalWrite';
-import { runWithDecodedImage } from './photo/decodeImage';
+import type { AppContext } from '../context';
+import { logRejection } from '../errorLog';
+import { runJournalWrite } from '../journalWrite';
+import { runWithDecodedImage } from './decodeImage';
 import { encodeThumbnail, writeFileAtomically } from './photoFiles';
 
 /** Creates the thumbnail from the stored photo. Call it in `runJournalWrite`. */

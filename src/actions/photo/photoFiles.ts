@@ -1,14 +1,14 @@
 import {
-  DRAFT_DIRECTORY,
   getFileName,
   type ImagePaths,
   listImagePaths,
+  TEMPORARY_DIRECTORY,
 } from '@/domain/journal/storagePaths';
 import { getThumbnailSize } from '@/domain/photo/photoSize';
 
-import type { AppContext } from './context';
-import { logRejection } from './errorLog';
-import type { DecodedImage } from './photo/decodeImage';
+import type { AppContext } from '../context';
+import { logRejection } from '../errorLog';
+import type { DecodedImage } from './decodeImage';
 
 const PHOTO_QUALITY = 0.9;
 const THUMBNAIL_QUALITY = 0.8;
@@ -46,7 +46,7 @@ export async function writeFileAtomically(
   bytes: Uint8Array,
 ): Promise<void> {
   const { files } = context.services;
-  const temporaryPath = `${DRAFT_DIRECTORY}/${getFileName(path)}.partial`;
+  const temporaryPath = `${TEMPORARY_DIRECTORY}/${getFileName(path)}.partial`;
   try {
     await files.writeBytes(temporaryPath, bytes);
     await files.moveFile(temporaryPath, path);

@@ -7,7 +7,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useEntries } from '@/hooks/useEntries';
 
 /** The open entry's position among the entries that a swipe moves through. */
-export interface EntryList {
+export interface EntryPaging {
   /** False for the wall, whose order is by date. */
   isResultList: boolean;
   index: number;
@@ -18,7 +18,7 @@ export interface EntryList {
 }
 
 /** Returns the results that `useOpenEntry` was given, without deleted entries, or else the wall. */
-export function useEntryList(entry: Entry): EntryList {
+export function useEntryPaging(entry: Entry): EntryPaging {
   const router = useRouter();
   const { list } = useLocalSearchParams<{ list?: string }>();
   const entries = useEntries();
