@@ -34,7 +34,8 @@ function listImages() {
 function fireImageErrors({ files }) {
   const existingUris = [...files.contents.keys()].map(files.getUri);
   for (const image of listImages()) {
-    if (!existingUris.includes(image.props.source.uri)) fireEvent(image, 'error');
+    if (!existingUris.includes(image.props.source.uri))
+      fireEvent(image, 'error', { error: 'No such file' });
   }
 }
 

@@ -93,7 +93,7 @@ describe('Contact support', () => {
     await pressButton('Contact support');
 
     expect(mail.drafts[0].body).toMatch(
-      /Recent errors[^]*Your subscriptions couldn't be opened: OfflineError: .*\n {2}at /,
+      /Recent errors[^]*openManageSubscriptions: OfflineError: .*\n {2}at /,
     );
   });
 
