@@ -11,7 +11,7 @@ import { appGroup, widgetName } from './src/widget/identifiers.json';
 const APPLICATION_ID = 'app.evenline.journal';
 
 /** The App Store and Play require a higher number for every upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const WIDGET_TEXT_FONT =
   './node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
