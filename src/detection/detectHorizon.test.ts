@@ -1,7 +1,8 @@
 import { renderScene } from '../../dev/scenes/renderScene';
 import { detectHorizon, DETECTION_TIMEOUT_MS } from './detectHorizon';
-import { toDegrees } from './math';
+import { toDegrees } from './math/scalar';
 import {
+  addBars,
   blendAtEdge,
   type Color,
   createImage,
@@ -115,6 +116,91 @@ describe.each(['sea', 'ridge', 'skyline'] as const)('a rendered %s', (kind) => {
   test.each([46, -60, 90])('is refused at %i°', async (angleDeg) => {
     const image = renderScene({ kind, angleDeg, width: 320, height: 240, seed: 4 });
     expect(await getStatus(image)).toBe('none');
+  });
+});
+
+describe('a tilted sea', () => {
+  const sea = renderScene({ kind: 'sea', angleDeg: -2.3, width: 480, height: 320, seed: 1 });
+
+  test.each([
+    ['a caption bar', 255, { bottom: 50 }],
+    ['a letterbox', 0, { top: 40, bottom: 40 }],
+    ['a frame', 240, { top: 12, bottom: 60, side: 12 }],
+  ])('is measured inside %s', async (_, color, bars) => {
+    expect(await getErrorDeg(addBars(sea, color, bars), -2.3)).toBeLessThan(0.03);
+  });
+
+  test('has its height reported as a share of the whole framed image', async () => {
+    const result = await detectHorizon(addBars(sea, 255, { bottom: 80 }));
+    expect(result).toMatchObject({ horizonY: expect.closeTo(160 / 400, 2) });
+  });
+
+  test('is a measurement and not an estimate', async () => {
+    expect(await detectHorizon(sea)).toMatchObject({ isEstimate: false });
+  });
+});
+
+describe('position', () => {
+  test.each([0.2, 0.5, 0.75])('finds a rendered sea at horizonY %d', async (horizonY) => {
+    const image = renderScene({
+      kind: 'sea',
+      angleDeg: 6,
+      horizonY,
+      width: 240,
+      height: 320,
+      seed: 2,
+    });
+    expect(await detectHorizon(image)).toMatchObject({ horizonY: expect.closeTo(horizonY, 2) });
+  });
+
+  test("gives a ridge its skyline's typical height", async () => {
+    const image = createImage((x, y) =>
+      blendAtEdge(getSkyColor(y), LAND, y + 24 + getRidgeHeight(x)),
+    );
+    expect(await detectHorizon(image)).toMatchObject({ horizonY: expect.closeTo(0.4, 1) });
+  });
+
+  test('puts horizonVisibleX at the centre of a clear horizon', async () => {
+    expect(await detectHorizon(LEVEL_HORIZON)).toMatchObject({ horizonVisibleX: 0.5 });
+  });
+
+  test('puts horizonVisibleX beside a headland', async () => {
+    const image = createImage((x, y) =>
+      x < 20 + y / 2 + getRidgeHeight(y) && y > -70 ? LAND : blendAtEdge(SKY, SEA, y),
+    );
+    const result = await detectHorizon(image);
+    expect(result.status === 'ok' && result.horizonVisibleX).toBeGreaterThan(0.65);
+  });
+});
+
+describe('a hint', () => {
+  const seaWithPier = createImage((x, y) =>
+    blendAtEdge(blendAtEdge(SKY, SEA, y + 60), 150, y - 50 + 0.2 * x),
+  );
+
+  test.each([
+    ['the horizon', 0.25, 0],
+    ['a point just above the horizon', 0.23, 0],
+    ['a pier', 170 / 240, Math.atan(0.2)],
+  ])('on %s measures that edge', async (_, y, expectedRad) => {
+    const result = await detectHorizon(seaWithPier, { hint: { x: 0.5, y } });
+    expect(result.angleRad).toBeCloseTo(expectedRad, 3);
+  });
+
+  test('in empty sky gives none', async () => {
+    expect((await detectHorizon(seaWithPier, { hint: { x: 0.5, y: 0.1 } })).status).toBe('none');
+  });
+
+  test('overrides the refusal of a scene', async () => {
+    const stripes = createTiltedImage(3, (_, y) => (Math.floor(y / 20) % 2 ? 230 : 40));
+    const result = await detectHorizon(stripes, { hint: { x: 0.5, y: 0.5 } });
+    expect(toDegrees(result.angleRad!)).toBeCloseTo(3, 1);
+  });
+
+  test('is a point of the whole framed image', async () => {
+    const image = addBars(seaWithPier, 0, { top: 120, bottom: 120 });
+    const result = await detectHorizon(image, { hint: { x: 0.5, y: 180 / 480 } });
+    expect(result).toMatchObject({ horizonY: expect.closeTo(180 / 480, 2) });
   });
 });
 

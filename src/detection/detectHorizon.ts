@@ -1,17 +1,18 @@
+import { MAX_TILT_DEG } from '@/domain/tilt/tilt';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import { MIN_MEASUREMENT_CONFIDENCE } from './confidence';
-import { createCues } from './cues';
-import { findHorizonPosition } from './horizonPosition';
-import { toRadians } from './math';
-import { measureImage } from './measureImage';
-import { selectCue, selectHintedLine } from './selectCue';
+import { MIN_CONFIDENCE, MIN_MEASUREMENT_CONFIDENCE } from './confidence';
+import { estimateHintedHorizon, estimateHorizon } from './estimateHorizon';
+import { getHorizonPosition } from './horizonPosition';
+import { cropImage, findContentBounds } from './image/border';
+import { createSearchDisc } from './lines/hintedLine';
+import { toRadians } from './math/scalar';
+import { isMeasurable, measureImage } from './measureImage';
+import { MODEL } from './model/model';
 import type { DetectionResult, ImagePoint, PixelImage } from './types';
 
 export const DETECTION_TIMEOUT_MS = 10_000;
 
-/** Four cells: the fewest that hold sky, a skyline and ground. */
-const MIN_SIDE_PX = 32;
 const BYTES_PER_PIXEL = 4;
 
 export interface DetectionOptions {
@@ -49,30 +50,46 @@ export async function detectHorizon(
   try {
     throwIfInterrupted();
     validateImage(image);
-    if (Math.min(image.width, image.height) < MIN_SIDE_PX) return createNoHorizonResult();
-
-    const measurements = await measureImage(image, hint, async () => {
+    return await runStages(image, hint, async () => {
       await yieldControl();
       throwIfInterrupted();
     });
-    const selection = hint
-      ? selectHintedLine(measurements.line)
-      : selectCue(createCues(measurements));
-    if (!selection) return createNoHorizonResult();
-
-    const { angleDeg, confidence } = selection;
-    return {
-      status: 'ok',
-      angleRad: toRadians(angleDeg),
-      confidence,
-      isEstimate: confidence < MIN_MEASUREMENT_CONFIDENCE,
-      ...findHorizonPosition(measurements, angleDeg),
-      message: null,
-    };
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);
     return { status: 'error', angleRad: null, confidence: null, message };
   }
+}
+
+async function runStages(
+  image: PixelImage,
+  hint: ImagePoint | undefined,
+  endStage: () => Promise<void>,
+): Promise<DetectionResult> {
+  const bounds = findContentBounds(image);
+  if (!isMeasurable(bounds)) return createNoHorizonResult();
+
+  const searchDisc = hint ? createSearchDisc(hint, bounds, image) : null;
+  const measurements = await measureImage(cropImage(image, bounds), {
+    regionNetwork: MODEL.regions,
+    searchDisc,
+    endStage,
+  });
+  const estimate = searchDisc
+    ? estimateHintedHorizon(measurements, searchDisc)
+    : estimateHorizon(measurements);
+  if (!estimate) return createNoHorizonResult();
+
+  const { angleDeg, confidence, horizon } = estimate;
+  if (Math.abs(angleDeg) > MAX_TILT_DEG || confidence < MIN_CONFIDENCE)
+    return createNoHorizonResult();
+  return {
+    status: 'ok',
+    angleRad: toRadians(angleDeg),
+    confidence,
+    isEstimate: confidence < MIN_MEASUREMENT_CONFIDENCE,
+    ...getHorizonPosition(horizon, measurements.regions, bounds, image),
+    message: null,
+  };
 }
 
 function validateImage({ data, width, height }: PixelImage): void {

@@ -1,14 +1,32 @@
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import { findHorizonPosition } from './horizonPosition';
-import { measureImage } from './measureImage';
+import { findHorizon, getHorizonPosition } from './horizonPosition';
+import { cropImage, findContentBounds } from './image/border';
+import { createLineVoters } from './lines/lineVoters';
+import { isMeasurable, measureHorizontals } from './measureImage';
+import { MODEL } from './model/model';
+import { evaluateClassifier } from './model/network';
 import type { HorizonPosition, PixelImage } from './types';
 
-const MIN_SIDE_PX = 32;
+const CENTER: HorizonPosition = { horizonY: 0.5, horizonVisibleX: 0.5 };
 
 /** Returns the position of a horizon whose tilt is known. It refuses no image. */
 export async function locateHorizon(image: PixelImage, angleDeg: number): Promise<HorizonPosition> {
-  if (Math.min(image.width, image.height) < MIN_SIDE_PX)
-    return { horizonY: 0.5, horizonVisibleX: 0.5 };
-  return findHorizonPosition(await measureImage(image, undefined, yieldToEventLoop), angleDeg);
+  const bounds = findContentBounds(image);
+  if (!isMeasurable(bounds)) return CENTER;
+
+  const { regions, lines } = await measureHorizontals(cropImage(image, bounds), {
+    regionNetwork: MODEL.regions,
+    searchDisc: null,
+    endStage: yieldToEventLoop,
+  });
+  const lineProbabilities = createLineVoters(lines, regions).map(({ features }) =>
+    evaluateClassifier(MODEL.position, features),
+  );
+  return getHorizonPosition(
+    findHorizon(angleDeg, lines, lineProbabilities, regions),
+    regions,
+    bounds,
+    image,
+  );
 }

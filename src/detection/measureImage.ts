@@ -1,62 +1,89 @@
-import { type CellGrid, createCellGrid } from './cellGrid';
-import { createDirectionHistogram, findModeAngleDeg } from './directionHistogram';
-import { EdgeMap } from './edgeMap';
-import { findEdgePoints } from './edgePoints';
-import { type HorizonLine, selectHorizonLine } from './horizonLine';
-import { findHoughLines } from './houghLines';
-import { measureOrientation, type Orientation } from './orientation';
-import { packImage } from './packedImage';
-import { findSkyline, type Skyline } from './skyline';
-import { createStrips } from './strips';
-import type { ImagePoint, PixelImage } from './types';
-import { findVerticalSegments } from './verticalSegments';
-import { findZenith, type Zenith } from './zenith';
+import { EdgeMap, MAX_RISE_PX } from './edges/edgeMap';
+import { type EdgePoint, findEdgePoints } from './edges/edgePoints';
+import { findSegments, type Segment } from './edges/segments';
+import { createSegmentVoters } from './edges/segmentVoters';
+import { packImage } from './image/packedImage';
+import { createStrips } from './image/strips';
+import { type CandidateLine, createCandidateLines } from './lines/candidateLines';
+import { findHoughLines, type SearchDisc } from './lines/houghLines';
+import { createLineVoters } from './lines/lineVoters';
+import type { Network } from './model/network';
+import { measureCellFeatures } from './regions/cellFeatures';
+import { type Cell, sampleCells } from './regions/cells';
+import { RegionMap } from './regions/regionMap';
+import { evaluateRegionNetwork } from './regions/regionNetwork';
+import { createSkylineVoter } from './regions/skylineVoter';
+import type { PixelImage } from './types';
+import { findVerticalSegments, trimSegments } from './verticals/verticalSegments';
+import { createVerticalVoters, createZenithVoter } from './verticals/verticalVoters';
+import { findZenith, type Zenith } from './verticals/zenith';
+import type { Voters } from './voting/voter';
 
 export interface Measurements {
-  heightPx: number;
-  line: HorizonLine | null;
+  cells: Cell[];
+  regions: RegionMap;
+  /** In the order of `voters.line`. */
+  lines: CandidateLine[];
   zenith: Zenith | null;
-  /** The most common direction of fine edges. */
-  modeAngleDeg: number;
-  grid: CellGrid;
-  skyline: Skyline;
-  orientation: Orientation;
+  voters: Voters;
 }
 
-/** Runs the pixel stages, and awaits `endStage` after each. A rejection there ends the run. */
+export interface MeasureOptions {
+  regionNetwork: Network;
+  searchDisc: SearchDisc | null;
+  /** Awaited after each stage. A rejection there ends the run. */
+  endStage: () => Promise<void>;
+}
+
+const SEGMENT_OPTIONS = { maxShiftPx: MAX_RISE_PX, minPointCount: 3 };
+
+/** One pixel for each row of the region map. */
+const MIN_SIDE_PX = 32;
+
+export function isMeasurable({ width, height }: Pick<PixelImage, 'width' | 'height'>): boolean {
+  return Math.min(width, height) >= MIN_SIDE_PX;
+}
+
+/** Runs every pixel stage. */
 export async function measureImage(
   image: PixelImage,
-  hint: ImagePoint | undefined,
-  endStage: () => Promise<void>,
+  options: MeasureOptions,
 ): Promise<Measurements> {
-  const packedImage = packImage(image);
-  const strips = createStrips(packedImage);
+  const { cells, regions, segments, lines } = await measureHorizontals(image, options);
+
+  const verticals = findVerticalSegments(image);
+  const zenith = findZenith(trimSegments(verticals), Math.max(image.width, image.height));
+  await options.endStage();
+
+  const segmentVoters = createSegmentVoters(segments, regions);
+  const voters = {
+    line: createLineVoters(lines, regions),
+    segment: segmentVoters,
+    vertical: createVerticalVoters(verticals, regions),
+    zenith: zenith ? [createZenithVoter(zenith, regions)] : [],
+    skyline: [createSkylineVoter(regions, segmentVoters.length)],
+  };
+  return { cells, regions, lines, zenith, voters };
+}
+
+/** Runs the stages that place the horizon: regions, roughly horizontal edges, and lines. */
+export async function measureHorizontals(
+  image: PixelImage,
+  { regionNetwork, searchDisc, endStage }: MeasureOptions,
+): Promise<Omit<Measurements, 'zenith' | 'voters'> & { segments: Segment<EdgePoint>[] }> {
+  const cells = sampleCells(image);
+  const outputs = evaluateRegionNetwork(regionNetwork, measureCellFeatures(cells));
+  const regions = new RegionMap(outputs, image.width, image.height);
   await endStage();
 
-  const edgeMap = new EdgeMap(findEdgePoints(strips));
+  const strips = createStrips(packImage(image));
+  const pointsByStrip = findEdgePoints(strips);
   await endStage();
 
-  const edgels = edgeMap.findEdgels();
-  const houghLines = findHoughLines(
-    edgels,
-    Math.hypot(image.width, image.height),
-    hint && { x: (hint.x - 0.5) * image.width, y: (hint.y - 0.5) * image.height },
-  );
+  const segments = findSegments(pointsByStrip, SEGMENT_OPTIONS);
+  const houghLines = findHoughLines(segments, regions, searchDisc);
+  const lines = createCandidateLines(strips, new EdgeMap(pointsByStrip), houghLines);
   await endStage();
 
-  const directionHistogram = createDirectionHistogram(edgels);
-  const modeAngleDeg = findModeAngleDeg(directionHistogram);
-  const line = selectHorizonLine(strips, edgeMap, houghLines, directionHistogram);
-  await endStage();
-
-  const segments = line?.isDominant ? [] : findVerticalSegments(packedImage);
-  await endStage();
-
-  const zenith = findZenith(segments, Math.max(image.width, image.height));
-  const grid = createCellGrid(strips);
-  const skyline = findSkyline(grid);
-  const orientation = measureOrientation(grid);
-  await endStage();
-
-  return { heightPx: image.height, line, zenith, modeAngleDeg, grid, skyline, orientation };
+  return { cells, regions, segments, lines };
 }

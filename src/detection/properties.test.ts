@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { createRandomGenerator } from '../../dev/scenes/random';
 import { renderScene } from '../../dev/scenes/renderScene';
 import { detectHorizon } from './detectHorizon';
-import { toDegrees } from './math';
-import { packImage } from './packedImage';
+import { packImage } from './image/packedImage';
+import { toDegrees } from './math/scalar';
 import { blendAtEdge, createImage, createTiltedImage } from './testing/images';
 import type { PixelImage } from './types';
 

@@ -1,7 +1,6 @@
-import { type CellGrid, createCellGrid } from '../cellGrid';
-import { clamp, toRadians } from '../math';
-import { packImage } from '../packedImage';
-import { createStrips, type Strips } from '../strips';
+import { packImage } from '../image/packedImage';
+import { createStrips, type Strips } from '../image/strips';
+import { clamp, toRadians } from '../math/scalar';
 import type { PixelImage } from '../types';
 
 /** A grey level, or red, green and blue. */
@@ -61,13 +60,23 @@ export function blendAtEdge(before: Color, after: Color, distancePx: number): Co
   return [blendChannel(0), blendChannel(1), blendChannel(2)];
 }
 
-export function toStrips(image: PixelImage): Strips {
-  return createStrips(packImage(image));
+/** Surrounds `image` with flat bars. */
+export function addBars(
+  image: PixelImage,
+  color: Color,
+  { top = 0, bottom = 0, side = 0 },
+): PixelImage {
+  const size = { width: image.width + 2 * side, height: image.height + top + bottom };
+  const framed = createImage(() => color, size);
+  for (let row = 0; row < image.height; row++) {
+    const pixels = image.data.subarray(4 * row * image.width, 4 * (row + 1) * image.width);
+    framed.data.set(pixels, 4 * ((top + row) * size.width + side));
+  }
+  return framed;
 }
 
-/** Returns a grid with one cell for each element of `rows`. */
-export function createGrid(rows: Color[][]): CellGrid {
-  return createCellGrid(toStrips(createBlockImage(rows, 8)));
+export function toStrips(image: PixelImage): Strips {
+  return createStrips(packImage(image));
 }
 
 function getChannel(color: Color, channel: number): number {

@@ -1,0 +1,173 @@
+import { getMean, getQuantile } from '../math/statistics';
+import type { PixelImage } from '../types';
+
+/** A rectangle of pixels. */
+export interface Bounds {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** Returns the byte offset of a sample on the line `depth` pixels in from one side. */
+type SampleLocator = (depth: number, sample: number) => number;
+
+const SAMPLE_COUNT = 48;
+const SAMPLES = Array.from({ length: SAMPLE_COUNT }, (_, sample) => sample);
+/** Largest channel differences from a bar's colour: with JPEG ringing, and in its flat parts. */
+const RINGING_LEVELS = 14;
+const FLAT_LEVELS = 3;
+/** Share of matching samples in a line that holds no text. */
+const MIN_BLANK_SHARE = 0.93;
+/** Share of a bar that is flat. A hazy sky or a calm sea stays below it. */
+const MIN_FLAT_SHARE = 0.7;
+/** Text and icons in a bar span at most this share of the image's long side. */
+const MAX_TEXT_SHARE = 0.1;
+/** A bar ends within this many lines, along at least this share of its length. */
+const EDGE_WIDTH_PX = 2;
+const MIN_EDGE_SHARE = 0.25;
+/** An edge that goes on ending over the next lines is tilted, so it belongs to the scene. */
+const TILT_CHECK_PX = 6;
+const MAX_LATE_EDGE_RATIO = 0.4;
+/** Shares of the image: a letterbox's two bars, a caption alone, and a top bar alone. */
+const MAX_PAIRED_SHARE = 0.42;
+const MAX_CAPTION_SHARE = 0.25;
+const MAX_HEADER_SHARE = 0.12;
+/** The second pass finds a frame within a letterbox, or a keyline within a mount. */
+const PASS_COUNT = 2;
+
+/** Returns the part of `image` inside any frame, caption bar or letterbox. */
+export function findContentBounds(image: PixelImage): Bounds {
+  let bounds = { left: 0, top: 0, width: image.width, height: image.height };
+  const maxTextPx = MAX_TEXT_SHARE * Math.max(image.width, image.height);
+  const rowBytes = 4 * image.width;
+  const getOrigin = (): number => bounds.top * rowBytes + 4 * bounds.left;
+  for (let pass = 0; pass < PASS_COUNT; pass++) {
+    const rows = { count: bounds.height, strideBytes: rowBytes };
+    const [top, bottom] = measureBars(
+      image.data,
+      getOrigin(),
+      rows,
+      { count: bounds.width, strideBytes: 4 },
+      maxTextPx,
+    );
+    bounds = { ...bounds, top: bounds.top + top, height: bounds.height - top - bottom };
+    const columns = { count: bounds.width, strideBytes: 4 };
+    const [left, right] = measureBars(
+      image.data,
+      getOrigin(),
+      columns,
+      { count: bounds.height, strideBytes: rowBytes },
+      maxTextPx,
+    );
+    bounds = { ...bounds, left: bounds.left + left, width: bounds.width - left - right };
+    if (top + bottom + left + right === 0) break;
+  }
+  return bounds;
+}
+
+export function cropImage(image: PixelImage, { left, top, width, height }: Bounds): PixelImage {
+  if (width === image.width && height === image.height) return image;
+  const data = new Uint8Array(4 * width * height);
+  for (let row = 0; row < height; row++) {
+    const start = 4 * ((top + row) * image.width + left);
+    data.set(image.data.subarray(start, start + 4 * width), 4 * row * width);
+  }
+  return { data, width, height };
+}
+
+interface Axis {
+  count: number;
+  strideBytes: number;
+}
+
+/** Returns the thickness of the bars at the start and the end of the `across` axis. */
+function measureBars(
+  data: Uint8Array,
+  origin: number,
+  across: Axis,
+  along: Axis,
+  maxTextPx: number,
+): [number, number] {
+  const offsets = SAMPLES.map(
+    (sample) =>
+      origin + Math.floor(((sample + 0.5) * along.count) / SAMPLE_COUNT) * along.strideBytes,
+  );
+  const maxDepth = Math.floor(MAX_PAIRED_SHARE * across.count);
+  const start = measureBar(
+    data,
+    (depth, sample) => offsets[sample]! + depth * across.strideBytes,
+    maxDepth,
+    maxTextPx,
+  );
+  const end = measureBar(
+    data,
+    (depth, sample) => offsets[sample]! + (across.count - 1 - depth) * across.strideBytes,
+    maxDepth,
+    maxTextPx,
+  );
+  // The edge of a letterbox's second bar can be invisible, against a dark sea or a white sky.
+  const hasEqualColors = [0, 1, 2].every(
+    (channel) =>
+      Math.abs(
+        data[origin + channel]! - data[origin + (across.count - 1) * across.strideBytes + channel]!,
+      ) <= FLAT_LEVELS,
+  );
+  if (start !== null && end !== null && (hasEqualColors || (start > 0 && end > 0)))
+    return [start, end];
+  const limitThickness = (thickness: number | null, maxShare: number): number =>
+    thickness !== null && thickness <= maxShare * across.count ? thickness : 0;
+  // One deep bar is more likely a white sky or black ground at a level horizon.
+  return [limitThickness(start, MAX_HEADER_SHARE), limitThickness(end, MAX_CAPTION_SHARE)];
+}
+
+/**
+ * Returns the thickness of a flat bar that ends in an edge parallel to its side. It is 0 when the
+ * side is flat but has no such edge, and null when it is not flat.
+ */
+function measureBar(
+  data: Uint8Array,
+  locateSample: SampleLocator,
+  maxDepth: number,
+  maxTextPx: number,
+): number | null {
+  const [red, green, blue] = [0, 1, 2].map((channel) =>
+    getQuantile(
+      SAMPLES.map((sample) => data[locateSample(0, sample) + channel]!),
+      0.5,
+    ),
+  ) as [number, number, number];
+  function getMatchingShare(depth: number, tolerance: number): number {
+    let count = 0;
+    for (let sample = 0; sample < SAMPLE_COUNT; sample++) {
+      const offset = locateSample(depth, sample);
+      const redStep = data[offset]! - red;
+      const greenStep = data[offset + 1]! - green;
+      const blueStep = data[offset + 2]! - blue;
+      if (
+        redStep * redStep + greenStep * greenStep + blueStep * blueStep <=
+        3 * tolerance * tolerance
+      )
+        count++;
+    }
+    return count / SAMPLE_COUNT;
+  }
+
+  if (getMatchingShare(0, FLAT_LEVELS) < MIN_FLAT_SHARE) return null;
+  let lastBlank = 0;
+  for (let depth = 1; depth <= lastBlank + maxTextPx && depth <= maxDepth; depth++) {
+    if (getMatchingShare(depth, RINGING_LEVELS) >= MIN_BLANK_SHARE) lastBlank = depth;
+  }
+  const thickness = lastBlank + EDGE_WIDTH_PX;
+  if (thickness > maxDepth) return 0;
+
+  const remainingShare = getMatchingShare(thickness, RINGING_LEVELS);
+  const edgeShare = getMatchingShare(lastBlank, RINGING_LEVELS) - remainingShare;
+  const lateEdgeShare =
+    remainingShare - getMatchingShare(thickness + TILT_CHECK_PX, RINGING_LEVELS);
+  if (edgeShare < MIN_EDGE_SHARE || lateEdgeShare > MAX_LATE_EDGE_RATIO * edgeShare) return 0;
+  const flatShares = [0, 0.2, 0.4, 0.6, 0.8].map((share) =>
+    getMatchingShare(Math.floor(share * lastBlank), FLAT_LEVELS),
+  );
+  return getMean(flatShares) >= MIN_FLAT_SHARE ? thickness + 1 : 0;
+}

@@ -1,0 +1,17 @@
+import type { VotingNetworks } from '../voting/tiltDistribution';
+import type { Network } from './network';
+import WEIGHTS from './weights.json';
+
+export interface Model {
+  regions: Network;
+  voting: VotingNetworks;
+  /** Gives the log-odds that a line is the horizon itself, and not only parallel to it. */
+  position: Network;
+  /** Gives the log-odds that the image has a horizon. */
+  presence: Network;
+  /** Gives the log-odds that the tilt is correct, if it has one. */
+  accuracy: Network;
+}
+
+/** Written by `npm run train:detection`, which must run again after any feature changes. */
+export const MODEL: Model = WEIGHTS;
