@@ -1,5 +1,6 @@
-import type { VotingNetworks } from '../voting/tiltDistribution';
+import { mapVoterKinds, type VotingNetworks } from '../voting/tiltDistribution';
 import type { Network } from './network';
+import { unpackNetwork } from './packedNetwork';
 import WEIGHTS from './weights.json';
 
 export interface Model {
@@ -14,4 +15,13 @@ export interface Model {
 }
 
 /** Written by `npm run train:detection`, which must run again after any feature changes. */
-export const MODEL: Model = WEIGHTS;
+export const MODEL: Model = {
+  regions: unpackNetwork(WEIGHTS.regions),
+  voting: {
+    ...mapVoterKinds((kind) => unpackNetwork(WEIGHTS[kind])),
+    combiner: unpackNetwork(WEIGHTS.combiner),
+  },
+  position: unpackNetwork(WEIGHTS.position),
+  presence: unpackNetwork(WEIGHTS.presence),
+  accuracy: unpackNetwork(WEIGHTS.accuracy),
+};
