@@ -61,6 +61,11 @@ describe('drawings', () => {
     expect(await getErrorDeg(image, 1.5)).toBeLessThan(0.03);
   });
 
+  test.each([-100, 80])('does not take a level horizon at %i px for a bar', async (offset) => {
+    const image = createImage((_, y) => blendAtEdge(SKY, SEA, y - offset));
+    expect(await getErrorDeg(image, 0)).toBeLessThan(0.03);
+  });
+
   test('gives a positive angle when the right end is higher', async () => {
     const result = await detectHorizon(createImage((x, y) => blendAtEdge(SKY, SEA, y + 0.1 * x)));
     expect(result.angleRad).toBeCloseTo(Math.atan(0.1), 3);

@@ -4,7 +4,7 @@ import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { MIN_CONFIDENCE, MIN_MEASUREMENT_CONFIDENCE } from './confidence';
 import { estimateHintedHorizon, estimateHorizon } from './estimateHorizon';
 import { getHorizonPosition } from './horizonPosition';
-import { cropImage, findContentBounds } from './image/border';
+import { type Bounds, cropImage, findContentBounds, getFullBounds } from './image/border';
 import { createSearchDisc } from './lines/hintedLine';
 import { toRadians } from './math/scalar';
 import { isMeasurable, measureImage } from './measureImage';
@@ -30,7 +30,7 @@ export interface DetectionOptions {
 }
 
 /**
- * Measures the tilt of the horizon in `image`, which should have its `getWorkingSize`. It never
+ * Measures the tilt and position of the horizon in `image`, which should have its `getWorkingSize`. It never
  * rejects: a timeout, a cancellation and malformed pixel data all give the status `error`.
  */
 export async function detectHorizon(
@@ -50,7 +50,7 @@ export async function detectHorizon(
   try {
     throwIfInterrupted();
     validateImage(image);
-    return await runStages(image, hint, async () => {
+    return await runStages(image, findContentBounds(image), hint, async () => {
       await yieldControl();
       throwIfInterrupted();
     });
@@ -62,10 +62,10 @@ export async function detectHorizon(
 
 async function runStages(
   image: PixelImage,
+  bounds: Bounds,
   hint: ImagePoint | undefined,
   endStage: () => Promise<void>,
 ): Promise<DetectionResult> {
-  const bounds = findContentBounds(image);
   if (!isMeasurable(bounds)) return createNoHorizonResult();
 
   const searchDisc = hint ? createSearchDisc(hint, bounds, image) : null;
@@ -74,6 +74,11 @@ async function runStages(
     searchDisc,
     endStage,
   });
+  // When nothing is left inside a supposed bar, that bar was a flat sea or sky.
+  if (measurements.voters.segment.length === 0 && bounds.height < image.height) {
+    return runStages(image, getFullBounds(image), hint, endStage);
+  }
+
   const estimate = searchDisc
     ? estimateHintedHorizon(measurements, searchDisc)
     : estimateHorizon(measurements);

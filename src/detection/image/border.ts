@@ -12,6 +12,7 @@ export interface Bounds {
 /** Returns the byte offset of a sample on the line `depth` pixels in from one side. */
 type SampleLocator = (depth: number, sample: number) => number;
 
+const CHANNELS = [0, 1, 2];
 const SAMPLE_COUNT = 48;
 const SAMPLES = Array.from({ length: SAMPLE_COUNT }, (_, sample) => sample);
 /** Largest channel differences from a bar's colour: with JPEG ringing, and in its flat parts. */
@@ -38,32 +39,21 @@ const PASS_COUNT = 2;
 
 /** Returns the part of `image` inside any frame, caption bar or letterbox. */
 export function findContentBounds(image: PixelImage): Bounds {
-  let bounds = { left: 0, top: 0, width: image.width, height: image.height };
-  const maxTextPx = MAX_TEXT_SHARE * Math.max(image.width, image.height);
-  const rowBytes = 4 * image.width;
-  const getOrigin = (): number => bounds.top * rowBytes + 4 * bounds.left;
+  const bounds = getFullBounds(image);
   for (let pass = 0; pass < PASS_COUNT; pass++) {
-    const rows = { count: bounds.height, strideBytes: rowBytes };
-    const [top, bottom] = measureBars(
-      image.data,
-      getOrigin(),
-      rows,
-      { count: bounds.width, strideBytes: 4 },
-      maxTextPx,
-    );
-    bounds = { ...bounds, top: bounds.top + top, height: bounds.height - top - bottom };
-    const columns = { count: bounds.width, strideBytes: 4 };
-    const [left, right] = measureBars(
-      image.data,
-      getOrigin(),
-      columns,
-      { count: bounds.height, strideBytes: rowBytes },
-      maxTextPx,
-    );
-    bounds = { ...bounds, left: bounds.left + left, width: bounds.width - left - right };
+    const [top, bottom] = measureBars(image, bounds, 'rows');
+    bounds.top += top;
+    bounds.height -= top + bottom;
+    const [left, right] = measureBars(image, bounds, 'columns');
+    bounds.left += left;
+    bounds.width -= left + right;
     if (top + bottom + left + right === 0) break;
   }
   return bounds;
+}
+
+export function getFullBounds({ width, height }: PixelImage): Bounds {
+  return { left: 0, top: 0, width, height };
 }
 
 export function cropImage(image: PixelImage, { left, top, width, height }: Bounds): PixelImage {
@@ -76,48 +66,42 @@ export function cropImage(image: PixelImage, { left, top, width, height }: Bound
   return { data, width, height };
 }
 
-interface Axis {
-  count: number;
-  strideBytes: number;
-}
-
-/** Returns the thickness of the bars at the start and the end of the `across` axis. */
+/** Returns the thickness of the bars in the first and in the last `lines` within `bounds`. */
 function measureBars(
-  data: Uint8Array,
-  origin: number,
-  across: Axis,
-  along: Axis,
-  maxTextPx: number,
+  image: PixelImage,
+  bounds: Bounds,
+  lines: 'rows' | 'columns',
 ): [number, number] {
+  const rows = { count: bounds.height, strideBytes: 4 * image.width };
+  const columns = { count: bounds.width, strideBytes: 4 };
+  const [across, along] = lines === 'rows' ? [rows, columns] : [columns, rows];
+  const origin = 4 * (bounds.top * image.width + bounds.left);
   const offsets = SAMPLES.map(
     (sample) =>
       origin + Math.floor(((sample + 0.5) * along.count) / SAMPLE_COUNT) * along.strideBytes,
   );
+  const locateFromStart: SampleLocator = (depth, sample) =>
+    offsets[sample]! + depth * across.strideBytes;
+  const locateFromEnd: SampleLocator = (depth, sample) =>
+    locateFromStart(across.count - 1 - depth, sample);
+
+  const { data } = image;
   const maxDepth = Math.floor(MAX_PAIRED_SHARE * across.count);
-  const start = measureBar(
-    data,
-    (depth, sample) => offsets[sample]! + depth * across.strideBytes,
-    maxDepth,
-    maxTextPx,
-  );
-  const end = measureBar(
-    data,
-    (depth, sample) => offsets[sample]! + (across.count - 1 - depth) * across.strideBytes,
-    maxDepth,
-    maxTextPx,
-  );
-  // The edge of a letterbox's second bar can be invisible, against a dark sea or a white sky.
-  const hasEqualColors = [0, 1, 2].every(
-    (channel) =>
-      Math.abs(
-        data[origin + channel]! - data[origin + (across.count - 1) * across.strideBytes + channel]!,
-      ) <= FLAT_LEVELS,
-  );
-  if (start !== null && end !== null && (hasEqualColors || (start > 0 && end > 0)))
-    return [start, end];
+  const maxTextPx = MAX_TEXT_SHARE * Math.max(image.width, image.height);
+  const start = measureBar(data, locateFromStart, maxDepth, maxTextPx);
+  const end = measureBar(data, locateFromEnd, maxDepth, maxTextPx);
+  if (start !== null && end !== null) {
+    // The edge of a letterbox's second bar can be invisible, against a dark sea or a white sky.
+    const hasEqualColors = CHANNELS.every(
+      (channel) =>
+        Math.abs(data[locateFromStart(0, 0) + channel]! - data[locateFromEnd(0, 0) + channel]!) <=
+        FLAT_LEVELS,
+    );
+    if (hasEqualColors || (start > 0 && end > 0)) return [start, end];
+  }
+  // One deep bar is more likely a white sky or black ground at a level horizon.
   const limitThickness = (thickness: number | null, maxShare: number): number =>
     thickness !== null && thickness <= maxShare * across.count ? thickness : 0;
-  // One deep bar is more likely a white sky or black ground at a level horizon.
   return [limitThickness(start, MAX_HEADER_SHARE), limitThickness(end, MAX_CAPTION_SHARE)];
 }
 
@@ -131,7 +115,7 @@ function measureBar(
   maxDepth: number,
   maxTextPx: number,
 ): number | null {
-  const [red, green, blue] = [0, 1, 2].map((channel) =>
+  const [red, green, blue] = CHANNELS.map((channel) =>
     getQuantile(
       SAMPLES.map((sample) => data[locateSample(0, sample) + channel]!),
       0.5,

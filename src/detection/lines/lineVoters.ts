@@ -9,8 +9,10 @@ import type { CandidateLine } from './candidateLines';
 const SHARE_FLOOR = 0.02;
 /** A line this share of the height from a region's boundary half matches it. */
 const BOUNDARY_TOLERANCE = 0.04;
+/** A line that crosses this one near the centre is neither above nor below it. */
 const MIN_NEIGHBOR_DISTANCE_PX = 2;
 
+/** A long straight edge is a sea, a shore or a plain, or else a pier, a roof or a cloud. */
 export function createLineVoters(lines: CandidateLine[], regions: RegionMap): Voter[] {
   const totalExactCoverage = getSum(lines.map(({ support }) => support.exactCoverage));
   return lines.map((line) => {

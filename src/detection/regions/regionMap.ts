@@ -16,7 +16,7 @@ export class RegionMap {
   readonly waterlineYs: number[];
   /** For each column, the height of the true horizon, which may be hidden behind land. */
   readonly horizonYs: number[];
-  /** The horizon is at or below the lowest sky, and at or above the highest water. */
+  /** Nearly the lowest sky and the highest water: the horizon lies between them. */
   readonly lowSkylineY: number;
   readonly highWaterlineY: number;
 

@@ -16,6 +16,7 @@ export type VotingNetworks = Record<VoterKind | 'combiner', Network>;
 export type LogWeights = Record<VoterKind, number[][]>;
 
 export interface TiltDistribution {
+  /** The most probable tilt. */
   peakDeg: number;
   /** The probability of each histogram bin. */
   probabilities: number[];
