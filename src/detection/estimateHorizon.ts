@@ -9,6 +9,8 @@ import type { Measurements } from './measureImage';
 import { MODEL } from './model/model';
 import { evaluateClassifier } from './model/network';
 import { measureSceneFeatures } from './regions/sceneFeatures';
+import { trimSegments } from './verticals/verticalSegments';
+import { findZenith } from './verticals/zenith';
 import { measureConfidenceFeatures } from './voting/tiltConfidence';
 import { voteOnTilt } from './voting/voteOnTilt';
 
@@ -20,8 +22,9 @@ export interface HorizonEstimate {
 
 /** Without a precise line or a zenith, a steeper angle is more likely a hillside than a tilt. */
 const MAX_ROUGH_ANGLE_DEG = 22;
-/** A zenith with this many verticals is more precise than the votes, when it is near their peak. */
-const MIN_PRECISE_INLIER_COUNT = 20;
+/** A zenith that this many verticals share is more precise than the votes, near their peak. */
+const MIN_PRECISE_INLIER_COUNT = 40;
+const MIN_PRECISE_INLIER_SHARE = 0.6;
 const MAX_ZENITH_SNAP_DEG = 0.4;
 
 /** Returns null when the image has no edge that could be a horizon. */
@@ -51,10 +54,17 @@ export function estimateHorizon(measurements: Measurements): HorizonEstimate | n
 }
 
 /** Returns the angle of the line or the zenith that confirms `votedDeg`, or null if none does. */
-function findPreciseAngleDeg(votedDeg: number, { lines, zenith }: Measurements): number | null {
+function findPreciseAngleDeg(
+  votedDeg: number,
+  { lines, verticals, zenith, regions }: Measurements,
+): number | null {
   if (lines.some((line) => getLineAngleDeg(line) === votedDeg)) return votedDeg;
   if (!zenith || zenith.inlierCount < MIN_PRECISE_INLIER_COUNT) return null;
-  return Math.abs(zenith.angleDeg - votedDeg) <= MAX_ZENITH_SNAP_DEG ? zenith.angleDeg : null;
+  if (zenith.inlierShare < MIN_PRECISE_INLIER_SHARE) return null;
+  const refined = findZenith(trimSegments(verticals), Math.max(regions.width, regions.height));
+  return refined && Math.abs(refined.angleDeg - votedDeg) <= MAX_ZENITH_SNAP_DEG
+    ? refined.angleDeg
+    : null;
 }
 
 /** Returns null when no real edge crosses `disc`. The hint itself says that there is a horizon. */

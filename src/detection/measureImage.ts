@@ -14,7 +14,7 @@ import { RegionMap } from './regions/regionMap';
 import { evaluateRegionNetwork } from './regions/regionNetwork';
 import { createSkylineVoter } from './regions/skylineVoter';
 import type { PixelImage } from './types';
-import { findVerticalSegments, trimSegments } from './verticals/verticalSegments';
+import { findVerticalSegments } from './verticals/verticalSegments';
 import { createVerticalVoters, createZenithVoter } from './verticals/verticalVoters';
 import { findZenith, type Zenith } from './verticals/zenith';
 import type { Voters } from './voting/voter';
@@ -24,6 +24,7 @@ export interface Measurements {
   regions: RegionMap;
   /** In the order of `voters.line`. */
   lines: CandidateLine[];
+  verticals: Segment[];
   zenith: Zenith | null;
   voters: Voters;
 }
@@ -52,7 +53,7 @@ export async function measureImage(
   const { cells, regions, segments, lines } = await measureHorizontals(image, options);
 
   const verticals = findVerticalSegments(image);
-  const zenith = findZenith(trimSegments(verticals), Math.max(image.width, image.height));
+  const zenith = findZenith(verticals, Math.max(image.width, image.height));
   await options.endStage();
 
   const segmentVoters = createSegmentVoters(segments, regions);
@@ -63,14 +64,14 @@ export async function measureImage(
     zenith: zenith ? [createZenithVoter(zenith, regions)] : [],
     skyline: [createSkylineVoter(regions, segmentVoters.length)],
   };
-  return { cells, regions, lines, zenith, voters };
+  return { cells, regions, lines, verticals, zenith, voters };
 }
 
 /** Runs the stages that place the horizon: regions, roughly horizontal edges, and lines. */
 export async function measureHorizontals(
   image: PixelImage,
   { regionNetwork, searchDisc, endStage }: MeasureOptions,
-): Promise<Omit<Measurements, 'zenith' | 'voters'> & { segments: Segment<EdgePoint>[] }> {
+): Promise<Pick<Measurements, 'cells' | 'regions' | 'lines'> & { segments: Segment<EdgePoint>[] }> {
   const cells = sampleCells(image);
   const outputs = evaluateRegionNetwork(regionNetwork, measureCellFeatures(cells));
   const regions = new RegionMap(outputs, image.width, image.height);
