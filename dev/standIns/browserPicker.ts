@@ -24,7 +24,9 @@ export function createBrowserPicker(conditions: PhoneConditions): PickerService 
 
   async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     const photos = await picker.pickPhotos(limit);
-    const datedPhotos = await Promise.all(photos.slice(0, limit).map(addTakenTimestamp));
+    const datedPhotos: PickedPhoto[] = [];
+    // One at a time, because each is read whole.
+    for (const photo of photos.slice(0, limit)) datedPhotos.push(await addTakenTimestamp(photo));
     // The benchmarks start here, because a phone's picker does the work above natively.
     performance.mark('photos-picked');
     return datedPhotos;
