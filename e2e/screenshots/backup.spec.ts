@@ -178,6 +178,8 @@ test('backup-refused', async ({ page }) => {
     ['unsupported', encryptedBytes, /can't be opened/],
   ]) {
     await getButton(page, 'OK').click();
+    // A dialog that reopens while it fades out is mounted again.
+    await getButton(page, 'OK').waitFor({ state: 'detached' });
     await chooseBackup(page, bytes);
     await captureText(page, `backup-${name}`, expectedTitle);
   }
