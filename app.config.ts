@@ -130,6 +130,7 @@ export default function createAppConfig(): ExpoConfig {
     plugins: [
       // Listed first, because the edits of plugins run in reverse order.
       ...(isDevelopment ? [] : ['./plugins/withoutLocalNetworkKeys']),
+      './plugins/withBuildNumber',
       'expo-router',
       'expo-mail-composer',
       [

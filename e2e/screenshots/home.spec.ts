@@ -23,6 +23,7 @@ for (const [shape, width, height] of [
     await openApp(page, '/?entryCount=2');
     await chooseFile(page, await createPhotoFile({ width, height }));
     await getButton(page, 'Save').click();
+    await getButton(page, /^Latest entry/).waitFor();
     await captureState(page, `home-logged-${shape}`);
   });
 }
