@@ -97,10 +97,11 @@ describe('check 9: share for paid users', () => {
   });
 
   test("the stored photo's checksum is unchanged", async () => {
-    const { files } = await openEntry({}, createPaidServices());
+    const { files, sharing } = await openEntry({}, createPaidServices());
     const expectedChecksum = getChecksum(files.contents.get(PHOTO_PATH));
     await pressButton('Share');
 
+    expect(sharing.shareFile).toHaveBeenCalled();
     expect(getChecksum(files.contents.get(PHOTO_PATH))).toBe(expectedChecksum);
   });
 });
