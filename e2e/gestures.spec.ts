@@ -11,8 +11,10 @@ function getPhotoBounds(page) {
   return page.getByTestId('photo-viewer').getByTestId('measured-photo').boundingBox();
 }
 
+/** Null while a rotation mounts the photo again. `expect.poll` retries a value, but not an error. */
 async function getPhotoWidth(page) {
-  return Math.round((await getPhotoBounds(page)).width);
+  const bounds = await getPhotoBounds(page);
+  return bounds && Math.round(bounds.width);
 }
 
 async function openEntry(page, index = SAMPLE_INDEXES.landscape) {
