@@ -175,24 +175,37 @@ describe('a rebuild', () => {
   });
 });
 
-test.each(FAULT_KINDS)('%s at every step of a rebuild loses no row and no photo', async (kind) => {
-  const stepNames = await runAtEveryStep(kind, async (fault) => {
-    const services = await createFileJournalServices([...TWO_ENTRIES, { id: 'lost' }]);
-    await hideLastRow(services.database, 'entries');
-    const damagedBytes = await services.database.readFile();
-    const appProcess = await launchProcess(services, fault);
+describe.each(FAULT_KINDS)('%s at every step of a rebuild', (kind) => {
+  /** Calls `checkOutcome(nextProcess, damagedBytes)` after the relaunch that follows each fault. */
+  async function checkEveryStep(checkOutcome) {
+    const stepNames = await runAtEveryStep(kind, async (fault) => {
+      const services = await createFileJournalServices([...TWO_ENTRIES, { id: 'lost' }]);
+      await hideLastRow(services.database, 'entries');
+      const damagedBytes = await services.database.readFile();
+      const appProcess = await launchProcess(services, fault);
 
-    const nextProcess = await relaunchProcess(appProcess);
+      await checkOutcome(await relaunchProcess(appProcess), damagedBytes);
+      return appProcess.injector;
+    });
 
-    expect(listNotes(getEntries(nextProcess))).toEqual(['First', 'Second']);
-    expect(await services.files.listFiles(PHOTO_DIRECTORY)).toHaveLength(2);
-    expect(await services.files.listFiles(RECOVERY_DIRECTORY)).toEqual(['recovery/lost.jpg']);
-    await expectOneKeptDatabase(services, damagedBytes);
-    expect(getLaunchState(nextProcess).repairReport.entryCount).toBe(2);
-    return appProcess.injector;
-  });
+    expect(stepNames).toContainEqual(expect.stringMatching(/^database\.moveFile/));
+  }
 
-  expect(stepNames).toContainEqual(expect.stringMatching(/^database\.moveFile/));
+  test('loses no row and no photo', () =>
+    checkEveryStep(async (nextProcess) => {
+      const { files } = nextProcess.services;
+      expect(listNotes(getEntries(nextProcess))).toEqual(['First', 'Second']);
+      expect(await files.listFiles(PHOTO_DIRECTORY)).toHaveLength(2);
+      expect(await files.listFiles(RECOVERY_DIRECTORY)).toEqual(['recovery/lost.jpg']);
+    }));
+
+  test('keeps the damaged file once', () =>
+    checkEveryStep(({ services }, damagedBytes) => expectOneKeptDatabase(services, damagedBytes)));
+
+  test('reports the saved entries', () =>
+    checkEveryStep((nextProcess) =>
+      expect(getLaunchState(nextProcess).repairReport.entryCount).toBe(2),
+    ));
 });
 
 test('a database from a newer version is not written to', async () => {

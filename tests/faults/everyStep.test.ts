@@ -59,7 +59,7 @@ const DRAFT_STATES = [
 
 /**
  * Runs `action` under a fault of `kind` at each of its steps, each time on a new process from
- * `launchApp`, and then calls `checkOutcome(appProcess, error)`.
+ * `launchApp`, and then calls `checkOutcome(appProcess, error)`. Returns the steps' names.
  */
 async function checkEveryStep(kind, launchApp, action, checkOutcome) {
   const stepNames = await runAtEveryStep(kind, async (fault) => {
@@ -68,10 +68,40 @@ async function checkEveryStep(kind, launchApp, action, checkOutcome) {
     return appProcess.injector;
   });
   if (stepNames.length === 0) throw new Error(`The action has no step at which to inject ${kind}`);
+  return stepNames;
 }
 
 const launchTwoEntries = () => launchJournal(TWO_ENTRIES);
-const save = ({ context }) => saveEntry(context);
+const saveDraft = ({ context }) => saveEntry(context);
+
+describe('the faulted steps include', () => {
+  const listSteps = (launchApp, action) =>
+    checkEveryStep('failure', launchApp, action, () => undefined);
+
+  test.each(ENTRY_ACTIONS)('the statement of $name', async ({ runAction }) => {
+    const stepNames = await listSteps(launchTwoEntries, (appProcess) =>
+      runAction(appProcess.context, getEntries(appProcess)[0]),
+    );
+
+    expect(stepNames).toContainEqual(expect.stringMatching(/^database\.runAsync/));
+  });
+
+  test.each(DRAFT_STATES)('the commit of saving $name', async ({ launchApp }) => {
+    expect(await listSteps(launchApp, saveDraft)).toContain('database.execAsync COMMIT');
+  });
+
+  test('the deletion of a discarded photo', async () => {
+    const stepNames = await listSteps(launchWithDraft, ({ context }) => discardDraft(context));
+
+    expect(stepNames).toContainEqual(expect.stringMatching(/^files\.deleteFile/));
+  });
+
+  test('the write of another photo', async () => {
+    const stepNames = await listSteps(launchWithDraft, choosePhoto);
+
+    expect(stepNames).toContainEqual(expect.stringMatching(/^files\.writeBytes/));
+  });
+});
 
 describe.each(FAULT_KINDS)('%s at every step', (kind) => {
   describe.each(ENTRY_ACTIONS)('of $name', ({ runAction, completedNotes }) => {
@@ -90,12 +120,12 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
 
   describe.each(DRAFT_STATES)('of saving $name', ({ launchApp }) => {
     test('leaves an entry only if it resolves', () =>
-      checkEveryStep(kind, launchApp, save, (appProcess, error) =>
+      checkEveryStep(kind, launchApp, saveDraft, (appProcess, error) =>
         expectNotesAfterRelaunch(appProcess, error ? INITIAL_NOTES : SAVED_NOTES),
       ));
 
     test('gives exactly one entry when Save is repeated after a relaunch', () =>
-      checkEveryStep(kind, launchApp, save, expectSaveAfterRelaunch));
+      checkEveryStep(kind, launchApp, saveDraft, expectSaveAfterRelaunch));
   });
 
   test('of discarding leaves either no draft or one with all its files', () =>
@@ -114,7 +144,7 @@ describe('a full disk', () => {
   describe.each(DRAFT_STATES)('at every step of saving $name', ({ launchApp }) => {
     test('rejects only with a StorageFullError', async () => {
       const errorNames = new Set();
-      await checkEveryStep('diskFull', launchApp, save, (_appProcess, error) => {
+      await checkEveryStep('diskFull', launchApp, saveDraft, (_appProcess, error) => {
         if (error) errorNames.add(error.name);
       });
 
@@ -122,8 +152,8 @@ describe('a full disk', () => {
     });
 
     test('lets a retry save it', () =>
-      checkEveryStep('diskFull', launchApp, save, async (appProcess) => {
-        await save(appProcess);
+      checkEveryStep('diskFull', launchApp, saveDraft, async (appProcess) => {
+        await saveDraft(appProcess);
         await expectNotesAfterRelaunch(appProcess, SAVED_NOTES);
       }));
   });
