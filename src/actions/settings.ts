@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/journal/settings';
+import { truncateToValueLimit } from '@/services/storageLimit';
 
 import type { AppContext } from './context';
 import { readPersistedValue, writePersistedValue } from './persistedValues';
@@ -17,5 +18,10 @@ export async function updateSettings(
   const { settings, setSettings } = context.stores.settings.getState();
   const updatedSettings = { ...settings, ...changes };
   setSettings(updatedSettings);
-  await writePersistedValue(context, SETTINGS_STORAGE_KEY, updatedSettings);
+  const { backedUpVersions } = updatedSettings;
+  await writePersistedValue(context, SETTINGS_STORAGE_KEY, {
+    ...updatedSettings,
+    // After a relaunch, an entry that is left out counts as in no backup.
+    backedUpVersions: backedUpVersions && truncateToValueLimit(backedUpVersions),
+  });
 }

@@ -11,6 +11,7 @@ import {
 import type { Entry } from '@/domain/journal/entry';
 import { PHOTO_DIRECTORY } from '@/domain/journal/storagePaths';
 import { inspectJpeg } from '@/domain/photo/jpegStructure';
+import { truncateToValueLimit } from '@/services/storageLimit';
 import type { ZipWriter } from '@/zip/zipWriter';
 
 import type { AppContext } from '../context';
@@ -64,7 +65,7 @@ async function recordBackup(context: AppContext, records: BackupRecord[]): Promi
     lastBackupAt: Date.now(),
     backedUpVersions: toVersions(records),
   });
-  await writePhotoChecksums(context, Object.fromEntries(checksums));
+  await writePhotoChecksums(context, truncateToValueLimit(Object.fromEntries(checksums)));
 }
 
 /**
