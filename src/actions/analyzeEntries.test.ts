@@ -40,7 +40,9 @@ describe('analyzeEntries', () => {
 
     await Promise.all([resumeDecode(), analyzing]);
 
-    expect(await readStoredEntries(services)).toMatchObject([edit]);
+    expect(await readStoredEntries(services)).toMatchObject([
+      { ...edit, fingerprint: expect.any(String) },
+    ]);
   });
 
   test('does not bring back an entry that is deleted meanwhile', async () => {

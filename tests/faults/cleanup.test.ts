@@ -107,8 +107,12 @@ test("a launch that fails still deletes the picker's copies", async () => {
   const services = await createJournalServices();
   await services.cache.writeBytes(`${PICKER_DIRECTORY}/original.jpg`, new Uint8Array(1));
 
-  await launchProcess(services, { kind: 'failure', stepPattern: /openConnection/ });
+  const { context } = await launchProcess(services, {
+    kind: 'failure',
+    stepPattern: /openConnection/,
+  });
 
+  expect(context.stores.launch.getState().status).toBe('unreadable');
   expect(listAllFiles(services)).toEqual([]);
 });
 

@@ -82,7 +82,7 @@ test('Save writes no file', async () => {
   const appProcess = await launchWithDraft();
   appProcess.injector.injectFault({});
 
-  await saveEntry(appProcess.context);
+  expect(await saveEntry(appProcess.context)).toBe('saved');
 
   expect(appProcess.injector.stepNames.join()).not.toMatch(/writeBytes|moveFile|encodeJpeg/);
 });

@@ -102,10 +102,12 @@ describe.each([
 
 describe('an unreadable journal', () => {
   test('keeps its screen after Try again', async () => {
-    await launchUnreadable();
+    const { database } = await launchUnreadable();
+    database.openConnection.mockClear();
 
     await pressButton('Try again');
 
+    expect(database.openConnection).toHaveBeenCalled();
     expect(screen.getByText("Your journal couldn't be opened")).toBeVisible();
   });
 
@@ -195,6 +197,7 @@ describe('after a rebuild', () => {
 
     await pressButton('Delete');
 
+    expect(screen.getByRole('button', { name: 'Delete photos' })).toBeOnTheScreen();
     expect(listAllFiles(services)).toContain('recovery/lost.jpg');
   });
 

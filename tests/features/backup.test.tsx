@@ -199,6 +199,7 @@ describe('Import backup', () => {
     const services = await openSettings();
     await chooseBackup(services);
 
+    expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
     expect(await readStoredEntries(services)).toEqual([]);
   });
 
@@ -240,6 +241,7 @@ describe('Import backup', () => {
   test("Cancel at the summary deletes the picker's copy", async () => {
     const services = await openSettings();
     await chooseBackup(services);
+    expect(listAllFiles(services)).toHaveLength(1);
     await pressButton('Cancel');
 
     expect(listAllFiles(services)).toEqual([]);
@@ -248,6 +250,7 @@ describe('Import backup', () => {
   test("unmounting at the summary deletes the picker's copy", async () => {
     const services = await openSettings();
     await chooseBackup(services);
+    expect(listAllFiles(services)).toHaveLength(1);
     screen.unmount();
     await advanceTime();
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, renderJournal } from '../support/app';
 import { createBackup } from '../support/backup';
@@ -45,11 +45,12 @@ test('the newer version is the default', async () => {
   expect((await importAndListNotes(services))[0]).toBe('Theirs');
 });
 
-test('the user keeps their own version of an entry', async () => {
-  const services = await openConfirmation(1);
-  await pressButton(/^On this phone/, 'radio');
+test('the user keeps their own version of one entry', async () => {
+  const services = await openConfirmation(2);
 
-  expect((await importAndListNotes(services))[0]).toBe('Mine');
+  fireEvent.press(screen.getAllByRole('radio', { name: /^On this phone/ })[0]);
+
+  expect((await importAndListNotes(services)).slice(0, 2)).toEqual(['Mine', 'Theirs']);
 });
 
 test('Keep all of mine includes the entries that are not shown yet', async () => {
@@ -57,6 +58,7 @@ test('Keep all of mine includes the entries that are not shown yet', async () =>
   await pressButton('Keep all of mine');
 
   expect(await importAndListNotes(services)).toEqual(Array(ENTRY_COUNT).fill('Mine'));
+  expect(screen.getByText('12 entries kept as on this phone')).toBeOnTheScreen();
 });
 
 test('Show more reaches every entry', async () => {

@@ -63,6 +63,7 @@ describe('offline', () => {
   test('a foreground after the grace period ends the plan', async () => {
     const expiresAt = Date.now() + DAY_MS;
     await openSettings({ state: 'offline', cached: { plan: 'monthly', expiresAt } });
+    expect(screen.getByText('Monthly, active')).toBeVisible();
     await foregroundAppAt(expiresAt + 3 * DAY_MS);
 
     expect(screen.getByText('Free')).toBeVisible();
@@ -129,6 +130,8 @@ describe('Lifetime bought over a subscription', () => {
   );
 
   test('the warning ends with the subscription', async () => {
+    expect(screen.getByText(RENEWAL_NOTICE)).toBeVisible();
+
     services.billing.expireSubscription();
     await advanceTime();
 

@@ -79,6 +79,7 @@ describe('a tap beside the photo', () => {
   test('it hides the overlay', async () => {
     await openEntry();
     fireLayout(screen.getByTestId('measured-photo'), { width: 400, height: 300 });
+    expect(screen.getByTestId('horizon-overlay')).toBeOnTheScreen();
     await tapBackdrop();
 
     expect(screen.queryByTestId('horizon-overlay')).toBeNull();

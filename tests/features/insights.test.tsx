@@ -86,6 +86,7 @@ describe('records', () => {
   test('a single entry is not also the wildest', async () => {
     await renderAngles([1]);
 
+    expect(screen.getByText('Steadiest day')).toBeVisible();
     expect(screen.queryByText('Wildest day')).toBeNull();
   });
 
@@ -159,10 +160,16 @@ describe('ranges', () => {
     expect(screen.getByRole('button', { name: '2 clockwise' })).toBeVisible();
   });
 
-  test('an empty range says so, and asks for no more horizons', async () => {
+  test('an empty range says so', async () => {
     await renderInsights([{ entryDate: '2026-06-01' }]);
 
     expect(screen.getByText('No horizons in the last 30 days')).toBeVisible();
+  });
+
+  test('an empty range asks for no more horizons', async () => {
+    await renderInsights([{ entryDate: '2026-06-01' }]);
+
+    expect(screen.getByRole('button', { name: 'Show all' })).toBeVisible();
     expect(screen.queryByText(/more horizons/)).toBeNull();
   });
 

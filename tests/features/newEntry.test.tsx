@@ -19,9 +19,10 @@ const UNREADABLE_FILE = { bytes: new TextEncoder().encode('not an image') };
 
 describe('picker', () => {
   test('cancelling stays on Home', async () => {
-    await renderApp();
+    const { picker } = await renderApp();
     await pressButton("Today's horizon");
 
+    expect(picker.pickPhoto).toHaveBeenCalled();
     expect(screen).toHavePathname('/');
   });
 
@@ -111,6 +112,7 @@ describe('analysis', () => {
 
   test('Cancel during the analysis leaves no file', async () => {
     const services = await pickWithDecodeDelay(3_000);
+    expect(listAllFiles(services)).not.toEqual([]);
     await pressButton('Cancel');
     await advanceTime(5_000);
 

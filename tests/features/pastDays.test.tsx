@@ -29,16 +29,23 @@ test('two taps save every dated photo on its own day', async () => {
   expect(await readDates(services)).toEqual(['2026-12-21', '2026-12-20', '2026-12-19']);
 });
 
-test('the picker opens for 100 photos, without a permission request', async () => {
+test('the picker opens for 100 photos', async () => {
   const { picker } = await openBatch([]);
 
   expect(picker.pickPhotos).toHaveBeenCalledWith(100);
+});
+
+test('the picker opens without a permission request', async () => {
+  const { picker } = await openBatch([]);
+
+  expect(picker.pickPhotos).toHaveBeenCalled();
   expect(picker.requestAccess).not.toHaveBeenCalled();
 });
 
 test('cancelling the picker stays on Home', async () => {
-  await openBatch([]);
+  const { picker } = await openBatch([]);
 
+  expect(picker.pickPhotos).toHaveBeenCalled();
   expect(screen).toHavePathname('/');
 });
 
@@ -103,9 +110,14 @@ test('a photo without a horizon offers to point to it', async () => {
   expect(screen.getByText('Tap where the sky meets the sea or the land.')).toBeVisible();
 });
 
+test('a duplicate is marked', async () => {
+  await openBatch([createHolidayPhoto(1), createHolidayPhoto(2, { seed: 1 })]);
+
+  expect(screen.getByText('Already in this list')).toBeVisible();
+});
+
 test('a duplicate can be checked and saved', async () => {
   const services = await openBatch([createHolidayPhoto(1), createHolidayPhoto(2, { seed: 1 })]);
-  expect(screen.getByText('Already in this list')).toBeVisible();
 
   await pressButton(/December 2,/, 'checkbox');
   await pressButton('Save 2 horizons');

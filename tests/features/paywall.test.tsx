@@ -224,6 +224,7 @@ describe('Restore', () => {
     await openPaywall();
     await pressButton('Restore');
 
+    expect(screen.getByText('No purchases to restore')).toBeOnTheScreen();
     expect(screen.getByText(HEADLINE)).toBeVisible();
   });
 });

@@ -106,6 +106,7 @@ describe('date', () => {
   test("a photo's date in the future is not offered", async () => {
     await openPreview(createPhoto({ takenDate: '2031-01-01' }));
 
+    expect(screen.getByRole('button', { name: /^Date/ })).toBeVisible();
     expect(screen.queryByText('Use this date')).toBeNull();
   });
 });

@@ -56,10 +56,10 @@ test('turning it on schedules today and the following days', async () => {
   ]);
 });
 
-test('no more reminders are scheduled than the 64 that iOS keeps', async () => {
+test('60 days are scheduled, which is within the 64 that iOS keeps', async () => {
   const services = await turnReminderOn();
 
-  expect(listScheduledTimes(services).length).toBeLessThanOrEqual(64);
+  expect(listScheduledTimes(services)).toHaveLength(60);
 });
 
 test('a reminder fires at the local time', async () => {
@@ -102,6 +102,7 @@ test("an entry for yesterday leaves today's reminder", async () => {
 
 test('turning it off cancels every reminder', async () => {
   const services = await turnReminderOn();
+  expect(listScheduledTimes(services)).not.toEqual([]);
 
   await pressButton('Daily reminder', 'switch');
 

@@ -34,6 +34,7 @@ describe('Restore purchases', () => {
     billing.setState('offline');
     await pressButton('Restore purchases');
 
+    expect(screen.getByText('Store unavailable, try again')).toBeOnTheScreen();
     expect(screen.getByText('Annual, active')).toBeVisible();
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { InsufficientSpaceError } from '@/domain/backup/backupErrors';
 import { StorageFullError } from '@/domain/journal/errors';
 import { getEntryPaths } from '@/domain/journal/storagePaths';
 
@@ -112,20 +113,37 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
   });
 });
 
-test.each([
-  ['import', (app) => runImport(app, backup.zipBytes)],
-  ['export', runExport],
-])('a full disk at every step of %s is a StorageFullError', async (_name, runTransfer) => {
+/** Returns the step and the class of each rejection that a full disk causes in `runTransfer`. */
+async function listDiskFullErrors(runTransfer) {
   const errors = [];
   await runAtEveryStep('diskFull', async (fault) => {
     const app = await launchJournal([createOlderEntry()]);
     const error = await runWithFault(app, fault, () => runTransfer(app));
-    if (error) errors.push(error);
+    const stepName = app.injector.faultedStepName;
+    if (error) errors.push({ stepName, errorClass: error.constructor });
     return app.injector;
   });
+  return errors;
+}
 
-  expect(errors).not.toEqual([]);
-  expect(errors.filter((error) => !(error instanceof StorageFullError))).toEqual([]);
+describe('a full disk at every step', () => {
+  test('of an import is a StorageFullError', async () => {
+    const errors = await listDiskFullErrors((app) => runImport(app, backup.zipBytes));
+
+    expect(new Set(errors.map(({ errorClass }) => errorClass))).toEqual(
+      new Set([StorageFullError]),
+    );
+  });
+
+  test('of an export is a StorageFullError, unless the free-space check sees it first', async () => {
+    const errors = await listDiskFullErrors(runExport);
+
+    // A failed read of the checksums is not an error, and the check follows it.
+    expect(errors.filter(({ errorClass }) => errorClass !== StorageFullError)).toEqual([
+      { stepName: 'storage.getItem photoChecksums', errorClass: InsufficientSpaceError },
+    ]);
+    expect(errors).toContainEqual({ stepName: 'archive.writeBytes', errorClass: StorageFullError });
+  });
 });
 
 test("launch deletes the picker's copy after a kill before it is moved", async () => {
