@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors, fontFamilies, radii, typeScale } from './tokens';
 
@@ -9,8 +9,11 @@ const regular = {
 } as const;
 const semibold = { ...regular, fontFamily: fontFamilies.semibold };
 
+// Paper's Babel plugin has no mapping for `MD3DarkTheme`, whose import would bundle every component.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
+  mode: 'adaptive',
   roundness: radii.control,
   fonts: {
     ...configureFonts({ config: regular }),
