@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { selectEntry } from '@/stores/entries.store';
 import type { NoteEdits } from '@/stores/entryDetail.store';
@@ -8,7 +8,7 @@ import { editEntry } from './editEntry';
 import { readPersistedValue, writePersistedValue } from './persistedValues';
 
 const NOTE_EDITS_STORAGE_KEY = 'noteEdits';
-const noteEditsSchema = v.record(v.string(), v.string());
+const noteEditsSchema = v.record(v.string());
 
 function replaceNoteEdits(context: AppContext, noteEdits: NoteEdits): void {
   context.stores.entryDetail.getState().setNoteEdits(noteEdits);

@@ -1,4 +1,6 @@
-import * as v from 'valibot';
+import type * as v from '@badrap/valita';
+
+import { STRIP_UNKNOWN_KEYS } from '@/utils/schemas';
 
 import type { AppContext } from './context';
 import { logError, logRejection } from './errorLog';
@@ -7,7 +9,7 @@ import { logError, logRejection } from './errorLog';
 export async function readPersistedValue<Value>(
   context: AppContext,
   key: string,
-  schema: v.GenericSchema<unknown, Value>,
+  schema: v.Type<Value>,
 ): Promise<Value | null> {
   const json = await logRejection(
     context,
@@ -16,15 +18,14 @@ export async function readPersistedValue<Value>(
   );
   // A cleared value is written as JSON's null.
   if (json === null || json === 'null') return null;
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
-  if (result.success) return result.output;
-  // Valibot's issues quote the value, which can be a note.
-  logError(
-    context,
-    'readPersistedValue',
-    new Error(`Value at key ${key} does not match its schema`),
-  );
-  return null;
+  try {
+    return schema.parse(JSON.parse(json), STRIP_UNKNOWN_KEYS);
+  } catch {
+    // The thrown error can quote the value, which can be a note.
+    const error = new Error(`Value at key ${key} does not match its schema`);
+    logError(context, 'readPersistedValue', error);
+    return null;
+  }
 }
 
 /**

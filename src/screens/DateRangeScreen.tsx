@@ -1,6 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import * as v from 'valibot';
 
 import { EntryList } from '@/components/browsing/EntryList';
 import { AppText } from '@/components/common/AppText';
@@ -19,6 +18,7 @@ import type { Direction } from '@/domain/tilt/tilt';
 import { useEntries } from '@/hooks/useEntries';
 import { useToday } from '@/hooks/useToday';
 import { formatCount } from '@/utils/plural';
+import { STRIP_UNKNOWN_KEYS } from '@/utils/schemas';
 
 const DIRECTION_TITLES: Record<Direction, string> = {
   level: 'Level shots',
@@ -63,6 +63,6 @@ function RangeResults({ startDate, endDate, direction }: RangeFilter): ReactElem
 
 /** Lists the entries behind a readout or a bar of Insights. */
 export function DateRangeScreen(): ReactElement {
-  const filter = v.safeParse(rangeFilterSchema, useLocalSearchParams());
-  return filter.success ? <RangeResults {...filter.output} /> : <Redirect href="/" />;
+  const filter = rangeFilterSchema.try(useLocalSearchParams(), STRIP_UNKNOWN_KEYS);
+  return filter.ok ? <RangeResults {...filter.value} /> : <Redirect href="/" />;
 }

@@ -99,6 +99,7 @@ describe.each<Platform>(['android', 'ios'])('the %s production bundle', (platfor
   test.each([
     'react-native-paper/lib/module/index.js',
     'gifted-charts-core/dist/LineChart/index.js',
+    'valibot/dist/index.mjs',
   ])('omits the unused %s', (modulePath) => {
     expect(readSourceMap(platform).sources).not.toContain(`/node_modules/${modulePath}`);
   });

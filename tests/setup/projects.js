@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@bacons',
+  '@badrap',
   '@likashefqet',
   '@shopify',
   'color',
@@ -74,7 +75,7 @@ function createAppProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: '<rootDir>/tests/setup/resolver.js',
     transform: {
-      '/node_modules/(?!@likashefqet/).+\\.[jt]sx?$': [
+      '/node_modules/(?!@likashefqet/).+\\.m?[jt]sx?$': [
         'babel-jest',
         { ...PLAIN_BABEL_OPTIONS, caller },
       ],

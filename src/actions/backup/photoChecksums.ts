@@ -3,16 +3,16 @@
  * leaves the JPEG's structure whole, such as a changed bit.
  */
 
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { AppContext } from '../context';
 import { readPersistedValue, writePersistedValue } from '../persistedValues';
 
 const STORAGE_KEY = 'photoChecksums';
-const checksumsSchema = v.record(v.string(), v.number());
+const checksumsSchema = v.record(v.number());
 
 /** By entry id. */
-export type PhotoChecksums = v.InferOutput<typeof checksumsSchema>;
+export type PhotoChecksums = v.Infer<typeof checksumsSchema>;
 
 export async function readPhotoChecksums(context: AppContext): Promise<PhotoChecksums> {
   return (await readPersistedValue(context, STORAGE_KEY, checksumsSchema)) ?? {};

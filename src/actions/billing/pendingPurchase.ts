@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { includesProduct } from '@/domain/billing/entitlement';
 import type { PendingPurchase } from '@/domain/billing/product';

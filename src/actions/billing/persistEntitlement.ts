@@ -1,6 +1,7 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { type Entitlement, FREE_ENTITLEMENT, TIERS } from '@/domain/billing/entitlement';
+import { createEnumSchema } from '@/utils/schemas';
 
 import type { AppContext } from '../context';
 import { readPersistedValue, writePersistedValue } from '../persistedValues';
@@ -8,19 +9,18 @@ import { loadPendingPurchase } from './pendingPurchase';
 
 export const ENTITLEMENT_STORAGE_KEY = 'entitlement';
 
-const entitlementSchema = v.pipe(
-  v.object({
-    tier: v.picklist(TIERS),
+const entitlementSchema = v
+  .object({
+    tier: createEnumSchema(TIERS),
     active: v.boolean(),
-    expiresAt: v.nullable(v.number()),
-    hasExactExpiry: v.optional(v.boolean(), false),
-    productId: v.nullable(v.string()),
+    expiresAt: v.number().nullable(),
+    hasExactExpiry: v.boolean().optional(() => false),
+    productId: v.string().nullable(),
     lastVerifiedAt: v.number(),
     willRenew: v.boolean(),
-    isUnconfirmed: v.optional(v.boolean(), false),
-  }),
-  v.check(({ tier, active }) => active === (tier !== 'free')),
-);
+    isUnconfirmed: v.boolean().optional(() => false),
+  })
+  .assert(({ tier, active }) => active === (tier !== 'free'));
 
 /**
  * Reads the cache, treating a missing, corrupt or unreadable one as the free tier. The expiry is

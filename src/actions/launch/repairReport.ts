@@ -1,7 +1,6 @@
-import * as v from 'valibot';
-
 import { REPAIR_DIRECTORY, REPAIR_REPORT_PATH } from '@/domain/journal/repairPaths';
 import { type RepairReport, repairReportSchema } from '@/domain/journal/repairReport';
+import { STRIP_UNKNOWN_KEYS } from '@/utils/schemas';
 
 import type { AppContext } from '../context';
 
@@ -15,7 +14,8 @@ export async function loadRepairState({ services, stores }: AppContext): Promise
   stores.launch.getState().setHasDamagedDatabase(paths.some((path) => path.endsWith('.db')));
   if (!paths.includes(REPAIR_REPORT_PATH)) return;
   const json = new TextDecoder().decode(await services.files.readBytes(REPAIR_REPORT_PATH));
-  stores.launch.getState().setRepairReport(v.parse(repairReportSchema, JSON.parse(json)));
+  const report = repairReportSchema.parse(JSON.parse(json), STRIP_UNKNOWN_KEYS);
+  stores.launch.getState().setRepairReport(report);
 }
 
 export async function dismissRepairReport({ services, stores }: AppContext): Promise<void> {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { type BatchRow, batchRowSchema, sortBatchRows } from '@/domain/pastDays/batch';
@@ -15,7 +15,7 @@ const persistedBatchSchema = v.object({
   rows: v.array(batchRowSchema),
 });
 
-type PersistedBatch = v.InferOutput<typeof persistedBatchSchema>;
+type PersistedBatch = v.Infer<typeof persistedBatchSchema>;
 
 export function readPersistedBatch(context: AppContext): Promise<PersistedBatch | null> {
   return readPersistedValue(context, BATCH_STORAGE_KEY, persistedBatchSchema);

@@ -1,9 +1,11 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+
+import { addFallback, allowMissing, createEnumSchema, STRIP_UNKNOWN_KEYS } from '@/utils/schemas';
 
 import type { Entry } from '../journal/entry';
+import { entryDateSchema } from '../journal/entryDateSchema';
 import {
   isAngle,
-  isCalendarDate,
   isConfidence,
   isHorizonFraction,
   isPhotoSide,
@@ -22,12 +24,21 @@ export const MAX_MANIFEST_VALUE_COUNT = 24 * MAX_BACKUP_ENTRY_COUNT;
 const BACKUP_FORMAT = 'evenline-backup';
 const BACKUP_VERSION = 2;
 const FINGERPRINT_PATTERN = /^[0-9a-f]{64}$/;
+/** RFC 9562: versions 1 to 8, and the nil and max UUIDs. */
+const UUID_PATTERN =
+  /^([\da-f]{8}-[\da-f]{4}-[1-8][\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}|0{8}(-0{4}){3}-0{12}|f{8}(-f{4}){3}-f{12})$/i;
+
+const idSchema = v
+  .string()
+  .assert((id) => UUID_PATTERN.test(id))
+  .map((id) => id.toLowerCase());
+const fingerprintSchema = v.string().assert((text) => FINGERPRINT_PATTERN.test(text));
 
 // The predicates are the database's, so that no import writes a row that launch would refuse.
-const timestampSchema = v.custom<number>(isTimestamp);
-const photoSideSchema = v.custom<number>(isPhotoSide);
-const angleSchema = v.pipe(v.custom<number>(isAngle), v.transform(roundAngleDeg));
-const horizonSchema = v.fallback(v.nullable(v.custom<number>(isHorizonFraction)), null);
+const timestampSchema = v.number().assert(isTimestamp);
+const photoSideSchema = v.number().assert(isPhotoSide);
+const angleSchema = v.number().assert(isAngle).map(roundAngleDeg);
+const horizonSchema = addFallback(v.number().assert(isHorizonFraction), null);
 
 const photoSchema = v.object({
   /** Relative to the manifest. Only ever a key into the archive's index, never a file path. */
@@ -39,8 +50,8 @@ const photoSchema = v.object({
 /** The merge repairs a date in the future and a note that is too long, so they are valid here. */
 const recordSchema = v.object({
   /** The only value of an archive that becomes part of a path. */
-  id: v.pipe(v.string(), v.uuid(), v.toLowerCase()),
-  entryDate: v.custom<string>(isCalendarDate),
+  id: idSchema,
+  entryDate: entryDateSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   photoWidth: photoSideSchema,
@@ -48,27 +59,27 @@ const recordSchema = v.object({
   angleDeg: angleSchema,
   detectedAngleDeg: angleSchema,
   /** For people who read the file. Import derives it from `angleDeg`. */
-  direction: v.fallback(v.picklist(DIRECTIONS), 'level'),
-  confidence: v.custom<number>(isConfidence),
-  note: v.nullish(v.string(), ''),
+  direction: addFallback(createEnumSchema(DIRECTIONS), 'level'),
+  confidence: v.number().assert(isConfidence),
+  note: allowMissing(v.string()).map((note) => note ?? ''),
   // Version 1 lacks these four. Background analysis fills in a null.
-  isFavorite: v.optional(v.boolean(), false),
+  isFavorite: v.boolean().optional(() => false),
   horizonY: horizonSchema,
   horizonVisibleX: horizonSchema,
-  fingerprint: v.fallback(v.nullable(v.pipe(v.string(), v.regex(FINGERPRINT_PATTERN))), null),
+  fingerprint: addFallback(fingerprintSchema, null),
   /** Null if the photo file was missing or damaged at export. */
-  photo: v.nullable(photoSchema),
+  photo: photoSchema.nullable(),
 });
 
 /** The part of the manifest that every version keeps. */
 const headerSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
-  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  version: v.number().assert((version) => Number.isInteger(version) && version >= 1),
 });
 const bodySchema = v.object({ entries: v.array(v.unknown()) });
 
-export type BackupPhoto = v.InferOutput<typeof photoSchema>;
-export type BackupRecord = v.InferOutput<typeof recordSchema>;
+export type BackupPhoto = v.Infer<typeof photoSchema>;
+export type BackupRecord = v.Infer<typeof recordSchema>;
 
 /** What an entry and its record have in common. */
 type SharedFields = Omit<BackupRecord, 'photo'>;
@@ -123,8 +134,8 @@ export function encodeManifest(records: BackupRecord[], exportedAt: Date): Uint8
 
 function parseRecords(values: unknown[], version: number): Manifest {
   const records = values.flatMap((value) => {
-    const result = v.safeParse(recordSchema, value, { abortEarly: true });
-    return result.success ? [{ ...result.output, version }] : [];
+    const result = recordSchema.try(value, STRIP_UNKNOWN_KEYS);
+    return result.ok ? [{ ...result.value, version }] : [];
   });
   if (records.length === 0 && values.length > 0) {
     throw new InvalidBackupError('invalidRecords', `All ${values.length} records are invalid`);
@@ -135,18 +146,21 @@ function parseRecords(values: unknown[], version: number): Manifest {
 /** Throws `InvalidBackupError` unless `bytes` is a manifest that this version can import. */
 export function decodeManifest(bytes: Uint8Array): Manifest {
   const json = parseManifestJson(bytes);
-  if (!v.is(headerSchema, json)) {
+  const header = headerSchema.try(json, STRIP_UNKNOWN_KEYS);
+  if (!header.ok) {
     throw new InvalidBackupError('foreign', `${MANIFEST_NAME} has no ${BACKUP_FORMAT} header`);
   }
-  if (json.version > BACKUP_VERSION) {
-    const message = `version ${json.version} exceeds ${BACKUP_VERSION}`;
+  const { version } = header.value;
+  if (version > BACKUP_VERSION) {
+    const message = `version ${version} exceeds ${BACKUP_VERSION}`;
     throw new InvalidBackupError('newerVersion', message);
   }
-  if (!v.is(bodySchema, json))
-    throw new InvalidBackupError('invalidRecords', 'entries is not an array');
-  if (json.entries.length > MAX_BACKUP_ENTRY_COUNT) {
-    const message = `Entry count ${json.entries.length} exceeds ${MAX_BACKUP_ENTRY_COUNT}`;
+  const body = bodySchema.try(json, STRIP_UNKNOWN_KEYS);
+  if (!body.ok) throw new InvalidBackupError('invalidRecords', 'entries is not an array');
+  const { entries } = body.value;
+  if (entries.length > MAX_BACKUP_ENTRY_COUNT) {
+    const message = `Entry count ${entries.length} exceeds ${MAX_BACKUP_ENTRY_COUNT}`;
     throw new InvalidBackupError('tooLarge', message);
   }
-  return parseRecords(json.entries, json.version);
+  return parseRecords(entries, version);
 }

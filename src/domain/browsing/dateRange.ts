@@ -1,8 +1,11 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+
+import { createEnumSchema } from '@/utils/schemas';
 
 import { formatDayAndMonth, formatFullDate } from '../calendar/dateFormat';
 import { getEntryYear } from '../calendar/entryDate';
 import type { Entry } from '../journal/entry';
+import { entryDateSchema } from '../journal/entryDateSchema';
 import { DIRECTIONS } from '../tilt/tilt';
 
 /** Both dates are YYYY-MM-DD, and are included. */
@@ -11,15 +14,13 @@ export interface DateRange {
   endDate: string;
 }
 
-const dateSchema = v.pipe(v.string(), v.isoDate());
-
 /** The parameters of the route that lists a range's entries. */
 export const rangeFilterSchema = v.object({
-  startDate: dateSchema,
-  endDate: dateSchema,
-  direction: v.optional(v.picklist(DIRECTIONS)),
+  startDate: entryDateSchema,
+  endDate: entryDateSchema,
+  direction: createEnumSchema(DIRECTIONS).optional(),
 });
-export type RangeFilter = v.InferOutput<typeof rangeFilterSchema>;
+export type RangeFilter = v.Infer<typeof rangeFilterSchema>;
 
 export function filterByDateRange(entries: Entry[], { startDate, endDate }: DateRange): Entry[] {
   return entries.filter(({ entryDate }) => entryDate >= startDate && entryDate <= endDate);

@@ -1,18 +1,21 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+
+import { allowMissing } from '@/utils/schemas';
 
 import { isAdjusted } from './entry';
+import { entryDateSchema } from './entryDateSchema';
 import { type UnsavedPhoto, unsavedPhotoSchema } from './unsavedPhoto';
 
 export const draftSchema = v.object({
-  entryDate: v.pipe(v.string(), v.isoDate()),
+  entryDate: entryDateSchema,
   note: v.string(),
   /** Null while the first pick is in progress. */
-  photo: v.nullable(unsavedPhotoSchema),
+  photo: unsavedPhotoSchema.nullable(),
   /** The measured photo that `photo` replaced. It is kept until `photo` is measured too. */
-  previousPhoto: v.nullish(unsavedPhotoSchema, null),
+  previousPhoto: allowMissing(unsavedPhotoSchema),
 });
 
-export type Draft = v.InferOutput<typeof draftSchema>;
+export type Draft = v.Infer<typeof draftSchema>;
 
 export function createDraft(entryDate: string): Draft {
   return { entryDate, note: '', photo: null, previousPhoto: null };

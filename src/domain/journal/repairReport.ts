@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 export const repairReportSchema = v.object({
   /** The entries that the rebuilt database holds. */
@@ -7,4 +7,4 @@ export const repairReportSchema = v.object({
   reviewIds: v.array(v.string()),
 });
 
-export type RepairReport = v.InferOutput<typeof repairReportSchema>;
+export type RepairReport = v.Infer<typeof repairReportSchema>;

@@ -1,4 +1,6 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+
+import { allowMissing, createEnumSchema } from '@/utils/schemas';
 
 import { getDirection } from '../tilt/tilt';
 import type { Entry } from './entry';
@@ -10,11 +12,11 @@ const sizeSchema = v.object({ width: v.number(), height: v.number() });
 const pickedPhotoSchema = v.object({
   /** The picker's cached copy, which still holds the original EXIF data. */
   uri: v.string(),
-  ...sizeSchema.entries,
+  ...sizeSchema.shape,
   /** The local day on which the photo was taken, YYYY-MM-DD. */
-  takenDate: v.nullable(v.string()),
+  takenDate: v.string().nullable(),
   /** The local time on that day, HH:MM:SS. */
-  takenTime: v.nullish(v.string(), null),
+  takenTime: allowMissing(v.string()),
 });
 
 const measurementSchema = v.object({
@@ -22,12 +24,12 @@ const measurementSchema = v.object({
   angleDeg: v.number(),
   detectedAngleDeg: v.number(),
   confidence: v.number(),
-  horizonY: v.nullish(v.number(), null),
-  horizonVisibleX: v.nullish(v.number(), null),
+  horizonY: allowMissing(v.number()),
+  horizonVisibleX: allowMissing(v.number()),
 });
 
 /** `expired` is a photo that was still not stored when a later launch deleted the picker's copy. */
-const analysisFailureSchema = v.picklist([
+const analysisFailureSchema = createEnumSchema([
   'none',
   'timeout',
   'error',
@@ -36,28 +38,28 @@ const analysisFailureSchema = v.picklist([
   'expired',
 ]);
 
-const analysisSchema = v.union([
+const analysisSchema = v.union(
   measurementSchema,
   v.object({ status: v.literal('measuring') }),
   v.object({ status: analysisFailureSchema }),
-]);
+);
 
 export const unsavedPhotoSchema = v.object({
   /** Becomes the entry's id, and names the photo's files. */
   id: v.string(),
   source: pickedPhotoSchema,
   /** Set once the photo and its thumbnail are whole at their paths. `source.uri` is then deleted. */
-  storedSize: v.nullable(sizeSchema),
-  fingerprint: v.nullish(v.string(), null),
+  storedSize: sizeSchema.nullable(),
+  fingerprint: allowMissing(v.string()),
   analysis: analysisSchema,
 });
 
-export type PickedPhoto = v.InferOutput<typeof pickedPhotoSchema>;
-export type Measurement = v.InferOutput<typeof measurementSchema>;
-export type AnalysisFailure = v.InferOutput<typeof analysisFailureSchema>;
-export type Analysis = v.InferOutput<typeof analysisSchema>;
+export type PickedPhoto = v.Infer<typeof pickedPhotoSchema>;
+export type Measurement = v.Infer<typeof measurementSchema>;
+export type AnalysisFailure = v.Infer<typeof analysisFailureSchema>;
+export type Analysis = v.Infer<typeof analysisSchema>;
 /** A picked photo that is not an entry yet. */
-export type UnsavedPhoto = v.InferOutput<typeof unsavedPhotoSchema>;
+export type UnsavedPhoto = v.Infer<typeof unsavedPhotoSchema>;
 
 export function createUnsavedPhoto(id: string, source: PickedPhoto): UnsavedPhoto {
   return { id, source, storedSize: null, fingerprint: null, analysis: { status: 'measuring' } };

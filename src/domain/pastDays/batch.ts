@@ -1,22 +1,25 @@
+import * as v from '@badrap/valita';
 import { parseISO } from 'date-fns/parseISO';
-import * as v from 'valibot';
+
+import { createEnumSchema } from '@/utils/schemas';
 
 import type { Entry } from '../journal/entry';
+import { entryDateSchema } from '../journal/entryDateSchema';
 import { buildEntry, type UnsavedPhoto, unsavedPhotoSchema } from '../journal/unsavedPhoto';
 import { findDuplicate } from '../photo/fingerprint';
 
 export const batchRowSchema = v.object({
   photo: unsavedPhotoSchema,
   /** Null until the user dates a photo whose file has no date. */
-  entryDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+  entryDate: entryDateSchema.nullable(),
   note: v.string(),
   /** Has an effect only while the row `isSavable`. */
   isChecked: v.boolean(),
   /** Where the same picture was found when this one was measured. */
-  duplicateSource: v.nullable(v.picklist(['journal', 'batch'])),
+  duplicateSource: createEnumSchema(['journal', 'batch']).nullable(),
 });
 
-export type BatchRow = v.InferOutput<typeof batchRowSchema>;
+export type BatchRow = v.Infer<typeof batchRowSchema>;
 export type SavableRow = BatchRow & { entryDate: string };
 
 export function createBatchRow(photo: UnsavedPhoto): BatchRow {

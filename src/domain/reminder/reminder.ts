@@ -1,18 +1,19 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { shiftEntryDate } from '../calendar/entryDate';
 import { createTimestampConverter } from '../calendar/localTime';
 
 /** A repeating notification cannot skip a day, so each day has its own. iOS keeps at most 64. */
 const SCHEDULED_DAY_COUNT = 60;
+const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 export const reminderSettingsSchema = v.object({
   isEnabled: v.boolean(),
   /** Local time of day, HH:mm. */
-  time: v.pipe(v.string(), v.isoTime()),
+  time: v.string().assert((time) => TIME_PATTERN.test(time)),
 });
 
-export type ReminderSettings = v.InferOutput<typeof reminderSettingsSchema>;
+export type ReminderSettings = v.Infer<typeof reminderSettingsSchema>;
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = { isEnabled: false, time: '18:00' };
 

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { formatError } from './formatError';
 
@@ -36,7 +36,7 @@ test('terminates for an error that is its own cause', () => {
 
 test.each([
   ['a JSON error', () => JSON.parse('{"note": Anna}')],
-  ['a validation error', () => v.parse(v.number(), 'Anna')],
+  ['a validation error', () => v.record(v.number()).parse({ Anna: 'Anna' })],
   ['a cause', () => new Error('outer', { cause: new SyntaxError('Unexpected token: Anna') })],
   ['a message that looks like a frame', () => new Error('Received "Dinner\n    at Anna"')],
 ])('omits the input that %s contains', (_name, task) => {

@@ -5,8 +5,8 @@ const MAX_FRAME_COUNT = 5;
 const MAX_FRAME_LENGTH = 120;
 const MAX_CAUSE_COUNT = 3;
 
-/** `JSON.parse` and valibot copy their input into the message, and not always in quotes. */
-const INPUT_ERROR_NAMES = ['SyntaxError', 'ValiError'];
+/** `JSON.parse` and valita copy their input into the message, and not always in quotes. */
+const INPUT_ERROR_NAMES = ['SyntaxError', 'ValitaError'];
 
 const FRAME_PATTERN = /^\s+at /;
 const DIRECTORY_PATTERN = /[^\s(]*\//g;
