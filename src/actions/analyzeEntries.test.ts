@@ -65,17 +65,17 @@ describe('startEntryAnalysis', () => {
     return launchProcess(services);
   }
 
-  async function runAnalysis({ context }, durationMs, duringAnalysis = () => undefined) {
+  async function runAnalysis({ context }, durationMs, runDuringAnalysis = () => undefined) {
     jest.useFakeTimers();
     const stopAnalysis = startEntryAnalysis(context);
     await jest.advanceTimersByTimeAsync(durationMs);
-    await duringAnalysis();
+    await runDuringAnalysis();
     stopAnalysis();
     await jest.runAllTimersAsync();
     jest.useRealTimers();
   }
 
-  function countAnalyzed(appProcess) {
+  function countAnalyzedEntries(appProcess) {
     return getEntries(appProcess).filter(({ fingerprint }) => fingerprint).length;
   }
 
@@ -87,7 +87,7 @@ describe('startEntryAnalysis', () => {
 
     await runAnalysis(appProcess, 10_000);
 
-    expect([decodeImage.mock.calls.length, countAnalyzed(appProcess)]).toEqual([2, 10]);
+    expect([decodeImage.mock.calls.length, countAnalyzedEntries(appProcess)]).toEqual([2, 10]);
   });
 
   test('continues past an unreadable thumbnail', async () => {
@@ -96,7 +96,7 @@ describe('startEntryAnalysis', () => {
 
     await runAnalysis(appProcess, 10_000);
 
-    expect(countAnalyzed(appProcess)).toBe(9);
+    expect(countAnalyzedEntries(appProcess)).toBe(9);
   });
 
   test('analyzes entries that arrive later, as an import adds them', async () => {
@@ -108,6 +108,6 @@ describe('startEntryAnalysis', () => {
       await jest.advanceTimersByTimeAsync(10_000);
     });
 
-    expect(countAnalyzed(appProcess)).toBe(1);
+    expect(countAnalyzedEntries(appProcess)).toBe(1);
   });
 });

@@ -12,14 +12,14 @@ const PORTRAIT = {
 const SQUARE_FRAME = { width: 120, height: 120 };
 
 const sideArbitrary = fc.integer({ min: 20, max: 8192 });
-const shareArbitrary = fc.double({ min: 0, max: 1, noNaN: true });
+const fractionArbitrary = fc.double({ min: 0, max: 1, noNaN: true });
 const frameArbitrary = fc.record({ width: sideArbitrary, height: sideArbitrary });
 const photoArbitrary = fc.record({
   photoWidth: sideArbitrary,
   photoHeight: sideArbitrary,
   angleDeg: fc.double({ min: -45, max: 45, noNaN: true }),
-  horizonY: shareArbitrary,
-  horizonVisibleX: shareArbitrary,
+  horizonY: fractionArbitrary,
+  horizonVisibleX: fractionArbitrary,
 });
 
 test('every crop has the aspect ratio of its frame', () => {

@@ -117,12 +117,12 @@ describe.each([
   });
 
   test.each([0.1, 0.9])(
-    'shows a horizon at %d of the photo at that share of the widget',
-    (share) => {
-      const { width, height, margin } = buildImage({ x: share, y: share });
+    'shows a horizon at %d of the photo at that fraction of the widget',
+    (fraction) => {
+      const { width, height, margin } = buildImage({ x: fraction, y: fraction });
 
-      expect((margin.left + share * width) / size.width).toBeCloseTo(share, 6);
-      expect((margin.top + share * height) / size.height).toBeCloseTo(share, 6);
+      expect((margin.left + fraction * width) / size.width).toBeCloseTo(fraction, 6);
+      expect((margin.top + fraction * height) / size.height).toBeCloseTo(fraction, 6);
     },
   );
 

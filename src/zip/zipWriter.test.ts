@@ -22,7 +22,7 @@ async function writeZip(modifiedAt = new Date(2027, 0, 10, 9, 30, 4)) {
 }
 
 /** Reads front to back from the local headers alone, as Java's ZipInputStream does. */
-function readAsStream(zipBytes) {
+function readItemsAsStream(zipBytes) {
   const items = {};
   let rest = zipBytes;
   while (rest.toString('latin1', 0, 4) === 'PK\x03\x04') {
@@ -43,7 +43,7 @@ test('a reader of the central directory gets every item', async () => {
 });
 
 test('a streaming reader gets every item', async () => {
-  expect(readAsStream(await writeZip())).toEqual(ITEMS);
+  expect(readItemsAsStream(await writeZip())).toEqual(ITEMS);
 });
 
 test('the local header and the central directory header agree, as 7-Zip requires', async () => {

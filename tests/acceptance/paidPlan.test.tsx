@@ -127,7 +127,7 @@ describe('check 10: purchase recognised on reopen', () => {
 });
 
 describe('check 11: offline purchase attempt', () => {
-  test('the Paywall reports the store as unavailable and shows no prices', async () => {
+  test('the Paywall reports billing as unavailable and shows no prices', async () => {
     await openPaywall({ state: 'offline' });
 
     expect(screen.getByText('Store unavailable, try again')).toBeVisible();
@@ -144,7 +144,7 @@ describe('check 11: offline purchase attempt', () => {
     expect(await readStoredEntries(services)).toHaveLength(2);
   });
 
-  test('Try again loads the prices once the store is reachable', async () => {
+  test('Try again loads the prices once billing is reachable', async () => {
     const { billing } = await openPaywall({ state: 'offline' });
     billing.setState('online');
     await pressButton('Try again');

@@ -9,12 +9,12 @@ import {
   relaunchProcess,
   runWithFault,
 } from '../support/appProcess';
-import { chooseBatch, createHolidayPhoto, getRows, waitForBatch } from '../support/batch';
+import { chooseBatch, createDatedPhoto, getRows, waitForBatch } from '../support/batch';
 import { cacheFirstDetection } from '../support/draft';
 import { FAULT_KINDS, runAtEveryStep } from '../support/faults';
 import { listNotes } from '../support/journal';
 
-const PHOTOS = [createHolidayPhoto(1), createHolidayPhoto(2)];
+const PHOTOS = [createDatedPhoto(1), createDatedPhoto(2)];
 const NOTES = ['First', 'Second'];
 
 beforeAll(cacheFirstDetection);
@@ -28,7 +28,7 @@ async function launchWithBatch() {
   return appProcess;
 }
 
-async function relaunchAndResume(appProcess) {
+async function relaunchAndResumeBatch(appProcess) {
   const nextProcess = await relaunchProcess(appProcess);
   await waitForBatch(nextProcess);
   return nextProcess;
@@ -40,7 +40,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
       const appProcess = await launchJournal();
       await runWithFault(appProcess, fault, () => chooseBatch(appProcess, PHOTOS));
 
-      await expectConsistentJournal(await relaunchAndResume(appProcess));
+      await expectConsistentJournal(await relaunchAndResumeBatch(appProcess));
       return appProcess.injector;
     });
 
@@ -51,7 +51,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
     const stepNames = await runAtEveryStep(kind, async (fault) => {
       const appProcess = await launchWithBatch();
       await runWithFault(appProcess, fault, saveBatch);
-      const nextProcess = await relaunchAndResume(appProcess);
+      const nextProcess = await relaunchAndResumeBatch(appProcess);
 
       const entries = await expectConsistentJournal(nextProcess);
       expect(listNotes([...entries, ...getRows(nextProcess)]).sort()).toEqual(NOTES);
@@ -65,7 +65,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
     await runAtEveryStep(kind, async (fault) => {
       const appProcess = await launchWithBatch();
       await runWithFault(appProcess, fault, saveBatch);
-      const nextProcess = await relaunchAndResume(appProcess);
+      const nextProcess = await relaunchAndResumeBatch(appProcess);
 
       await saveBatch(nextProcess.context);
 
@@ -79,7 +79,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
       const appProcess = await launchWithBatch();
       await runWithFault(appProcess, fault, discardBatch);
 
-      await expectConsistentJournal(await relaunchAndResume(appProcess));
+      await expectConsistentJournal(await relaunchAndResumeBatch(appProcess));
       return appProcess.injector;
     });
 
@@ -90,7 +90,7 @@ describe.each(FAULT_KINDS)('%s at every step', (kind) => {
 test('a kill keeps the measured rows with their notes', async () => {
   const appProcess = await launchWithBatch();
 
-  const nextProcess = await relaunchAndResume(appProcess);
+  const nextProcess = await relaunchAndResumeBatch(appProcess);
 
   expect(getRows(nextProcess)).toEqual(getRows(appProcess));
 });
@@ -100,7 +100,7 @@ test('a kill during measuring resumes with the photos that were left', async () 
   const fault = { kind: 'kill', stepPattern: /^files\.writeBytes thumbnails/ };
   await runWithFault(appProcess, fault, () => chooseBatch(appProcess, PHOTOS));
 
-  const nextProcess = await relaunchAndResume(appProcess);
+  const nextProcess = await relaunchAndResumeBatch(appProcess);
 
   expect(getRows(nextProcess).map(({ photo }) => photo.storedSize?.width)).toEqual([240, 240]);
 });
@@ -111,7 +111,7 @@ test('a pick that finished after Android ended the app becomes the batch', async
   await runWithFault(appProcess, fault, () => chooseBatch(appProcess, []));
   appProcess.services.picker.pendingSelections = [PHOTOS];
 
-  const nextProcess = await relaunchAndResume(appProcess);
+  const nextProcess = await relaunchAndResumeBatch(appProcess);
 
   expect(getRows(nextProcess).map(({ entryDate }) => entryDate)).toEqual([
     '2026-12-01',

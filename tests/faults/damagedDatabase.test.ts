@@ -4,11 +4,11 @@ import { runJournalWrite } from '@/actions/journalWrite';
 import { readCheckedEntries } from '@/actions/launch/checkedEntries';
 import { REPAIR_DIRECTORY } from '@/domain/journal/repairPaths';
 import { PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journal/storagePaths';
-import { DATABASE_VERSION } from '@/services/repository/migrations';
 
 import { getEntries, launchProcess, relaunchProcess, runWithFault } from '../support/appProcess';
 import {
   createFileJournalServices,
+  createNewerJournalServices,
   damageFile,
   getRootPageOffset,
   hideLastRow,
@@ -44,17 +44,12 @@ async function expectOneKeptDatabase({ files }, expectedBytes) {
   expect(paths.map((path) => expectedBytes.equals(files.contents.get(path)))).toEqual([true]);
 }
 
-async function createNewerJournal() {
-  const services = await createFileJournalServices(TWO_ENTRIES);
-  services.database.sqlite.exec(
-    `ALTER TABLE entries ADD COLUMN mood TEXT; PRAGMA user_version = ${DATABASE_VERSION + 1}`,
-  );
-  return services;
-}
-
 const LOSSLESS_DAMAGE = [
   ['a zeroed header', zeroHeader],
-  ['a zeroed first page', (database) => damageFile(database, (b) => b.fill(0, 0, PAGE_BYTES))],
+  [
+    'a zeroed first page',
+    (database) => damageFile(database, (bytes) => bytes.fill(0, 0, PAGE_BYTES)),
+  ],
   [
     'a header that says read-only',
     (database) => damageFile(database, (bytes) => bytes.writeUInt8(5, WRITE_VERSION_OFFSET)),
@@ -67,7 +62,10 @@ const LOSSLESS_DAMAGE = [
   ['a changed column name', (database) => replaceText(database, 'confidence', 'confidencd')],
   ['a changed constraint', (database) => replaceText(database, "'level'", "'levem'")],
   ['a changed photoPath', (database) => replaceText(database, 'photos/', 'qhotos/')],
-  ['a missing index page', (database) => damageFile(database, (b) => b.subarray(0, -PAGE_BYTES))],
+  [
+    'a missing index page',
+    (database) => damageFile(database, (bytes) => bytes.subarray(0, -PAGE_BYTES)),
+  ],
 ];
 
 describe.each(LOSSLESS_DAMAGE)('with %s', (_damage, applyDamage) => {
@@ -209,7 +207,7 @@ describe.each(FAULT_KINDS)('%s at every step of a rebuild', (kind) => {
 });
 
 test('a database from a newer version is not written to', async () => {
-  const services = await createNewerJournal();
+  const services = await createNewerJournalServices();
   const expectedBytes = await services.database.readFile();
 
   const appProcess = await launchProcess(services);
@@ -253,7 +251,7 @@ describe('readCheckedEntries', () => {
   });
 
   test('returns the entries of a newer version', async () => {
-    const { context } = await launchProcess(await createNewerJournal());
+    const { context } = await launchProcess(await createNewerJournalServices());
 
     const { entries } = await readCheckedEntries(context);
 
@@ -265,14 +263,14 @@ describe('prepareJournalForImport', () => {
   const prepareJournal = (context) =>
     runJournalWrite(context, () => prepareJournalForImport(context));
 
-  async function launchAndDamage() {
+  async function launchAndDamageJournal() {
     const appProcess = await launchProcess(await createFileJournalServices(TWO_ENTRIES));
     await hideLastRow(appProcess.services.database, 'entries');
     return appProcess;
   }
 
   test('rebuilds a database that has been damaged since launch', async () => {
-    const appProcess = await launchAndDamage();
+    const appProcess = await launchAndDamageJournal();
 
     await prepareJournal(appProcess.context);
     await editEntry(appProcess.context, getEntries(appProcess)[1].id, { note: 'Edited' });
@@ -281,7 +279,7 @@ describe('prepareJournalForImport', () => {
   });
 
   test('closes the journal if a full disk stops that rebuild', async () => {
-    const appProcess = await launchAndDamage();
+    const appProcess = await launchAndDamageJournal();
 
     await runWithFault(appProcess, { kind: 'diskFull', stepPattern: /INSERT/ }, prepareJournal);
 
@@ -289,7 +287,7 @@ describe('prepareJournalForImport', () => {
   });
 
   test('rebuilds a database from a newer version, and keeps its file', async () => {
-    const services = await createNewerJournal();
+    const services = await createNewerJournalServices();
     const expectedBytes = await services.database.readFile();
     const appProcess = await launchProcess(services);
 

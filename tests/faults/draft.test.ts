@@ -88,7 +88,7 @@ test('Save writes no file', async () => {
 });
 
 describe('a pick that outlives the activity', () => {
-  async function relaunchDuringPick(appProcess, pendingSelections) {
+  async function relaunchProcessDuringPick(appProcess, pendingSelections) {
     suspendNextCall(appProcess.services.picker, 'pickPhoto');
     void pickPhoto(appProcess.context, '2026-03-06');
     await yieldToEventLoop();
@@ -97,7 +97,7 @@ describe('a pick that outlives the activity', () => {
   }
 
   test('becomes a draft for the day on which it began', async () => {
-    const appProcess = await relaunchDuringPick(await launchJournal(), [createSmallPhoto()]);
+    const appProcess = await relaunchProcessDuringPick(await launchJournal(), [createSmallPhoto()]);
 
     expect(appProcess.context.stores.launch.getState().hasRestoredDraft).toBe(true);
     expect(getDraft(appProcess).entryDate).toBe('2026-03-06');
@@ -105,7 +105,7 @@ describe('a pick that outlives the activity', () => {
 
   test("replaces a draft's photo and keeps its note", async () => {
     const photo = createSmallPhoto({ angleDeg: 5 });
-    const appProcess = await relaunchDuringPick(await launchWithDraft(), [photo]);
+    const appProcess = await relaunchProcessDuringPick(await launchWithDraft(), [photo]);
     await saveEntry(appProcess.context);
 
     const [entry] = await expectConsistentJournal(appProcess);
@@ -113,7 +113,7 @@ describe('a pick that outlives the activity', () => {
   });
 
   test('leaves no draft if it has no result', async () => {
-    expect(getDraft(await relaunchDuringPick(await launchJournal(), []))).toBeNull();
+    expect(getDraft(await relaunchProcessDuringPick(await launchJournal(), []))).toBeNull();
   });
 });
 

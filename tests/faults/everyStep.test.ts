@@ -71,7 +71,7 @@ async function checkEveryStep(kind, launchApp, action, checkOutcome) {
   return stepNames;
 }
 
-const launchTwoEntries = () => launchJournal(TWO_ENTRIES);
+const launchTwoEntryJournal = () => launchJournal(TWO_ENTRIES);
 const saveDraft = ({ context }) => saveEntry(context);
 
 describe('the faulted steps include', () => {
@@ -79,7 +79,7 @@ describe('the faulted steps include', () => {
     checkEveryStep('failure', launchApp, action, () => undefined);
 
   test.each(ENTRY_ACTIONS)('the statement of $name', async ({ runAction }) => {
-    const stepNames = await listSteps(launchTwoEntries, (appProcess) =>
+    const stepNames = await listSteps(launchTwoEntryJournal, (appProcess) =>
       runAction(appProcess.context, getEntries(appProcess)[0]),
     );
 
@@ -105,15 +105,16 @@ describe('the faulted steps include', () => {
 
 describe.each(FAULT_KINDS)('%s at every step', (kind) => {
   describe.each(ENTRY_ACTIONS)('of $name', ({ runAction, completedNotes }) => {
-    const action = (appProcess) => runAction(appProcess.context, getEntries(appProcess)[0]);
+    const runOnLatestEntry = (appProcess) =>
+      runAction(appProcess.context, getEntries(appProcess)[0]);
 
     test('changes the entries store only if it resolves', () =>
-      checkEveryStep(kind, launchTwoEntries, action, (appProcess, error) =>
+      checkEveryStep(kind, launchTwoEntryJournal, runOnLatestEntry, (appProcess, error) =>
         expect(listNotes(getEntries(appProcess))).toEqual(error ? INITIAL_NOTES : completedNotes),
       ));
 
     test('changes the journal on disk only if it resolves', () =>
-      checkEveryStep(kind, launchTwoEntries, action, (appProcess, error) =>
+      checkEveryStep(kind, launchTwoEntryJournal, runOnLatestEntry, (appProcess, error) =>
         expectNotesAfterRelaunch(appProcess, error ? INITIAL_NOTES : completedNotes),
       ));
   });

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 
-import { DATABASE_VERSION } from '@/services/repository/migrations';
-
 import { pressButton, relaunchApp, renderApp } from '../support/app';
 import { getSavedZip, readManifest } from '../support/backup';
-import { createFileJournalServices, damageFile, hideLastRow } from '../support/databaseFile';
+import {
+  createFileJournalServices,
+  createNewerJournalServices,
+  damageFile,
+  hideLastRow,
+} from '../support/databaseFile';
 import { readFormat1File, readFormat1Json } from '../support/format1';
 import { listAllFiles, listNotes, readStoredEntries } from '../support/journal';
 import { TWO_ENTRIES } from '../support/scenarios';
@@ -19,7 +22,7 @@ function expectHomeScreen() {
 }
 
 /** Every query fails, with an error that is not known to be damage, until the file is replaced. */
-async function launchUnreadable() {
+async function launchUnreadableJournal() {
   const services = await createFileJournalServices(TWO_ENTRIES);
   const { database } = services;
   const { moveFile } = database;
@@ -30,16 +33,12 @@ async function launchUnreadable() {
   return renderApp(services);
 }
 
-async function launchNewerVersion() {
-  const services = await createFileJournalServices(TWO_ENTRIES);
-  services.database.sqlite.exec(
-    `ALTER TABLE entries ADD COLUMN mood TEXT; PRAGMA user_version = ${DATABASE_VERSION + 1}`,
-  );
-  return renderApp(services);
+async function launchNewerJournal() {
+  return renderApp(await createNewerJournalServices());
 }
 
 /** Home throws until the next press. */
-async function launchCrashing() {
+async function launchCrashingHome() {
   const services = await createFileJournalServices(TWO_ENTRIES);
   // React logs each error that a boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
@@ -53,13 +52,13 @@ async function launchCrashing() {
 }
 
 describe.each([
-  { title: "Your journal couldn't be opened", launchApp: launchUnreadable },
+  { title: "Your journal couldn't be opened", launchApp: launchUnreadableJournal },
   {
     title: 'Update Evenline to open your journal',
-    launchApp: launchNewerVersion,
+    launchApp: launchNewerJournal,
     warningButton: 'Choose backup',
   },
-  { title: 'Something went wrong', launchApp: launchCrashing },
+  { title: 'Something went wrong', launchApp: launchCrashingHome },
 ])('the screen "$title"', ({ title, launchApp, warningButton }) => {
   test('says how much is readable', async () => {
     await launchApp();
@@ -102,7 +101,7 @@ describe.each([
 
 describe('an unreadable journal', () => {
   test('keeps its screen after Try again', async () => {
-    const { database } = await launchUnreadable();
+    const { database } = await launchUnreadableJournal();
     database.openConnection.mockClear();
 
     await pressButton('Try again');
@@ -112,7 +111,7 @@ describe('an unreadable journal', () => {
   });
 
   test('exports its photos and the recovered ones', async () => {
-    const services = await launchUnreadable();
+    const services = await launchUnreadableJournal();
     await services.files.writeBytes('recovery/lost.jpg', new Uint8Array(1));
 
     await pressButton('Export photos');
@@ -121,7 +120,7 @@ describe('an unreadable journal', () => {
   });
 
   test('opens with its entries after Repair journal', async () => {
-    await launchUnreadable();
+    await launchUnreadableJournal();
 
     await pressButton('Repair journal');
 
@@ -130,7 +129,7 @@ describe('an unreadable journal', () => {
 });
 
 test('a cancelled import leaves a newer journal unchanged', async () => {
-  const services = await launchNewerVersion();
+  const services = await launchNewerJournal();
   const expectedBytes = await services.database.readFile();
   services.archive.selections.push(readFormat1File('backup.zip'));
 

@@ -5,7 +5,12 @@ import { getFileName, PHOTO_DIRECTORY, RECOVERY_DIRECTORY } from '@/domain/journ
 import { createRandomGenerator } from '../../dev/scenes/random';
 import { getEntries, launchProcess } from '../support/appProcess';
 import { createEntry } from '../support/createEntry';
-import { createDatabaseFile, createFileJournalServices, PAGE_BYTES } from '../support/databaseFile';
+import {
+  createDatabaseFile,
+  createFileJournalServices,
+  LARGE_NOTE,
+  PAGE_BYTES,
+} from '../support/databaseFile';
 import { readStoredEntries } from '../support/journal';
 import { createTestServices } from '../support/testServices';
 
@@ -13,8 +18,6 @@ const SEED = 11;
 const ENTRY_COUNT = 40;
 /** For each of the two regions. Raise it for a longer search. */
 const BIT_COUNT = Number(process.env.DAMAGED_BIT_COUNT ?? 200);
-/** 7,000 bytes, which need an overflow page. */
-const LARGE_NOTE = '👨‍👩‍👧‍👦'.repeat(280);
 
 let journal;
 
@@ -68,7 +71,7 @@ async function listPhotoNames({ files }) {
   return paths.map(getFileName).sort();
 }
 
-async function expectSurvival(damagedBytes) {
+async function expectRecoveredJournal(damagedBytes) {
   const services = createTestServices();
   for (const [path, bytes] of journal.fileContents) services.files.contents.set(path, bytes);
   services.database = createDatabaseFile(services.files);
@@ -90,7 +93,7 @@ async function expectSurvival(damagedBytes) {
 }
 
 async function runCase(description, damagedBytes) {
-  await expectSurvival(damagedBytes).catch((error) => {
+  await expectRecoveredJournal(damagedBytes).catch((error) => {
     error.message = `With ${description}: ${error.message}`;
     throw error;
   });

@@ -12,6 +12,7 @@ import {
   renderApp,
   typeNote,
 } from '../support/app';
+import { LARGE_NOTE } from '../support/databaseFile';
 import { createSmallPhoto } from '../support/draft';
 import { createFaultInjector, suspendNextCall } from '../support/faults';
 import { listAllFiles, listNotes, readStoredEntries } from '../support/journal';
@@ -19,8 +20,6 @@ import { createJournalServices, TWO_ENTRIES } from '../support/scenarios';
 import { createPaidServices, createTestServices } from '../support/testServices';
 
 const STORAGE_FULL_TITLE = 'Not enough storage';
-/** 7,000 bytes, for which SQLite has to add a page. */
-const LARGE_NOTE = '👨‍👩‍👧‍👦'.repeat(280);
 
 function setMaxPageCount({ database }, pageCount) {
   database.sqlite.exec(`PRAGMA max_page_count = ${pageCount}`);

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, fireLayout, openPreview, pressButton } from '../support/app';
+import { fireAccessibilityAction, fireGesture } from '../support/events';
 import { createPhoto, readStoredEntries } from '../support/journal';
 
 /** The photo is 4:3, so it fills a stage of this size. */
@@ -32,22 +32,12 @@ async function openAdjust(sceneOptions = {}) {
   return services;
 }
 
-async function fireGesture(testId, events) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await advanceTime(500);
-}
-
 function fireTap(testId, point) {
   return fireGesture(testId, [point, point]);
 }
 
 function fireDrag(testId, translation) {
   return fireGesture(testId, [{}, {}, { translationX: 0, translationY: 0, ...translation }]);
-}
-
-async function fireAccessibilityAction(element, actionName) {
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(500);
 }
 
 async function saveAndReadEntry(services) {

@@ -6,7 +6,7 @@ import { corruptFirstPhoto, createBackup } from '../support/backup';
 import { listAllFiles, readStoredEntries, seedEntries } from '../support/journal';
 import { createTestServices } from '../support/testServices';
 
-const FIRST_REMINDER = 'Export one to keep your journal if this phone is lost.';
+const FIRST_BACKUP_ADVICE = 'Export one to keep your journal if this phone is lost.';
 const CALL_DELAY_MS = 2000;
 
 let backup;
@@ -40,7 +40,7 @@ describe('status', () => {
     await openSettings({ entryCount: 2 });
 
     expect(screen.getByText('No backup yet')).toBeVisible();
-    expect(screen.getByText(FIRST_REMINDER)).toBeVisible();
+    expect(screen.getByText(FIRST_BACKUP_ADVICE)).toBeVisible();
   });
 
   test('an empty journal cannot be exported', async () => {
@@ -49,13 +49,13 @@ describe('status', () => {
     expect(screen.getByRole('button', { name: 'Export backup' })).toBeDisabled();
   });
 
-  test('an empty journal has no reminder', async () => {
+  test('an empty journal is not asked for a backup', async () => {
     await openSettings();
 
-    expect(screen.queryByText(FIRST_REMINDER)).toBeNull();
+    expect(screen.queryByText(FIRST_BACKUP_ADVICE)).toBeNull();
   });
 
-  async function exportFiftyDaysAgo() {
+  async function exportBackupFiftyDaysAgo() {
     await openSettings({ entryCount: 1 });
     await pressButton('Export backup');
     await pressButton('OK');
@@ -64,13 +64,13 @@ describe('status', () => {
   }
 
   test('an earlier backup shows its date', async () => {
-    await exportFiftyDaysAgo();
+    await exportBackupFiftyDaysAgo();
 
     expect(screen.getByText('Last backup: January 10')).toBeOnTheScreen();
   });
 
-  test('an old backup has a reminder', async () => {
-    await exportFiftyDaysAgo();
+  test('an old backup is called old', async () => {
+    await exportBackupFiftyDaysAgo();
 
     expect(screen.getByText(/over a month ago/)).toBeOnTheScreen();
   });
@@ -129,13 +129,13 @@ describe('Export backup', () => {
     expect(screen.getByText('2 entries saved')).toBeOnTheScreen();
   });
 
-  test('its date replaces the reminder, also after a relaunch', async () => {
+  test('its date replaces the advice, also after a relaunch', async () => {
     const services = await openSettings({ entryCount: 1 });
     await pressButton('Export backup');
     await relaunchApp(services, '/settings');
 
     expect(screen.getByText('Last backup: today')).toBeVisible();
-    expect(screen.queryByText(FIRST_REMINDER)).toBeNull();
+    expect(screen.queryByText(FIRST_BACKUP_ADVICE)).toBeNull();
   });
 
   async function exportFirstOfTwoEntries() {

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { GaugeOverlay } from '@/components/tilt/GaugeOverlay';
@@ -12,6 +11,7 @@ import {
   relaunchApp,
   renderJournal,
 } from '../support/app';
+import { fireGesture } from '../support/events';
 import { listAllFiles, readStoredEntries } from '../support/journal';
 import { createPaidServices } from '../support/testServices';
 
@@ -64,9 +64,8 @@ describe('content', () => {
 });
 
 describe('a tap beside the photo', () => {
-  async function tapBackdrop() {
-    act(() => fireGestureHandler(getByGestureTestId('backdrop-tap')));
-    await advanceTime(500);
+  function tapBackdrop() {
+    return fireGesture('backdrop-tap');
   }
 
   test('it hides the controls', async () => {
@@ -144,10 +143,7 @@ describe('adjacent entries', () => {
     ['oldest', -150, 'oldest'],
   ])('on the %s entry, a swipe of %d pt shows the %s', async (id, translationX, expectedId) => {
     await renderJournal(ENTRIES, `/entry/${id}`);
-    act(() =>
-      fireGestureHandler(getByGestureTestId('entry-swipe'), [{ translationX, velocityX: 0 }]),
-    );
-    await advanceTime(500);
+    await fireGesture('entry-swipe', [{ translationX, velocityX: 0 }]);
 
     expect(screen).toHavePathname(`/entry/${expectedId}`);
   });

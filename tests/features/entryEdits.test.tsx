@@ -1,14 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  fireLayout,
-  openEntry,
-  pressButton,
-  relaunchApp,
-  renderJournal,
-  typeNote,
-} from '../support/app';
+import { openEntry, pressButton, relaunchApp, renderJournal, typeNote } from '../support/app';
+import { pressCalendarDay } from '../support/events';
 import { readStoredEntries } from '../support/journal';
 
 describe('note edit', () => {
@@ -140,10 +133,7 @@ describe('Change date', () => {
     const services = await renderJournal(ENTRIES, '/entry/older');
     await pressButton('More');
     await pressButton('Change date');
-    const calendar = screen.getByTestId('date-calendar');
-    fireLayout(calendar.findAll((node) => node.props.onLayout)[0], { width: 350, height: 400 });
-    fireEvent.press(screen.getByTestId('react-native-paper-dates-day-2027-0-8'));
-    await advanceTime(500);
+    await pressCalendarDay(8);
     return services;
   }
 

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, fireLayout, pressButton, renderJournal } from '../support/app';
+import { fireAccessibilityAction, fireGesture } from '../support/events';
 import { createPhoto, readStoredEntries } from '../support/journal';
 import { listCachedMontages } from '../support/montage';
 import { createPaidServices } from '../support/testServices';
@@ -24,18 +24,8 @@ async function openMonth(month = '2027-01', services = createPaidServices()) {
   return services;
 }
 
-async function fireGesture(testId, events) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await advanceTime(500);
-}
-
 function getPanorama() {
   return screen.getByRole('adjustable', { name: 'Days of the month' });
-}
-
-async function firePanoramaAction(actionName) {
-  fireEvent(getPanorama(), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(500);
 }
 
 describe('month', () => {
@@ -81,13 +71,13 @@ describe('month', () => {
 
   test('a screen reader steps through the days', async () => {
     await openMonth();
-    await firePanoramaAction('decrement');
+    await fireAccessibilityAction(getPanorama(), 'decrement');
     expect(getPanorama()).toHaveAccessibilityValue({ text: /January 9, No horizon yet/ });
   });
 
   test('a screen reader opens the selected day', async () => {
     await openMonth();
-    await firePanoramaAction('activate');
+    await fireAccessibilityAction(getPanorama(), 'activate');
     expect(screen).toHavePathname('/entry/tenth');
   });
 

@@ -30,17 +30,17 @@ function listPhotos() {
 }
 
 /** Reports the newest photo as decoded, as the native view does. */
-function finishLoading() {
+function firePhotoLoad() {
   act(() => listPhotos().at(-1).props.onLoad());
 }
 
-function failLoading() {
+function firePhotoError() {
   act(() => listPhotos().at(-1).props.onError({ error: 'No such file' }));
 }
 
-async function playFor(durationMs) {
+async function advancePlayback(durationMs) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 250) {
-    finishLoading();
+    firePhotoLoad();
     await advanceTime(250);
   }
 }
@@ -52,7 +52,7 @@ async function openPlayback() {
 
 async function startPlayback() {
   await openPlayback();
-  finishLoading();
+  firePhotoLoad();
 }
 
 test("it shows the date and the note's first line", async () => {
@@ -63,7 +63,7 @@ test("it shows the date and the note's first line", async () => {
 
 test('a few days play at one a second', async () => {
   await startPlayback();
-  await playFor(2000);
+  await advancePlayback(2000);
   expect(screen.getByText('Note 3')).toBeOnTheScreen();
 });
 
@@ -71,13 +71,13 @@ test('the speed rises to four a second', async () => {
   await startPlayback();
   fireEvent.press(screen.getByRole('button', { name: 'Speed, 1 a second' }));
   fireEvent.press(screen.getByRole('button', { name: 'Speed, 2 a second' }));
-  await playFor(1000);
+  await advancePlayback(1000);
   expect(screen.getByText('Note 5')).toBeOnTheScreen();
 });
 
 test('only the previous, the visible and the next photo are mounted', async () => {
   await startPlayback();
-  await playFor(3000);
+  await advancePlayback(3000);
   expect(listPhotos().map(({ props }) => props.source.uri)).toEqual(
     ['day-3', 'day-4', 'day-5'].map((id) => expect.stringContaining(id)),
   );
@@ -86,15 +86,15 @@ test('only the previous, the visible and the next photo are mounted', async () =
 test('Pause holds the day', async () => {
   await startPlayback();
   await pressButton('Pause');
-  await playFor(3000);
+  await advancePlayback(3000);
   expect(screen.getByText('Note 1')).toBeOnTheScreen();
 });
 
 test('Play again starts from the first day', async () => {
   await startPlayback();
-  await playFor(5000);
+  await advancePlayback(5000);
   await pressButton('Play again');
-  finishLoading();
+  firePhotoLoad();
   expect(screen.getByText('Note 1')).toBeOnTheScreen();
 });
 
@@ -105,7 +105,7 @@ test('a scrub shows the day under the finger', async () => {
   act(() =>
     fireGestureHandler(getByGestureTestId('playback-scrub'), [{ x: 220 }, { x: 220 }, { x: 220 }]),
   );
-  finishLoading();
+  firePhotoLoad();
   expect(screen.getByText('Note 5')).toBeOnTheScreen();
 });
 
@@ -117,15 +117,15 @@ test('the screen stays awake', async () => {
 
 test('the thumbnail stands in for a missing photo', async () => {
   await openPlayback();
-  failLoading();
+  firePhotoError();
   expect(listPhotos()[0].props.source.uri).toContain('thumbnails/day-1');
 });
 
 test('playback continues past a day with no readable file', async () => {
   await openPlayback();
-  failLoading();
-  failLoading();
-  await playFor(1000);
+  firePhotoError();
+  firePhotoError();
+  await advancePlayback(1000);
   expect(screen.getByText('Note 2')).toBeOnTheScreen();
 });
 
@@ -139,14 +139,14 @@ describe('with reduced motion', () => {
 
   test('nothing advances by itself', async () => {
     await startPlayback();
-    await playFor(3000);
+    await advancePlayback(3000);
     expect(screen.getByText('Note 1')).toBeOnTheScreen();
   });
 
   test('Next day steps by hand', async () => {
     await startPlayback();
     await pressButton('Next day');
-    finishLoading();
+    firePhotoLoad();
     expect(screen.getByText('Note 2')).toBeOnTheScreen();
   });
 });

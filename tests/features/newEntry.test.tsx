@@ -85,7 +85,7 @@ describe('picker', () => {
 });
 
 describe('analysis', () => {
-  async function pickWithDecodeDelay(delayMs) {
+  async function pickPhotoWithDecodeDelay(delayMs) {
     const services = await renderApp();
     const { decodeImage } = services.images;
     jest.spyOn(services.images, 'decodeImage').mockImplementationOnce(async (...parameters) => {
@@ -97,21 +97,21 @@ describe('analysis', () => {
   }
 
   test('a spinner shows until the timeout', async () => {
-    await pickWithDecodeDelay(15_000);
+    await pickPhotoWithDecodeDelay(15_000);
     await advanceTime(9_000);
 
     expect(screen.getByLabelText('Measuring')).toBeVisible();
   });
 
   test('it times out after 10 s', async () => {
-    await pickWithDecodeDelay(15_000);
+    await pickPhotoWithDecodeDelay(15_000);
     await advanceTime(10_000);
 
     expect(screen.getByText('Measuring took too long')).toBeVisible();
   });
 
   test('Cancel during the analysis leaves no file', async () => {
-    const services = await pickWithDecodeDelay(3_000);
+    const services = await pickPhotoWithDecodeDelay(3_000);
     expect(listAllFiles(services)).not.toEqual([]);
     await pressButton('Cancel');
     await advanceTime(5_000);

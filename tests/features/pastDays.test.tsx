@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, relaunchApp, renderApp, typeNote } from '../support/app';
-import { createHolidayPhoto } from '../support/batch';
+import { createDatedPhoto } from '../support/batch';
 import { suspendNextCall } from '../support/faults';
 import { listAllFiles, listNotes, readStoredEntries } from '../support/journal';
 import { createBillingServices } from '../support/scenarios';
 import { createPaidServices, createTestServices } from '../support/testServices';
 
-const createPhotos = (...days) => days.map((day) => createHolidayPhoto(day));
+const createPhotos = (...days) => days.map((day) => createDatedPhoto(day));
 
 async function openBatch(photos, services = createPaidServices()) {
   await renderApp(services);
@@ -93,7 +93,7 @@ test('an unchecked row is not saved', async () => {
 });
 
 test('an undated photo can be saved only after the user dates it', async () => {
-  await openBatch([createHolidayPhoto(1, { takenDate: null })]);
+  await openBatch([createDatedPhoto(1, { takenDate: null })]);
   expect(screen.getByRole('button', { name: 'Save 0 horizons' })).toBeDisabled();
 
   await pressButton('Choose a date');
@@ -103,7 +103,7 @@ test('an undated photo can be saved only after the user dates it', async () => {
 });
 
 test('a photo without a horizon offers to point to it', async () => {
-  await openBatch([createHolidayPhoto(1, { kind: 'face' })]);
+  await openBatch([createDatedPhoto(1, { kind: 'face' })]);
 
   await pressButton('Point to the horizon');
 
@@ -111,13 +111,13 @@ test('a photo without a horizon offers to point to it', async () => {
 });
 
 test('a duplicate is marked', async () => {
-  await openBatch([createHolidayPhoto(1), createHolidayPhoto(2, { seed: 1 })]);
+  await openBatch([createDatedPhoto(1), createDatedPhoto(2, { seed: 1 })]);
 
   expect(screen.getByText('Already in this list')).toBeVisible();
 });
 
 test('a duplicate can be checked and saved', async () => {
-  const services = await openBatch([createHolidayPhoto(1), createHolidayPhoto(2, { seed: 1 })]);
+  const services = await openBatch([createDatedPhoto(1), createDatedPhoto(2, { seed: 1 })]);
 
   await pressButton(/December 2,/, 'checkbox');
   await pressButton('Save 2 horizons');
@@ -137,7 +137,7 @@ test('a photo whose measurement failed can be tried again', async () => {
 
 describe('after the save', () => {
   test('each month that received entries opens the wall', async () => {
-    await openBatch([createHolidayPhoto(1), createHolidayPhoto(2, { takenDate: '2026-07-04' })]);
+    await openBatch([createDatedPhoto(1), createDatedPhoto(2, { takenDate: '2026-07-04' })]);
     await pressButton('Save 2 horizons');
 
     await pressButton('July 2026, 1 horizon');
@@ -146,7 +146,7 @@ describe('after the save', () => {
   });
 
   test('the photos that were left out can be reviewed', async () => {
-    await openBatch([createHolidayPhoto(1), createHolidayPhoto(2, { kind: 'face' })]);
+    await openBatch([createDatedPhoto(1), createDatedPhoto(2, { kind: 'face' })]);
     await pressButton('Save 1 horizon');
 
     await pressButton('Review');
@@ -155,10 +155,7 @@ describe('after the save', () => {
   });
 
   test('leaving deletes the files of the photos that were left out', async () => {
-    const services = await openBatch([
-      createHolidayPhoto(1),
-      createHolidayPhoto(2, { kind: 'face' }),
-    ]);
+    const services = await openBatch([createDatedPhoto(1), createDatedPhoto(2, { kind: 'face' })]);
     await pressButton('Save 1 horizon');
 
     await pressButton('Show on the wall');

@@ -1,13 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  fireLayout,
-  openPreview,
-  pickPhoto,
-  pressButton,
-  typeNote,
-} from '../support/app';
+import { advanceTime, openPreview, pickPhoto, pressButton, typeNote } from '../support/app';
+import { pressCalendarDay } from '../support/events';
 import { createPhoto, readStoredEntries } from '../support/journal';
 
 async function saveAndReadEntry(services) {
@@ -40,24 +34,21 @@ describe('note', () => {
 });
 
 describe('date', () => {
-  async function pressCalendarDay(dayOfMonth) {
+  async function chooseCalendarDay(dayOfMonth) {
     await pressButton(/^Date/);
-    const calendar = screen.getByTestId('date-calendar');
-    fireLayout(calendar.findAll((node) => node.props.onLayout)[0], { width: 350, height: 400 });
-    fireEvent.press(screen.getByTestId(`react-native-paper-dates-day-2027-0-${dayOfMonth}`));
-    await advanceTime(500);
+    await pressCalendarDay(dayOfMonth);
   }
 
   test('an earlier day can be chosen', async () => {
     const services = await openPreview();
-    await pressCalendarDay(4);
+    await chooseCalendarDay(4);
 
     expect(await saveAndReadEntry(services)).toMatchObject({ entryDate: '2027-01-04' });
   });
 
   test('tomorrow cannot be chosen', async () => {
     const services = await openPreview();
-    await pressCalendarDay(11);
+    await chooseCalendarDay(11);
     await pressButton('Close');
 
     expect(await saveAndReadEntry(services)).toMatchObject({ entryDate: '2027-01-10' });
@@ -157,20 +148,20 @@ describe('the result', () => {
 });
 
 describe('a second pick', () => {
-  async function pickAfterSave(photo) {
+  async function pickPhotoAfterSave(photo) {
     const services = await openPreview();
     await pressButton('Save');
     await pickPhoto(services, photo);
   }
 
   test('of the same picture, at another size, is already in the journal', async () => {
-    await pickAfterSave(createPhoto({ width: 960, height: 720 }));
+    await pickPhotoAfterSave(createPhoto({ width: 960, height: 720 }));
 
     expect(screen.getByText('Already in your journal · January 10, 2027')).toBeVisible();
   });
 
   test('of another picture gets no warning', async () => {
-    await pickAfterSave(createPhoto({ seed: 2 }));
+    await pickPhotoAfterSave(createPhoto({ seed: 2 }));
 
     expect(screen.queryByText(/Already in your journal/)).toBeNull();
   });

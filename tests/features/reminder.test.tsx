@@ -17,7 +17,7 @@ function listScheduledTimes(services) {
 }
 
 /** It is noon on 10 January 2027. */
-async function turnReminderOn(fieldSets = [], services = createTestServices()) {
+async function enableReminder(fieldSets = [], services = createTestServices()) {
   await renderJournal(fieldSets, '/settings', services);
   await pressButton('Daily reminder', 'switch');
   return services;
@@ -48,7 +48,7 @@ test('the permission is not requested until the reminder is turned on', async ()
 });
 
 test('turning it on schedules today and the following days', async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
 
   expect(listScheduledTimes(services).slice(0, 2)).toEqual([
     '2027-01-10T18:00',
@@ -57,19 +57,19 @@ test('turning it on schedules today and the following days', async () => {
 });
 
 test('60 days are scheduled, which is within the 64 that iOS keeps', async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
 
   expect(listScheduledTimes(services)).toHaveLength(60);
 });
 
 test('a reminder fires at the local time', async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
 
   expect(services.notifications.scheduled[0].timestamp).toBe(new Date(2027, 0, 10, 18).getTime());
 });
 
 test('a time that has passed today starts tomorrow', async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
 
   await chooseTime(7, 30);
 
@@ -77,7 +77,7 @@ test('a time that has passed today starts tomorrow', async () => {
 });
 
 test("the picker's hour 24 is midnight", async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
 
   await chooseTime(24, 15);
 
@@ -85,7 +85,7 @@ test("the picker's hour 24 is midnight", async () => {
 });
 
 test("saving today's horizon cancels today's reminder", async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
   await pressButton('Back');
 
   await pickPhoto(services);
@@ -95,13 +95,13 @@ test("saving today's horizon cancels today's reminder", async () => {
 });
 
 test("an entry for yesterday leaves today's reminder", async () => {
-  const services = await turnReminderOn([{ entryDate: '2027-01-09' }]);
+  const services = await enableReminder([{ entryDate: '2027-01-09' }]);
 
   expect(listScheduledTimes(services)[0]).toBe('2027-01-10T18:00');
 });
 
 test('turning it off cancels every reminder', async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
   expect(listScheduledTimes(services)).not.toEqual([]);
 
   await pressButton('Daily reminder', 'switch');
@@ -110,7 +110,7 @@ test('turning it off cancels every reminder', async () => {
 });
 
 test('a later launch schedules from that day, at the chosen time', async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
   await chooseTime(21, 5);
   jest.setSystemTime(new Date(2027, 5, 1, 12));
 
@@ -124,7 +124,7 @@ describe('a denied permission', () => {
     createTestServices({ notifications: createMemoryNotifications(() => false) });
 
   test('leaves the reminder off', async () => {
-    await turnReminderOn([], createDeniedServices());
+    await enableReminder([], createDeniedServices());
 
     await pressButton('Not now');
 
@@ -132,7 +132,7 @@ describe('a denied permission', () => {
   });
 
   test('is explained, with a way to the system settings', async () => {
-    const services = await turnReminderOn([], createDeniedServices());
+    const services = await enableReminder([], createDeniedServices());
 
     await pressButton('Open Settings');
 
@@ -141,7 +141,7 @@ describe('a denied permission', () => {
 });
 
 test('Settings shows a permission that was revoked after the reminder was turned on', async () => {
-  const services = await turnReminderOn();
+  const services = await enableReminder();
   services.notifications.hasPermission = async () => false;
 
   await relaunchApp(services, '/settings');

@@ -8,7 +8,7 @@ const FIELD_SETS = [
   { id: 'harbour', entryDate: '2025-07-14', note: 'Harbour cafe' },
 ];
 
-async function searchFor(text) {
+async function searchJournal(text) {
   await renderJournal(FIELD_SETS, '/wall');
   await pressButton('Search');
   fireEvent.changeText(screen.getByLabelText('Search notes and dates'), text);
@@ -27,25 +27,25 @@ function listHighlights() {
 }
 
 test('the rows are the matching entries', async () => {
-  await searchFor('CAFE');
+  await searchJournal('CAFE');
 
   expect(listRowNotes()).toEqual(['Café on the pier', 'Harbour cafe']);
 });
 
 test('the matching words of a note are highlighted', async () => {
-  await searchFor('CAFE');
+  await searchJournal('CAFE');
 
   expect(listHighlights()).toEqual(['Café', 'cafe']);
 });
 
 test('a month and year find their entries', async () => {
-  await searchFor('July 2025');
+  await searchJournal('July 2025');
 
   expect(listRowNotes()).toEqual(['Harbour cafe']);
 });
 
 test('the matching words of a date are highlighted', async () => {
-  await searchFor('July 2025');
+  await searchJournal('July 2025');
 
   expect(listHighlights()).toEqual(['July', '2025']);
 });
@@ -54,14 +54,14 @@ test.each([
   ['Favourites', 'Café on the pier'],
   ['Level', 'Fog'],
 ])('the %s filter leaves only "%s"', async (filterName, expectedNote) => {
-  await searchFor('');
+  await searchJournal('');
   await pressButton(filterName, 'checkbox');
 
   expect(listRowNotes()).toEqual([expectedNote]);
 });
 
 test('Clear filters keeps the words', async () => {
-  await searchFor('harbour');
+  await searchJournal('harbour');
   await pressButton('Favourites', 'checkbox');
   await pressButton('Clear filters');
 
@@ -69,13 +69,13 @@ test('Clear filters keeps the words', async () => {
 });
 
 test('it says when nothing matches', async () => {
-  await searchFor('volcano');
+  await searchJournal('volcano');
 
   expect(screen.getByText('No horizons match')).toBeVisible();
 });
 
 test("a row's layout event may arrive after a narrower search has removed the row", async () => {
-  await searchFor('');
+  await searchJournal('');
   const cells = screen.getByTestId('entry-list').findAll((node) => node.props.index === 2);
   const { onLayout } = cells.find((cell) => cell.props.onLayout).props;
   fireEvent.changeText(screen.getByLabelText('Search notes and dates'), 'fog');
@@ -85,14 +85,14 @@ test("a row's layout event may arrive after a narrower search has removed the ro
 });
 
 test('Cancel shows every tile again', async () => {
-  await searchFor('volcano');
+  await searchJournal('volcano');
   await pressButton('Cancel');
 
   expect(screen.getAllByTestId('wall-tile')).toHaveLength(3);
 });
 
 test("a result's neighbour is the next result, and not the next day", async () => {
-  await searchFor('cafe');
+  await searchJournal('cafe');
   await pressButton(/Café on the pier$/);
   await pressButton('Next result');
 

@@ -5,7 +5,7 @@ import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { createPhoto } from './journal';
 
 /** A small photo of its own scene, taken at noon on `day` of December 2026. */
-export function createHolidayPhoto(day, options = {}) {
+export function createDatedPhoto(day, options = {}) {
   const takenDate = `2026-12-${String(day).padStart(2, '0')}`;
   const size = { width: 240, height: 180 };
   return createPhoto({ ...size, seed: day, takenDate, takenTime: '12:00:00', ...options });

@@ -2,11 +2,15 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { DATABASE_VERSION } from '@/services/repository/migrations';
+
 import { createMemoryFiles } from './memoryFiles';
-import { createJournalServices } from './scenarios';
+import { createJournalServices, TWO_ENTRIES } from './scenarios';
 import { createSqliteDatabase } from './sqliteDatabase';
 
 export const PAGE_BYTES = 4096;
+/** 7,000 bytes, for which SQLite adds an overflow page. */
+export const LARGE_NOTE = '👨‍👩‍👧‍👦'.repeat(280);
 /** The offset of the two-byte cell count in the header of a b-tree page. */
 const CELL_COUNT_OFFSET = 3;
 
@@ -89,4 +93,13 @@ export async function hideLastRow(database, name) {
 export async function createFileJournalServices(fieldSets) {
   const files = createMemoryFiles('file:///documents');
   return createJournalServices(fieldSets, { files, database: createDatabaseFile(files) });
+}
+
+/** Returns a journal of `TWO_ENTRIES` that a later release has migrated. */
+export async function createNewerJournalServices() {
+  const services = await createFileJournalServices(TWO_ENTRIES);
+  services.database.sqlite.exec(
+    `ALTER TABLE entries ADD COLUMN mood TEXT; PRAGMA user_version = ${DATABASE_VERSION + 1}`,
+  );
+  return services;
 }

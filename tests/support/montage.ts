@@ -14,20 +14,20 @@ import { createPaidServices } from './testServices';
 export const NEVER_ABORTED = new AbortController().signal;
 
 /** Returns the context of a launched journal that holds one entry for each set of fields. */
-export async function launchJournal(fieldSets, services = createPaidServices()) {
+export async function launchAppContext(fieldSets, services = createPaidServices()) {
   await seedEntries(services, fieldSets);
   const context = createAppContext(services);
   await launchApp(context);
   return context;
 }
 
-export function getEntries({ stores }) {
+export function getContextEntries({ stores }) {
   return stores.entries.getState().entries;
 }
 
 /** Gives every entry a sea whose horizon is where the entry's fields say. */
 export async function writeMatchingScenes(context) {
-  for (const [seed, entry] of getEntries(context).entries()) {
+  for (const [seed, entry] of getContextEntries(context).entries()) {
     const size = getPhotoSize(entry);
     const scene = { kind: 'sea', angleDeg: entry.angleDeg, horizonY: entry.horizonY, seed };
     const { files } = context.services;
@@ -37,7 +37,7 @@ export async function writeMatchingScenes(context) {
 }
 
 export function createMonthRequest(context, month, size = { width: 120, height: 40 }) {
-  const slices = layOutSlices(listMonthDays(getEntries(context), month, '2027-01-10'));
+  const slices = layOutSlices(listMonthDays(getContextEntries(context), month, '2027-01-10'));
   return { period: month, composition: composeStrip(slices, size, 1), quality: 'high' };
 }
 

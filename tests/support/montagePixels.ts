@@ -22,6 +22,7 @@ export function measureHorizonOffset(image, x) {
   // Enlarging spreads the edge over several rows, so this takes their centroid.
   const threshold = Math.max(...steps) / 2;
   const weights = steps.map((step) => Math.max(0, step - threshold));
-  const sumWeights = (getFactor) => weights.reduce((sum, w, i) => sum + w * getFactor(i), 0);
+  const sumWeights = (getFactor) =>
+    weights.reduce((sum, weight, index) => sum + weight * getFactor(index), 0);
   return sumWeights((index) => offsets[index]) / sumWeights(() => 1);
 }

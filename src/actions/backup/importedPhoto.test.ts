@@ -59,8 +59,8 @@ describe('a photo that was edited', () => {
     ['a JPEG above the stored limit', () => createImage(16_384, 16).jpeg(), 8192, 8],
   ])(
     '%s becomes a JPEG without EXIF data, of its true size',
-    async (_name, create, width, height) => {
-      const { storedEntry, storedBytes } = await importPhoto(await create().toBuffer());
+    async (_name, createSource, width, height) => {
+      const { storedEntry, storedBytes } = await importPhoto(await createSource().toBuffer());
 
       const { format, exif, ...metadata } = await sharp(storedBytes).metadata();
       expect([format, exif, metadata.width, metadata.height]).toEqual([

@@ -5,7 +5,11 @@ import { decodeJpeg, readPixels, renderJpeg, runAndDispose } from '@/rendering/s
 
 import { createRandomGenerator } from '../../../dev/scenes/random';
 import { readSharedBytes } from '../../../tests/support/journal';
-import { launchJournal, NEVER_ABORTED, writeMatchingScenes } from '../../../tests/support/montage';
+import {
+  launchAppContext,
+  NEVER_ABORTED,
+  writeMatchingScenes,
+} from '../../../tests/support/montage';
 import { createTestServices } from '../../../tests/support/testServices';
 import { reconcileEntitlement } from '../billing/reconcileEntitlement';
 import { exportMontage } from './exportMontage';
@@ -13,7 +17,7 @@ import { exportMontage } from './exportMontage';
 const MONTH = '2026-03';
 
 async function launchPaidJournal(fieldSets) {
-  const context = await launchJournal(fieldSets);
+  const context = await launchAppContext(fieldSets);
   await reconcileEntitlement(context);
   return context;
 }
@@ -69,7 +73,7 @@ test('the detector reads an exported month of tilted photos as level', async () 
 });
 
 test('a free plan exports nothing', async () => {
-  const context = await launchJournal([{}], createTestServices());
+  const context = await launchAppContext([{}], createTestServices());
   expect(await exportMontage(context, 'poster', MONTH, { signal: NEVER_ABORTED })).toBe('locked');
   expect(context.services.cache.contents.size).toBe(0);
 });

@@ -1,7 +1,7 @@
 import {
   createMonthRequest,
-  getEntries,
-  launchJournal,
+  getContextEntries,
+  launchAppContext,
   listCachedMontages,
   NEVER_ABORTED,
 } from '../../../tests/support/montage';
@@ -17,11 +17,11 @@ function loadMonth(context, month) {
 }
 
 function getEntry(context, id) {
-  return getEntries(context).find((entry) => entry.id === id);
+  return getContextEntries(context).find((entry) => entry.id === id);
 }
 
 function launchTwoMonths() {
-  return launchJournal([
+  return launchAppContext([
     { id: 'march', entryDate: '2026-03-05' },
     { id: 'april', entryDate: '2026-04-05' },
   ]);

@@ -4,8 +4,8 @@ import { readPixels } from '@/rendering/skiaImage';
 import { createRandomGenerator } from '../../../dev/scenes/random';
 import {
   createMonthRequest,
-  getEntries,
-  launchJournal,
+  getContextEntries,
+  launchAppContext,
   NEVER_ABORTED,
   writeMatchingScenes,
 } from '../../../tests/support/montage';
@@ -35,7 +35,7 @@ async function renderMonth(context, size = SCREEN_SIZE, options = {}) {
 }
 
 async function launchScenes(fieldSets) {
-  const context = await launchJournal(
+  const context = await launchAppContext(
     fieldSets.map((fields, index) => ({
       entryDate: `${MONTH}-${String(index + 1).padStart(2, '0')}`,
       ...fields,
@@ -86,7 +86,7 @@ test('a horizon near the edge leaves no empty corner', async () => {
 });
 
 test('the line crosses a missed day', async () => {
-  const context = await launchJournal([{}]);
+  const context = await launchAppContext([{}]);
   const { image, gapFrames } = await renderMonth(context, { width: 1200, height: 101 });
   const x = gapFrames[20].x + 4;
   expect(readLuma(image, x, 20)).toBeCloseTo(GAP_LUMA, -1);
@@ -95,14 +95,14 @@ test('the line crosses a missed day', async () => {
 
 test('the thumbnail stands in for a missing photo', async () => {
   const context = await launchScenes([{ ...LANDSCAPE, horizonY: 0.5 }]);
-  await context.services.files.deleteFile(getEntries(context)[0].photoPath);
+  await context.services.files.deleteFile(getContextEntries(context)[0].photoPath);
   const { image } = await renderMonth(context);
   expect(readLuma(image, 100, 100)).toBeGreaterThan(2 * GAP_LUMA);
 });
 
 test('an entry with two unreadable files is drawn as a gap', async () => {
-  const context = await launchJournal([{ entryDate: `${MONTH}-01` }]);
-  const [{ photoPath, thumbPath }] = getEntries(context);
+  const context = await launchAppContext([{ entryDate: `${MONTH}-01` }]);
+  const [{ photoPath, thumbPath }] = getContextEntries(context);
   await context.services.files.deleteFile(photoPath);
   await context.services.files.writeBytes(thumbPath, new Uint8Array(10));
   const { image } = await renderMonth(context);
@@ -110,7 +110,10 @@ test('an entry with two unreadable files is drawn as a gap', async () => {
 });
 
 test('an abort stops after the photo in progress', async () => {
-  const context = await launchJournal([{ entryDate: `${MONTH}-01` }, { entryDate: `${MONTH}-02` }]);
+  const context = await launchAppContext([
+    { entryDate: `${MONTH}-01` },
+    { entryDate: `${MONTH}-02` },
+  ]);
   const controller = new AbortController();
   const onProgress = jest.fn(() => controller.abort());
   await renderMonth(context, SCREEN_SIZE, { signal: controller.signal, onProgress });

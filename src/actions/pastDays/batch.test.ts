@@ -1,7 +1,7 @@
 import { PICKER_DIRECTORY } from '@/domain/journal/storagePaths';
 
 import { getEntries, launchJournal } from '../../../tests/support/appProcess';
-import { chooseBatch, createHolidayPhoto, getRows } from '../../../tests/support/batch';
+import { chooseBatch, createDatedPhoto, getRows } from '../../../tests/support/batch';
 import { listAllFiles } from '../../../tests/support/journal';
 import { retryBatchPhoto } from './measureBatch';
 import { saveBatch } from './saveBatch';
@@ -24,17 +24,17 @@ function listAngles(entries) {
 }
 
 test('rows are in date order, with an undated photo last', async () => {
-  const undatedPhoto = createHolidayPhoto(3, { takenDate: null, takenTime: null });
+  const undatedPhoto = createDatedPhoto(3, { takenDate: null, takenTime: null });
   const appProcess = await launchWithPhotos([
     undatedPhoto,
-    ...[9, 4].map((day) => createHolidayPhoto(day)),
+    ...[9, 4].map((day) => createDatedPhoto(day)),
   ]);
 
   expect(listDates(getRows(appProcess))).toEqual(['2026-12-04', '2026-12-09', null]);
 });
 
 test('a row moves when its date changes', async () => {
-  const appProcess = await launchWithPhotos([createHolidayPhoto(1), createHolidayPhoto(2)]);
+  const appProcess = await launchWithPhotos([createDatedPhoto(1), createDatedPhoto(2)]);
 
   await editBatchRow(appProcess.context, getRows(appProcess)[0].photo.id, {
     entryDate: '2026-12-25',
@@ -45,8 +45,8 @@ test('a row moves when its date changes', async () => {
 
 test('an undated photo is not saved', async () => {
   const appProcess = await launchWithPhotos([
-    createHolidayPhoto(1, { takenDate: null }),
-    createHolidayPhoto(2),
+    createDatedPhoto(1, { takenDate: null }),
+    createDatedPhoto(2),
   ]);
 
   await saveBatch(appProcess.context);
@@ -55,8 +55,8 @@ test('an undated photo is not saved', async () => {
 });
 
 test('a photo without a horizon, and an unreadable file, block no other row', async () => {
-  const face = createHolidayPhoto(1, { kind: 'face' });
-  const appProcess = await launchWithPhotos([face, UNREADABLE_PHOTO, createHolidayPhoto(3)]);
+  const face = createDatedPhoto(1, { kind: 'face' });
+  const appProcess = await launchWithPhotos([face, UNREADABLE_PHOTO, createDatedPhoto(3)]);
 
   await saveBatch(appProcess.context);
 
@@ -64,8 +64,8 @@ test('a photo without a horizon, and an unreadable file, block no other row', as
 });
 
 describe('entries of one day', () => {
-  const morning = createHolidayPhoto(1, { takenTime: '08:00:00', angleDeg: 3 });
-  const evening = createHolidayPhoto(1, { takenTime: '20:00:00', angleDeg: -5, seed: 7 });
+  const morning = createDatedPhoto(1, { takenTime: '08:00:00', angleDeg: 3 });
+  const evening = createDatedPhoto(1, { takenTime: '20:00:00', angleDeg: -5, seed: 7 });
 
   test('keep the order in which they were taken', async () => {
     const appProcess = await launchWithPhotos([evening, morning]);
@@ -88,8 +88,8 @@ describe('entries of one day', () => {
 
 describe('a duplicate', () => {
   test('within the batch starts unchecked', async () => {
-    const copy = createHolidayPhoto(2, { seed: 1, width: 320, height: 240 });
-    const appProcess = await launchWithPhotos([createHolidayPhoto(1), copy]);
+    const copy = createDatedPhoto(2, { seed: 1, width: 320, height: 240 });
+    const appProcess = await launchWithPhotos([createDatedPhoto(1), copy]);
 
     expect(getRows(appProcess)).toMatchObject([
       { isChecked: true, duplicateSource: null },
@@ -98,10 +98,10 @@ describe('a duplicate', () => {
   });
 
   test('of an entry starts unchecked', async () => {
-    const appProcess = await launchWithPhotos([createHolidayPhoto(1)]);
+    const appProcess = await launchWithPhotos([createDatedPhoto(1)]);
     await saveBatch(appProcess.context);
 
-    await chooseBatch(appProcess, [createHolidayPhoto(1)]);
+    await chooseBatch(appProcess, [createDatedPhoto(1)]);
 
     expect(getRows(appProcess)).toMatchObject([{ isChecked: false, duplicateSource: 'journal' }]);
   });
@@ -121,21 +121,21 @@ test('at most two photos are decoded at once', async () => {
 
   await chooseBatch(
     appProcess,
-    [1, 2, 3, 4, 5, 6].map((day) => createHolidayPhoto(day)),
+    [1, 2, 3, 4, 5, 6].map((day) => createDatedPhoto(day)),
   );
 
   expect(Math.max(...decodedCounts)).toBe(2);
 });
 
 test("no picker's copy is left once the photos are measured", async () => {
-  const face = createHolidayPhoto(1, { kind: 'face' });
-  const { services } = await launchWithPhotos([face, UNREADABLE_PHOTO, createHolidayPhoto(3)]);
+  const face = createDatedPhoto(1, { kind: 'face' });
+  const { services } = await launchWithPhotos([face, UNREADABLE_PHOTO, createDatedPhoto(3)]);
 
   expect(await services.cache.listFiles(PICKER_DIRECTORY)).toEqual([]);
 });
 
 test('discarding deletes every file', async () => {
-  const appProcess = await launchWithPhotos([createHolidayPhoto(1), createHolidayPhoto(2)]);
+  const appProcess = await launchWithPhotos([createDatedPhoto(1), createDatedPhoto(2)]);
   expect(listAllFiles(appProcess.services)).toHaveLength(4);
 
   await discardBatch(appProcess.context);
@@ -144,7 +144,7 @@ test('discarding deletes every file', async () => {
 });
 
 test('a retry of a photo that was stored meanwhile keeps its result', async () => {
-  const appProcess = await launchWithPhotos([createHolidayPhoto(1, { kind: 'face' })]);
+  const appProcess = await launchWithPhotos([createDatedPhoto(1, { kind: 'face' })]);
   const [{ photo }] = getRows(appProcess);
 
   await retryBatchPhoto(appProcess.context, { ...photo, storedSize: null });

@@ -15,16 +15,16 @@ test('a syntax error does not quote the manifest, since errors are logged', () =
 });
 
 describe('createValueLimiter', () => {
-  function inspectByteByByte(json, maxValueCount) {
+  function inspectSingleByteChunks(json, maxValueCount) {
     const inspectChunk = createValueLimiter(maxValueCount);
     for (const byte of encodeText(json)) inspectChunk(Uint8Array.of(byte));
   }
 
   test.each(['[0,0,0,0]', '[[[[0]]]]', '[{},{}]', '["\\\\",0,0,0]'])('refuses %s at 3', (json) => {
-    expect(() => inspectByteByByte(json, 3)).toThrow('more than 3 values');
+    expect(() => inspectSingleByteChunks(json, 3)).toThrow('more than 3 values');
   });
 
   test('does not count the punctuation inside a string', () => {
-    expect(() => inspectByteByByte('["{[,\\",,,"]', 1)).not.toThrow();
+    expect(() => inspectSingleByteChunks('["{[,\\",,,"]', 1)).not.toThrow();
   });
 });

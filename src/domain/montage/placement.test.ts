@@ -6,14 +6,14 @@ import { getDecodeSize, MAX_ZOOM, placePhoto } from './placement';
 const SLICE = { width: 32, height: 420 };
 const PHOTO_FIELDS = { photoWidth: 4000, photoHeight: 3000, angleDeg: 0 };
 
-const shareArbitrary = fc.integer({ min: 0, max: 100 }).map((percentage) => percentage / 100);
+const fractionArbitrary = fc.integer({ min: 0, max: 100 }).map((percentage) => percentage / 100);
 const entryArbitrary = fc
   .record({
     photoWidth: fc.integer({ min: 300, max: 8192 }),
     photoHeight: fc.integer({ min: 300, max: 4000 }),
     angleDeg: fc.integer({ min: -45, max: 45 }),
-    horizonY: shareArbitrary,
-    horizonVisibleX: shareArbitrary,
+    horizonY: fractionArbitrary,
+    horizonVisibleX: fractionArbitrary,
   })
   .map(createEntry);
 const frameArbitrary = fc.record({

@@ -40,7 +40,7 @@ function clampToPhoto(position: number): number {
   return clamp(position, MIN_EDGE_DISTANCE, 1 - MIN_EDGE_DISTANCE);
 }
 
-/** Returns the largest share of the photo that is centred on `position`. */
+/** Returns the largest fraction of the photo that is centred on `position`. */
 function getCenteredSpan(position: number): number {
   return 2 * Math.min(position, 1 - position);
 }

@@ -2,7 +2,7 @@ import { createPlaybackState, getNextRate, reducePlayback } from './playback';
 
 const TICK = { type: 'tick' };
 
-function loadPending(state) {
+function loadPendingLayer(state) {
   return reducePlayback(state, { type: 'load', layerId: state.pending.id });
 }
 
@@ -12,7 +12,7 @@ function seekToDay(state, dayIndex) {
 
 /** Returns the state in which the first day shows and the second is still loading. */
 function startPlayback(dayCount = 10) {
-  return loadPending(createPlaybackState(dayCount));
+  return loadPendingLayer(createPlaybackState(dayCount));
 }
 
 test('the first day shows once it has loaded', () => {
@@ -20,11 +20,11 @@ test('the first day shows once it has loaded', () => {
 });
 
 test('a preloaded day waits for the tick', () => {
-  expect(loadPending(startPlayback()).visible.dayIndex).toBe(0);
+  expect(loadPendingLayer(startPlayback()).visible.dayIndex).toBe(0);
 });
 
 test('a tick shows the preloaded day above the previous one', () => {
-  expect(reducePlayback(loadPending(startPlayback()), TICK)).toMatchObject({
+  expect(reducePlayback(loadPendingLayer(startPlayback()), TICK)).toMatchObject({
     previous: { dayIndex: 0 },
     visible: { dayIndex: 1 },
     pending: { dayIndex: 2, isLoaded: false },
@@ -33,16 +33,19 @@ test('a tick shows the preloaded day above the previous one', () => {
 
 test('ticks during a slow load skip no day', () => {
   const state = [TICK, TICK, TICK].reduce(reducePlayback, startPlayback());
-  expect(loadPending(state)).toMatchObject({ targetIndex: 1, visible: { dayIndex: 1 } });
+  expect(loadPendingLayer(state)).toMatchObject({ targetIndex: 1, visible: { dayIndex: 1 } });
 });
 
 test('a scrub finishes the load in progress, then loads its latest target', () => {
-  const state = [5, 6, 7].reduce(seekToDay, loadPending(startPlayback()));
-  expect(loadPending(state)).toMatchObject({ visible: { dayIndex: 5 }, pending: { dayIndex: 7 } });
+  const state = [5, 6, 7].reduce(seekToDay, loadPendingLayer(startPlayback()));
+  expect(loadPendingLayer(state)).toMatchObject({
+    visible: { dayIndex: 5 },
+    pending: { dayIndex: 7 },
+  });
 });
 
 test('a step back does not show the day that was being preloaded', () => {
-  const state = loadPending(seekToDay(loadPending(startPlayback()), 5));
+  const state = loadPendingLayer(seekToDay(loadPendingLayer(startPlayback()), 5));
   expect(seekToDay(state, 4).pending.dayIndex).toBe(4);
 });
 

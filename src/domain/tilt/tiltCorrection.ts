@@ -23,9 +23,9 @@ export function stepAngle(angleDeg: number, stepCount: number): number {
   return limitAngle(getDisplayAngle(angleDeg) + stepCount * CORRECTION_STEP_DEG);
 }
 
-/** Limits `share` to 0 to 1, and to few enough digits that SQLite's JSON output keeps them. */
-export function roundFraction(share: number): number {
-  return Number(clamp(share, 0, 1).toFixed(4));
+/** Limits `fraction` to 0 to 1, and to few enough digits that SQLite's JSON output keeps them. */
+export function roundFraction(fraction: number): number {
+  return Number(clamp(fraction, 0, 1).toFixed(4));
 }
 
 /** An angle that reads the same as the detected one is not a correction, and gives that angle. */
