@@ -2,10 +2,10 @@ import { UnreadableImageError } from '@/domain/journal/errors';
 import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
 import { getResizeSteps } from '@/domain/photo/resizeSteps';
 import type { Bitmap, ImageService } from '@/services/images.service';
+import { toByteSource } from '@/utils/byteSource';
 
 import type { PhoneConditions } from '../browser/phoneConditions';
 import { readBrowserFile } from './readBrowserFile';
-import { toByteSource } from './toByteSource';
 
 function throwUnreadable(cause: unknown): never {
   throw new UnreadableImageError('The file is missing, or the browser cannot decode it', { cause });

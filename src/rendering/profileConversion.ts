@@ -6,9 +6,9 @@ import {
   Skia,
 } from '@shopify/react-native-skia';
 
-import { createDataView } from '@/utils/bytes';
+import { createDataView, hasSignature } from '@/utils/bytes';
 
-import { type ColorProfile, hasSignature } from './colorProfile';
+import type { ColorProfile } from './colorProfile';
 
 type Colorant = [x: number, y: number, z: number];
 

@@ -65,6 +65,12 @@ test('a profile that spans several segments is read back whole', () => {
   expect(readColorProfile(replaceColorProfile(srgbPhoto, largeProfile))).toEqual(largeProfile);
 });
 
+test('a profile is found after padding between segments', () => {
+  const paddedPhoto = Uint8Array.of(...p3Photo.subarray(0, 2), 0xff, ...p3Photo.subarray(2));
+
+  expect(readColorProfile(paddedPhoto)).toEqual(p3Profile);
+});
+
 test('the profile of a greyscale photo is not offered for RGB output', () => {
   const greyProfile = p3Profile.slice();
   greyProfile.set(new TextEncoder().encode('GRAY'), 16);

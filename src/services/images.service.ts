@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { UnreadableImageError } from '@/domain/journal/errors';
-import type { ByteSource } from '@/domain/photo/imageTruncation';
 import type { Size } from '@/domain/photo/photoSize';
+import type { ByteSource } from '@/utils/byteSource';
 
 import { deleteIfExists } from './files.service';
 

@@ -12,3 +12,8 @@ export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
   }
   return bytes;
 }
+
+/** `signature` has one character for each byte. */
+export function hasSignature(bytes: Uint8Array, offset: number, signature: string): boolean {
+  return String.fromCharCode(...bytes.subarray(offset, offset + signature.length)) === signature;
+}

@@ -3,8 +3,7 @@ import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import { UnreadableImageError } from '@/domain/journal/errors';
 import { getBoundedSize } from '@/domain/photo/photoSize';
 import { decodeJpeg, renderJpeg } from '@/rendering/skiaImage';
-
-import { toByteSource } from '../../dev/standIns/toByteSource';
+import { toByteSource } from '@/utils/byteSource';
 
 function throwUnreadable(cause) {
   throw new UnreadableImageError('The file is missing, or Skia cannot decode it', { cause });

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { toByteSource } from '@/utils/byteSource';
+
 import { renderScene } from '../../../dev/scenes/renderScene';
 import { isTruncatedImage } from './imageTruncation';
 
@@ -12,11 +14,7 @@ function encodeImage(format, options = {}) {
 }
 
 function isTruncated(...parts) {
-  const bytes = Buffer.concat(parts);
-  return isTruncatedImage({
-    byteCount: bytes.length,
-    readRange: (offset, length) => bytes.subarray(offset, offset + length),
-  });
+  return isTruncatedImage(toByteSource(Buffer.concat(parts)));
 }
 
 describe.each([

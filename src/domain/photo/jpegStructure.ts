@@ -1,30 +1,33 @@
-/** Walks the segments of a JPEG (ITU T.81, annex B) without decoding its pixels. */
-import { concatenateBytes, createDataView } from '@/utils/bytes';
+/** Checks that a JPEG is whole, and removes its metadata, without decoding its pixels. */
+import { concatenateBytes, createDataView, hasSignature } from '@/utils/bytes';
+import { toByteSource } from '@/utils/byteSource';
 
 import { readExifOrientation } from './exifOrientation';
+import {
+  APP2,
+  END_OF_IMAGE,
+  hasJpegStart,
+  isIccSegment,
+  listSegmentsUntilScan,
+  MARKER_LENGTH,
+  MARKER_PREFIX,
+  MAX_SEGMENT_COUNT,
+  SEGMENT_HEADER_LENGTH,
+  START_OF_IMAGE,
+  START_OF_SCAN,
+} from './jpegSegments';
 import type { Size } from './photoSize';
 
-const MARKER_PREFIX = 0xff;
-const FIRST_SEGMENT_MARKER = 0xc0;
 /** Baseline, extended and progressive: the kinds that phones decode. */
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 const FIRST_RESTART = 0xd0;
 const LAST_RESTART = 0xd7;
-const START_OF_IMAGE = 0xd8;
-const END_OF_IMAGE = 0xd9;
-const START_OF_SCAN = 0xda;
 const APP1 = 0xe1;
-const APP2 = 0xe2;
 const ADOBE_APP14 = 0xee;
 const APP15 = 0xef;
 
-const MARKER_LENGTH = 2;
-const SEGMENT_HEADER_LENGTH = 4;
 const MIN_FRAME_LENGTH = 9;
-/** A photo has a few dozen. The limit bounds the memory that a malformed file takes. */
-const MAX_SEGMENT_COUNT = 10_000;
 const EXIF_IDENTIFIER = 'Exif\0\0';
-const ICC_IDENTIFIER = 'ICC_PROFILE';
 
 interface Segment {
   marker: number;
@@ -52,22 +55,21 @@ function findScanEnd(bytes: Uint8Array, startOffset: number): number {
 
 /** Returns the segments up to the end marker, or null if they do not lead to one. */
 function listSegments(bytes: Uint8Array): Segment[] | null {
-  if (bytes[0] !== MARKER_PREFIX || bytes[1] !== START_OF_IMAGE) return null;
-  const view = createDataView(bytes);
+  if (!hasJpegStart(bytes)) return null;
+  const source = toByteSource(bytes);
   const segments: Segment[] = [];
-  let offset = MARKER_LENGTH;
-  while (bytes[offset] === MARKER_PREFIX) {
-    // A repeated prefix is padding.
-    while (bytes[offset + 1] === MARKER_PREFIX) offset += 1;
-    const marker = bytes[offset + 1] ?? 0;
-    if (marker === END_OF_IMAGE) return segments;
-    if (marker < FIRST_SEGMENT_MARKER || offset + SEGMENT_HEADER_LENGTH > bytes.length) break;
-
-    const headerEnd = offset + MARKER_LENGTH + view.getUint16(offset + MARKER_LENGTH);
-    const endOffset = marker === START_OF_SCAN ? findScanEnd(bytes, headerEnd) : headerEnd;
-    segments.push({ marker, bytes: bytes.subarray(offset, endOffset) });
-    if (segments.length > MAX_SEGMENT_COUNT) break;
-    offset = endOffset;
+  let startOffset = MARKER_LENGTH;
+  // A progressive JPEG has several scans.
+  while (segments.length <= MAX_SEGMENT_COUNT) {
+    const ranges = listSegmentsUntilScan(source, startOffset);
+    const lastRange = ranges.pop();
+    for (const { marker, offset, endOffset } of ranges) {
+      segments.push({ marker, bytes: bytes.subarray(offset, endOffset) });
+    }
+    if (lastRange?.marker === END_OF_IMAGE) return segments;
+    if (lastRange?.marker !== START_OF_SCAN) return null;
+    startOffset = findScanEnd(bytes, lastRange.endOffset);
+    segments.push({ marker: START_OF_SCAN, bytes: bytes.subarray(lastRange.offset, startOffset) });
   }
   return null;
 }
@@ -87,25 +89,19 @@ export function inspectJpeg(bytes: Uint8Array): JpegStructure | null {
   return size.width > 0 && size.height > 0 ? { ...size, bytes, segments } : null;
 }
 
-function hasIdentifier({ bytes }: Segment, identifier: string): boolean {
-  return [...identifier].every(
-    (character, index) => bytes[SEGMENT_HEADER_LENGTH + index] === character.charCodeAt(0),
-  );
-}
-
 /** False if a viewer must rotate or flip the pixels, as the EXIF data says. */
 export function isUprightJpeg({ segments }: JpegStructure): boolean {
   const exif = segments.find(
-    (segment) => segment.marker === APP1 && hasIdentifier(segment, EXIF_IDENTIFIER),
+    ({ marker, bytes }) =>
+      marker === APP1 && hasSignature(bytes, SEGMENT_HEADER_LENGTH, EXIF_IDENTIFIER),
   );
   const tiffBytes = exif?.bytes.subarray(SEGMENT_HEADER_LENGTH + EXIF_IDENTIFIER.length);
   return !tiffBytes || readExifOrientation(tiffBytes) <= 1;
 }
 
 /** The colour profile and Adobe's colour transform decide how the pixels look, so they stay. */
-function isMetadata(segment: Segment): boolean {
-  const { marker } = segment;
-  if (marker === APP2) return !hasIdentifier(segment, ICC_IDENTIFIER);
+function isMetadata({ marker, bytes }: Segment): boolean {
+  if (marker === APP2) return !isIccSegment(bytes);
   return marker >= APP1 && marker <= APP15 && marker !== ADOBE_APP14;
 }
 
