@@ -20,7 +20,7 @@ async function openWallAtJuly2025(page) {
 }
 
 /** Resolves once the wall has reacted, so that no assertion passes on the previous layout. */
-async function turnPhone(page, viewport) {
+async function rotateViewport(page, viewport) {
   await page.setViewportSize(viewport);
   await page.waitForTimeout(LAYOUT_DURATION_MS);
 }
@@ -29,7 +29,7 @@ test('the wall stays at its month when the phone is turned, and turned back', as
   await openWallAtJuly2025(page);
 
   for (const viewport of [LANDSCAPE, PORTRAIT, LANDSCAPE, PORTRAIT]) {
-    await turnPhone(page, viewport);
+    await rotateViewport(page, viewport);
     await expect(getMonthHeader(page, 'July 2025')).toBeInViewport();
   }
 });
@@ -38,10 +38,21 @@ test('the wall stays at its month when the phone is turned on an entry', async (
   await openWallAtJuly2025(page);
   await getButton(page, /^30 July 2025/).click();
   await getButton(page, 'Edit note').waitFor();
-  await turnPhone(page, LANDSCAPE);
+  await rotateViewport(page, LANDSCAPE);
   await getButton(page, 'Back').click();
 
   await expect(getMonthHeader(page, 'July 2025')).toBeInViewport();
+});
+
+test('the wall is still at the chosen month after a visit to an entry', async ({ page }) => {
+  await openApp(page, '/wall?entryCount=150');
+  await getButton(page, 'Jump to a month').click();
+  await getButton(page, 'October 2026').click();
+  await getButton(page, /^29 October 2026/).click();
+  await getButton(page, 'Edit note').waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: 'October 2026', exact: true })).toBeInViewport();
 });
 
 test('the wall stays at its month when Search is cancelled', async ({ page }) => {

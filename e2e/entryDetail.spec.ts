@@ -11,7 +11,7 @@ import {
 } from './support/app';
 import { editNote, openSampleEntry, SAMPLE_INDEXES, saveNote } from './support/entry';
 
-/** Returns the point at a share `fractionX` of the width of `locator`, once it receives touches. */
+/** Returns the point at `fractionX` of the width of `locator`, once it receives touches. */
 async function getTapPoint(locator, fractionX) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getVisibleText, openApp } from './support/app';
+import { getButton, getVisibleText } from './support/app';
 import { openSampleEntry, SAMPLE_INDEXES } from './support/entry';
 
 /** Off the centre of the first sample's photo. */
@@ -116,16 +116,4 @@ test('a pinch zooms the photo', async ({ page, context }) => {
   }
 
   await expect.poll(() => getPhotoWidth(page)).toBeGreaterThan(500);
-});
-
-test('the wall is still at the chosen month after a visit to an entry', async ({ page }) => {
-  await page.clock.setSystemTime(new Date(2027, 0, 10, 12));
-  await openApp(page, '/wall?entryCount=150');
-  await getButton(page, 'Jump to a month').click();
-  await getButton(page, 'October 2026').click();
-  await getButton(page, /^29 October 2026/).click();
-  await getButton(page, 'Edit note').waitFor();
-  await getButton(page, 'Back').click();
-
-  await expect(page.getByRole('heading', { name: 'October 2026', exact: true })).toBeInViewport();
 });

@@ -11,67 +11,94 @@ import {
 
 const TILT_LABEL = 'Tilted 2.3 degrees clockwise';
 
-// One page, as a new user's first visit: each test continues where the previous one ended.
-test.describe.configure({ mode: 'serial' });
-
-const hostnames = new Set();
-const errors = [];
-let page;
-
-test.beforeAll(async ({ browser }) => {
-  page = await browser.newPage();
-  page.context().on('request', (request) => hostnames.add(new URL(request.url()).hostname));
-  page.on('websocket', (socket) => hostnames.add(new URL(socket.url()).hostname));
-  page.on('pageerror', (error) => errors.push(error.message));
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+/** Saves a photo with the note "Windy" into an empty journal. */
+async function saveWindyEntry(page) {
   await openApp(page);
-});
+  await chooseFile(page, await createPhotoFile({ angleDeg: -2.3 }));
+  await getNoteInput(page).fill('Windy');
+  await getButton(page, 'Save').click();
+  await getVisibleText(page, '2 of 3 free entries left').waitFor();
+}
 
-test.afterAll(() => page.close());
+/** A new user's first visit: saves an entry, reloads, and opens it from the wall. */
+async function saveAndReopenEntry(page) {
+  await saveWindyEntry(page);
+  await page.reload();
+  await getButton(page, 'Year wall').click();
+  await page.getByTestId('wall-tile').click();
+  await getButton(page, 'Edit note').waitFor();
+}
 
-test("Home has the theme's styles", async () => {
+function expectFullSizePhoto(page) {
+  const image = page.getByTestId('photo-viewer').locator('img').last();
+  return expect(image).toHaveJSProperty('naturalWidth', 1280);
+}
+
+test("Home has the theme's styles", async ({ page }) => {
+  await openApp(page);
+
   await expect(page.getByRole('heading', { name: 'Evenline' })).toHaveCSS(
     'color',
     'rgb(250, 250, 250)',
   );
 });
 
-test('a picked JPEG gets its badge', async () => {
+test('a picked JPEG gets its badge', async ({ page }) => {
+  await openApp(page);
+
   await chooseFile(page, await createPhotoFile({ angleDeg: -2.3 }));
 
   await expect(getVisibleText(page, TILT_LABEL)).toBeVisible();
 });
 
-test('the saved entry is on Home after a reload', async () => {
-  await getNoteInput(page).fill('Windy');
-  await getButton(page, 'Save').click();
-  await getVisibleText(page, '2 of 3 free entries left').waitFor();
+test('a saved entry is on Home after a reload', async ({ page }) => {
+  await saveWindyEntry(page);
+
   await page.reload();
 
   await expect(getButton(page, /^Latest entry/)).toContainText(TILT_LABEL);
 });
 
-test('the wall has its tile', async () => {
+test('the wall has a tile for a saved entry after a reload', async ({ page }) => {
+  await saveWindyEntry(page);
+  await page.reload();
+
   await getButton(page, 'Year wall').click();
 
   await expect(page.getByTestId('wall-tile')).toContainText('2.3°');
 });
 
-test('the detail screen shows its note and full-size photo', async () => {
-  await page.getByTestId('wall-tile').click();
+test('the detail screen shows the note', async ({ page }) => {
+  await saveAndReopenEntry(page);
 
   await expect(getVisibleText(page, 'Windy')).toBeVisible();
-  await expect(page.getByTestId('photo-viewer').locator('img').last()).toHaveJSProperty(
-    'naturalWidth',
-    1280,
-  );
 });
 
-test('no request left localhost', () => {
+test('the detail screen shows the full-size photo', async ({ page }) => {
+  await saveAndReopenEntry(page);
+
+  await expectFullSizePhoto(page);
+});
+
+test('a first visit sends no request beyond localhost', async ({ page, context }) => {
+  const hostnames = new Set();
+  context.on('request', (request) => hostnames.add(new URL(request.url()).hostname));
+  page.on('websocket', (socket) => hostnames.add(new URL(socket.url()).hostname));
+
+  await saveAndReopenEntry(page);
+  await expectFullSizePhoto(page);
+
   // A blob: or data: URL has no hostname.
   expect([...hostnames].filter(Boolean)).toEqual(['localhost']);
 });
 
-test('the page raised no error', () => {
+test('a first visit raises no error', async ({ page }) => {
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+
+  await saveAndReopenEntry(page);
+  await expectFullSizePhoto(page);
+
   expect(errors).toEqual([]);
 });
