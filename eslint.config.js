@@ -11,7 +11,8 @@ const SHIPPED_FILES = ['index.tsx', '{app,src,modules}/**/*.{ts,tsx}'];
 const LAYERS = [
   ['app'],
   ['src/screens'],
-  ['src/components', 'src/hooks'],
+  ['src/components'],
+  ['src/hooks'],
   ['src/messages'],
   ['src/actions'],
   ['src/stores', 'src/services', 'src/widget'],

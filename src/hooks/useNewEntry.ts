@@ -4,19 +4,25 @@ import { useState } from 'react';
 import { openSystemSettings } from '@/actions/device';
 import { pickPhoto, requestPhotoAccess } from '@/actions/draft/pickPhoto';
 import { canAddEntries } from '@/actions/quota';
-import type { PhotoAccessDialogProps } from '@/components/photo/PhotoAccessDialog';
 
 import { useAppContext } from './useAppContext';
 import { useAsyncTask } from './useAsyncTask';
 import { usePaywall } from './usePaywall';
 import { usePickTask } from './usePickTask';
 
+interface AccessDialogProps {
+  isVisible: boolean;
+  onOpenSettings: () => void;
+  onPickPhoto: () => void;
+  onDismiss: () => void;
+}
+
 interface NewEntryFlow {
   startEntry: (entryDate: string) => void;
   /** True until the picker hands over the photo, which can download after the picker closes. */
   isLoadingPhoto: boolean;
   /** For the dialog that explains a denied permission. */
-  accessDialogProps: PhotoAccessDialogProps;
+  accessDialogProps: AccessDialogProps;
 }
 
 /** Checks the quota and the photo permission, opens the picker, and navigates to Preview. */

@@ -5,7 +5,7 @@ import { PartialFileError } from '@/domain/backup/backupErrors';
 import type { ZipInput } from '@/zip/zipReader';
 import type { ZipOutput } from '@/zip/zipWriter';
 
-import { prepareFile } from './files.service';
+import { ensureParentDirectory } from './files.service';
 
 export interface ArchiveWriter extends ZipOutput {
   close(): Promise<void>;
@@ -115,7 +115,7 @@ export function createArchiveService(): ArchiveService {
       return file && { uri: file.uri, transferBytes: isPickerCopy(file.uri) ? 0 : file.size };
     },
     async transferToCache(pickedUri, path) {
-      const destination = prepareFile(Paths.cache, path);
+      const destination = ensureParentDirectory(new File(Paths.cache, path));
       if (isPickerCopy(pickedUri)) return new File(pickedUri).move(destination);
       // `File.copy` transfers as many bytes as the descriptor reports, which is 0 for the pipe of a
       // streaming provider. `copyAsync` reads to the end of the stream.
@@ -123,7 +123,7 @@ export function createArchiveService(): ArchiveService {
     },
     moveToDirectory,
     async openWriter(path) {
-      const file = prepareFile(Paths.cache, path);
+      const file = ensureParentDirectory(new File(Paths.cache, path));
       file.create({ overwrite: true });
       const handle = file.open(FileMode.WriteOnly);
       return {

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { deleteIfExists, prepareFile } from './files.service';
+import { deleteIfExists, ensureParentDirectory } from './files.service';
 
 const DATABASE_NAME = 'evenline.db';
 /** expo-sqlite's default location on both platforms, relative to the documents directory. */
@@ -35,7 +35,7 @@ export function createDatabaseService(): DatabaseService {
     openConnection: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     readFile: async () => getFile().bytes(),
     moveFile: async (destinationPath) =>
-      getFile().move(prepareFile(Paths.document, destinationPath)),
+      getFile().move(ensureParentDirectory(new File(Paths.document, destinationPath))),
     deleteFile: async () => deleteIfExists(getFile()),
   };
 }

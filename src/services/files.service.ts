@@ -35,7 +35,7 @@ export function createFileService(root: Directory): FileService {
     },
     readBytes: async (path) => new File(root, path).bytes(),
     async writeBytes(path, bytes) {
-      const file = prepareFile(root, path);
+      const file = ensureParentDirectory(new File(root, path));
       file.write(bytes);
       // Android ignores the count of a short write, which is how a disk that fills up reports it.
       if (file.size !== bytes.length) {
@@ -43,9 +43,8 @@ export function createFileService(root: Directory): FileService {
       }
     },
     async moveFile(sourcePath, destinationPath) {
-      await new File(root, sourcePath).move(prepareFile(root, destinationPath), {
-        overwrite: true,
-      });
+      const destination = ensureParentDirectory(new File(root, destinationPath));
+      await new File(root, sourcePath).move(destination, { overwrite: true });
     },
     deleteFile: async (path) => deleteIfExists(new File(root, path)),
     deleteDirectory: async (path) => deleteIfExists(new Directory(root, path)),
@@ -61,9 +60,8 @@ export function deleteIfExists(target: File | Directory): void {
   if (target.exists) target.delete();
 }
 
-/** Returns the file at `path`, after creating its parent directories. */
-export function prepareFile(root: Directory, path: string): File {
-  const file = new File(root, path);
+/** Creates the missing directories above `file`, and returns `file`. */
+export function ensureParentDirectory(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }

@@ -17,7 +17,7 @@ import {
 import { Loupe } from './Loupe';
 
 const SIDES = ['left', 'right'] as const;
-/** As shares of the photo's width. They clear the screen's edges, where a drag means Back. */
+/** As fractions of the photo's width. They clear the screen's edges, where a drag means Back. */
 const INITIAL_HANDLE_XS = { left: 0.18, right: 0.82 };
 
 interface Drag {

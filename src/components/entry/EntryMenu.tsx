@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/useToday';
 
 import { type MenuItem, PopupMenu } from './PopupMenu';
 
-type Modal = 'menu' | 'date' | 'adjust';
+type ModalName = 'menu' | 'date' | 'adjust';
 
 interface EntryMenuProps {
   entry: Entry;
@@ -27,7 +27,7 @@ export function EntryMenu({ entry }: EntryMenuProps): ReactElement {
   const today = useToday();
   const photoUri = useFileUri(entry.photoPath);
   const { runTask } = useAsyncTask('editEntry', "The change couldn't be saved");
-  const [visibleModal, setVisibleModal] = useState<Modal | null>(null);
+  const [visibleModal, setVisibleModal] = useState<ModalName | null>(null);
 
   function openMenu(): void {
     Keyboard.dismiss();

@@ -5,7 +5,7 @@ import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
-export interface PhotoAccessDialogProps {
+interface PhotoAccessDialogProps {
   isVisible: boolean;
   onOpenSettings: () => void;
   onPickPhoto: () => void;

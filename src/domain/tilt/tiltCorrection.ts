@@ -1,13 +1,20 @@
 import { clamp } from '@/utils/clamp';
 
-import type { Entry } from '../journal/entry';
 import { getDisplayTilt, MAX_TILT_DEG, roundAngleDeg } from './tilt';
 
 export const CORRECTION_STEP_DEG = 0.1;
 
-/** What the user can correct. */
-export type HorizonLine = Pick<Entry, 'angleDeg' | 'horizonY' | 'horizonVisibleX'>;
-export type MeasuredLine = HorizonLine & Pick<Entry, 'detectedAngleDeg' | 'confidence'>;
+/** The fields of an entry that the user can correct. */
+export interface HorizonLine {
+  angleDeg: number;
+  horizonY: number | null;
+  horizonVisibleX: number | null;
+}
+
+export interface MeasuredLine extends HorizonLine {
+  detectedAngleDeg: number;
+  confidence: number;
+}
 
 /** Returns `angleDeg` as displayed, with its sign. */
 export function getDisplayAngle(angleDeg: number): number {
