@@ -1,5 +1,9 @@
+import { Platform } from 'react-native';
+
 import { getEntries, launchJournal } from '../../../tests/support/appProcess';
 import { getSavedZip, runExport, runImport } from '../../../tests/support/backup';
+import { createEntry } from '../../../tests/support/createEntry';
+import { createPhoto } from '../../../tests/support/journal';
 
 /** Exports a journal of one entry, and then changes its photo's pixels but not its structure. */
 async function exportAndDamagePhoto() {
@@ -56,4 +60,23 @@ test('a photo that an import wrote without its metadata has not changed', async 
   await runImport(app, getSavedZip(app.services));
 
   expect(await runExport(app)).toMatchObject({ damagedPhotoDates: [], missingPhotoDates: [] });
+});
+
+test('on Android, an export of 45,000 photos keeps the checksums that fit in one value', async () => {
+  const { context, services } = await launchJournal();
+  const entries = Array.from({ length: 45_000 }, () => createEntry());
+  const { bytes } = createPhoto({ width: 8, height: 6 });
+  for (const { photoPath } of entries) services.files.contents.set(photoPath, bytes);
+  await context.repository.insertEntries(entries);
+  // The in-memory writer copies the whole archive at each write.
+  const ignoreCall = async () => undefined;
+  services.archive.openWriter = async () => ({ writeBytes: ignoreCall, close: ignoreCall });
+  services.archive.moveToDirectory = ignoreCall;
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await runExport({ context }).finally(() => platform.restore());
+
+  const json = await services.storage.getItem('photoChecksums');
+  expect(json.length).toBeGreaterThan(1_990_000);
+  expect(json.length).toBeLessThanOrEqual(2_000_000);
 });
