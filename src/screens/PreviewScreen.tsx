@@ -2,33 +2,29 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { discardDraft, editDraftPhoto } from '@/actions/draft/editDraft';
+import { editDraftPhoto } from '@/actions/draft/editDraft';
 import { getUnsavedPhotoSource } from '@/actions/photo/unsavedPhotos';
 import { AdjustView } from '@/components/adjust/AdjustView';
-import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { KeyboardAvoidingContent } from '@/components/common/KeyboardAvoidingContent';
 import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { NoteScrollView } from '@/components/note/NoteScrollView';
+import { DiscardDraftDialog } from '@/components/preview/DiscardDraftDialog';
 import { DraftActions } from '@/components/preview/DraftActions';
 import { DraftFailure } from '@/components/preview/DraftFailure';
 import { DraftForm } from '@/components/preview/DraftForm';
+import { DraftHeader } from '@/components/preview/DraftHeader';
 import { DraftPhotoView } from '@/components/preview/DraftPhotoView';
 import { useDiscardDraftOnLeave } from '@/components/preview/useDiscardDraftOnLeave';
 import { useLeaveWithoutDraft } from '@/components/preview/useLeaveWithoutDraft';
 import { useSaveEntry } from '@/components/preview/useSaveEntry';
 import { hasUserEdits } from '@/domain/journal/draft';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { useLastDefined } from '@/hooks/useLastDefined';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useViewport } from '@/hooks/useViewport';
 
 export function PreviewScreen(): ReactElement | null {
   const context = useAppContext();
-  const goBack = useGoBack();
   const { isLandscape } = useViewport();
   const isCompactEditor = useIsCompactEditor();
   const { isSaving, startSave } = useSaveEntry();
@@ -36,7 +32,6 @@ export function PreviewScreen(): ReactElement | null {
 
   const currentDraft = useStore(context.stores.draft, (state) => state.draft);
   const hasEdits = currentDraft !== null && hasUserEdits(currentDraft);
-  const leaveGuard = useLeaveGuard(hasEdits);
   useDiscardDraftOnLeave(!hasEdits);
   useLeaveWithoutDraft(Boolean(currentDraft?.photo));
   // The screen keeps its content while it slides away.
@@ -59,11 +54,7 @@ export function PreviewScreen(): ReactElement | null {
   return (
     <Screen>
       <KeyboardAvoidingContent>
-        {!isCompactEditor && (
-          <ScreenHeader title="New horizon">
-            <Button variant="text" label="Cancel" isDisabled={isSaving} onPress={goBack} />
-          </ScreenHeader>
-        )}
+        {!isCompactEditor && <DraftHeader isSaving={isSaving} />}
         {/* An edit during the save would not be written. */}
         <View
           className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}
@@ -98,14 +89,7 @@ export function PreviewScreen(): ReactElement | null {
           onClose={() => setIsAdjusting(false)}
         />
       )}
-      <ConfirmDialog
-        {...leaveGuard}
-        title="Discard this horizon?"
-        message={`Your ${draft.note.trim() ? 'note' : 'adjustment'} hasn't been saved.`}
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        onConfirm={() => discardDraft(context)}
-      />
+      <DiscardDraftDialog hasEdits={hasEdits} hasNote={draft.note.trim() !== ''} />
     </Screen>
   );
 }

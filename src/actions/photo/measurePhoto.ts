@@ -16,8 +16,11 @@ import { logError } from '../errorLog';
 import { isStorageFull } from '../journalWrite';
 import { type DecodedImage, type ImageSource, runWithDecodedImage } from './decodeImage';
 
-/** Two frames: a touch on Cancel waits no longer than this plus one stage. */
-const DETECTION_SLICE_MS = 32;
+/**
+ * A touch on Cancel waits no longer than this plus one stage. Each yield delays the result by up to
+ * a frame, because React Native runs a timer only on the next one.
+ */
+const DETECTION_SLICE_MS = 64;
 
 export type MeasureResult = Pick<UnsavedPhoto, 'analysis' | 'fingerprint'>;
 

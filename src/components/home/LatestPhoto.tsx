@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
@@ -30,7 +30,7 @@ interface LatestPhotoProps {
 }
 
 /** Shows the whole photo. A very tall or wide one is centred on a blurred copy of itself. */
-export function LatestPhoto({ entry }: LatestPhotoProps): ReactElement {
+export const LatestPhoto = memo(function LatestPhoto({ entry }: LatestPhotoProps): ReactElement {
   const photoUri = useFileUri(entry.photoPath);
   const thumbnailUri = useFileUri(entry.thumbPath);
   const imageRevision = useImageRevision(entry.id);
@@ -63,4 +63,4 @@ export function LatestPhoto({ entry }: LatestPhotoProps): ReactElement {
       <TiltBadge angleDeg={entry.angleDeg} corner={getBadgeCorner(entry)} />
     </View>
   );
-}
+});

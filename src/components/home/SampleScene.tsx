@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MeasuredPhoto } from '@/components/photo/MeasuredPhoto';
@@ -8,7 +8,7 @@ import { formatDegrees, formatTiltLabel } from '@/domain/tilt/tilt';
 import sampleImage from '../../../assets/images/sample-horizon.jpg';
 
 /** Shows what a measurement looks like, in the height that the screen has to spare. */
-export function SampleScene(): ReactElement {
+export const SampleScene = memo(function SampleScene(): ReactElement {
   return (
     <View
       accessible
@@ -24,4 +24,4 @@ export function SampleScene(): ReactElement {
       />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { SectionHeader } from '@/components/browsing/SectionHeader';
@@ -17,7 +17,7 @@ import { MontageStrip } from './MontageStrip';
 const IMAGE_DELAY_MS = 250;
 
 /** Home's strip of the current month or, until that has an entry, of the latest month with one. */
-export function MonthMontageCard(): ReactElement | null {
+export const MonthMontageCard = memo(function MonthMontageCard(): ReactElement | null {
   const router = useRouter();
   const entries = useEntries();
   const today = useToday();
@@ -45,4 +45,4 @@ export function MonthMontageCard(): ReactElement | null {
       />
     </Pressable>
   );
-}
+});

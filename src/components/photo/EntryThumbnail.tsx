@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { logError } from '@/actions/errorLog';
@@ -22,7 +22,10 @@ interface EntryThumbnailProps {
 }
 
 /** Fills its parent with a crop that keeps the horizon, or with an icon while the file is missing. */
-export function EntryThumbnail({ entry, hasLine = false }: EntryThumbnailProps): ReactElement {
+export const EntryThumbnail = memo(function EntryThumbnail({
+  entry,
+  hasLine = false,
+}: EntryThumbnailProps): ReactElement {
   const context = useAppContext();
   const uri = useFileUri(entry.thumbPath);
   const imageKey = `${entry.thumbPath}-${useImageRevision(entry.id ?? '')}`;
@@ -50,4 +53,4 @@ export function EntryThumbnail({ entry, hasLine = false }: EntryThumbnailProps):
       {hasLine && <TileLine angleDeg={entry.angleDeg} />}
     </>
   );
-}
+});
