@@ -1,8 +1,10 @@
+import { useNavigation, useRoute } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { purchaseProduct, restorePurchases } from '@/actions/billing/purchases';
 import type { Offer } from '@/domain/billing/offer';
-import { showPurchaseOutcome, showRestoreOutcome } from '@/messages/billingMessages';
+import { getPurchaseMessage, getRestoreMessage } from '@/messages/billingMessages';
+import { type AppMessage, showAndAnnounce } from '@/messages/flashMessages';
 import type { BillingOperation } from '@/stores/entitlement.store';
 
 import { useAppContext } from './useAppContext';
@@ -16,16 +18,30 @@ interface Purchases {
 /** Starts billing operations and shows the outcome of each as a message. */
 export function usePurchases(): Purchases {
   const context = useAppContext();
+  const route = useRoute();
+  const routes = useNavigation().getState()?.routes ?? [];
+
+  /**
+   * At the top of Settings, a message would cover the plan that it is about. At the bottom of any
+   * other screen, it would cover the primary button.
+   */
+  function showOutcome(message: AppMessage | null): void {
+    if (!message) return;
+    // A success closes the Paywall, so its message appears on the screen beneath.
+    const visibleRoute =
+      message.type === 'success' ? routes.findLast(({ name }) => name !== 'paywall') : route;
+    showAndAnnounce({ ...message, position: visibleRoute?.name === 'settings' ? 'bottom' : 'top' });
+  }
 
   return {
     activeOperation: useStore(context.stores.entitlement, (state) => state.activeOperation),
     startPurchase(offer) {
       void purchaseProduct(context, offer.productId).then((outcome) =>
-        showPurchaseOutcome(outcome, offer),
+        showOutcome(getPurchaseMessage(outcome, offer)),
       );
     },
     startRestore() {
-      void restorePurchases(context).then(showRestoreOutcome);
+      void restorePurchases(context).then((outcome) => showOutcome(getRestoreMessage(outcome)));
     },
   };
 }

@@ -1,61 +1,62 @@
 import type { PurchaseOutcome, RestoreOutcome } from '@/actions/billing/purchases';
 import type { Offer } from '@/domain/billing/offer';
 
-import { type AppMessage, showAndAnnounce, showFailure, showInfo } from './flashMessages';
+import type { AppMessage } from './flashMessages';
 
 export const BILLING_UNAVAILABLE_TEXT = {
   title: 'Store unavailable, try again',
   description: 'Check your connection. Your journal works without one.',
 };
 
-/** At the top of Settings, a message would cover the plan that it is about. */
-function showBelowPlan(type: AppMessage['type'], message: string, description?: string): void {
-  showAndAnnounce({ type, message, description, position: 'bottom' });
-}
+/** What a screen reader says for the lock icon of a control. */
+export const LOCKED_HINT = 'Needs the paid plan';
 
-export function showPurchaseOutcome(outcome: PurchaseOutcome, offer: Offer): void {
+const UNCHANGED_PLAN_TEXT = "Your plan hasn't changed.";
+
+export function getPurchaseMessage(outcome: PurchaseOutcome, offer: Offer): AppMessage | null {
   switch (outcome) {
     case 'purchased':
-      showBelowPlan(
-        'success',
-        'Everything is unlocked',
-        offer.requiresCancellation
+      return {
+        type: 'success',
+        message: 'Everything is unlocked',
+        description: offer.requiresCancellation
           ? 'Cancel your old plan under Manage subscription.'
           : 'Thank you for supporting Evenline.',
-      );
-      break;
+      };
     case 'cancelled':
-      showInfo('Purchase cancelled', "Your plan hasn't changed.");
-      break;
+      return { type: 'info', message: 'Purchase cancelled', description: UNCHANGED_PLAN_TEXT };
     case 'failed':
-      showFailure('Purchase failed', 'Check your connection and payment method, then try again.');
-      break;
+      return {
+        type: 'danger',
+        message: 'Purchase failed',
+        description: 'Check your connection and payment method, then try again.',
+      };
     // The Paywall shows these two states for as long as they last.
     case 'pending':
     case 'busy':
-      break;
+      return null;
   }
 }
 
-export function showRestoreOutcome(outcome: RestoreOutcome): void {
+export function getRestoreMessage(outcome: RestoreOutcome): AppMessage | null {
   switch (outcome) {
     case 'restored':
-      showBelowPlan('success', 'Purchases restored');
-      break;
+      return { type: 'success', message: 'Purchases restored' };
     case 'empty':
-      showBelowPlan(
-        'info',
-        'No purchases to restore',
-        'This store account has no active Evenline plan.',
-      );
-      break;
+      return {
+        type: 'info',
+        message: 'No purchases to restore',
+        description: 'This store account has no active Evenline plan.',
+      };
     case 'cancelled':
-      showBelowPlan('info', 'Restore cancelled', "Your plan hasn't changed.");
-      break;
+      return { type: 'info', message: 'Restore cancelled', description: UNCHANGED_PLAN_TEXT };
     case 'unavailable':
-      showBelowPlan('danger', BILLING_UNAVAILABLE_TEXT.title, BILLING_UNAVAILABLE_TEXT.description);
-      break;
+      return {
+        type: 'danger',
+        message: BILLING_UNAVAILABLE_TEXT.title,
+        description: BILLING_UNAVAILABLE_TEXT.description,
+      };
     case 'busy':
-      break;
+      return null;
   }
 }

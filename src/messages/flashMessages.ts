@@ -19,7 +19,7 @@ export interface MessageAction {
 export interface AppMessage extends Pick<MessageOptions, 'type' | 'message' | 'description'> {
   action?: MessageAction;
   /** The default is the top, which the keyboard and the primary button leave free. */
-  position?: 'bottom';
+  position?: 'top' | 'bottom';
 }
 
 export function showAndAnnounce(appMessage: AppMessage): void {
