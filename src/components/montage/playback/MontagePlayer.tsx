@@ -7,12 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { ScreenWakeLock } from '@/components/common/ScreenWakeLock';
 import { formatDayAndMonth } from '@/domain/calendar/dateFormat';
 import type { Entry } from '@/domain/journal/entry';
 import { getFirstLine } from '@/domain/journal/note';
 import type { MontagePeriod } from '@/domain/montage/days';
+import { formatDayLabel } from '@/domain/montage/labels';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useScreenWakeLock } from '@/hooks/useScreenWakeLock';
 import { useViewport } from '@/hooks/useViewport';
 import { colors } from '@/theme/tokens';
 
@@ -31,7 +33,6 @@ interface MontagePlayerProps {
 }
 
 export function MontagePlayer({ period, dailyEntries }: MontagePlayerProps): ReactElement {
-  useScreenWakeLock();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useViewport();
@@ -40,30 +41,37 @@ export function MontagePlayer({ period, dailyEntries }: MontagePlayerProps): Rea
   const { visible, targetIndex } = playback.state;
   const entry = dailyEntries[visible?.dayIndex ?? targetIndex];
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const dayLabel = entry ? formatDayLabel({ date: entry.entryDate, entry }) : null;
+
+  // Speech could not keep up with the timer.
+  useChangeAnnouncement(isManual ? dayLabel : null);
 
   return (
     <View className="flex-1 justify-between bg-black">
       <StatusBar hidden />
+      {playback.status === 'playing' && <ScreenWakeLock />}
+      <View className="z-10 self-start" style={[sideInsets, { paddingTop: insets.top }]}>
+        <View className="mx-1 my-2 rounded-full bg-scrim">
+          <IconButton icon="close" label="Close" onPress={goBack} />
+        </View>
+      </View>
       <Pressable
         accessible={false}
         aria-hidden
-        className="absolute inset-0"
+        className={isLandscape ? 'absolute inset-0' : 'flex-1 justify-center pb-3'}
         onPress={isManual ? () => playback.seekToDay(targetIndex + 1) : playback.togglePlayback}
       >
         <PlaybackStage dailyEntries={dailyEntries} playback={playback} />
       </Pressable>
-      <View className="self-start" style={[sideInsets, { paddingTop: insets.top }]}>
-        <View className="m-3 rounded-full bg-scrim">
-          <IconButton icon="close" label="Close" onPress={goBack} />
-        </View>
-      </View>
       <View style={[sideInsets, { paddingBottom: insets.bottom }]}>
-        <LinearGradient
-          colors={[colors.transparent, colors.scrim, colors.scrim]}
-          locations={[0, 0.4, 1]}
-          pointerEvents="none"
-          style={[StyleSheet.absoluteFill, { top: isLandscape ? -32 : -96 }]}
-        />
+        {isLandscape && (
+          <LinearGradient
+            colors={[colors.transparent, colors.scrim, colors.scrim]}
+            locations={[0, 0.4, 1]}
+            pointerEvents="none"
+            style={[StyleSheet.absoluteFill, { top: -32 }]}
+          />
+        )}
         <View
           className={`w-full gap-x-6 self-center px-4 pb-2 ${isLandscape ? 'flex-row items-center' : 'max-w-content gap-y-2'}`}
         >

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Entry } from '@/domain/journal/entry';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useViewport } from '@/hooks/useViewport';
 
 import { PhotoLayer } from './PhotoLayer';
 import type { Playback } from './usePlayback';
@@ -20,6 +21,7 @@ interface PlaybackStageProps {
 /** Cross-fades the photos, with a mark at each end of their common horizon. */
 export function PlaybackStage({ dailyEntries, playback }: PlaybackStageProps): ReactElement {
   const [stageSize, handleLayout] = useLayoutSize();
+  const { width } = useViewport();
   const { previous, visible, pending } = playback.state;
   const fadeDurationMs =
     playback.status === 'paused' ? SEEK_FADE_DURATION_MS : (FADE_FRACTION * 1000) / playback.rate;
@@ -28,6 +30,8 @@ export function PlaybackStage({ dailyEntries, playback }: PlaybackStageProps): R
     <View
       testID="playback-stage"
       className="flex-1 justify-center overflow-hidden"
+      // At most square: a taller stage would show only a narrow column of a landscape photo.
+      style={{ maxHeight: width }}
       onLayout={handleLayout}
     >
       {[previous, visible, pending].map((layer) => {
