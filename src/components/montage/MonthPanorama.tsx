@@ -47,7 +47,7 @@ export function MonthPanorama({
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         collapsable={false}

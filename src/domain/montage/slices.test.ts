@@ -28,6 +28,10 @@ test('a full month is wider than a phone, at 32 pt a day', () => {
   expect(getStripWidth(layOutMonth(31), 390)).toBe(31 * 32);
 });
 
+test('an empty month also pans, so that its days are wide enough for their labels', () => {
+  expect(getStripWidth(layOutMonth(0), 390)).toBe(31 * 32);
+});
+
 test.each([
   [-0.1, 0],
   [0.3, 1],

@@ -70,9 +70,9 @@ export function findSliceIndex(sliceEnds: number[], position: number): number {
   return index === -1 ? sliceEnds.length - 1 : index;
 }
 
-/** Returns `viewportWidth`, or a larger width if the photos would be too narrow to recognize. */
+/** Returns `viewportWidth`, or a larger width if the days would be too narrow to tell apart. */
 export function getStripWidth(slices: Slice[], viewportWidth: number): number {
-  const slice = slices.find(({ entry }) => entry);
+  const slice = slices.find(({ entry }) => entry) ?? slices[0];
   const sliceFraction = slice ? slice.end - slice.start : 1;
   if (sliceFraction * viewportWidth >= MIN_FITTED_SLICE_WIDTH_PT) return viewportWidth;
   return Math.round(PANNED_SLICE_WIDTH_PT / sliceFraction);
