@@ -1,15 +1,20 @@
 const { createAppProject, logicProject } = require('./tests/setup/projects');
 
-/** The suites that also run under the Android preset: the numbered checks and `Platform` branches. */
+/** The suites that run under the Android preset: the numbered checks, `Platform` branches and Back. */
 const ANDROID_TEST_MATCH = [
   '<rootDir>/tests/acceptance/*.test.tsx',
-  '<rootDir>/tests/features/platform.test.tsx',
+  '<rootDir>/tests/features/{androidBack,platform}.test.tsx',
 ];
+
+const iosProject = createAppProject('ios');
 
 module.exports = {
   projects: [
     logicProject,
-    createAppProject('ios'),
+    {
+      ...iosProject,
+      testPathIgnorePatterns: [...iosProject.testPathIgnorePatterns, 'androidBack'],
+    },
     { ...createAppProject('android'), testMatch: ANDROID_TEST_MATCH },
   ],
   // Jest's default is one worker on two cores. More workers repeat the transforms of a cold cache.

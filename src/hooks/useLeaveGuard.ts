@@ -11,13 +11,15 @@ interface LeaveGuard {
 
 /**
  * Intercepts any navigation that would remove the screen while `hasUnsavedText`, Android's Back and
- * the iOS swipe included. Returns the props of the dialog that asks.
+ * the iOS swipe included. Returns the props of the dialog that asks. While `isSaving`, the
+ * navigation is dropped without a question, because it is too late to discard.
  */
-export function useLeaveGuard(hasUnsavedText: boolean): LeaveGuard {
+export function useLeaveGuard(hasUnsavedText: boolean, { isSaving = false } = {}): LeaveGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedText, ({ data }) => {
+    if (isSaving) return;
     Keyboard.dismiss();
     setPendingAction(data.action);
   });

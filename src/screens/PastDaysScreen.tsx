@@ -19,6 +19,9 @@ import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { formatCount } from '@/utils/plural';
 
+/** The count shares the header with the title. */
+const MAX_COUNT_FONT_SCALE = 1.3;
+
 export function PastDaysScreen(): ReactElement {
   const context = useAppContext();
   const navigation = useNavigation();
@@ -28,7 +31,7 @@ export function PastDaysScreen(): ReactElement {
   const { isSaving, report, startSave, clearReport } = useSaveBatch();
   // The result names the rows that were left out, so leaving it asks only if one has more to lose.
   const shouldConfirmLeave = report ? rows.some(hasUnsavedWork) : rows.length > 0;
-  const leaveGuard = useLeaveGuard(shouldConfirmLeave);
+  const leaveGuard = useLeaveGuard(shouldConfirmLeave, { isSaving });
   const measuredCount = rows.filter((row) => !isMeasuring(row)).length;
 
   useEffect(() => {
@@ -56,7 +59,8 @@ export function PastDaysScreen(): ReactElement {
                 variant="caption"
                 tone="secondary"
                 isTabular
-                className="max-w-[36%] pr-3 text-right"
+                maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
+                className="max-w-[38%] pr-3 text-right"
               >
                 {measuredCount} of {rows.length} measured
               </AppText>

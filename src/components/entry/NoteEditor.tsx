@@ -33,7 +33,7 @@ export function NoteEditor({ entry, note }: NoteEditorProps): ReactElement {
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const { isRunning, runTask } = useAsyncTask('saveNote', "The note couldn't be saved");
   const hasChanges = note.trim() !== entry.note;
-  const leaveGuard = useLeaveGuard(hasChanges);
+  const leaveGuard = useLeaveGuard(hasChanges, { isSaving: isRunning });
 
   // Leaving the screen discards the edit. `leaveGuard` asks first if the edit has changes.
   useEffect(() => {
