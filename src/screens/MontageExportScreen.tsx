@@ -28,6 +28,7 @@ import { useIsPaid } from '@/hooks/useIsPaid';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useToday } from '@/hooks/useToday';
 import { useViewport } from '@/hooks/useViewport';
+import { LOCKED_HINT } from '@/messages/billingMessages';
 
 const FORMAT_LABELS: Record<MontageFormat, string> = {
   poster: 'Poster',
@@ -94,6 +95,7 @@ export function MontageExportScreen(): ReactElement {
               <Button
                 icon={isPaid ? 'export-variant' : 'lock-outline'}
                 label={`Share ${formatName}`}
+                hint={isPaid ? undefined : LOCKED_HINT}
                 isDisabled={!hasEntries}
                 onPress={() => startExport(format, month)}
               />

@@ -21,6 +21,7 @@ import {
   type MontageView,
   parseMonth,
 } from '@/domain/montage/navigation';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useEntries } from '@/hooks/useEntries';
 import { useNewEntry } from '@/hooks/useNewEntry';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
@@ -52,6 +53,8 @@ export function MontageScreen(): ReactElement {
   const hasEntries = dailyEntries.length > 0;
   const formatMonth =
     width / fontScale < MIN_FULL_TITLE_WIDTH_PT ? formatShortMonthAndYear : formatMonthAndYear;
+
+  useChangeAnnouncement(view === 'year' ? period : formatMonthAndYear(month));
 
   function getStepHandler(step: -1 | 1): (() => void) | undefined {
     const adjacentMonth = getAdjacentMonth({ view, month }, step, entries, today);

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Card } from '@/components/common/Card';
@@ -28,6 +28,13 @@ export function TiltRuler({ angleDeg, onChange }: TiltRulerProps): ReactElement 
     onChange(stepAngle(startAngleDeg, -Math.round(stepCount)));
   }
 
+  /** The screen reader's focus is on the button, so it does not speak the ruler's new value. */
+  function stepClockwise(stepCount: 1 | -1): void {
+    const steppedAngleDeg = stepAngle(angleDeg, -stepCount);
+    onChange(steppedAngleDeg);
+    AccessibilityInfo.announceForAccessibility(formatTiltLabel(steppedAngleDeg));
+  }
+
   const dragGesture = Gesture.Pan()
     .withTestId('ruler-drag')
     .runOnJS(true)
@@ -46,7 +53,7 @@ export function TiltRuler({ angleDeg, onChange }: TiltRulerProps): ReactElement 
       <IconButton
         icon={directionIcons.counterclockwise}
         label="Turn the line counter-clockwise"
-        onPress={() => turnClockwise(-1)}
+        onPress={() => stepClockwise(-1)}
       />
       <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
         <View
@@ -68,7 +75,7 @@ export function TiltRuler({ angleDeg, onChange }: TiltRulerProps): ReactElement 
       <IconButton
         icon={directionIcons.clockwise}
         label="Turn the line clockwise"
-        onPress={() => turnClockwise(1)}
+        onPress={() => stepClockwise(1)}
       />
     </Card>
   );

@@ -24,6 +24,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** Spoken after `label`, for what `icon` adds to it. */
+  hint?: string;
   isLoading?: boolean;
   isDisabled?: boolean;
 }
@@ -33,6 +35,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  hint,
   isLoading = false,
   isDisabled = false,
 }: ButtonProps): ReactElement {
@@ -44,6 +47,7 @@ export function Button({
       disabled={isDisabled}
       onPress={onPress}
       accessibilityLabel={label}
+      accessibilityHint={hint}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={{ borderRadius: radii.control }}
       contentStyle={{ minHeight: variant === 'primary' ? PRIMARY_HEIGHT : layout.touchTarget }}

@@ -6,7 +6,10 @@ import { AppText } from '@/components/common/AppText';
 /** Four labels share a small phone's width. */
 const MAX_LABEL_FONT_SCALE = 1.15;
 
-interface ActionButtonProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+interface ActionButtonProps extends Pick<
+  PressableProps,
+  'role' | 'aria-busy' | 'aria-checked' | 'accessibilityHint'
+> {
   label: string;
   icon: ReactNode;
   onPress: () => void;

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import type { Entry } from '@/domain/journal/entry';
 import { useShareEntry } from '@/hooks/useShareEntry';
+import { LOCKED_HINT } from '@/messages/billingMessages';
 import { colors } from '@/theme/tokens';
 
 import { ActionButton } from './ActionButton';
@@ -32,7 +33,13 @@ export function EntryActions({
 
   return (
     <View className="flex-row px-2">
-      <ActionButton label="Share" icon={shareIcon} onPress={() => startShare('measured')} />
+      <ActionButton
+        label="Share"
+        aria-busy={isSharing}
+        accessibilityHint={isLocked ? LOCKED_HINT : undefined}
+        icon={shareIcon}
+        onPress={() => startShare('measured')}
+      />
       <ActionButton
         role="switch"
         aria-checked={isStraightened}

@@ -8,7 +8,9 @@ import { logError } from '@/actions/errorLog';
 import { setNoteEdit } from '@/actions/noteEdits';
 import { AppText } from '@/components/common/AppText';
 import { type Entry, getPhotoSize } from '@/domain/journal/entry';
+import { formatEntryLabel } from '@/domain/journal/entryLabel';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useImageRevision } from '@/hooks/useImageRevision';
 import { useViewport } from '@/hooks/useViewport';
 
@@ -47,6 +49,11 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
   const areControlsVisible = isEditing || !areControlsHidden;
   const photoRect = getPhotoRect(getPhotoSize(entry), viewport, insets);
   const isPhotoUnderHeader = photoRect.y < insets.top + HEADER_HEIGHT_PT;
+  const badgeBounds = isZoomed
+    ? { x: 0, y: 0, width: viewport.width, height: viewport.height }
+    : photoRect;
+
+  useChangeAnnouncement(formatEntryLabel(entry));
 
   function handleError({ error }: ImageErrorEventData): void {
     logError(context, 'loadEntryPhoto', error);
@@ -78,7 +85,7 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
       <ControlLayer
         isVisible={areControlsVisible}
         header={<EntryHeader entry={entry} isOverPhoto={isZoomed || isPhotoUnderHeader} />}
-        badge={!isEditing && <PhotoBadge entry={entry} photoRect={photoRect} />}
+        badge={!isEditing && <PhotoBadge entry={entry} photoRect={badgeBounds} />}
       >
         <EntryPanel>
           {failedPhotoKey === photoKey && (

@@ -7,6 +7,7 @@ import { ENTRY_FORMATS, type EntryFormat } from '@/domain/export/entryFormats';
 import type { Entry } from '@/domain/journal/entry';
 import { useShareEntry } from '@/hooks/useShareEntry';
 import { useViewport } from '@/hooks/useViewport';
+import { LOCKED_HINT } from '@/messages/billingMessages';
 
 import { FormatImage } from './FormatImage';
 import { FormatOption } from './FormatOption';
@@ -27,7 +28,11 @@ export function EntryExport({ entry }: EntryExportProps): ReactElement {
       </View>
       <View className={isLandscape ? 'w-96 max-w-[58%] justify-end' : undefined}>
         <ScreenFooter>
-          <View role="radiogroup" aria-label="Format" className="mb-2 flex-row flex-wrap gap-y-2">
+          <View
+            role="radiogroup"
+            aria-label="Format"
+            className="-mx-2 mb-2 flex-row flex-wrap gap-y-2"
+          >
             {ENTRY_FORMATS.map((format) => (
               <FormatOption
                 key={format}
@@ -41,6 +46,7 @@ export function EntryExport({ entry }: EntryExportProps): ReactElement {
           <Button
             icon={isLocked ? 'lock-outline' : 'export-variant'}
             label={selectedFormat === 'postcard' ? 'Share postcard' : 'Share photo'}
+            hint={isLocked ? LOCKED_HINT : undefined}
             isLoading={isSharing}
             onPress={() => startShare(selectedFormat)}
           />

@@ -35,6 +35,7 @@ export function FormatImage({ entry, format }: FormatImageProps): ReactElement {
       ) : (
         <Image
           source={{ uri }}
+          accessible
           accessibilityLabel={`${FORMAT_LABELS[format]} image`}
           contentFit="contain"
           cachePolicy="none"

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { getEntryYear } from '@/domain/calendar/entryDate';
 import { createYearCalendar } from '@/domain/insights/yearCalendar';
 import type { Entry } from '@/domain/journal/entry';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { clamp } from '@/utils/clamp';
 import { formatCount } from '@/utils/plural';
 
@@ -26,6 +27,9 @@ export function CalendarCard({ entries, today, onOpenMonth }: CalendarCardProps)
   const year = clamp(selectedYear, firstYear, lastYear);
   const months = createYearCalendar(entries, year);
   const loggedDayCount = months.reduce((sum, month) => sum + month.loggedDayCount, 0);
+  const loggedText = `${formatCount(loggedDayCount, 'day')} logged`;
+
+  useChangeAnnouncement(`${year}, ${loggedText}`);
 
   return (
     <Card className="gap-1 pb-4 pt-3">
@@ -35,7 +39,7 @@ export function CalendarCard({ entries, today, onOpenMonth }: CalendarCardProps)
             {year}
           </AppText>
           <AppText variant="caption" tone="secondary" isTabular>
-            {formatCount(loggedDayCount, 'day')} logged
+            {loggedText}
           </AppText>
         </View>
         {firstYear < lastYear && (

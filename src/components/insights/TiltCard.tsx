@@ -5,7 +5,8 @@ import { StatusChip } from '@/components/browsing/StatusChip';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { formatCompactDate } from '@/domain/calendar/dateFormat';
+import { formatDayAndMonth, formatFullDate } from '@/domain/calendar/dateFormat';
+import { getEntryYear } from '@/domain/calendar/entryDate';
 import { countByDirection, getLean, type Lean } from '@/domain/insights/statistics';
 import type { TiltBar, TiltSeries } from '@/domain/insights/tiltSeries';
 import { type Direction, formatDegrees, formatDirection } from '@/domain/tilt/tilt';
@@ -16,6 +17,9 @@ import { formatCount } from '@/utils/plural';
 import { Finding, type FindingProps } from './Finding';
 import { TiltChart } from './TiltChart';
 import { useOpenRange } from './useOpenRange';
+
+/** Keeps each date under its end of the chart. */
+const MAX_AXIS_FONT_SCALE = 1.2;
 
 /** Each icon shows which way that direction's bars point. */
 const LEGEND: { direction: Direction; icon: IconName }[] = [
@@ -51,6 +55,8 @@ export function TiltCard({ series }: TiltCardProps): ReactElement {
   const openRange = useOpenRange();
   const { startDate, endDate, daysPerBar, entries } = series;
   const counts = countByDirection(entries);
+  const formatAxisDate =
+    getEntryYear(startDate) === getEntryYear(endDate) ? formatDayAndMonth : formatFullDate;
 
   function openBar(bar: TiltBar): void {
     const [entry] = bar.entries;
@@ -66,8 +72,13 @@ export function TiltCard({ series }: TiltCardProps): ReactElement {
         <TiltChart series={series} onOpenBar={openBar} />
         <View className="ml-8 flex-row flex-wrap justify-between gap-x-2">
           {[startDate, endDate].map((date) => (
-            <AppText key={date} variant="caption" tone="secondary">
-              {formatCompactDate(date, endDate)}
+            <AppText
+              key={date}
+              variant="caption"
+              tone="secondary"
+              maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+            >
+              {formatAxisDate(date)}
             </AppText>
           ))}
         </View>

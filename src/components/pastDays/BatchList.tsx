@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { BatchRow } from '@/domain/pastDays/batch';
 import { useToday } from '@/hooks/useToday';
@@ -21,12 +22,13 @@ export function BatchList({ rows, noteRowId, onEdit, onCloseNote }: BatchListPro
   const today = useToday();
   const list = useRef<FlashListRef<BatchRow>>(null);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isMotionReduced = useReducedMotion();
   const noteRowIndex = rows.findIndex(({ photo }) => photo.id === noteRowId);
 
   useEffect(() => {
     if (!isKeyboardVisible || noteRowIndex < 0) return;
-    void list.current?.scrollToIndex({ index: noteRowIndex, animated: true });
-  }, [isKeyboardVisible, noteRowIndex]);
+    void list.current?.scrollToIndex({ index: noteRowIndex, animated: !isMotionReduced });
+  }, [isKeyboardVisible, isMotionReduced, noteRowIndex]);
 
   return (
     <FlashList

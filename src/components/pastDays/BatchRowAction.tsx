@@ -12,6 +12,8 @@ export type RowEditor = 'note' | 'date' | 'adjust';
 interface RowAction {
   label: string;
   tone: TextTone;
+  /** For a `label` that does not name its action. */
+  hint?: string;
   onPress: () => void;
 }
 
@@ -36,8 +38,9 @@ export function BatchRowAction({ row, onEdit }: BatchRowActionProps): ReactEleme
     }
     if (!entryDate) return { label: 'Choose a date', tone: 'level', onPress: () => onEdit('date') };
     const note = row.note.trim();
-    const tone = note ? 'foreground' : 'secondary';
-    return { label: note || 'Add a note', tone, onPress: () => onEdit('note') };
+    const onPress = (): void => onEdit('note');
+    if (!note) return { label: 'Add a note', tone: 'secondary', onPress };
+    return { label: note, tone: 'foreground', hint: 'Edits the note', onPress };
   }
 
   const action = getAction();
@@ -45,7 +48,8 @@ export function BatchRowAction({ row, onEdit }: BatchRowActionProps): ReactEleme
   return (
     <Pressable
       role="button"
-      className="min-h-12 pb-2 pt-1 active:opacity-70"
+      accessibilityHint={action.hint}
+      className="min-h-12 py-1 active:opacity-70"
       onPress={action.onPress}
     >
       <AppText variant="caption" tone={action.tone} numberOfLines={2}>

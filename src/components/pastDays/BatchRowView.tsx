@@ -7,8 +7,8 @@ import { Icon } from '@/components/common/Icon';
 import { NoteField } from '@/components/note/NoteField';
 import { formatFullDate, formatWeekdayAndDate } from '@/domain/calendar/dateFormat';
 import { getEntryYear } from '@/domain/calendar/entryDate';
+import { formatMeasurementLabel } from '@/domain/journal/entryLabel';
 import { type BatchRow, isSavable } from '@/domain/pastDays/batch';
-import { formatTiltLabel } from '@/domain/tilt/tilt';
 import { useAppContext } from '@/hooks/useAppContext';
 import { getRowStatusText } from '@/messages/batchMessages';
 import { colors } from '@/theme/tokens';
@@ -42,7 +42,7 @@ export const BatchRowView = memo(function BatchRowView({
   const context = useAppContext();
   const { id, analysis, storedSize } = row.photo;
   const dateText = formatRowDate(row.entryDate, today);
-  const tiltText = analysis.status === 'measured' ? formatTiltLabel(analysis.angleDeg) : null;
+  const tiltText = analysis.status === 'measured' ? formatMeasurementLabel(analysis) : null;
   const isSelected = row.isChecked && isSavable(row);
 
   return (
@@ -57,7 +57,7 @@ export const BatchRowView = memo(function BatchRowView({
         >
           <BatchThumbnail photo={row.photo} />
         </Pressable>
-        <View className="flex-1 self-start">
+        <View className="flex-1 self-start pb-1">
           <Pressable
             role="button"
             aria-label={`${dateText}, ${getRowStatusText(row) ?? tiltText}`}
