@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
@@ -15,13 +15,17 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { usePurchases } from '@/hooks/usePurchases';
 import { useViewport } from '@/hooks/useViewport';
 
-/** On a shorter screen the photos follow the purchase button, which they would push out of view. */
+/**
+ * At the default text size. On a shorter screen the photos follow the purchase button, which they
+ * would push out of view.
+ */
 const LEADING_HERO_MIN_HEIGHT = 660;
 
 export function PaywallScreen(): ReactElement {
   const goBack = useGoBack();
   const { height, isLandscape } = useViewport();
-  const isTall = height >= LEADING_HERO_MIN_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= LEADING_HERO_MIN_HEIGHT;
   const { activeOperation, startRestore } = usePurchases();
   useGoBackOnUpgrade();
 

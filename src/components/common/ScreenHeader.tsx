@@ -3,6 +3,9 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 
+/** At a larger scale, a title beside three buttons breaks within a word. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface ScreenHeaderProps {
   title?: string;
   /** Usually a `BackButton`. */
@@ -17,7 +20,7 @@ export function ScreenHeader({ title, leading, children }: ScreenHeaderProps): R
       {leading}
       <View className={`flex-1 ${leading ? '' : 'pl-3'}`}>
         {title !== undefined && (
-          <AppText variant="title" role="heading">
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </AppText>
         )}

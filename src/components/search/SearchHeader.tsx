@@ -29,6 +29,7 @@ export function SearchHeader({ text, onChange }: SearchHeaderProps): ReactElemen
         autoFocus
         autoCorrect={false}
         placeholder="Notes or dates"
+        placeholderTextColor={colors.secondary}
         accessibilityLabel="Search notes and dates"
         clearAccessibilityLabel="Clear search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
