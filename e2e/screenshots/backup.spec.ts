@@ -11,7 +11,7 @@ const SETTINGS_URL = '/settings?purchased=monthly&entryCount=6';
 async function captureText(page, name, expectedText) {
   const text = getVisibleText(page, expectedText);
   await expect(text).toBeVisible();
-  await captureState(page, name, () => text.scrollIntoViewIfNeeded());
+  await captureState(page, name, { subject: text });
 }
 
 test.beforeEach(({ page }) =>
@@ -126,7 +126,7 @@ test('backup-changes', async ({ page }) => {
   await captureText(page, 'backup-changes', 'Import this backup?');
   const keepOption = page.getByRole('radio', { name: /^On this phone/ }).last();
   await keepOption.click();
-  await captureState(page, 'backup-changes-kept', () => keepOption.scrollIntoViewIfNeeded());
+  await captureState(page, 'backup-changes-kept', { subject: keepOption });
   await getButton(page, 'Import').click();
   await captureText(page, 'backup-changes-imported', '1 entry kept as on this phone');
 });
@@ -134,7 +134,7 @@ test('backup-changes', async ({ page }) => {
 test('backup-prompt', async ({ page }) => {
   await openApp(page, '/?purchased=monthly&entryCount=30');
   const button = getButton(page, 'Back up');
-  await captureState(page, 'backup-prompt', () => button.scrollIntoViewIfNeeded());
+  await captureState(page, 'backup-prompt', { subject: button });
 });
 
 test('backup-cancel', async ({ page }) => {
@@ -204,4 +204,7 @@ test('entry whose photo is missing', async ({ page }) => {
   await openApp(page, '/');
   await getButton(page, /^Latest entry/).click();
   await captureText(page, 'entry-missing-photo', /^The full-size photo is missing/);
+  await getButton(page, 'More').click();
+  await getButton(page, 'Export').click();
+  await captureText(page, 'export-missing-photo', "This photo couldn't be opened");
 });

@@ -30,15 +30,22 @@ test('menu and its editors', async ({ page }) => {
   await captureState(page, 'entry-adjust');
 });
 
-test('zoom and hidden controls', async ({ page }) => {
+test('zoom', async ({ page }) => {
   await openSampleEntry(page, SAMPLE_INDEXES.landscape);
   const photo = page.getByRole('img', { name: 'Photo with its horizon line' });
-  await captureState(page, 'entry-zoomed', async () => {
-    // A resize resets the zoom.
-    await page.waitForTimeout(RESIZE_DURATION_MS);
-    if ((await page.getByTestId('zoomed-line').count()) === 0) await photo.dblclick();
+  await captureState(page, 'entry-zoomed', {
+    prepareState: async () => {
+      // A resize resets the zoom.
+      await page.waitForTimeout(RESIZE_DURATION_MS);
+      if ((await page.getByTestId('zoomed-line').count()) === 0) await photo.dblclick();
+    },
   });
-  await photo.click();
+});
+
+test('hidden controls', async ({ page }) => {
+  await openSampleEntry(page, SAMPLE_INDEXES.landscape);
+  await page.getByRole('img', { name: 'Photo with its horizon line' }).click();
+  await getButton(page, 'Share').waitFor({ state: 'hidden' });
   await captureState(page, 'entry-controls-hidden');
 });
 
@@ -52,7 +59,9 @@ test('portrait photo with a full note, with Share locked', async ({ page }) => {
   await captureState(page, 'entry-edit');
   await getNoteInput(page).fill(`Changed. ${LONG_NOTE}`);
   await captureState(page, 'entry-edit-cut');
+  await getNoteInput(page).fill('Changed');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').waitFor();
   await captureState(page, 'entry-discard');
 });
 

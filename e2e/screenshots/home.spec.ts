@@ -31,9 +31,7 @@ for (const [shape, width, height] of [
 test('paid journal', async ({ page }) => {
   await openApp(page, '/?entryCount=1100&purchased=annual');
   await captureState(page, 'home-paid');
-  await captureState(page, 'home-memory', () =>
-    getButton(page, /^One year ago today/).scrollIntoViewIfNeeded(),
-  );
+  await captureState(page, 'home-memory', { subject: getButton(page, /^One year ago today/) });
   await getButton(page, /^On this day/).click();
   await captureState(page, 'memories');
 });

@@ -7,7 +7,7 @@ import { captureState } from './captureState';
 const RENDER_DURATION_MS = 4000;
 
 function captureMontage(page, name) {
-  return captureState(page, name, () => page.waitForTimeout(RENDER_DURATION_MS));
+  return captureState(page, name, { prepareState: () => page.waitForTimeout(RENDER_DURATION_MS) });
 }
 
 function selectTab(page, name) {
@@ -17,9 +17,24 @@ function selectTab(page, name) {
 for (const entryCount of [0, 1, 3]) {
   test(`month with ${entryCount} entries`, async ({ page }) => {
     await openApp(page, `/montage?entryCount=${entryCount}`);
-    await captureState(page, `montage-month-${entryCount}`);
+    await captureMontage(page, `montage-month-${entryCount}`);
   });
 }
+
+test('earlier month without entries', async ({ page }) => {
+  await openApp(page, '/montage?month=2025-02');
+  await captureMontage(page, 'montage-month-empty');
+});
+
+test('export of a month without entries', async ({ page }) => {
+  await openApp(page, '/montage/export?month=2025-02&format=panorama');
+  await captureState(page, 'montage-export-empty');
+});
+
+test('export on the free plan', async ({ page }) => {
+  await openApp(page, '/montage/export?entryCount=3');
+  await captureMontage(page, 'montage-export-locked');
+});
 
 test('full month and year', async ({ page }) => {
   await openApp(page, '/montage?entryCount=740&purchased=annual');
@@ -36,7 +51,7 @@ test('playback', async ({ page }) => {
   await getButton(page, 'Previous month').click();
   await getButton(page, /^Play \d/).click();
   await getButton(page, 'Pause').click();
-  await captureState(page, 'montage-playback');
+  await captureMontage(page, 'montage-playback');
 });
 
 test('playback with reduced motion', async ({ page }) => {
@@ -44,7 +59,7 @@ test('playback with reduced motion', async ({ page }) => {
   await openApp(page, '/montage?entryCount=40');
   await getButton(page, 'Previous month').click();
   await getButton(page, /^Play \d/).click();
-  await captureState(page, 'montage-playback-manual');
+  await captureMontage(page, 'montage-playback-manual');
 });
 
 test('export', async ({ page }) => {
@@ -55,8 +70,10 @@ test('export', async ({ page }) => {
     await selectTab(page, format);
     await captureMontage(page, `montage-export-${format.toLowerCase()}`);
   }
-  await captureState(page, 'montage-export-progress', async () => {
-    const shareButton = getButton(page, 'Share poster');
-    if (await shareButton.isVisible()) await shareButton.click();
+  await captureState(page, 'montage-export-progress', {
+    prepareState: async () => {
+      const shareButton = getButton(page, 'Share poster');
+      if (await shareButton.isVisible()) await shareButton.click();
+    },
   });
 });

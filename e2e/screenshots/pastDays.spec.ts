@@ -28,6 +28,7 @@ test('review and save', async ({ page }) => {
   await chooseFile(page, await createPhotos(), 'Add past days');
   await getButton(page, 'Choose a date').waitFor();
   await captureState(page, 'past-days');
+  await captureState(page, 'past-days-undated', { subject: getButton(page, 'Choose a date') });
 
   await getButton(page, 'Add a note').first().click();
   await page.keyboard.type('First evening');
@@ -55,4 +56,17 @@ test('measuring', async ({ page }) => {
   await captureState(page, 'past-days-measuring');
   await getButton(page, 'Try again').first().waitFor();
   await captureState(page, 'past-days-timeout');
+});
+
+test('full disk', async ({ page }) => {
+  await openApp(page, '/?purchased=annual&storage=full');
+  await chooseFile(page, [await createDatedPhoto(19), await createDatedPhoto(22)], 'Add past days');
+  await captureState(page, 'past-days-storage-full', {
+    prepareState: () => getButton(page, 'Save 2 horizons').click(),
+  });
+});
+
+test('no photos', async ({ page }) => {
+  await openApp(page, '/past-days');
+  await captureState(page, 'past-days-empty');
 });

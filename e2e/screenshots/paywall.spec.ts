@@ -33,7 +33,7 @@ for (const { name, query, expectedText } of INITIAL_STATES) {
     await openApp(page, `/settings?${query}`);
     await getButton(page, 'Upgrade').click();
     await expect(getVisibleText(page, expectedText)).toBeVisible();
-    await captureState(page, `paywall-${name}`);
+    await captureState(page, `paywall-${name}`, { subject: getVisibleText(page, expectedText) });
   });
 }
 
@@ -46,9 +46,11 @@ const MESSAGES = [
 for (const { state, buttonName, expectedText } of MESSAGES) {
   test(`paywall-message-${state}`, async ({ page }) => {
     await openApp(page, `/paywall?billingState=${state}`);
-    await captureState(page, `paywall-message-${state}`, async () => {
-      await getButton(page, buttonName).click();
-      await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await captureState(page, `paywall-message-${state}`, {
+      prepareState: async () => {
+        await getButton(page, buttonName).click();
+        await expect(getVisibleText(page, expectedText)).toBeVisible();
+      },
     });
   });
 }
@@ -59,7 +61,7 @@ test('paywall-purchasing', async ({ page }) => {
   await setBillingState(page, 'slow');
   await getButton(page, 'Start free trial').click();
   await expect(getVisibleText(page, 'Purchasing…')).toBeVisible();
-  await captureState(page, 'paywall-purchasing');
+  await captureState(page, 'paywall-purchasing', { subject: getButton(page, 'Purchasing…') });
 });
 
 test('paywall-restoring', async ({ page }) => {
@@ -75,7 +77,7 @@ test('paywall-pending', async ({ page }) => {
   await openApp(page, '/paywall?billingState=pending');
   await getButton(page, 'Start free trial').click();
   await expect(getVisibleText(page, 'Purchase pending')).toBeVisible();
-  await captureState(page, 'paywall-pending');
+  await captureState(page, 'paywall-pending', { subject: getButton(page, 'Done') });
 });
 
 test('paywall-lifetime-owner', async ({ page }) => {
@@ -83,5 +85,7 @@ test('paywall-lifetime-owner', async ({ page }) => {
   await expect(getVisibleText(page, 'Lifetime, active')).toBeVisible();
   await openApp(page, '/paywall');
   await expect(getVisibleText(page, 'You have it all')).toBeVisible();
-  await captureState(page, 'paywall-lifetime-owner');
+  await captureState(page, 'paywall-lifetime-owner', {
+    subject: getVisibleText(page, 'You have it all'),
+  });
 });

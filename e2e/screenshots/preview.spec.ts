@@ -39,9 +39,7 @@ test('portrait photo with a correction, a photo date and a full note', async ({ 
   await waitForSweep(page, '12.3°');
   await captureState(page, 'preview-portrait-adjusted');
   await getNoteInput(page).fill(LONG_NOTE);
-  await captureState(page, 'preview-full-note', () =>
-    page.getByText('280 / 280').scrollIntoViewIfNeeded(),
-  );
+  await captureState(page, 'preview-full-note', { subject: page.getByText('280 / 280') });
 });
 
 test('panorama on a full disk', async ({ page }) => {
@@ -49,7 +47,9 @@ test('panorama on a full disk', async ({ page }) => {
   await chooseFile(page, await createPhotoFile({ angleDeg: 0, width: 3000, height: 600 }));
   await waitForSweep(page, '0.0°');
   await captureState(page, 'preview-level-panorama');
-  await captureState(page, 'preview-storage-full', () => getButton(page, 'Save').click());
+  await captureState(page, 'preview-storage-full', {
+    prepareState: () => getButton(page, 'Save').click(),
+  });
 });
 
 test('Adjust, and a refused photo after a correction', async ({ page }) => {
@@ -58,10 +58,12 @@ test('Adjust, and a refused photo after a correction', async ({ page }) => {
   await getNoteInput(page).fill('Windy');
   await getButton(page, 'Adjust').click();
   await captureState(page, 'adjust');
-  await captureState(page, 'adjust-loupe', async () => {
-    await page.mouse.up();
-    await page.getByTestId('right-handle').hover();
-    await page.mouse.down();
+  await captureState(page, 'adjust-loupe', {
+    prepareState: async () => {
+      await page.mouse.up();
+      await page.getByTestId('right-handle').hover();
+      await page.mouse.down();
+    },
   });
   await page.mouse.up();
   await getButton(page, 'Done').click();
@@ -132,4 +134,15 @@ test('error', async ({ page }) => {
   await openApp(page, '/?decoder=failing');
   await chooseFile(page, await createPhotoFile());
   await captureState(page, 'preview-error');
+});
+
+test('a photo that was not stored before the app closed', async ({ page }) => {
+  await openApp(page, '/?storage=full');
+  await chooseFile(page, await createPhotoFile());
+  await getNoteInput(page).fill('Windy');
+  await waitForSweep(page, '2.3°');
+  await page.waitForFunction(() => JSON.parse(localStorage.draft)?.note === 'Windy');
+  await openApp(page, '/?storage=full');
+  await getVisibleText(page, 'Choose this photo again').waitFor();
+  await captureState(page, 'preview-expired');
 });

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { openApp } from '../support/app';
+import { getButton, openApp } from '../support/app';
 import { captureState } from './captureState';
 
 function toggleReminder(page) {
@@ -11,7 +11,7 @@ test('reminder on', async ({ page }) => {
   await openApp(page, '/settings?purchased=annual');
   await toggleReminder(page);
   const timeRow = page.getByRole('button', { name: /^Reminder time/ });
-  await captureState(page, 'reminder-on', () => timeRow.scrollIntoViewIfNeeded());
+  await captureState(page, 'reminder-on', { subject: timeRow });
   await timeRow.click();
   await captureState(page, 'reminder-time');
 });
@@ -20,4 +20,22 @@ test('notifications denied', async ({ page }) => {
   await openApp(page, '/settings?notifications=denied');
   await toggleReminder(page);
   await captureState(page, 'reminder-denied');
+});
+
+test('time by keyboard', async ({ page }) => {
+  await openApp(page, '/settings');
+  await toggleReminder(page);
+  await getButton(page, /^Reminder time/).click();
+  await getButton(page, 'toggle keyboard').click();
+  await captureState(page, 'reminder-time-keyboard');
+});
+
+test('notifications turned off later', async ({ page }) => {
+  await openApp(page, '/settings');
+  await toggleReminder(page);
+  await getButton(page, /^Reminder time/).waitFor();
+  await openApp(page, '/settings?notifications=denied');
+  await captureState(page, 'reminder-blocked', {
+    subject: getButton(page, 'Notifications are off for Evenline'),
+  });
 });
