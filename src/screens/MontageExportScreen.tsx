@@ -70,7 +70,13 @@ export function MontageExportScreen(): ReactElement {
       <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
         <View testID="export-image-area" className="mx-4 mb-4 flex-1" onLayout={handleLayout}>
           <View className="absolute inset-0 items-center justify-center">
-            {!hasEntries && <StatusMessage title={`No horizons in ${periodText}`} />}
+            {!hasEntries && (
+              <StatusMessage
+                icon="calendar-blank-outline"
+                title={`No horizons in ${periodText}`}
+                description="Close this screen and choose a month with photos."
+              />
+            )}
             {hasEntries && bounds && (
               <ExportImage
                 key={format}

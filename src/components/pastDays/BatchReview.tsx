@@ -49,7 +49,13 @@ export function BatchReview({ rows, isSaving, onSave }: BatchReviewProps): React
   }
 
   if (rows.length === 0) {
-    return <StatusMessage icon="image-multiple-outline" title="No photos to add" />;
+    return (
+      <StatusMessage
+        icon="image-multiple-outline"
+        title="No photos to add"
+        description="Tap Add past days on Home to choose some."
+      />
+    );
   }
   return (
     <>

@@ -51,7 +51,7 @@ export function MontagePlayer({ period, dailyEntries }: MontagePlayerProps): Rea
       <StatusBar hidden />
       {playback.status === 'playing' && <ScreenWakeLock />}
       <View className="z-10 self-start" style={[sideInsets, { paddingTop: insets.top }]}>
-        <View className="mx-1 my-2 rounded-full bg-scrim">
+        <View className={`my-2 rounded-full bg-scrim ${isLandscape ? 'mx-2' : 'mx-1'}`}>
           <IconButton icon="close" label="Close" onPress={goBack} />
         </View>
       </View>
