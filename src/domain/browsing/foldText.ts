@@ -1,5 +1,7 @@
 import { memoize } from '@/utils/memoize';
 
+import { createCharacterClass } from './characterClass';
+
 /** Characters that Unicode does not decompose, and the apostrophe that iOS keyboards type. */
 const EQUIVALENTS: Record<string, string> = {
   ø: 'o',
@@ -22,26 +24,8 @@ const SYLLABLE_MARK = /[\p{Alphabetic}\u3099\u309a]/u;
 /** The general combining marks, and the scripts from Hebrew to Arabic, whose vowels are optional. */
 const OPTIONAL_MARK_BLOCK = /[\u0300-\u08ff]/;
 
-/** Common lowercase characters that folding does not change. Skipping them only saves time. */
-const PLAIN_RANGES = [
-  '\\x00-\\x7f', // ASCII
-  '\\u03b1-\\u03c1\\u03c3-\\u03c9', // Greek
-  '\\u0430-\\u0438\\u043a-\\u044f\\u0454-\\u0456', // Cyrillic
-  '\\u05d0-\\u05ea', // Hebrew
-  '\\u0627-\\u063f\\u0641-\\u064a\\u0679-\\u06bf\\u06cc', // Arabic
-  '\\u0900-\\u0928\\u092a-\\u0930\\u0935-\\u093b\\u093d-\\u094c', // Devanagari
-  '\\u0e01-\\u0e32\\u0e34-\\u0e46', // Thai
-  '\\u3001\\u3002\\u3041-\\u3096\\u30a1-\\u30fc\\u4e00-\\u9fff', // Kana and Han
-  '\\uac00-\\ud7a3', // Hangul
-];
-/** Sticky, because Hermes matches one run several times faster than it searches for its end. */
-const PLAIN_RUN = new RegExp(`[${PLAIN_RANGES.join('')}]*`, 'y');
-
-function findPlainRunEnd(text: string, startIndex: number): number {
-  PLAIN_RUN.lastIndex = startIndex;
-  PLAIN_RUN.test(text);
-  return PLAIN_RUN.lastIndex;
-}
+/** A cache of the lowercase characters that folding does not change: at first ASCII, Han and Hangul. */
+const plainCharacters = createCharacterClass('\\x00-\\x7f\\u4e00-\\u9fff\\uac00-\\ud7a3');
 
 function isOptionalMark(character: string): boolean {
   if (!MARK.test(character)) return false;
@@ -53,7 +37,8 @@ const foldCharacter = memoize((character) =>
   [...character.normalize('NFKD').toLowerCase()]
     .filter((part) => !INVISIBLE_CHARACTER.test(part) && !isOptionalMark(part))
     .map((part) => EQUIVALENTS[part] ?? part)
-    .join(''),
+    .join('')
+    .normalize('NFC'),
 );
 
 /**
@@ -62,13 +47,14 @@ const foldCharacter = memoize((character) =>
  */
 export function foldText(text: string): string {
   let result = text.toLowerCase();
-  let index = findPlainRunEnd(result, 0);
+  let index = plainCharacters.findRunEnd(result, 0);
   while (index < result.length) {
     const character = String.fromCodePoint(result.codePointAt(index)!);
     const replacement = foldCharacter(character);
     // One call for all occurrences: an Arabic note has dozens of the same few marks.
     if (replacement !== character) result = result.replaceAll(character, replacement);
-    index = findPlainRunEnd(result, index + replacement.length);
+    else plainCharacters.addCharacter(character);
+    index = plainCharacters.findRunEnd(result, index + replacement.length);
   }
   return result.normalize('NFC');
 }
