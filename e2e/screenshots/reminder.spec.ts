@@ -26,8 +26,19 @@ test('time by keyboard', async ({ page }) => {
   await openApp(page, '/settings');
   await toggleReminder(page);
   await getButton(page, /^Reminder time/).click();
-  await getButton(page, 'toggle keyboard').click();
+  await getButton(page, 'Type the time').click();
   await captureState(page, 'reminder-time-keyboard');
+});
+
+test.describe('with a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('time by dial', async ({ page }) => {
+    await openApp(page, '/settings');
+    await toggleReminder(page);
+    await getButton(page, /^Reminder time/).click();
+    await captureState(page, 'reminder-time-12-hour');
+  });
 });
 
 test('notifications turned off later', async ({ page }) => {

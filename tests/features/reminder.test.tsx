@@ -1,15 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { TimePicker } from 'react-native-paper-dates';
 
 import { createMemoryNotifications } from '../../dev/standIns/memoryNotifications';
-import {
-  advanceTime,
-  pickPhoto,
-  pressButton,
-  relaunchApp,
-  renderApp,
-  renderJournal,
-} from '../support/app';
+import { pickPhoto, pressButton, relaunchApp, renderApp, renderJournal } from '../support/app';
 import { createTestServices } from '../support/testServices';
 
 function listScheduledTimes(services) {
@@ -25,8 +18,8 @@ async function enableReminder(fieldSets = [], services = createTestServices()) {
 
 async function chooseTime(hours, minutes) {
   await pressButton(/^Reminder time/);
-  fireEvent(screen.UNSAFE_getByType(TimePickerModal.type), 'confirm', { hours, minutes });
-  await advanceTime();
+  fireEvent(screen.UNSAFE_getByType(TimePicker.type), 'change', { hours, minutes });
+  await pressButton('Set time');
 }
 
 test('the reminder is off on a new install', async () => {

@@ -27,6 +27,8 @@ export interface DialogFrameProps {
   /** Called for a tap outside the dialog and for Android's Back. */
   onDismiss: () => void;
   maxWidth?: number;
+  /** The height of an open keyboard, above which the dialog is centred. */
+  bottomInset?: number;
   children: ReactNode;
 }
 
@@ -35,15 +37,20 @@ export function DialogFrame({
   title,
   onDismiss,
   maxWidth = 400,
+  bottomInset = 0,
   children,
 }: DialogFrameProps): ReactElement {
   useHiddenBackground(isVisible);
   useAnnouncement(isVisible ? title : null);
   const bounds = useDialogBounds();
-  const sizeStyle = { width: Math.min(maxWidth, bounds.width), maxHeight: bounds.height };
+  const layoutStyle = {
+    width: Math.min(maxWidth, bounds.width),
+    maxHeight: bounds.height,
+    marginBottom: bottomInset,
+  };
   return (
     <Portal>
-      <Dialog visible={isVisible} onDismiss={onDismiss} style={[DIALOG_STYLE, sizeStyle]}>
+      <Dialog visible={isVisible} onDismiss={onDismiss} style={[DIALOG_STYLE, layoutStyle]}>
         <View style={CONTENT_STYLE}>{children}</View>
       </Dialog>
     </Portal>

@@ -1,6 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { ThemeProvider } from 'react-native-paper';
-import { TimePickerModal } from 'react-native-paper-dates';
 import { useStore } from 'zustand';
 
 import { openSystemSettings } from '@/actions/device';
@@ -8,18 +6,12 @@ import { enableReminder, updateReminder } from '@/actions/reminder';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { SettingsSwitchRow } from '@/components/settings/SettingsSwitchRow';
-import {
-  formatTimeOfDay,
-  parseTimeOfDay,
-  serializeTimeOfDay,
-  type TimeOfDay,
-} from '@/domain/reminder/timeOfDay';
+import { formatTimeOfDay } from '@/domain/reminder/timeOfDay';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
-import { timePickerTheme } from '@/theme/paperTheme';
-import { typeScale } from '@/theme/tokens';
 
 import { NotificationAccessDialog } from './NotificationAccessDialog';
+import { TimeDialog } from './TimeDialog';
 
 export function ReminderSection(): ReactElement {
   const context = useAppContext();
@@ -33,9 +25,9 @@ export function ReminderSection(): ReactElement {
     else if (!(await enableReminder(context))) setOpenDialog('access');
   }
 
-  function changeTime(timeOfDay: TimeOfDay): void {
+  function changeTime(time: string): void {
     closeDialog();
-    void runTask(() => updateReminder(context, { time: serializeTimeOfDay(timeOfDay) }));
+    void runTask(() => updateReminder(context, { time }));
   }
 
   function openSettings(): void {
@@ -71,17 +63,7 @@ export function ReminderSection(): ReactElement {
         )}
       </SettingsGroup>
       {openDialog === 'time' && (
-        <ThemeProvider theme={timePickerTheme}>
-          <TimePickerModal
-            visible
-            label="Remind me at"
-            confirmLabel="Set time"
-            inputFontSize={typeScale.readout.fontSize}
-            {...parseTimeOfDay(settings.time)}
-            onConfirm={changeTime}
-            onDismiss={closeDialog}
-          />
-        </ThemeProvider>
+        <TimeDialog initialTime={settings.time} onConfirm={changeTime} onDismiss={closeDialog} />
       )}
       <NotificationAccessDialog
         isVisible={openDialog === 'access'}

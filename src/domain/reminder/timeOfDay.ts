@@ -14,6 +14,12 @@ export function serializeTimeOfDay({ hours, minutes }: TimeOfDay): string {
   return [hours % 24, minutes].map((value) => String(value).padStart(2, '0')).join(':');
 }
 
+/** Adds `step` to one field, which wraps around and leaves the other field unchanged. */
+export function stepTimeOfDay(time: TimeOfDay, field: keyof TimeOfDay, step: 1 | -1): TimeOfDay {
+  const valueCount = field === 'hours' ? 24 : 60;
+  return { ...time, [field]: (time[field] + step + valueCount) % valueCount };
+}
+
 /** Returns `time`, which is HH:mm, in the device's locale: "18:00" or "6:00 PM". */
 export function formatTimeOfDay(time: string): string {
   const format = new Intl.DateTimeFormat(undefined, {
