@@ -8,6 +8,9 @@ import type { Notice } from '@/messages/backupNotices';
 
 import { useAppContext } from './useAppContext';
 
+/** Rendering the dialog costs about as much as transferring a small photo. */
+const PROGRESS_INTERVAL_MS = 200;
+
 export type TransferState =
   | { kind: 'progress'; progress: TransferProgress; cancelTransfer: () => void }
   | { kind: 'cancelling' }
@@ -47,6 +50,8 @@ export function useTransfer(): Transfer {
 
   function createOptions(controller: AbortController): ImportOptions {
     const { signal } = controller;
+    let displayedStage: TransferProgress['stage'] | null = null;
+    let nextDisplayMs = 0;
     function cancelTransfer(): void {
       controller.abort();
       setState((current) => (current?.kind === 'progress' ? { kind: 'cancelling' } : current));
@@ -54,7 +59,11 @@ export function useTransfer(): Transfer {
     return {
       signal,
       onProgress(progress) {
-        if (!signal.aborted) setState({ kind: 'progress', progress, cancelTransfer });
+        const isDue = progress.stage !== displayedStage || Date.now() >= nextDisplayMs;
+        if (signal.aborted || !isDue) return;
+        displayedStage = progress.stage;
+        nextDisplayMs = Date.now() + PROGRESS_INTERVAL_MS;
+        setState({ kind: 'progress', progress, cancelTransfer });
       },
       confirmImport: (plan) =>
         new Promise((resolve) => {

@@ -1,5 +1,6 @@
 import { type Entry, getPhotoSize } from '@/domain/journal/entry';
 import { THUMBNAIL_DIRECTORY } from '@/domain/journal/storagePaths';
+import { getThumbnailSize } from '@/domain/photo/photoSize';
 import { selectEntry } from '@/stores/entries.store';
 
 import type { AppContext } from '../context';
@@ -11,7 +12,11 @@ import { encodeThumbnail, writeFileAtomically } from './photoFiles';
 /** Creates the thumbnail from the stored photo. Call it in `runJournalWrite`. */
 export async function writeThumbnail(context: AppContext, entry: Entry): Promise<void> {
   const { files } = context.services;
-  const source = { uri: files.getUri(entry.photoPath), ...getPhotoSize(entry) };
+  const photoSize = getPhotoSize(entry);
+  const { width, height } = getThumbnailSize(photoSize);
+  // The decoder subsamples to this bound, instead of filling a bitmap of up to 52 MB.
+  const maxSidePx = Math.max(width, height);
+  const source = { uri: files.getUri(entry.photoPath), ...photoSize, maxSidePx };
   const thumbnail = await runWithDecodedImage(context, source, encodeThumbnail);
   await writeFileAtomically(context, entry.thumbPath, thumbnail);
 }
