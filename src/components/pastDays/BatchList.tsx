@@ -38,9 +38,9 @@ export function BatchList({ rows, noteRowId, onEdit, onCloseNote }: BatchListPro
       keyExtractor={({ photo }) => photo.id}
       renderItem={({ item, index }) => (
         <View
-          className={`mx-4 border-x border-b border-border bg-surface ${
-            index === 0 ? 'rounded-t-card border-t' : ''
-          } ${index === rows.length - 1 ? 'mb-2 rounded-b-card' : ''}`}
+          className={`mx-4 border-x border-t border-border bg-surface ${
+            index === 0 ? 'rounded-t-card' : ''
+          } ${index === rows.length - 1 ? 'mb-2 rounded-b-card border-b' : ''}`}
         >
           <BatchRowView
             row={item}
@@ -52,8 +52,8 @@ export function BatchList({ rows, noteRowId, onEdit, onCloseNote }: BatchListPro
       )}
       // A row that moves to its new date must not take the scroll position with it.
       maintainVisibleContentPosition={{ disabled: true }}
+      // Unmounting the note's field closes the keyboard.
       onScrollBeginDrag={onCloseNote}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />
   );

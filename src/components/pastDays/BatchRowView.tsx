@@ -57,13 +57,14 @@ export const BatchRowView = memo(function BatchRowView({
         >
           <BatchThumbnail photo={row.photo} />
         </Pressable>
-        <View className="flex-1 self-start pb-1">
+        {/* No taller than the thumbnail, so that the list does not shift as rows are measured. */}
+        <View className="flex-1 self-start">
           <Pressable
             role="button"
             aria-label={`${dateText}, ${getRowStatusText(row) ?? tiltText}`}
             accessibilityHint="Changes the date"
             disabled={analysis.status === 'unreadable'}
-            className="min-h-12 gap-0.5 pt-3.5 active:opacity-70"
+            className="min-h-12 gap-0.5 pt-3 active:opacity-70"
             onPress={() => onEdit(id, 'date')}
           >
             <AppText variant="bodyMedium" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
