@@ -46,6 +46,15 @@ test('a missing photo is explained', async () => {
   expect(screen.getByText("This photo couldn't be opened")).toBeVisible();
 });
 
+test('a missing photo cannot be shared', async () => {
+  const { files } = await openExport(createTestServices());
+  await files.deleteFile('photos/first.jpg');
+
+  await pressButton('Plain', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Share photo' })).toBeDisabled();
+});
+
 test('an unknown id says that the entry is gone', async () => {
   await renderJournal([], '/export?id=first');
   await advanceTime();

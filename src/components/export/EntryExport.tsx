@@ -11,6 +11,7 @@ import { LOCKED_HINT } from '@/messages/billingMessages';
 
 import { FormatImage } from './FormatImage';
 import { FormatOption } from './FormatOption';
+import { useFormatImage } from './useFormatImage';
 
 interface EntryExportProps {
   entry: Entry;
@@ -20,11 +21,12 @@ export function EntryExport({ entry }: EntryExportProps): ReactElement {
   const { isLandscape } = useViewport();
   const { isLocked, isSharing, startShare } = useShareEntry(entry);
   const [selectedFormat, setSelectedFormat] = useState<EntryFormat>('measured');
+  const image = useFormatImage(entry, selectedFormat);
 
   return (
     <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
       <View className="mx-4 mb-4 flex-1">
-        <FormatImage key={selectedFormat} entry={entry} format={selectedFormat} />
+        <FormatImage image={image} format={selectedFormat} />
       </View>
       <View className={isLandscape ? 'w-96 max-w-[58%] justify-end' : undefined}>
         <ScreenFooter>
@@ -48,6 +50,7 @@ export function EntryExport({ entry }: EntryExportProps): ReactElement {
             label={selectedFormat === 'postcard' ? 'Share postcard' : 'Share photo'}
             hint={isLocked ? LOCKED_HINT : undefined}
             isLoading={isSharing}
+            isDisabled={image.status === 'failed'}
             onPress={() => startShare(selectedFormat)}
           />
         </ScreenFooter>

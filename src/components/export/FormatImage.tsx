@@ -4,20 +4,19 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { StatusMessage } from '@/components/common/StatusMessage';
 import type { EntryFormat } from '@/domain/export/entryFormats';
-import type { Entry } from '@/domain/journal/entry';
 import { colors } from '@/theme/tokens';
 
 import { FORMAT_LABELS } from './formatLabels';
-import { useFormatImage } from './useFormatImage';
+import type { FormatImageState } from './useFormatImage';
 
 interface FormatImageProps {
-  entry: Entry;
+  image: FormatImageState;
   format: EntryFormat;
 }
 
 /** Fills its parent with the image that will be shared, whole. */
-export function FormatImage({ entry, format }: FormatImageProps): ReactElement {
-  const { status, uri } = useFormatImage(entry, format);
+export function FormatImage({ image, format }: FormatImageProps): ReactElement {
+  const { status, uri } = image;
 
   if (status === 'failed') {
     return (

@@ -10,7 +10,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 /** About the width of a large phone, in pixels. */
 const MAX_SIDE_PX = 1400;
 
-type FormatImageState =
+export type FormatImageState =
   { status: 'rendering' | 'failed'; uri: null } | { status: 'ready'; uri: string };
 
 /** Not a file, so that no copy of the photo and the note outlives the screen. */
@@ -18,24 +18,22 @@ function toDataUri(jpegBytes: Uint8Array): string {
   return `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`;
 }
 
-/** Renders `entry` in `format` for the screen. Give the caller a `key` that changes with `format`. */
+/** Renders `entry` in `format` for the screen. */
 export function useFormatImage(entry: Entry, format: EntryFormat): FormatImageState {
   const context = useAppContext();
-  const [image, setImage] = useState<FormatImageState>({ status: 'rendering', uri: null });
+  const [result, setResult] = useState<{ format: EntryFormat; uri: string | null } | null>(null);
 
   useEffect(() => {
     let isCurrent = true;
     const rendering = renderEntry(context, entry, format, MAX_SIDE_PX);
     void logRejection(context, 'renderEntry', rendering).then((bytes) => {
-      if (!isCurrent) return;
-      setImage(
-        bytes ? { status: 'ready', uri: toDataUri(bytes) } : { status: 'failed', uri: null },
-      );
+      if (isCurrent) setResult({ format, uri: bytes && toDataUri(bytes) });
     });
     return () => {
       isCurrent = false;
     };
   }, [context, entry, format]);
 
-  return image;
+  if (result?.format !== format) return { status: 'rendering', uri: null };
+  return result.uri ? { status: 'ready', uri: result.uri } : { status: 'failed', uri: null };
 }
