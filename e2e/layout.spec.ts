@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { runWithTextScale } from './screenshots/textScale';
 import { chooseFile, createPhotoFile, getButton, getVisibleText, openApp } from './support/app';
+import { deleteAllEntries } from './support/backup';
 import { openSampleEntry, SAMPLE_INDEXES } from './support/entry';
 
 /** Polls, because a message slides into its position. */
@@ -19,6 +20,25 @@ test('a purchase message leaves the plan visible in Settings', async ({ page }) 
   await getButton(page, 'Start free trial').click();
 
   await expectAbove(getVisibleText(page, 'Free trial, active'), page.getByRole('alert'));
+});
+
+test('the message after Delete all entries leaves the plan visible', async ({ page }) => {
+  await openApp(page, '/settings?entryCount=1');
+  await deleteAllEntries(page);
+
+  await expectAbove(getVisibleText(page, 'Free'), page.getByRole('alert'));
+});
+
+test('a dialog has dividers only while its content scrolls', async ({ page }) => {
+  const transparentColor = 'rgba(0, 0, 0, 0)';
+  const divider = page.getByTestId('dialog-divider').last();
+  await openApp(page, '/wall?entryCount=400');
+  await getButton(page, 'Jump to a month').click();
+  await expect(divider).toHaveCSS('background-color', transparentColor);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(divider).not.toHaveCSS('background-color', transparentColor);
 });
 
 test('a purchase message leaves Save visible in Preview', async ({ page }) => {

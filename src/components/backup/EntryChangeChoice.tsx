@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { LineIcon } from '@/components/common/LineIcon';
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
 import type { EntryChange } from '@/domain/backup/importPlan';
 import { formatFullDate } from '@/domain/calendar/dateFormat';
@@ -31,7 +31,8 @@ function VersionOption({
       onPress={onSelect}
       className={`min-h-12 flex-row gap-3 rounded-control border p-3 active:opacity-70 ${stateClasses}`}
     >
-      <Icon
+      <LineIcon
+        textVariant="caption"
         name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
         size={20}
         color={isSelected ? colors.level : colors.secondary}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon, type IconName } from '@/components/common/Icon';
+import type { IconName } from '@/components/common/Icon';
+import { LineIcon } from '@/components/common/LineIcon';
 import type { Notice, NoticeLine } from '@/messages/backupNotices';
 import { colors } from '@/theme/tokens';
 
@@ -24,7 +25,7 @@ export function NoticeContent({ notice }: NoticeContentProps): ReactElement {
     <>
       {notice.lines?.map(({ kind, text, detail }) => (
         <View key={text} accessible className="flex-row gap-3">
-          <Icon {...LINE_ICONS[kind]} />
+          <LineIcon {...LINE_ICONS[kind]} />
           <View className="min-w-0 flex-1">
             <AppText>{text}</AppText>
             {detail !== undefined && (

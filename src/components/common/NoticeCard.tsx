@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 
 interface NoticeCardProps {
   icon: IconName;
@@ -24,7 +25,7 @@ export function NoticeCard({
   return (
     <Card>
       <View className="flex-row gap-3 px-4 pt-4">
-        <Icon name={icon} color={iconColor} />
+        <LineIcon name={icon} color={iconColor} />
         <View className="flex-1 gap-1">
           <AppText variant="bodyStrong" role="heading">
             {title}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { LineIcon } from '@/components/common/LineIcon';
 import { getNoteLength, MAX_NOTE_LENGTH } from '@/domain/journal/note';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactEditor } from '@/hooks/useIsCompactEditor';
@@ -44,8 +44,8 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
   return (
     <View className={isCompact ? 'flex-row items-center' : 'gap-1 py-3'}>
       <View className={`flex-row pl-4 ${isCompact ? 'flex-1 items-center' : ''}`}>
-        <View className="h-6 justify-center">
-          <Icon name="text" size={22} color={colors.secondary} />
+        <View>
+          <LineIcon name="text" size={22} color={colors.secondary} />
         </View>
         <TextInput
           multiline

@@ -9,7 +9,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useEntries } from '@/hooks/useEntries';
-import { showSuccess } from '@/messages/flashMessages';
+import { showAndAnnounce } from '@/messages/flashMessages';
 import { selectHasKeptFiles } from '@/stores/launch.store';
 
 import { SettingsRow } from './SettingsRow';
@@ -29,7 +29,8 @@ export function DeleteAllEntriesRow(): ReactElement {
   async function confirmDeletion(): Promise<void> {
     closeDialog();
     await deleteAllEntries(context);
-    showSuccess('All entries deleted');
+    // At the top, it would cover the plan.
+    showAndAnnounce({ type: 'success', message: 'All entries deleted', position: 'bottom' });
   }
 
   return (
