@@ -44,6 +44,16 @@ test('the time can be typed', async ({ page }) => {
 test.describe('with a 12-hour clock on a 320 pt screen', () => {
   test.use({ locale: 'en-US', viewport: { width: 320, height: 568 } });
 
+  test('an evening hour can be erased and typed again', async ({ page }) => {
+    const dialog = await openTimeDialog(page);
+    await getButton(page, 'Type the time').click();
+
+    await dialog.locator('input').first().click();
+    for (const key of ['End', 'Backspace', 'Backspace', '9']) await page.keyboard.press(key);
+
+    await expect(dialog.locator('input').first()).toHaveValue('9');
+  });
+
   test('the picker keeps a margin inside its dialog', async ({ page }) => {
     const dialog = await openTimeDialog(page);
     const dialogBox = await dialog.boundingBox();

@@ -45,8 +45,8 @@ export function TimeDialog({ initialTime, onConfirm, onDismiss }: TimeDialogProp
   const [time, setTime] = useState(parseTimeOfDay(initialTime));
   const [focusedField, setFocusedField] = useState<keyof TimeOfDay>('hours');
   const [isTyping, setIsTyping] = useState(false);
-  // The picker reads AM or PM from `hours` only on mount, so each step remounts it.
-  const [stepCount, setStepCount] = useState(0);
+  // The picker reads AM or PM from `hours` only on mount, so other changes remount it.
+  const [pickerKey, setPickerKey] = useState(0);
 
   const { isLandscape } = useViewport();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -56,11 +56,12 @@ export function TimeDialog({ initialTime, onConfirm, onDismiss }: TimeDialogProp
   function toggleTyping(): void {
     Keyboard.dismiss();
     setIsTyping(!isTyping);
+    setPickerKey(pickerKey + 1);
   }
 
   function handleStep(steppedTime: TimeOfDay): void {
     setTime(steppedTime);
-    setStepCount(stepCount + 1);
+    setPickerKey(pickerKey + 1);
   }
 
   return (
@@ -86,9 +87,11 @@ export function TimeDialog({ initialTime, onConfirm, onDismiss }: TimeDialogProp
         <View aria-hidden className="self-center" onLayout={handlePickerLayout}>
           <ThemeProvider theme={timePickerTheme}>
             <TimePicker
-              key={stepCount}
+              key={pickerKey}
               {...time}
               inputType={isTyping ? 'keyboard' : 'picker'}
+              // The 12-hour field replaces an erased hour with 12, so no other can be typed.
+              use24HourClock={isTyping ? true : undefined}
               inputFontSize={typeScale.readout.fontSize}
               focused={focusedField}
               onFocusInput={setFocusedField}
