@@ -29,16 +29,15 @@ test('the message after Delete all entries leaves the plan visible', async ({ pa
   await expectAbove(getVisibleText(page, 'Free'), page.getByRole('alert'));
 });
 
-test('a dialog has dividers only while its content scrolls', async ({ page }) => {
-  const transparentColor = 'rgba(0, 0, 0, 0)';
-  const divider = page.getByTestId('dialog-divider').last();
+test('a dialog has a divider only while its content scrolls', async ({ page }) => {
+  const actions = page.getByTestId('dialog-actions');
   await openApp(page, '/wall?entryCount=400');
   await getButton(page, 'Jump to a month').click();
-  await expect(divider).toHaveCSS('background-color', transparentColor);
+  await expect(actions).toHaveCSS('border-top-width', '0px');
 
   await page.setViewportSize({ width: 844, height: 390 });
 
-  await expect(divider).not.toHaveCSS('background-color', transparentColor);
+  await expect(actions).toHaveCSS('border-top-width', '1px');
 });
 
 test('a purchase message leaves Save visible in Preview', async ({ page }) => {

@@ -20,17 +20,12 @@ export function AppDialog({
   const [contentHeight, setContentHeight] = useState(0);
   // The two heights are rounded separately.
   const isScrollable = scrollViewSize !== null && contentHeight - scrollViewSize.height > 1;
-  // Without it, content that is cut between two lines looks complete.
-  const divider = (
-    <View testID="dialog-divider" className={`h-px ${isScrollable ? 'bg-outline' : ''}`} />
-  );
 
   return (
     <DialogFrame title={title} {...frameProps}>
       <AppText variant="title" role="heading" className="px-6 pb-2 pt-6">
         {title}
       </AppText>
-      {divider}
       <ScrollView
         className="shrink grow-0"
         contentContainerClassName="gap-3 px-6 pb-3 pt-1"
@@ -39,8 +34,13 @@ export function AppDialog({
       >
         {children}
       </ScrollView>
-      {divider}
-      <View className="flex-row flex-wrap justify-end gap-x-1 px-3 pb-3">{actions}</View>
+      {/* Without the divider, content that is cut between two lines looks complete. */}
+      <View
+        testID="dialog-actions"
+        className={`flex-row flex-wrap justify-end gap-x-1 px-3 pb-3 ${isScrollable ? 'border-t border-outline pt-3' : ''}`}
+      >
+        {actions}
+      </View>
     </DialogFrame>
   );
 }

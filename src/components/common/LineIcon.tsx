@@ -10,14 +10,18 @@ const ZERO_WIDTH_SPACE = '\u200b';
 interface LineIconProps extends ComponentProps<typeof Icon> {
   /** The variant of the text beside the icon. */
   textVariant?: 'body' | 'caption';
+  /** The `maxFontSizeMultiplier` of that text. */
+  maxTextScale?: number;
 }
 
 /** An icon that is centred on the first line of the text beside it. */
-export function LineIcon({ textVariant, ...iconProps }: LineIconProps): ReactElement {
+export function LineIcon({ textVariant, maxTextScale, ...iconProps }: LineIconProps): ReactElement {
   return (
     <View aria-hidden className="flex-row items-center self-start">
       <Icon {...iconProps} />
-      <AppText variant={textVariant}>{ZERO_WIDTH_SPACE}</AppText>
+      <AppText variant={textVariant} maxFontSizeMultiplier={maxTextScale}>
+        {ZERO_WIDTH_SPACE}
+      </AppText>
     </View>
   );
 }

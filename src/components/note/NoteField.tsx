@@ -12,6 +12,8 @@ import { colors, typeScale } from '@/theme/tokens';
 import { useNoteLimit } from './useNoteLimit';
 
 const CUT_MESSAGE = 'Too long, so it was cut';
+/** Paper's default for a text input. */
+const MAX_FONT_SCALE = 1.5;
 const { lineHeight } = typeScale.body;
 const INPUT_STYLE = {
   ...typeScale.body,
@@ -45,7 +47,7 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
     <View className={isCompact ? 'flex-row items-center' : 'gap-1 py-3'}>
       <View className={`flex-row pl-4 ${isCompact ? 'flex-1 items-center' : ''}`}>
         <View>
-          <LineIcon name="text" size={22} color={colors.secondary} />
+          <LineIcon name="text" size={22} color={colors.secondary} maxTextScale={MAX_FONT_SCALE} />
         </View>
         <TextInput
           multiline
