@@ -30,6 +30,21 @@ async function saveHorizon(services) {
   await pressButton('Save');
 }
 
+test('a photo that was not stored before the app ended can be chosen again', async () => {
+  const services = createTestServices();
+  const injector = createFaultInjector(services);
+  await renderApp(injector.services);
+  injector.injectFault({ kind: 'diskFull', stepPattern: /^files\.writeBytes/ });
+  await pickPhoto(services, createSmallPhoto());
+  injector.killProcess();
+  services.cache.contents.clear();
+  await relaunchApp(services);
+
+  await pickPhoto(services, createSmallPhoto(), 'Choose again');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
 test('after the system ends the app, the draft reopens with its note and can be saved', async () => {
   const services = createTestServices();
   const injector = createFaultInjector(services);

@@ -37,7 +37,8 @@ export function DraftActions({
     });
   }
 
-  const chooseProps = { label: 'Choose another', isLoading: isPicking, onPress: replacePhoto };
+  const chooseLabel = status === 'expired' ? 'Choose again' : 'Choose another';
+  const chooseProps = { label: chooseLabel, isLoading: isPicking, onPress: replacePhoto };
   if (status === 'none' || !hasImage(photo)) {
     return (
       <ScreenFooter>
