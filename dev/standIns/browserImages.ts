@@ -1,4 +1,4 @@
-import { UnreadableImageError } from '@/domain/journal/errors';
+import { UnreadableImageError } from '@/domain/photo/errors';
 import { getBoundedSize } from '@/domain/photo/photoSize';
 import { getResizeSteps } from '@/domain/photo/resizeSteps';
 import type { Bitmap, ImageService } from '@/services/images.service';

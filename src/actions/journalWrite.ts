@@ -1,5 +1,5 @@
-import { StorageFullError, UnreadableImageError } from '@/domain/journal/errors';
-import { UnavailablePhotoError } from '@/domain/photo/errors';
+import { StorageFullError } from '@/domain/journal/errors';
+import { UnavailablePhotoError, UnreadableImageError } from '@/domain/photo/errors';
 
 import type { AppContext, ServicesContext } from './context';
 import { logRejection } from './errorLog';

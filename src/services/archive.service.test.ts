@@ -5,15 +5,15 @@ import { PartialFileError } from '@/domain/backup/backupErrors';
 
 import { createFile } from '../../tests/support/nativeFiles';
 import { createArchiveService } from './archive.service';
-import { deleteIfExists } from './files.service';
+import { deletePathIfExists } from './files.service';
 
 const PATH = 'exports/backup.zip';
 const archive = createArchiveService();
 const destination = new Directory(Paths.cache, 'destination');
 
 beforeEach(() => {
-  deleteIfExists(new Directory(Paths.cache, 'exports'));
-  deleteIfExists(destination);
+  deletePathIfExists(new Directory(Paths.cache, 'exports'));
+  deletePathIfExists(destination);
   destination.create();
 });
 

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { deleteIfExists, ensureParentDirectory } from './files.service';
+import { deletePathIfExists, ensureParentDirectory } from './files.service';
 
 const DATABASE_NAME = 'evenline.db';
 /** expo-sqlite's default location on both platforms, relative to the documents directory. */
@@ -36,6 +36,6 @@ export function createDatabaseService(): DatabaseService {
     readFile: async () => getFile().bytes(),
     moveFile: async (destinationPath) =>
       getFile().move(ensureParentDirectory(new File(Paths.document, destinationPath))),
-    deleteFile: async () => deleteIfExists(getFile()),
+    deleteFile: async () => deletePathIfExists(getFile()),
   };
 }

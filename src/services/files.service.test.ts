@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { StorageFullError } from '@/domain/journal/errors';
 
-import { createFileService, deleteIfExists } from './files.service';
+import { createFileService, deletePathIfExists } from './files.service';
 
 jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => 9e9 }));
 
@@ -13,7 +13,7 @@ const BYTES = Uint8Array.of(1, 2, 3, 4);
 
 afterEach(() => {
   jest.restoreAllMocks();
-  deleteIfExists(root);
+  deletePathIfExists(root);
 });
 
 test('getUri resolves a path against the root', () => {

@@ -46,8 +46,8 @@ export function createFileService(root: Directory): FileService {
       const destination = ensureParentDirectory(new File(root, destinationPath));
       await new File(root, sourcePath).move(destination, { overwrite: true });
     },
-    deleteFile: async (path) => deleteIfExists(new File(root, path)),
-    deleteDirectory: async (path) => deleteIfExists(new Directory(root, path)),
+    deleteFile: async (path) => deletePathIfExists(new File(root, path)),
+    deleteDirectory: async (path) => deletePathIfExists(new Directory(root, path)),
     async getDirectoryBytes(path) {
       const directory = new Directory(root, path);
       return directory.exists ? (directory.size ?? 0) : 0;
@@ -56,7 +56,7 @@ export function createFileService(root: Directory): FileService {
   };
 }
 
-export function deleteIfExists(target: File | Directory): void {
+export function deletePathIfExists(target: File | Directory): void {
   if (target.exists) target.delete();
 }
 

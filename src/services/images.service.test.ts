@@ -4,7 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 
 import { runWithDecodedImage } from '@/actions/photo/decodeImage';
 import { encodePhoto, encodeThumbnail } from '@/actions/photo/photoFiles';
-import { UnreadableImageError } from '@/domain/journal/errors';
+import { UnreadableImageError } from '@/domain/photo/errors';
 import { scaleSize } from '@/domain/photo/photoSize';
 
 import { createImageService } from './images.service';

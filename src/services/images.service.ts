@@ -2,11 +2,11 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
-import { UnreadableImageError } from '@/domain/journal/errors';
+import { UnreadableImageError } from '@/domain/photo/errors';
 import type { Size } from '@/domain/photo/photoSize';
 import type { ByteSource } from '@/utils/byteSource';
 
-import { deleteIfExists } from './files.service';
+import { deletePathIfExists } from './files.service';
 
 /** Upright pixels in native memory. The caller must release them. */
 export interface Bitmap extends Size {
@@ -54,7 +54,7 @@ async function encodeJpeg(
   try {
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     const file = new File(uri);
-    return await file.bytes().finally(() => deleteIfExists(file));
+    return await file.bytes().finally(() => deletePathIfExists(file));
   } finally {
     image.release();
   }
@@ -103,6 +103,7 @@ export function createImageService(): ImageService {
     async clearMemoryCache() {
       await Image.clearMemoryCache();
     },
-    clearEncoderCache: async () => deleteIfExists(new Directory(Paths.cache, 'ImageManipulator')),
+    clearEncoderCache: async () =>
+      deletePathIfExists(new Directory(Paths.cache, 'ImageManipulator')),
   };
 }

@@ -6,7 +6,7 @@ import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
 import { UnavailablePhotoError } from '@/domain/photo/errors';
 import { parseExifTimestamp } from '@/domain/photo/exifDate';
 
-import { deleteIfExists } from './files.service';
+import { deletePathIfExists } from './files.service';
 
 /** The most that Android's system picker accepts. A higher limit makes it throw. */
 export const MAX_PICK_COUNT = 100;
@@ -77,8 +77,8 @@ export function createPickerService(): PickerService {
     async deleteCachedCopy(uri) {
       // Android returns the URI of the user's original for a file of unknown type, so only the
       // name is taken from `uri`.
-      deleteIfExists(new File(Paths.cache, PICKER_DIRECTORY, getFileName(uri)));
+      deletePathIfExists(new File(Paths.cache, PICKER_DIRECTORY, getFileName(uri)));
     },
-    clearCache: async () => deleteIfExists(new Directory(Paths.cache, PICKER_DIRECTORY)),
+    clearCache: async () => deletePathIfExists(new Directory(Paths.cache, PICKER_DIRECTORY)),
   };
 }

@@ -12,7 +12,7 @@ import {
 import identifiers from '@/widget/identifiers.json';
 
 import { createEntry } from '../../tests/support/createEntry';
-import { deleteIfExists } from './files.service';
+import { deletePathIfExists } from './files.service';
 import { registerWidgetTask } from './registerWidgetTask';
 import { createWidgetService } from './widget.service';
 
@@ -38,7 +38,7 @@ describe('on iOS', () => {
 
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'ios');
-    deleteIfExists(container);
+    deletePathIfExists(container);
     container.create();
     getContainers.mockReturnValue({ [identifiers.appGroup]: container });
   });
@@ -84,7 +84,7 @@ describe('on Android', () => {
 
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
-    deleteIfExists(new Directory(Paths.document, 'widget'));
+    deletePathIfExists(new Directory(Paths.document, 'widget'));
   });
 
   test('redraws the widgets with the published snapshot', async () => {

@@ -9,7 +9,7 @@ import type { Size } from '@/domain/photo/photoSize';
 import { HorizonWidget } from '@/widget/HorizonWidget';
 import identifiers from '@/widget/identifiers.json';
 
-import { deleteIfExists } from './files.service';
+import { deletePathIfExists } from './files.service';
 
 /** The storage that the home-screen widgets read. Paths are relative to its directory. */
 export interface WidgetService {
@@ -58,7 +58,7 @@ export function createWidgetService(): WidgetService {
 
   return {
     writeImage: async (path, jpegBytes) => writeWidgetFile(path, jpegBytes),
-    deleteImage: async (path) => deleteIfExists(new File(getWidgetDirectory(), path)),
+    deleteImage: async (path) => deletePathIfExists(new File(getWidgetDirectory(), path)),
     async publishSnapshot(snapshot) {
       writeWidgetFile(SNAPSHOT_PATH, JSON.stringify(snapshot));
       if (Platform.OS === 'ios') {

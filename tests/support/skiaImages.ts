@@ -1,6 +1,6 @@
 import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 
-import { UnreadableImageError } from '@/domain/journal/errors';
+import { UnreadableImageError } from '@/domain/photo/errors';
 import { getBoundedSize } from '@/domain/photo/photoSize';
 import { decodeJpeg, renderJpeg } from '@/rendering/skiaImage';
 import { toByteSource } from '@/utils/byteSource';

@@ -2,8 +2,8 @@ import { getBackedUpVersions, toVersions } from '@/domain/backup/backupCoverage'
 import { copyEdits } from '@/domain/backup/backupMerge';
 import type { ImportStep } from '@/domain/backup/importPlan';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
-import { UnreadableImageError } from '@/domain/journal/errors';
 import { MONTAGE_CACHE_DIRECTORY } from '@/domain/montage/montageCachePath';
+import { UnreadableImageError } from '@/domain/photo/errors';
 import type { ZipInput } from '@/zip/zipReader';
 
 import type { AppContext } from '../context';

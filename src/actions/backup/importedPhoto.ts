@@ -1,5 +1,5 @@
-import { UnreadableImageError } from '@/domain/journal/errors';
 import { EXPORT_DIRECTORY } from '@/domain/journal/storagePaths';
+import { UnreadableImageError } from '@/domain/photo/errors';
 import {
   inspectJpeg,
   isUprightJpeg,

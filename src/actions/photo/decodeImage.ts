@@ -1,4 +1,4 @@
-import { UnreadableImageError } from '@/domain/journal/errors';
+import { UnreadableImageError } from '@/domain/photo/errors';
 import { isTruncatedImage } from '@/domain/photo/imageTruncation';
 import { getBoundedSize, type Size } from '@/domain/photo/photoSize';
 import { getResizeSteps } from '@/domain/photo/resizeSteps';

@@ -2,3 +2,8 @@
 export class UnavailablePhotoError extends Error {
   override name = 'UnavailablePhotoError';
 }
+
+/** The platform cannot decode a file as an image. */
+export class UnreadableImageError extends Error {
+  override name = 'UnreadableImageError';
+}
