@@ -7,8 +7,8 @@ import { colors, fontFamilies, typeScale } from '@/theme/tokens';
 
 import { FAKE_BILLING_STATES, type FakeBilling, selectPurchasedPlan } from '../fakeBilling';
 import type { MemoryWidget } from '../standIns/memoryWidget';
+import { type PhoneConditions, phoneConditionsSchema } from '../standIns/phoneConditions';
 import { OptionGroup } from './OptionGroup';
-import { type PhoneConditions, phoneConditionsSchema } from './phoneConditions';
 import { WidgetReplica } from './WidgetReplica';
 
 const styles = StyleSheet.create({

@@ -19,9 +19,9 @@ import { createBrowserText } from '../standIns/browserText';
 import { createInlineWorker } from '../standIns/inlineWorker';
 import { createMemoryNotifications } from '../standIns/memoryNotifications';
 import { createMemoryWidget } from '../standIns/memoryWidget';
+import { createPhoneConditions } from '../standIns/phoneConditions';
 import { createBrowserBilling } from './browserBilling';
 import { createFaultyServices } from './launchFaults';
-import { createPhoneConditions } from './phoneConditions';
 import { announceStandIns } from './standInEvents';
 
 /** Hands `App` the real services that work in a browser, and stand-ins for the others. */

@@ -2,7 +2,7 @@ import { getFileName } from '@/domain/journal/storagePaths';
 import type { ArchiveService } from '@/services/archive.service';
 import type { FileService } from '@/services/files.service';
 
-import type { PhoneConditions } from '../browser/phoneConditions';
+import type { PhoneConditions } from './phoneConditions';
 
 const POLL_INTERVAL_MS = 100;
 

@@ -3,7 +3,7 @@ import { createStore, del, delMany, entries, set } from 'idb-keyval';
 import { getFileName } from '@/domain/journal/storagePaths';
 import type { FileService } from '@/services/files.service';
 
-import type { PhoneConditions } from '../browser/phoneConditions';
+import type { PhoneConditions } from './phoneConditions';
 
 /** Fails to load without making a request. */
 const MISSING_FILE_URI = 'data:,';

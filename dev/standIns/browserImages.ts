@@ -4,7 +4,7 @@ import { getResizeSteps } from '@/domain/photo/resizeSteps';
 import type { Bitmap, ImageService } from '@/services/images.service';
 import { toByteSource } from '@/utils/byteSource';
 
-import type { PhoneConditions } from '../browser/phoneConditions';
+import type { PhoneConditions } from './phoneConditions';
 import { readBrowserFile } from './readBrowserFile';
 import { createWorkerDecoder } from './workerDecoder';
 

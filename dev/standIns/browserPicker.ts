@@ -4,7 +4,7 @@ import type { PickedPhoto } from '@/domain/journal/unsavedPhoto';
 import { parseExifTimestamp } from '@/domain/photo/exifDate';
 import { createPickerService, type PickerService } from '@/services/picker.service';
 
-import type { PhoneConditions } from '../browser/phoneConditions';
+import type { PhoneConditions } from './phoneConditions';
 import { readBrowserFile } from './readBrowserFile';
 
 async function addTakenTimestamp(photo: PickedPhoto): Promise<PickedPhoto> {
