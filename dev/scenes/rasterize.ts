@@ -1,4 +1,4 @@
-import type { PixelImage } from '@/detection/types';
+import type { PixelImage } from '@/domain/photo/pixelImage';
 
 import { createColor } from './color';
 import type { Shader } from './types';

@@ -1,3 +1,5 @@
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import { renderScene } from '../../dev/scenes/renderScene';
 import { detectHorizon, DETECTION_TIMEOUT_MS } from './detectHorizon';
 import { toDegrees } from './math/scalar';
@@ -10,7 +12,6 @@ import {
   SEA,
   SKY,
 } from './testing/images';
-import type { PixelImage } from './types';
 
 const LAND: Color = [44, 62, 48];
 const LEVEL_HORIZON = createImage((_, y) => blendAtEdge(SKY, SEA, y));
@@ -135,7 +136,7 @@ describe('a tilted sea', () => {
     expect(await getErrorDeg(addBars(sea, color, bars), -2.3)).toBeLessThan(0.03);
   });
 
-  test('has its height reported as a share of the whole framed image', async () => {
+  test('has its height reported as a fraction of the whole framed image', async () => {
     const result = await detectHorizon(addBars(sea, 255, { bottom: 80 }));
     expect(result).toMatchObject({ horizonY: expect.closeTo(160 / 400, 2) });
   });
@@ -217,6 +218,16 @@ test.each([1, 2, 3])('refuses the rendered face of seed %i', async (seed) => {
     confidence: null,
     message: 'No clear horizon found',
   });
+});
+
+test.each([
+  ['blue', [0.7, 0.6, 1.4]],
+  ['red', [1.3, 0.5, 0.3]],
+  ['dim', [0.3, 0.3, 0.4]],
+])('refuses a face in %s light', async (_, gains) => {
+  const face = renderScene({ kind: 'face', angleDeg: 0, width: 240, height: 320, seed: 1 });
+  const data = face.data.map((level, index) => Math.min(255, level * (gains[index % 4] ?? 1)));
+  expect(await getStatus({ ...face, data })).toBe('none');
 });
 
 test('reports pixel data of the wrong length as an error', async () => {

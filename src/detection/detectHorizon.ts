@@ -1,15 +1,17 @@
+import type { PixelImage } from '@/domain/photo/pixelImage';
+import { MIN_CONFIDENCE, MIN_MEASUREMENT_CONFIDENCE } from '@/domain/tilt/confidence';
 import { MAX_TILT_DEG } from '@/domain/tilt/tilt';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import { MIN_CONFIDENCE, MIN_MEASUREMENT_CONFIDENCE } from './confidence';
 import { estimateHintedHorizon, estimateHorizon } from './estimateHorizon';
 import { getHorizonPosition } from './horizonPosition';
-import { type Bounds, cropImage, findContentBounds, getFullBounds } from './image/border';
+import { cropImage } from './image/border';
 import { createSearchDisc } from './lines/hintedLine';
 import { toRadians } from './math/scalar';
 import { isMeasurable, measureImage } from './measureImage';
 import { MODEL } from './model/model';
-import type { DetectionResult, ImagePoint, PixelImage } from './types';
+import { findSceneBounds } from './sceneBounds';
+import type { DetectionResult, ImagePoint } from './types';
 
 export const DETECTION_TIMEOUT_MS = 10_000;
 
@@ -50,7 +52,7 @@ export async function detectHorizon(
   try {
     throwIfInterrupted();
     validateImage(image);
-    return await runStages(image, findContentBounds(image), hint, async () => {
+    return await runStages(image, hint, async () => {
       await yieldControl();
       throwIfInterrupted();
     });
@@ -62,29 +64,27 @@ export async function detectHorizon(
 
 async function runStages(
   image: PixelImage,
-  bounds: Bounds,
   hint: ImagePoint | undefined,
   endStage: () => Promise<void>,
 ): Promise<DetectionResult> {
+  const bounds = findSceneBounds(image);
   if (!isMeasurable(bounds)) return createNoHorizonResult();
 
   const searchDisc = hint ? createSearchDisc(hint, bounds, image) : null;
   const measurements = await measureImage(cropImage(image, bounds), {
-    regionNetwork: MODEL.regions,
+    model: MODEL,
     searchDisc,
     endStage,
   });
-  // When nothing is left inside a supposed bar, that bar was a flat sea or sky.
-  if (measurements.voters.segment.length === 0 && bounds.height < image.height) {
-    return runStages(image, getFullBounds(image), hint, endStage);
-  }
-
   const estimate = searchDisc
     ? estimateHintedHorizon(measurements, searchDisc)
     : estimateHorizon(measurements);
   if (!estimate) return createNoHorizonResult();
 
   const { angleDeg, confidence, horizon } = estimate;
+  if (!Number.isFinite(angleDeg + confidence)) {
+    throw new Error(`angleDeg ${angleDeg} and confidence ${confidence} must be finite`);
+  }
   if (Math.abs(angleDeg) > MAX_TILT_DEG || confidence < MIN_CONFIDENCE)
     return createNoHorizonResult();
   return {

@@ -1,4 +1,5 @@
-import { MIN_CONFIDENCE } from './confidence';
+import { MIN_CONFIDENCE } from '@/domain/tilt/confidence';
+
 import { alignWithEdge, findHorizon, type Horizon } from './horizonPosition';
 import { MAX_FAINT_ERROR_DEG, selectHintedLine } from './lines/hintedLine';
 import type { SearchDisc } from './lines/houghLines';
@@ -24,7 +25,7 @@ export interface HorizonEstimate {
 const MAX_ROUGH_ANGLE_DEG = 22;
 /** A zenith that this many verticals share is more precise than the votes, near their peak. */
 const MIN_PRECISE_INLIER_COUNT = 40;
-const MIN_PRECISE_INLIER_SHARE = 0.6;
+const MIN_PRECISE_INLIER_FRACTION = 0.6;
 const MAX_ZENITH_SNAP_DEG = 0.4;
 
 /** Returns null when the image has no edge that could be a horizon. */
@@ -60,7 +61,7 @@ function findPreciseAngleDeg(
 ): number | null {
   if (lines.some((line) => getLineAngleDeg(line) === votedDeg)) return votedDeg;
   if (!zenith || zenith.inlierCount < MIN_PRECISE_INLIER_COUNT) return null;
-  if (zenith.inlierShare < MIN_PRECISE_INLIER_SHARE) return null;
+  if (zenith.inlierFraction < MIN_PRECISE_INLIER_FRACTION) return null;
   const refined = findZenith(trimSegments(verticals), Math.max(regions.width, regions.height));
   return refined && Math.abs(refined.angleDeg - votedDeg) <= MAX_ZENITH_SNAP_DEG
     ? refined.angleDeg

@@ -1,3 +1,5 @@
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import type { Bounds } from './image/border';
 import { STRIP_WIDTH_PX } from './image/strips';
 import type { CandidateLine } from './lines/candidateLines';
@@ -6,20 +8,22 @@ import { clamp, toRadians } from './math/scalar';
 import { createZeros, findMaxIndex, getMean, getQuantile, getSum } from './math/statistics';
 import { COLUMN_COUNT } from './regions/cells';
 import type { RegionMap } from './regions/regionMap';
-import type { HorizonPosition, PixelImage } from './types';
+import type { HorizonPosition } from './types';
 
 export interface Horizon extends Line {
   /** The edge that it follows. Null for a ridge or a city, which have no straight one. */
   edge: CandidateLine | null;
 }
 
-/** A line this far from the tilt counts half. */
-const ANGLE_TOLERANCE_DEG = 1.5;
+/** The networks were fitted on larger images. Below this long side, a line's coverage decides. */
+const MIN_RANKED_SIDE_PX = 200;
 /** Below these probabilities no line is the horizon. Water has one, however faint; land may not. */
 const MIN_LINE_PROBABILITIES = { water: 0.04, land: 0.2 };
-const MIN_WATER_SHARE = 0.12;
+const MIN_WATER_FRACTION = 0.12;
+/** Under less sky than this, as in a street, the horizon's estimated height replaces the skyline. */
+const MIN_SKYLINE_Y = 0.1;
 /** Visibility is averaged over this many columns on each side. */
-const VISIBILITY_RADIUS = 3;
+const VISIBILITY_RADIUS = 2;
 /** Open sky counts for this much beside an unbroken edge. */
 const SKY_WEIGHT = 0.5;
 /** Loss of visibility for each image width from the centre, which wins when all is clear. */
@@ -32,18 +36,20 @@ export function findHorizon(
   lineProbabilities: number[],
   regions: RegionMap,
 ): Horizon {
-  const scores = lines.map(
-    (line, index) =>
-      lineProbabilities[index]! /
-      (1 + ((getLineAngleDeg(line) - angleDeg) / ANGLE_TOLERANCE_DEG) ** 2),
-  );
+  const scores =
+    Math.max(regions.width, regions.height) >= MIN_RANKED_SIDE_PX
+      ? lineProbabilities
+      : lines.map(
+          (line) => line.support.exactCoverage / (1 + (getLineAngleDeg(line) - angleDeg) ** 2),
+        );
   const best = findMaxIndex(scores);
   const minProbability =
-    MIN_LINE_PROBABILITIES[getMean(regions.water) >= MIN_WATER_SHARE ? 'water' : 'land'];
+    MIN_LINE_PROBABILITIES[getMean(regions.water) >= MIN_WATER_FRACTION ? 'water' : 'land'];
   if (best >= 0 && scores[best]! >= minProbability) return alignWithEdge(angleDeg, lines[best]!);
 
   const slope = -Math.tan(toRadians(angleDeg));
-  const intercepts = regions.skylineYs.map(
+  const hasSkyline = getQuantile(regions.skylineYs, 0.5) >= MIN_SKYLINE_Y;
+  const intercepts = (hasSkyline ? regions.skylineYs : regions.horizonYs).map(
     (y, column) => (y - 0.5) * regions.height - slope * regions.getColumnX(column),
   );
   return { slope, intercept: getQuantile(intercepts, 0.5), edge: null };

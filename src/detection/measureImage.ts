@@ -1,19 +1,19 @@
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import { EdgeMap, MAX_RISE_PX } from './edges/edgeMap';
 import { type EdgePoint, findEdgePoints } from './edges/edgePoints';
 import { findSegments, type Segment } from './edges/segments';
 import { createSegmentVoters } from './edges/segmentVoters';
 import { packImage } from './image/packedImage';
-import { createStrips } from './image/strips';
+import { createStrips, type Strips } from './image/strips';
 import { type CandidateLine, createCandidateLines } from './lines/candidateLines';
 import { findHoughLines, type SearchDisc } from './lines/houghLines';
 import { createLineVoters } from './lines/lineVoters';
-import type { Network } from './model/network';
-import { measureCellFeatures } from './regions/cellFeatures';
-import { type Cell, sampleCells } from './regions/cells';
-import { RegionMap } from './regions/regionMap';
-import { evaluateRegionNetwork } from './regions/regionNetwork';
+import type { Model } from './model/model';
+import type { Cell } from './regions/cells';
+import { mapRegions } from './regions/mapRegions';
+import type { RegionMap } from './regions/regionMap';
 import { createSkylineVoter } from './regions/skylineVoter';
-import type { PixelImage } from './types';
 import { findVerticalSegments } from './verticals/verticalSegments';
 import { createVerticalVoters, createZenithVoter } from './verticals/verticalVoters';
 import { findZenith, type Zenith } from './verticals/zenith';
@@ -29,14 +29,20 @@ export interface Measurements {
   voters: Voters;
 }
 
-export interface MeasureOptions {
-  regionNetwork: Network;
+export interface Horizontals extends Pick<Measurements, 'cells' | 'regions' | 'lines'> {
+  strips: Strips;
+  pointsByStrip: EdgePoint[][];
+  segments: Segment<EdgePoint>[];
+}
+
+export interface MeasureOptions<NetworkName extends keyof Model> {
+  model: Pick<Model, NetworkName>;
   searchDisc: SearchDisc | null;
   /** Awaited after each stage. A rejection there ends the run. */
   endStage: () => Promise<void>;
 }
 
-const SEGMENT_OPTIONS = { maxShiftPx: MAX_RISE_PX, minPointCount: 3 };
+export const HORIZONTAL_SEGMENT_OPTIONS = { maxShiftPx: MAX_RISE_PX, minPointCount: 3 };
 
 /** One pixel for each row of the region map. */
 const MIN_SIDE_PX = 32;
@@ -48,21 +54,23 @@ export function isMeasurable({ width, height }: Pick<PixelImage, 'width' | 'heig
 /** Runs every pixel stage. */
 export async function measureImage(
   image: PixelImage,
-  options: MeasureOptions,
+  options: MeasureOptions<'regions' | 'boundary'>,
 ): Promise<Measurements> {
-  const { cells, regions, segments, lines } = await measureHorizontals(image, options);
+  const horizontals = await measureHorizontals(image, options);
+  const { cells, regions, pointsByStrip, segments, lines } = horizontals;
 
   const verticals = findVerticalSegments(image);
   const zenith = findZenith(verticals, Math.max(image.width, image.height));
   await options.endStage();
 
   const segmentVoters = createSegmentVoters(segments, regions);
+  const skylineVoter = createSkylineVoter(pointsByStrip, regions, segmentVoters.length);
   const voters = {
-    line: createLineVoters(lines, regions),
+    line: createLineVoters(horizontals, options.model.boundary),
     segment: segmentVoters,
     vertical: createVerticalVoters(verticals, regions),
     zenith: zenith ? [createZenithVoter(zenith, regions)] : [],
-    skyline: [createSkylineVoter(regions, segmentVoters.length)],
+    skyline: skylineVoter ? [skylineVoter] : [],
   };
   return { cells, regions, lines, verticals, zenith, voters };
 }
@@ -70,21 +78,19 @@ export async function measureImage(
 /** Runs the stages that place the horizon: regions, roughly horizontal edges, and lines. */
 export async function measureHorizontals(
   image: PixelImage,
-  { regionNetwork, searchDisc, endStage }: MeasureOptions,
-): Promise<Pick<Measurements, 'cells' | 'regions' | 'lines'> & { segments: Segment<EdgePoint>[] }> {
-  const cells = sampleCells(image);
-  const outputs = evaluateRegionNetwork(regionNetwork, measureCellFeatures(cells));
-  const regions = new RegionMap(outputs, image.width, image.height);
+  { model, searchDisc, endStage }: MeasureOptions<'regions'>,
+): Promise<Horizontals> {
+  const { cells, regions } = mapRegions(image, model.regions);
   await endStage();
 
   const strips = createStrips(packImage(image));
   const pointsByStrip = findEdgePoints(strips);
   await endStage();
 
-  const segments = findSegments(pointsByStrip, SEGMENT_OPTIONS);
+  const segments = findSegments(pointsByStrip, HORIZONTAL_SEGMENT_OPTIONS);
   const houghLines = findHoughLines(segments, regions, searchDisc);
   const lines = createCandidateLines(strips, new EdgeMap(pointsByStrip), houghLines);
   await endStage();
 
-  return { cells, regions, segments, lines };
+  return { cells, regions, strips, pointsByStrip, segments, lines };
 }

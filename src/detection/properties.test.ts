@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import { createRandomGenerator } from '../../dev/scenes/random';
 import { renderScene } from '../../dev/scenes/renderScene';
 import { detectHorizon } from './detectHorizon';
 import { packImage } from './image/packedImage';
 import { toDegrees } from './math/scalar';
 import { blendAtEdge, createImage, createTiltedImage } from './testing/images';
-import type { PixelImage } from './types';
 
 const SEED = 20_231;
 const SCENE_SIZE = { width: 320, height: 240 };

@@ -7,8 +7,8 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 
-import type { PixelImage } from '@/detection/types';
 import type { Size } from '@/domain/photo/photoSize';
+import type { PixelImage } from '@/domain/photo/pixelImage';
 
 import { type ColorProfile, replaceColorProfile } from './colorProfile';
 

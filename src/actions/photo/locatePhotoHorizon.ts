@@ -1,5 +1,6 @@
 import { locateHorizon } from '@/detection/locateHorizon';
-import type { HorizonPosition, PixelImage } from '@/detection/types';
+import type { HorizonPosition } from '@/detection/types';
+import type { PixelImage } from '@/domain/photo/pixelImage';
 import { roundFraction } from '@/domain/tilt/tiltCorrection';
 
 import type { AppContext } from '../context';

@@ -1,11 +1,12 @@
 import pTimeout, { TimeoutError } from 'p-timeout';
 
 import { detectHorizon, DETECTION_TIMEOUT_MS } from '@/detection/detectHorizon';
-import type { DetectionResult, ImagePoint, PixelImage } from '@/detection/types';
+import type { DetectionResult, ImagePoint } from '@/detection/types';
 import { getWorkingSize, WORKING_COPY_QUALITY } from '@/detection/workingSize';
 import type { Analysis, AnalysisFailure, UnsavedPhoto } from '@/domain/journal/unsavedPhoto';
 import { UnreadableImageError } from '@/domain/photo/errors';
 import { computeFingerprint } from '@/domain/photo/fingerprint';
+import type { PixelImage } from '@/domain/photo/pixelImage';
 import { convertToAngleDeg } from '@/domain/tilt/tilt';
 import { roundFraction } from '@/domain/tilt/tiltCorrection';
 import { readPixels } from '@/rendering/skiaImage';

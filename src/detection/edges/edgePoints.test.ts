@@ -1,9 +1,10 @@
+import { STRIP_WIDTH_PX } from '../image/strips';
 import { createBlockImage, toStrips } from '../testing/images';
 import { type EdgePoint, findEdgePoints } from './edgePoints';
 
 /** Returns the points of a one-strip image with the given levels from top to bottom. */
 function findPoints(levels: number[]): EdgePoint[] {
-  const rows = levels.map((level) => [level, level, level, level]);
+  const rows = levels.map((level) => Array(STRIP_WIDTH_PX).fill(level));
   return findEdgePoints(toStrips(createBlockImage(rows, 1))).flat();
 }
 

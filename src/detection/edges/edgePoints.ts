@@ -33,7 +33,8 @@ const BACKGROUND_WINDOW_PX = 10;
 const SMOOTH_SIDE_WEIGHT = 0.75;
 /** Ratios of gradient to background at which a point is kept, and at which saliency is 1. */
 const MIN_BACKGROUND_RATIO = 1.6;
-const LOG_FULL_BACKGROUND_RATIO = Math.log(4);
+const FULL_BACKGROUND_RATIO = 4;
+const LOG_FULL_BACKGROUND_RATIO = Math.log(FULL_BACKGROUND_RATIO);
 
 /** Returns the points of each strip, from top to bottom. */
 export function findEdgePoints(strips: Strips): EdgePoint[][] {
@@ -98,8 +99,10 @@ function findStripPoints(
 
     const top = row - KERNEL_RADIUS_PX;
     const bottom = row + KERNEL_RADIUS_PX + 1;
-    const above = getMean(prefixSums, Math.max(KERNEL_RADIUS_PX, top - BACKGROUND_WINDOW_PX), top);
-    const below = getMean(prefixSums, bottom, Math.min(endRow, bottom + BACKGROUND_WINDOW_PX));
+    const start = top - BACKGROUND_WINDOW_PX;
+    const end = bottom + BACKGROUND_WINDOW_PX;
+    const above = getMean(prefixSums, start > KERNEL_RADIUS_PX ? start : KERNEL_RADIUS_PX, top);
+    const below = getMean(prefixSums, bottom, end < endRow ? end : endRow);
     const aboveWeight = above < below ? SMOOTH_SIDE_WEIGHT : 1 - SMOOTH_SIDE_WEIGHT;
     const ratio = gradient / (aboveWeight * above + (1 - aboveWeight) * below + NOISE_GRADIENT);
     if (ratio > MIN_BACKGROUND_RATIO) {
@@ -109,7 +112,7 @@ function findStripPoints(
         y: row + 0.5 + getPeakOffset(previous, gradient, next) - height / 2,
         contrast:
           (green[index + 1]! > green[index - 1]! ? gradient : -gradient) / GRADIENT_PER_LEVEL,
-        saliency: Math.min(1, Math.log(ratio) / LOG_FULL_BACKGROUND_RATIO),
+        saliency: ratio < FULL_BACKGROUND_RATIO ? Math.log(ratio) / LOG_FULL_BACKGROUND_RATIO : 1,
         smoothnessAbove: STRONG_GRADIENT / (STRONG_GRADIENT + above),
         skyVisibility: OCCLUDING_GRADIENT / (OCCLUDING_GRADIENT + occlusion),
       });

@@ -1,5 +1,6 @@
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import { getMean, getQuantile } from '../math/statistics';
-import type { PixelImage } from '../types';
 
 /** A rectangle of pixels. */
 export interface Bounds {
@@ -18,22 +19,22 @@ const SAMPLES = Array.from({ length: SAMPLE_COUNT }, (_, sample) => sample);
 /** Largest channel differences from a bar's colour: with JPEG ringing, and in its flat parts. */
 const RINGING_LEVELS = 14;
 const FLAT_LEVELS = 3;
-/** Share of matching samples in a line that holds no text. */
-const MIN_BLANK_SHARE = 0.93;
-/** Share of a bar that is flat. A hazy sky or a calm sea stays below it. */
-const MIN_FLAT_SHARE = 0.7;
-/** Text and icons in a bar span at most this share of the image's long side. */
-const MAX_TEXT_SHARE = 0.1;
-/** A bar ends within this many lines, along at least this share of its length. */
+/** Fraction of matching samples in a line that holds no text. */
+const MIN_BLANK_FRACTION = 0.93;
+/** Fraction of a bar that is flat. A hazy sky or a calm sea stays below it. */
+const MIN_FLAT_FRACTION = 0.7;
+/** Text and icons in a bar span at most this fraction of the image's long side. */
+const MAX_TEXT_FRACTION = 0.1;
+/** A bar ends within this many lines, along at least this fraction of its length. */
 const EDGE_WIDTH_PX = 2;
-const MIN_EDGE_SHARE = 0.25;
+const MIN_EDGE_FRACTION = 0.25;
 /** An edge that goes on ending over the next lines is tilted, so it belongs to the scene. */
 const TILT_CHECK_PX = 6;
 const MAX_LATE_EDGE_RATIO = 0.4;
-/** Shares of the image: a letterbox's two bars, a caption alone, and a top bar alone. */
-const MAX_PAIRED_SHARE = 0.42;
-const MAX_CAPTION_SHARE = 0.25;
-const MAX_HEADER_SHARE = 0.12;
+/** Fractions of the image: a letterbox's two bars, a caption alone, and a top bar alone. */
+const MAX_PAIRED_FRACTION = 0.42;
+const MAX_CAPTION_FRACTION = 0.25;
+const MAX_HEADER_FRACTION = 0.12;
 /** The second pass finds a frame within a letterbox, or a keyline within a mount. */
 const PASS_COUNT = 2;
 
@@ -86,8 +87,8 @@ function measureBars(
     locateFromStart(across.count - 1 - depth, sample);
 
   const { data } = image;
-  const maxDepth = Math.floor(MAX_PAIRED_SHARE * across.count);
-  const maxTextPx = MAX_TEXT_SHARE * Math.max(image.width, image.height);
+  const maxDepth = Math.floor(MAX_PAIRED_FRACTION * across.count);
+  const maxTextPx = MAX_TEXT_FRACTION * Math.max(image.width, image.height);
   const start = measureBar(data, locateFromStart, maxDepth, maxTextPx);
   const end = measureBar(data, locateFromEnd, maxDepth, maxTextPx);
   if (start !== null && end !== null) {
@@ -100,9 +101,9 @@ function measureBars(
     if (hasEqualColors || (start > 0 && end > 0)) return [start, end];
   }
   // One deep bar is more likely a white sky or black ground at a level horizon.
-  const limitThickness = (thickness: number | null, maxShare: number): number =>
-    thickness !== null && thickness <= maxShare * across.count ? thickness : 0;
-  return [limitThickness(start, MAX_HEADER_SHARE), limitThickness(end, MAX_CAPTION_SHARE)];
+  const limitThickness = (thickness: number | null, maxFraction: number): number =>
+    thickness !== null && thickness <= maxFraction * across.count ? thickness : 0;
+  return [limitThickness(start, MAX_HEADER_FRACTION), limitThickness(end, MAX_CAPTION_FRACTION)];
 }
 
 /**
@@ -121,7 +122,7 @@ function measureBar(
       0.5,
     ),
   ) as [number, number, number];
-  function getMatchingShare(depth: number, tolerance: number): number {
+  function getMatchingFraction(depth: number, tolerance: number): number {
     let count = 0;
     for (let sample = 0; sample < SAMPLE_COUNT; sample++) {
       const offset = locateSample(depth, sample);
@@ -137,21 +138,22 @@ function measureBar(
     return count / SAMPLE_COUNT;
   }
 
-  if (getMatchingShare(0, FLAT_LEVELS) < MIN_FLAT_SHARE) return null;
+  if (getMatchingFraction(0, FLAT_LEVELS) < MIN_FLAT_FRACTION) return null;
   let lastBlank = 0;
   for (let depth = 1; depth <= lastBlank + maxTextPx && depth <= maxDepth; depth++) {
-    if (getMatchingShare(depth, RINGING_LEVELS) >= MIN_BLANK_SHARE) lastBlank = depth;
+    if (getMatchingFraction(depth, RINGING_LEVELS) >= MIN_BLANK_FRACTION) lastBlank = depth;
   }
   const thickness = lastBlank + EDGE_WIDTH_PX;
   if (thickness > maxDepth) return 0;
 
-  const remainingShare = getMatchingShare(thickness, RINGING_LEVELS);
-  const edgeShare = getMatchingShare(lastBlank, RINGING_LEVELS) - remainingShare;
-  const lateEdgeShare =
-    remainingShare - getMatchingShare(thickness + TILT_CHECK_PX, RINGING_LEVELS);
-  if (edgeShare < MIN_EDGE_SHARE || lateEdgeShare > MAX_LATE_EDGE_RATIO * edgeShare) return 0;
-  const flatShares = [0, 0.2, 0.4, 0.6, 0.8].map((share) =>
-    getMatchingShare(Math.floor(share * lastBlank), FLAT_LEVELS),
+  const remainingFraction = getMatchingFraction(thickness, RINGING_LEVELS);
+  const edgeFraction = getMatchingFraction(lastBlank, RINGING_LEVELS) - remainingFraction;
+  const lateEdgeFraction =
+    remainingFraction - getMatchingFraction(thickness + TILT_CHECK_PX, RINGING_LEVELS);
+  if (edgeFraction < MIN_EDGE_FRACTION || lateEdgeFraction > MAX_LATE_EDGE_RATIO * edgeFraction)
+    return 0;
+  const flatFractions = [0, 0.2, 0.4, 0.6, 0.8].map((fraction) =>
+    getMatchingFraction(Math.floor(fraction * lastBlank), FLAT_LEVELS),
   );
-  return getMean(flatShares) >= MIN_FLAT_SHARE ? thickness + 1 : 0;
+  return getMean(flatFractions) >= MIN_FLAT_FRACTION ? thickness + 1 : 0;
 }

@@ -1,4 +1,4 @@
-import type { PixelImage } from '../types';
+import type { PixelImage } from '@/domain/photo/pixelImage';
 
 /** One 0xAABBGGRR integer a pixel, which takes one array read instead of three. */
 export interface PackedImage {

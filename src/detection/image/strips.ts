@@ -1,7 +1,7 @@
 import type { PackedImage } from './packedImage';
 
-/** Summing four columns halves the noise and keeps the full vertical resolution. */
-export const STRIP_WIDTH_PX = 4;
+/** Summing five columns more than halves the noise, and keeps the full vertical resolution. */
+export const STRIP_WIDTH_PX = 5;
 
 /** The image as vertical strips. Row `y` of strip `s` is at `s * height + y`. */
 export interface Strips {
@@ -20,7 +20,7 @@ export interface Strips {
 /** Red and blue are 16 bits apart, so one addition sums both. */
 const RED_BLUE_MASK = 0xff00ff;
 /** What remains of the pixels' sum is green, with alpha far above it. */
-const GREEN_SUM_MASK = 0x3ff;
+const GREEN_SUM_MASK = 0x7ff;
 
 export function createStrips({ pixels, width, height }: PackedImage): Strips {
   const count = Math.floor(width / STRIP_WIDTH_PX);
@@ -35,10 +35,15 @@ export function createStrips({ pixels, width, height }: PackedImage): Strips {
       const b = pixels[source++]!;
       const c = pixels[source++]!;
       const d = pixels[source++]!;
+      const e = pixels[source++]!;
       const redBlue =
-        (a & RED_BLUE_MASK) + (b & RED_BLUE_MASK) + (c & RED_BLUE_MASK) + (d & RED_BLUE_MASK);
+        (a & RED_BLUE_MASK) +
+        (b & RED_BLUE_MASK) +
+        (c & RED_BLUE_MASK) +
+        (d & RED_BLUE_MASK) +
+        (e & RED_BLUE_MASK);
       red[target] = redBlue & 0xffff;
-      green[target] = ((a + b + c + d - redBlue) >> 8) & GREEN_SUM_MASK;
+      green[target] = ((a + b + c + d + e - redBlue) >> 8) & GREEN_SUM_MASK;
       blue[target] = redBlue >> 16;
     }
   }

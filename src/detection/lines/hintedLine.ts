@@ -1,16 +1,18 @@
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import type { Bounds } from '../image/border';
 import { STRIP_WIDTH_PX } from '../image/strips';
 import { getLineAngleDeg } from '../math/lineFit';
 import { findMaxIndex, getSum } from '../math/statistics';
 import type { RegionMap } from '../regions/regionMap';
-import type { ImagePoint, PixelImage } from '../types';
+import type { ImagePoint } from '../types';
 import { readHistogram, smoothHistogram } from '../voting/histogram';
 import type { Vote } from '../voting/voteOnTilt';
 import type { CandidateLine } from './candidateLines';
 import type { SearchDisc } from './houghLines';
 
-/** A fingertip's error, as a share of the image's long side. */
-const RADIUS_SHARE = 0.025;
+/** A fingertip's error, as a fraction of the image's long side. */
+const RADIUS_FRACTION = 0.025;
 /** Coverage near the hint is measured over this many radii on each side. */
 const NEAR_RADIUS_COUNT = 4;
 /** The coverage of a clear edge, overall and near the hint. */
@@ -19,7 +21,7 @@ const MIN_CLEAR_NEAR_COVERAGE = 0.3;
 /** A faint edge counts only at the tilt and the height that the rest of the image suggests. */
 const MIN_FAINT_NEAR_COVERAGE = 0.04;
 export const MAX_FAINT_ERROR_DEG = 3;
-const MAX_FAINT_HORIZON_OFFSET = 0.18;
+const MAX_FAINT_HORIZON_OFFSET = 0.25;
 /** Uncertainty of a line's angle when it is compared with the votes. */
 const LINE_ERROR_DEG = 1;
 /** Lets a line win whatever the votes are for. */
@@ -31,7 +33,7 @@ export function createSearchDisc(hint: ImagePoint, bounds: Bounds, image: PixelI
   return {
     x: hint.x * image.width - bounds.left - bounds.width / 2,
     y: hint.y * image.height - bounds.top - bounds.height / 2,
-    radius: RADIUS_SHARE * Math.max(image.width, image.height),
+    radius: RADIUS_FRACTION * Math.max(image.width, image.height),
   };
 }
 

@@ -27,7 +27,7 @@ const PIECE_POINT_COUNT = 6;
 const SKYLINE_BONUS = 1.5;
 const WATERLINE_BONUS = 1.5;
 const HORIZON_BONUS = 1.5;
-/** Typical error of the estimated horizon, as a share of the height. */
+/** Typical error of the estimated horizon, as a fraction of the height. */
 const HORIZON_ERROR = 0.08;
 /** Leaves room for the horizon behind the rails of a pier. */
 const MAX_LINE_COUNT = 10;
@@ -126,9 +126,9 @@ function addPointVotes(
     const distance = (y * cosine + x * sine) / DISTANCE_STEP_PX + centerRow;
     const firstRow = distance | 0;
     // The vote is shared between the two nearest rows.
-    let share = firstRow + 1 - distance;
-    for (let row = firstRow; row <= firstRow + 1; row++, share = 1 - share) {
-      const total = (votes[row * ANGLE_BIN_COUNT + bin]! += share * weight);
+    let fraction = firstRow + 1 - distance;
+    for (let row = firstRow; row <= firstRow + 1; row++, fraction = 1 - fraction) {
+      const total = (votes[row * ANGLE_BIN_COUNT + bin]! += fraction * weight);
       if (total <= peakVotes[row]!) continue;
       peakVotes[row] = total;
       peakAngleBins[row] = bin;

@@ -12,15 +12,15 @@ export interface Inlier {
 /** The evidence for a line. Every number is about 1 for a clean horizon, and at least 0. */
 export interface LineSupport {
   inliers: Inlier[];
-  /** Share of the line's length that has a salient edge point. */
+  /** Fraction of the line's length that has a salient edge point. */
   coverage: number;
   /** The same, counting only sub-pixel agreement: water has it and a hillside does not. */
   exactCoverage: number;
-  /** Share of the line's length in its longest unbroken run of points. */
+  /** Fraction of the line's length in its longest unbroken run of points. */
   runCoverage: number;
   /** Horizontal spread of the points, relative to that of an unbroken line. */
   spread: number;
-  /** Share of the edge's contrast that persists away from it. A rail or a wire has none. */
+  /** Fraction of the edge's contrast that persists away from it. A rail or a wire has none. */
   separation: number;
 }
 
@@ -31,8 +31,8 @@ const EXACT_SIGMA_PX = 0.25;
 const SEPARATION_DISTANCES_PX = [4, 10, 24];
 /** Separation changes slowly along a line, so it is measured at every fourth inlier. */
 const SEPARATION_INTERVAL = 4;
-/** A line across a corner is scored as if it were this share of the image's short side. */
-const MIN_LENGTH_SHARE = 0.8;
+/** A line across a corner is scored as if it were this fraction of the image's short side. */
+const MIN_LENGTH_FRACTION = 0.8;
 /** The gradient kernel finds no points this close to the top or the bottom. */
 const BORDER_PX = 4;
 
@@ -74,7 +74,7 @@ export function measureLineSupport(
   }
   if (sums.weight === 0) return null;
 
-  const minStripCount = (MIN_LENGTH_SHARE * Math.min(width, height)) / STRIP_WIDTH_PX;
+  const minStripCount = (MIN_LENGTH_FRACTION * Math.min(width, height)) / STRIP_WIDTH_PX;
   const stripCount = Math.max(crossedStripCount, minStripCount);
   const variance = Math.max(0, sums.xx / sums.weight - (sums.x / sums.weight) ** 2);
   const uniformVariance = (stripCount * STRIP_WIDTH_PX) ** 2 / 12;

@@ -1,27 +1,40 @@
+import type { Strips } from '../image/strips';
 import { getLineAngleDeg } from '../math/lineFit';
 import { getSum } from '../math/statistics';
+import type { Network } from '../model/network';
 import { COLUMN_COUNT } from '../regions/cells';
 import type { RegionMap } from '../regions/regionMap';
 import type { Voter } from '../voting/voter';
+import { classifyBoundary } from './boundary';
+import { sampleBoundary } from './boundaryFeatures';
 import type { CandidateLine } from './candidateLines';
 
-/** Keeps the logarithm of a share finite. */
-const SHARE_FLOOR = 0.02;
-/** A line this share of the height from a region's boundary half matches it. */
+/** Keeps the logarithm of a fraction finite. */
+const FRACTION_FLOOR = 0.02;
+/** A line this fraction of the height from a region's boundary half matches it. */
 const BOUNDARY_TOLERANCE = 0.04;
 /** A line that crosses this one near the centre is neither above nor below it. */
 const MIN_NEIGHBOR_DISTANCE_PX = 2;
 
 /** A long straight edge is a sea, a shore or a plain, or else a pier, a roof or a cloud. */
-export function createLineVoters(lines: CandidateLine[], regions: RegionMap): Voter[] {
+export function createLineVoters(
+  { lines, strips, regions }: { lines: CandidateLine[]; strips: Strips; regions: RegionMap },
+  boundaryNetwork: Network,
+): Voter[] {
   const totalExactCoverage = getSum(lines.map(({ support }) => support.exactCoverage));
   return lines.map((line) => {
     const { coverage, exactCoverage, runCoverage, spread, separation } = line.support;
+    const boundary = classifyBoundary(boundaryNetwork, sampleBoundary(line, strips, regions));
     const features = {
-      logCoverage: Math.log(coverage + SHARE_FLOOR),
+      logOpenWater: Math.log(boundary.openWater + FRACTION_FLOOR),
+      logSharpOpenWater: Math.log(boundary.sharpOpenWater + FRACTION_FLOOR),
+      logWaterline: Math.log(boundary.waterline + FRACTION_FLOOR),
+      logSkyline: Math.log(boundary.skyline + FRACTION_FLOOR),
+      structureBoundary: boundary.structure,
+      logCoverage: Math.log(coverage + FRACTION_FLOOR),
       exactCoverage,
-      exactShare: exactCoverage / (coverage + SHARE_FLOOR),
-      logRunCoverage: Math.log(runCoverage + SHARE_FLOOR),
+      exactFraction: exactCoverage / (coverage + FRACTION_FLOOR),
+      logRunCoverage: Math.log(runCoverage + FRACTION_FLOOR),
       spread,
       separation,
       // Walls and documents have many straight edges.
@@ -41,7 +54,7 @@ function measureInliers({ support }: CandidateLine, regions: RegionMap): Record<
   const means = {
     saliency: 0,
     logContrast: 0,
-    darkerBelowShare: 0,
+    darkerBelowFraction: 0,
     smoothnessAbove: 0,
     skyVisibility: 0,
     skyAbove: 0,
@@ -51,19 +64,19 @@ function measureInliers({ support }: CandidateLine, regions: RegionMap): Record<
     structure: 0,
   };
   for (const { point, weight } of support.inliers) {
-    const share = weight / totalWeight;
+    const fraction = weight / totalWeight;
     const above = regions.getCellIndex(point.x, point.y, -1);
     const below = regions.getCellIndex(point.x, point.y, 1);
-    means.saliency += share * point.saliency;
-    means.logContrast += share * Math.log(Math.abs(point.contrast));
-    means.darkerBelowShare += point.contrast < 0 ? share : 0;
-    means.smoothnessAbove += share * point.smoothnessAbove;
-    means.skyVisibility += share * point.skyVisibility;
-    means.skyAbove += share * regions.sky[above]!;
-    means.skyBelow += share * regions.sky[below]!;
-    means.waterAbove += share * regions.water[above]!;
-    means.waterBelow += share * regions.water[below]!;
-    means.structure += share * (regions.structure[above]! + regions.structure[below]!);
+    means.saliency += fraction * point.saliency;
+    means.logContrast += fraction * Math.log(Math.abs(point.contrast));
+    means.darkerBelowFraction += point.contrast < 0 ? fraction : 0;
+    means.smoothnessAbove += fraction * point.smoothnessAbove;
+    means.skyVisibility += fraction * point.skyVisibility;
+    means.skyAbove += fraction * regions.sky[above]!;
+    means.skyBelow += fraction * regions.sky[below]!;
+    means.waterAbove += fraction * regions.water[above]!;
+    means.waterBelow += fraction * regions.water[below]!;
+    means.structure += fraction * (regions.structure[above]! + regions.structure[below]!);
   }
   return means;
 }

@@ -6,14 +6,14 @@ import { getPeakOffset } from '../math/scalar';
 
 /** Luma gradient of a step of one level: two rows on each side. */
 const GRADIENT_PER_LEVEL = 2 * STRIP_WIDTH_PX;
-/** Below this share of an edge's colour contrast, luma is too noisy to locate it. */
-const MIN_LUMA_SHARE = 0.15;
+/** Below this fraction of an edge's colour contrast, luma is too noisy to locate it. */
+const MIN_LUMA_FRACTION = 0.15;
 /** The peak search and its kernel read this many rows on each side. */
 const BORDER_PX = 4;
 /** Subsampled chroma moves an edge by up to a pixel. */
 const INLIER_TOLERANCE_PX = 1.5;
-/** The line is kept when fewer of its points than this share have a luma edge. */
-const MIN_LOCATED_SHARE = 0.8;
+/** The line is kept unless at least this fraction of its points have a luma edge. */
+const MIN_LOCATED_FRACTION = 0.8;
 
 /**
  * Refits `line` to the luma edges at its points. JPEG keeps chroma at half resolution, which turns
@@ -33,7 +33,7 @@ export function alignWithLuma(strips: Strips, edgeMap: EdgeMap, line: Line): Lin
     locatedCount++;
     fit.addPoint(point.x, y, point.saliency);
   }
-  return locatedCount >= MIN_LOCATED_SHARE * pointCount ? (fit.getLine() ?? line) : line;
+  return locatedCount >= MIN_LOCATED_FRACTION * pointCount ? (fit.getLine() ?? line) : line;
 }
 
 /** Returns the y of the luma edge within a row of `point`, or null if there is none. */
@@ -42,7 +42,7 @@ function locateLumaEdge(strips: Strips, strip: number, point: EdgePoint): number
   const pointRow = Math.floor(point.y + height / 2);
   if (pointRow < BORDER_PX || pointRow >= height - BORDER_PX) return null;
 
-  const minGradient = MIN_LUMA_SHARE * GRADIENT_PER_LEVEL * Math.abs(point.contrast);
+  const minGradient = MIN_LUMA_FRACTION * GRADIENT_PER_LEVEL * Math.abs(point.contrast);
   const offset = strip * height;
   let previous = getLumaGradient(strips, offset + pointRow - 2);
   let gradient = getLumaGradient(strips, offset + pointRow - 1);

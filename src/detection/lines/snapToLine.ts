@@ -3,7 +3,7 @@ import { findMaxIndex } from '../math/statistics';
 import type { CandidateLine } from './candidateLines';
 
 /** A line is more precise than the votes when this much of it is straight to a fraction of a pixel. */
-export const MIN_PRECISE_COVERAGE = 0.3;
+export const MIN_PRECISE_COVERAGE = 0.45;
 const MAX_SNAP_DEG = 0.3;
 /** A line that is only parallel to the horizon still measures its tilt. */
 const PARALLEL_LINE_WEIGHT = 0.3;

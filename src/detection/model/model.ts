@@ -5,8 +5,9 @@ import WEIGHTS from './weights.json';
 
 export interface Model {
   regions: Network;
+  boundary: Network;
   voting: VotingNetworks;
-  /** Gives the log-odds that a line is the horizon itself, and not only parallel to it. */
+  /** Ranks the lines that could be the horizon itself, and not only parallel to it. */
   position: Network;
   /** Gives the log-odds that the image has a horizon. */
   presence: Network;
@@ -17,6 +18,7 @@ export interface Model {
 /** Written by `npm run train:detection`, which must run again after any feature changes. */
 export const MODEL: Model = {
   regions: unpackNetwork(WEIGHTS.regions),
+  boundary: unpackNetwork(WEIGHTS.boundary),
   voting: {
     ...mapVoterKinds((kind) => unpackNetwork(WEIGHTS[kind])),
     combiner: unpackNetwork(WEIGHTS.combiner),

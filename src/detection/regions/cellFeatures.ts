@@ -1,3 +1,4 @@
+import { getColorDistance } from '../math/color';
 import { type Cell, COLUMN_COUNT } from './cells';
 
 /** Added before a logarithm or a division, so that noise in flat or dark cells has no effect. */
@@ -32,11 +33,4 @@ export function measureCellFeatures(cells: Cell[]): number[][] {
       contrastBeside: Math.log(getColorDistance(cell, left) + getColorDistance(cell, right) + 6),
     });
   });
-}
-
-function getColorDistance(first: Cell, second: Cell): number {
-  const { abs } = Math;
-  return (
-    abs(first.red - second.red) + abs(first.green - second.green) + abs(first.blue - second.blue)
-  );
 }

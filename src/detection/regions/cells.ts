@@ -1,10 +1,10 @@
-import type { PixelImage } from '../types';
+import type { PixelImage } from '@/domain/photo/pixelImage';
 
 /** The grid is the same for every image shape. Cell (column, row) is at `row * COLUMN_COUNT + column`. */
-export const COLUMN_COUNT = 16;
+export const COLUMN_COUNT = 12;
 export const ROW_COUNT = 32;
 
-const SAMPLE_COLUMN_COUNT = 6;
+const SAMPLE_COLUMN_COUNT = 7;
 const SAMPLE_ROW_COUNT = 4;
 const SAMPLE_COUNT = SAMPLE_COLUMN_COUNT * SAMPLE_ROW_COUNT;
 /** Texture is the difference in green between pixels this far apart. */

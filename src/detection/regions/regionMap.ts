@@ -1,7 +1,7 @@
 import { clamp, getSigmoid } from '../math/scalar';
 import { getMean, getQuantile } from '../math/statistics';
 import { COLUMN_COUNT, ROW_COUNT } from './cells';
-import { REGION_OUTPUTS } from './regionNetwork';
+import { REGION_OUTPUTS, SCENE_OUTPUTS } from './regionNetwork';
 
 /** Where an image shows sky, water and structures. Positions in pixels are from its centre. */
 export class RegionMap {
@@ -9,9 +9,9 @@ export class RegionMap {
   readonly sky: number[];
   readonly water: number[];
   readonly structure: number[];
-  /** That the image is an outdoor view, judged by colour and texture alone. */
-  readonly viewLogOdds: number;
-  /** For each column, where the sky ends and where water begins, as shares of the height. */
+  /** For each of `SCENE_OUTPUTS`, judged by colour and texture alone. */
+  readonly sceneLogOdds: number[];
+  /** For each column, where the sky ends and where water begins, as fractions of the height. */
   readonly skylineYs: number[];
   readonly waterlineYs: number[];
   /** For each column, the height of the true horizon, which may be hidden behind land. */
@@ -29,7 +29,9 @@ export class RegionMap {
     this.sky = cells.map((cell) => getSigmoid(cell[REGION_OUTPUTS.sky]!));
     this.water = cells.map((cell) => getSigmoid(cell[REGION_OUTPUTS.water]!));
     this.structure = cells.map((cell) => getSigmoid(cell[REGION_OUTPUTS.structure]!));
-    this.viewLogOdds = getMean(cells.map((cell) => cell[REGION_OUTPUTS.view]!));
+    this.sceneLogOdds = Object.values(SCENE_OUTPUTS).map((output) =>
+      getMean(cells.map((cell) => cell[output]!)),
+    );
     this.skylineYs = measureExtents(this.sky, 'upwards');
     this.waterlineYs = measureExtents(this.water, 'downwards').map((extent) => 1 - extent);
     const belowHorizon = cells.map((cell) => getSigmoid(cell[REGION_OUTPUTS.belowHorizon]!));
@@ -46,7 +48,7 @@ export class RegionMap {
     return ((column + 0.5) / COLUMN_COUNT - 0.5) * this.width;
   }
 
-  /** Returns how far a point lies below the estimated horizon, as a share of the height. */
+  /** Returns how far a point lies below the estimated horizon, as a fraction of the height. */
   getHorizonOffset(xPx: number, yPx: number): number {
     return yPx / this.height + 0.5 - this.horizonYs[this.getColumn(xPx)]!;
   }
@@ -58,7 +60,7 @@ export class RegionMap {
   }
 }
 
-/** Returns the share of each column that a region covers, once it is extended in `direction`. */
+/** Returns the fraction of each column that a region covers, once it is extended in `direction`. */
 function measureExtents(probabilities: number[], direction: 'upwards' | 'downwards'): number[] {
   return Array.from({ length: COLUMN_COUNT }, (_, column) => {
     let maxProbability = 0;

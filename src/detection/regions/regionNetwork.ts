@@ -1,15 +1,17 @@
 import { applyLayer, type Network } from '../model/network';
 import { COLUMN_COUNT, ROW_COUNT } from './cells';
 
-/** The log-odds that the network gives for each cell. `view` is averaged over the image. */
-export const REGION_OUTPUTS = { sky: 0, water: 1, structure: 2, belowHorizon: 3, view: 4 } as const;
+/** The log-odds that the network gives for each cell. */
+export const REGION_OUTPUTS = { sky: 0, water: 1, structure: 2, belowHorizon: 3 } as const;
+/** Further outputs, whose means over the image are the log-odds of each kind of scene. */
+export const SCENE_OUTPUTS = { view: 4, face: 5, straightEdges: 6, closeView: 7 } as const;
 
 /** The first hidden channels carry context, in four groups of this size. The rest stay local. */
 const GROUP_SIZE = 3;
-/** Share of a cell's value that reaches the next row. */
+/** Fraction of a cell's value that reaches the next row. */
 const COLUMN_DECAY = 0.8;
 
-/** Returns the `REGION_OUTPUTS` of each cell. */
+/** Returns the `REGION_OUTPUTS` and `SCENE_OUTPUTS` of each cell. */
 export function evaluateRegionNetwork(network: Network, cellFeatures: number[][]): number[][] {
   let cells = cellFeatures;
   network.forEach((layer, index) => {

@@ -2,7 +2,7 @@ import { getMean } from '../math/statistics';
 import { type Cell, COLUMN_COUNT, ROW_COUNT } from './cells';
 import type { RegionMap } from './regionMap';
 
-/** Where a portrait has its face, in shares of the image size. */
+/** Where a portrait has its face, in fractions of the image size. */
 const FACE_BOX = { maxCenterDistance: 0.22, top: 0.15, bottom: 0.65 };
 /** Texture, in levels, above which a skin colour is brick, rock or dry grass. */
 const MAX_SKIN_TEXTURE = 14;
@@ -13,7 +13,7 @@ const SHADOW_LEVEL = 10;
 
 /**
  * Returns what tells an outdoor view from a portrait, a room or a document, at any tilt. A square
- * root of a share lets a small patch count.
+ * root of a fraction lets a small patch count.
  */
 export function measureSceneFeatures(cells: Cell[], regions: RegionMap): number[] {
   const { sky, water } = regions;
@@ -22,9 +22,8 @@ export function measureSceneFeatures(cells: Cell[], regions: RegionMap): number[
   const lowerCells = cells.slice(2 * quarter);
   const faceCells = cells.filter((_, index) => isInFaceBox(index));
   const otherCells = cells.filter((_, index) => !isInFaceBox(index));
-  const faceSkinShare = getShare(faceCells, isSkin);
-  return Object.values({
-    viewLogOdds: Math.asinh(regions.viewLogOdds),
+  const faceSkinFraction = getFraction(faceCells, isSkin);
+  const features = {
     topSky: Math.sqrt(getMean(sky.slice(0, quarter))),
     bottomSky: Math.sqrt(getMean(sky.slice(-quarter))),
     topWater: Math.sqrt(getMean(water.slice(0, quarter))),
@@ -32,23 +31,26 @@ export function measureSceneFeatures(cells: Cell[], regions: RegionMap): number[
     structure: Math.sqrt(getMean(regions.structure)),
     lowSkylineY: regions.lowSkylineY,
     highWaterlineY: regions.highWaterlineY,
-    faceSkinShare,
+    faceSkinFraction,
     // Sand and sunsets have skin colours too, but in bands across the image.
-    skinConcentration: Math.sqrt(Math.max(0, faceSkinShare - 1.5 * getShare(otherCells, isSkin))),
+    skinConcentration: Math.sqrt(
+      Math.max(0, faceSkinFraction - 1.5 * getFraction(otherCells, isSkin)),
+    ),
     blankGround: Math.sqrt(
-      getShare(lowerCells, (cell) => cell.backgroundTexture < MAX_BLANK_TEXTURE),
+      getFraction(lowerCells, (cell) => cell.backgroundTexture < MAX_BLANK_TEXTURE),
     ),
     vegetation: Math.sqrt(
-      getShare(cells, ({ red, green, blue }) => green > red && green > 1.1 * blue),
+      getFraction(cells, ({ red, green, blue }) => green > red && green > 1.1 * blue),
     ),
     saturation: Math.sqrt(getMean(cells.map(getSaturation))),
     topBlue: getMean(topCells.map(({ blue }) => blue)) / 255,
     lowerLuminance: getMean(lowerCells.map(({ luminance }) => luminance)) / 255,
     lowerTexture: Math.log(getMean(lowerCells.map((cell) => cell.backgroundTexture))),
-  });
+  };
+  return [...regions.sceneLogOdds.map(Math.asinh), ...Object.values(features)];
 }
 
-function getShare(cells: Cell[], predicate: (cell: Cell) => boolean): number {
+function getFraction(cells: Cell[], predicate: (cell: Cell) => boolean): number {
   return cells.filter(predicate).length / cells.length;
 }
 

@@ -1,15 +1,12 @@
+import type { Size } from '@/domain/photo/photoSize';
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import { packImage } from '../image/packedImage';
 import { createStrips, type Strips } from '../image/strips';
 import { clamp, toRadians } from '../math/scalar';
-import type { PixelImage } from '../types';
 
 /** A grey level, or red, green and blue. */
 export type Color = number | readonly [number, number, number];
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 export const SKY: Color = [135, 190, 235];
 export const SEA: Color = [20, 60, 110];
@@ -54,9 +51,9 @@ export function createBlockImage(rows: Color[][], blockSizePx: number): PixelIma
 
 /** Returns the colour of a pixel that is `distancePx` past an antialiased edge. */
 export function blendAtEdge(before: Color, after: Color, distancePx: number): Color {
-  const share = clamp(distancePx + 0.5, 0, 1);
+  const fraction = clamp(distancePx + 0.5, 0, 1);
   const blendChannel = (channel: number): number =>
-    (1 - share) * getChannel(before, channel) + share * getChannel(after, channel);
+    (1 - fraction) * getChannel(before, channel) + fraction * getChannel(after, channel);
   return [blendChannel(0), blendChannel(1), blendChannel(2)];
 }
 

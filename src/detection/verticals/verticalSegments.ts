@@ -1,6 +1,7 @@
+import type { PixelImage } from '@/domain/photo/pixelImage';
+
 import { type ChainPoint, findSegments, fitSegment, type Segment } from '../edges/segments';
 import { getPeakOffset, toRadians } from '../math/scalar';
-import type { PixelImage } from '../types';
 import { FIT_SEGMENT_COUNT, type VerticalSegment } from './zenith';
 
 /** Each scanline sums the green of two rows. More would blur the short edges of windows. */
@@ -10,7 +11,7 @@ const GRADIENT_PER_LEVEL = 2;
 const MIN_GRADIENT = 9 * GRADIENT_PER_LEVEL;
 /** Resampling leaves artificial vertical edges this close to the sides. */
 const BORDER_PX = 3;
-/** A shorter segment cannot spare two points. */
+/** A segment with fewer points keeps its two end points. */
 const MIN_TRIMMED_POINT_COUNT = 6;
 const SEGMENT_OPTIONS = {
   maxShiftPx: SCANLINE_SPACING_PX * Math.tan(toRadians(45)),
@@ -47,7 +48,7 @@ function findScanlinePoints({ data, width, height }: PixelImage, row: number): C
   const firstPeakIndex = start + 4 * (BORDER_PX + 2);
   const minGradient = MIN_GRADIENT;
   const maxNegativeGradient = -MIN_GRADIENT;
-  // The levels of the two columns before `index`, and the gradients of the two before those.
+  // The levels of the two columns before `index`, and the gradients centred two and three columns before it.
   let farLevel = 0;
   let nearLevel = 0;
   let previous = 0;

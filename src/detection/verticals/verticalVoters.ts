@@ -34,14 +34,14 @@ export function createVerticalVoters(segments: Segment[], regions: RegionMap): V
 export function createZenithVoter(zenith: Zenith, regions: RegionMap): Voter {
   const features = {
     logInlierCount: Math.log1p(zenith.inlierCount),
-    inlierShare: zenith.inlierShare,
+    inlierFraction: zenith.inlierFraction,
     logPrecision: Math.log(zenith.precision),
     centerDistance: Math.abs(zenith.centerX),
     logSpread: Math.log(zenith.spreadX + 0.02),
     convergence: Math.abs(zenith.convergence),
     // A camera that points up has a low horizon, and verticals that converge upwards.
     pitchAgreement: Math.tanh(10 * zenith.convergence) * regions.getHorizonOffset(0, 0),
-    structureShare: getMean(regions.structure),
+    structureFraction: getMean(regions.structure),
   };
   return { angleDeg: zenith.angleDeg, features: Object.values(features) };
 }

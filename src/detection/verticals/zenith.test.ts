@@ -27,7 +27,7 @@ test('a long diagonal does not change the tilt', () => {
   const segments = [{ slope: 0.6, intercept: -200, lengthPx: 400 }, ...createVerticals(2, 1e9)];
   expect(findZenith(segments, LONG_SIDE_PX)).toMatchObject({
     angleDeg: expect.closeTo(2),
-    inlierShare: expect.closeTo(0.75),
+    inlierFraction: expect.closeTo(0.75),
   });
 });
 

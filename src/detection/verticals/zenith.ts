@@ -10,11 +10,11 @@ export interface Zenith {
   /** Tilt of the horizon, which is perpendicular to the direction of the zenith. */
   angleDeg: number;
   inlierCount: number;
-  /** Share of the segments' total length that points at the zenith. */
-  inlierShare: number;
+  /** Fraction of the segments' total length that points at the zenith. */
+  inlierFraction: number;
   /** Sum of the inliers' inverse variances, in 1/rad². */
   precision: number;
-  /** Mean and standard deviation of the inliers' x, as shares of the long side. */
+  /** Mean and standard deviation of the inliers' x, as fractions of the long side. */
   centerX: number;
   spreadX: number;
   /** About the tangent of the camera's pitch. */
@@ -35,7 +35,7 @@ const FIT_TOLERANCE = 2;
 /** Votes grow with length over this range, so that one leaning mast cannot outvote a facade. */
 const MIN_VOTING_LENGTH_PX = 8;
 const MAX_VOTING_LENGTH_PX = 60;
-/** Two segments closer than this share of the long side determine no convergence. */
+/** Two segments closer than this fraction of the long side determine no convergence. */
 const MIN_PAIR_DISTANCE = 0.05;
 /** The largest tilt and, with a normal lens, the largest camera pitch. */
 const MAX_TANGENT = Math.tan(toRadians(50));
@@ -89,7 +89,7 @@ function describeZenith(points: DualPoint[], model: Line): Zenith {
   return {
     angleDeg: toDegrees(Math.atan(model.intercept)),
     inlierCount: sums.count,
-    inlierShare: sums.length / sums.totalLength,
+    inlierFraction: sums.length / sums.totalLength,
     precision: sums.precision,
     centerX,
     spreadX: Math.sqrt(Math.max(0, sums.xx / sums.precision - centerX ** 2)),

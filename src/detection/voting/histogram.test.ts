@@ -14,7 +14,7 @@ function createVote(angleDeg: number) {
   return histogram;
 }
 
-test('shares a vote between the two nearest bins', () => {
+test('splits a vote between the two nearest bins', () => {
   const histogram = createVote(2.05);
   expect([readHistogram(histogram, 2), readHistogram(histogram, 2.25)]).toEqual([
     expect.closeTo(0.8),

@@ -21,7 +21,7 @@ export function createHistogram(): number[] {
   return createZeros(BIN_COUNT);
 }
 
-/** Shares `weight` between the two nearest bins. */
+/** Splits `weight` between the two nearest bins. */
 export function addVote(histogram: number[], angleDeg: number, weight: number): void {
   const position = getBinPosition(angleDeg);
   if (position < 0 || position >= BIN_COUNT - 1) return;

@@ -7,7 +7,7 @@ const TOLERANCES_DEG = [0.75, 2, 5];
 /** Keeps log-odds finite. */
 const PROBABILITY_FLOOR = 0.005;
 /** The leading features of the strongest line and of the zenith describe their support. */
-const LINE_FEATURE_COUNT = 18;
+const LINE_FEATURE_COUNT = 23;
 const ZENITH_FEATURE_COUNT = 2;
 
 /** Returns the inputs of the presence and accuracy networks. */
@@ -21,7 +21,7 @@ export function measureConfidenceFeatures(
   return [
     ...sceneFeatures,
     Math.log1p(Math.abs(angleDeg) / 3),
-    Math.log1p((voters.skyline[0]!.angleDeg / 10) ** 2),
+    Math.log1p(((voters.skyline[0]?.angleDeg ?? 0) / 10) ** 2),
     ...TOLERANCES_DEG.map((toleranceDeg) =>
       getLogOddsWithin(probabilities, angleDeg, toleranceDeg),
     ),
@@ -46,7 +46,7 @@ function describeVoter(voter: Voter | undefined, angleDeg: number, featureCount:
   return [1 / (1 + (voter.angleDeg - angleDeg) ** 2), ...voter.features.slice(0, featureCount)];
 }
 
-/** Returns the number of `voters`, and the shares of them that lie near `angleDeg`. */
+/** Returns the number of `voters`, and the fractions of them that lie near `angleDeg`. */
 function describeAlignment(voters: Voter[], angleDeg: number): number[] {
   let closeCount = 0;
   let roughCount = 0;

@@ -1,7 +1,7 @@
 import type { CandidateLine } from '../lines/candidateLines';
+import { rankLines } from '../lines/rankLines';
 import { snapToLine } from '../lines/snapToLine';
 import type { Model } from '../model/model';
-import { evaluateClassifier } from '../model/network';
 import { estimateTiltDistribution, type TiltDistribution } from './tiltDistribution';
 import type { Voters } from './voter';
 
@@ -18,9 +18,7 @@ export function voteOnTilt(
   voters: Voters,
 ): Vote {
   const distribution = estimateTiltDistribution(model.voting, voters);
-  const lineProbabilities = voters.line.map(({ features }) =>
-    evaluateClassifier(model.position, features),
-  );
+  const lineProbabilities = rankLines(model.position, voters.line, distribution.peakDeg);
   return {
     angleDeg: snapToLine(distribution.peakDeg, lines, lineProbabilities),
     distribution,

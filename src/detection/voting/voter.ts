@@ -11,7 +11,7 @@ export const BANDWIDTHS_DEG = {
   segment: [0.5, 1.5, 6],
   vertical: [0.8, 2.5],
   zenith: [0.4, 1.5],
-  skyline: [4],
+  skyline: [3],
 };
 
 export type VoterKind = keyof typeof BANDWIDTHS_DEG;

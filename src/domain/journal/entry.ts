@@ -1,6 +1,5 @@
-import { MIN_MEASUREMENT_CONFIDENCE } from '@/detection/confidence';
-
 import type { Size } from '../photo/photoSize';
+import { MIN_MEASUREMENT_CONFIDENCE } from '../tilt/confidence';
 import type { Direction } from '../tilt/tilt';
 
 export interface Entry {

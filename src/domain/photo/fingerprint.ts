@@ -1,5 +1,6 @@
-import type { PixelImage } from '@/detection/types';
 import { getMedian } from '@/utils/median';
+
+import type { PixelImage } from './pixelImage';
 
 const BYTES_PER_PIXEL = 4;
 const GREEN_OFFSET = 1;
