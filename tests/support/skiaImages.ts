@@ -9,7 +9,7 @@ function throwUnreadable(cause) {
   throw new UnreadableImageError('The file is missing, or Skia cannot decode it', { cause });
 }
 
-/** Mipmaps are the same successive halvings as the resize steps before `size`. */
+/** Mipmaps approximate the resize steps before `size`, in one pass. */
 function encodeJpeg(image, size, quality) {
   return renderJpeg(size, quality, (canvas) => {
     canvas.scale(size.width / image.width(), size.height / image.height());
