@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { openSystemSettings } from '@/actions/device';
 import { pickPhoto, requestPhotoAccess } from '@/actions/draft/pickPhoto';
@@ -18,6 +19,7 @@ interface AccessDialogProps {
 }
 
 interface NewEntryFlow {
+  /** Stable, for memoized components. */
   startEntry: (entryDate: string) => void;
   /** True until the picker hands over the photo, which can download after the picker closes. */
   isLoadingPhoto: boolean;
@@ -50,7 +52,7 @@ export function useNewEntry(): NewEntryFlow {
   }
 
   return {
-    startEntry,
+    startEntry: useLatestCallback(startEntry),
     isLoadingPhoto: pickTask.isRunning,
     accessDialogProps: {
       isVisible: deniedEntryDate !== null,

@@ -1,5 +1,5 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useNavigation, useRouter } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { selectIsPaid } from '@/stores/entitlement.store';
 
@@ -9,14 +9,18 @@ import { useAppContext } from './useAppContext';
 export function usePaywall(): (resumeAction: () => void) => void {
   const { stores } = useAppContext();
   const router = useRouter();
+  const navigation = useNavigation();
   const pendingAction = useRef<(() => void) | null>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      const resumeAction = pendingAction.current;
-      pendingAction.current = null;
-      if (selectIsPaid(stores.entitlement.getState())) resumeAction?.();
-    }, [stores]),
+  // Not `useFocusEffect`, which renders the calling screen a second time after it mounts.
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        const resumeAction = pendingAction.current;
+        pendingAction.current = null;
+        if (selectIsPaid(stores.entitlement.getState())) resumeAction?.();
+      }),
+    [navigation, stores],
   );
 
   return (resumeAction) => {

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -8,7 +8,7 @@ interface HomeHeaderProps {
   hasEntries: boolean;
 }
 
-export function HomeHeader({ hasEntries }: HomeHeaderProps): ReactElement {
+export const HomeHeader = memo(function HomeHeader({ hasEntries }: HomeHeaderProps): ReactElement {
   const router = useRouter();
   return (
     <ScreenHeader title="Evenline">
@@ -31,4 +31,4 @@ export function HomeHeader({ hasEntries }: HomeHeaderProps): ReactElement {
       />
     </ScreenHeader>
   );
-}
+});
