@@ -16,7 +16,7 @@ export interface WidgetService {
   writeImage(path: string, jpegBytes: Uint8Array): Promise<void>;
   /** Does nothing if `path` does not exist. */
   deleteImage(path: string): Promise<void>;
-  /** Writes `snapshot` and asks the system to redraw every widget. */
+  /** Writes `snapshot` and requests a redraw of every widget, without waiting for its outcome. */
   publishSnapshot(snapshot: WidgetSnapshot): Promise<void>;
 }
 

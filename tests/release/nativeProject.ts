@@ -52,6 +52,15 @@ export async function listLinkedModules(
   return modules.map(({ packageName }) => packageName);
 }
 
+/** Returns the packages that autolinking compiles although they ship a binary. */
+export async function listPackagesBuiltFromSource(
+  projectRoot: string,
+  platform: 'android' | 'apple',
+): Promise<string[]> {
+  const { configuration } = await runAutolinking(projectRoot, 'resolve', platform);
+  return configuration.buildFromSource;
+}
+
 /** Returns the Gradle source directory of every linked Expo module and React Native library. */
 export async function listAndroidLibraryDirectories(projectRoot: string): Promise<string[]> {
   const { modules } = await runAutolinking(projectRoot, 'resolve', 'android');
