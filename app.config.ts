@@ -130,7 +130,6 @@ export default function createAppConfig(): ExpoConfig {
     plugins: [
       // Listed first, because the edits of plugins run in reverse order.
       ...(isDevelopment ? [] : ['./plugins/withoutLocalNetworkKeys']),
-      './plugins/withBuildNumber',
       'expo-router',
       'expo-mail-composer',
       [

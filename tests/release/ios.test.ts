@@ -133,14 +133,17 @@ describe('widget', () => {
     expect(readXcodeProject()).toContain('EvenlineWidget.appex in Embed Foundation Extensions');
   });
 
-  test.each(['IPHONEOS_DEPLOYMENT_TARGET', 'MARKETING_VERSION', 'CURRENT_PROJECT_VERSION'])(
-    "has the app's %s",
-    (setting) => {
-      expect(listCaptures(readXcodeProject(), new RegExp(`${setting} = (.+);`, 'g'))).toHaveLength(
-        1,
-      );
-    },
-  );
+  test.each(['IPHONEOS_DEPLOYMENT_TARGET', 'MARKETING_VERSION'])("has the app's %s", (setting) => {
+    expect(listCaptures(readXcodeProject(), new RegExp(`${setting} = (.+);`, 'g'))).toHaveLength(1);
+  });
+
+  test("has the app's build number", () => {
+    const widgetSettings = /CURRENT_PROJECT_VERSION = (.+);[^}]*?targets\/widget\/Info\.plist/g;
+
+    expect(listCaptures(readXcodeProject(), widgetSettings)).toEqual(
+      listCaptures(readAppPlist('Info.plist'), /CFBundleVersion<\/key><string>(\d+)/g),
+    );
+  });
 
   test('bundles the font that it registers', () => {
     const [fontFile] = listCaptures(readText(widgetDirectory, 'Info.plist'), /(\w+\.ttf)/g);
