@@ -23,6 +23,8 @@ module.exports = (config) => ({
     themeLevel: colors.level,
     themeClockwise: colors.clockwise,
     themeCounterclockwise: colors.counterclockwise,
+    themeOverlayLine: colors.overlayLine,
+    themeOverlayOutline: colors.overlayOutline,
     themeZenith: illustrationColors.zenith,
     themeHorizon: illustrationColors.horizon,
     themeGround: illustrationColors.ground,
