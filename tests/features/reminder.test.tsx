@@ -112,6 +112,17 @@ test('a later launch schedules from that day, at the chosen time', async () => {
   expect(listScheduledTimes(services)[0]).toBe('2027-06-01T21:05');
 });
 
+test('hour 24 from the keyboard reaches the dial as midnight', async () => {
+  await enableReminder();
+  await pressButton(/^Reminder time/);
+  await pressButton('Type the time');
+  fireEvent(screen.UNSAFE_getByType(TimePicker.type), 'change', { hours: 24, minutes: 0 });
+
+  await pressButton('Use the dial');
+
+  expect(screen.UNSAFE_getByType(TimePicker.type).props.hours).toBe(0);
+});
+
 describe('a denied permission', () => {
   const createDeniedServices = () =>
     createTestServices({ notifications: createMemoryNotifications(() => false) });

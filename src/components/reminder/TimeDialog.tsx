@@ -96,7 +96,8 @@ export function TimeDialog({ initialTime, onConfirm, onDismiss }: TimeDialogProp
               focused={focusedField}
               onFocusInput={setFocusedField}
               onChange={({ hours, minutes, focused }) => {
-                setTime({ hours, minutes });
+                // The picker reports a typed hour above 23 as 24, and would display that as noon.
+                setTime({ hours: hours % 24, minutes });
                 if (focused) setFocusedField(focused);
               }}
             />

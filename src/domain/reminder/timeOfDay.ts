@@ -10,8 +10,7 @@ export function parseTimeOfDay(time: string): TimeOfDay {
 
 /** Returns HH:mm. */
 export function serializeTimeOfDay({ hours, minutes }: TimeOfDay): string {
-  // The time picker reports midnight as hour 24.
-  return [hours % 24, minutes].map((value) => String(value).padStart(2, '0')).join(':');
+  return [hours, minutes].map((value) => String(value).padStart(2, '0')).join(':');
 }
 
 /** Adds `step` to one field, which wraps around and leaves the other field unchanged. */
