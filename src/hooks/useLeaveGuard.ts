@@ -10,15 +10,15 @@ interface LeaveGuard {
 }
 
 /**
- * Intercepts any navigation that would remove the screen while `hasUnsavedText`, Android's Back and
+ * Intercepts any navigation that would remove the screen while `hasChanges`, Android's Back and
  * the iOS swipe included. Returns the props of the dialog that asks. While `isSaving`, the
  * navigation is dropped without a question, because it is too late to discard.
  */
-export function useLeaveGuard(hasUnsavedText: boolean, { isSaving = false } = {}): LeaveGuard {
+export function useLeaveGuard(hasChanges: boolean, { isSaving = false } = {}): LeaveGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedText, ({ data }) => {
+  usePreventRemove(hasChanges, ({ data }) => {
     if (isSaving) return;
     Keyboard.dismiss();
     setPendingAction(data.action);

@@ -27,7 +27,7 @@ export function PreviewScreen(): ReactElement | null {
   const context = useAppContext();
   const { isLandscape } = useViewport();
   const isCompactEditor = useIsCompactEditor();
-  const { isSaving, startSave } = useSaveEntry();
+  const { isSaving, isBusy, startSave } = useSaveEntry();
   const [isAdjusting, setIsAdjusting] = useState(false);
 
   const currentDraft = useStore(context.stores.draft, (state) => state.draft);
@@ -43,22 +43,17 @@ export function PreviewScreen(): ReactElement | null {
   const openAdjust = (): void => setIsAdjusting(true);
   const photoView = <DraftPhotoView key={photo.id} photo={photo} />;
   const actions = (
-    <DraftActions
-      entryDate={draft.entryDate}
-      photo={photo}
-      isSaving={isSaving}
-      onSave={startSave}
-    />
+    <DraftActions entryDate={draft.entryDate} photo={photo} isSaving={isBusy} onSave={startSave} />
   );
 
   return (
     <Screen>
       <KeyboardAvoidingContent>
-        {!isCompactEditor && <DraftHeader isSaving={isSaving} />}
+        {!isCompactEditor && <DraftHeader isSaving={isBusy} />}
         {/* An edit during the save would not be written. */}
         <View
           className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}
-          pointerEvents={isSaving ? 'none' : 'auto'}
+          pointerEvents={isBusy ? 'none' : 'auto'}
         >
           {isLandscape ? (
             <View className="flex-1">
@@ -89,7 +84,11 @@ export function PreviewScreen(): ReactElement | null {
           onClose={() => setIsAdjusting(false)}
         />
       )}
-      <DiscardDraftDialog hasEdits={hasEdits} hasNote={draft.note.trim() !== ''} />
+      <DiscardDraftDialog
+        hasEdits={hasEdits}
+        hasNote={draft.note.trim() !== ''}
+        isSaving={isSaving}
+      />
     </Screen>
   );
 }

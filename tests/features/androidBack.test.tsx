@@ -113,6 +113,18 @@ test('Back on that question keeps the note', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Windy');
 });
 
+test('Back does not offer to discard a draft that is being saved', async () => {
+  const services = await openPreview();
+  typeNote('Windy');
+  suspendNextCall(services.files, 'hasFile');
+  await pressButton('Save');
+
+  await pressBack();
+
+  expect(screen).toHavePathname('/preview');
+  expect(screen.queryByText('Discard this horizon?')).toBeNull();
+});
+
 test('Back from a draft without edits deletes its files', async () => {
   const services = await openPreview();
   expect(await listAllFiles(services)).not.toEqual([]);

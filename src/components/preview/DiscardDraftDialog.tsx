@@ -8,6 +8,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 interface DiscardDraftDialogProps {
   hasEdits: boolean;
   hasNote: boolean;
+  isSaving: boolean;
 }
 
 /**
@@ -17,9 +18,10 @@ interface DiscardDraftDialogProps {
 export const DiscardDraftDialog = memo(function DiscardDraftDialog({
   hasEdits,
   hasNote,
+  isSaving,
 }: DiscardDraftDialogProps): ReactElement {
   const context = useAppContext();
-  const leaveGuard = useLeaveGuard(hasEdits);
+  const leaveGuard = useLeaveGuard(hasEdits, { isSaving });
   return (
     <ConfirmDialog
       {...leaveGuard}

@@ -16,6 +16,8 @@ const BUSY_DELAY_MS = 200;
 
 interface SaveFlow {
   isSaving: boolean;
+  /** True once a save has run for `BUSY_DELAY_MS`. */
+  isBusy: boolean;
   startSave: () => void;
 }
 
@@ -47,5 +49,5 @@ export function useSaveEntry(): SaveFlow {
     });
   }
 
-  return { isSaving: useDelayedFlag(isRunning, BUSY_DELAY_MS), startSave };
+  return { isSaving: isRunning, isBusy: useDelayedFlag(isRunning, BUSY_DELAY_MS), startSave };
 }
