@@ -4,6 +4,7 @@ import { getEntries, launchJournal } from '../../../tests/support/appProcess';
 import { getSavedZip, runExport, runImport } from '../../../tests/support/backup';
 import { createEntry } from '../../../tests/support/createEntry';
 import { createPhoto } from '../../../tests/support/journal';
+import { deletePhotoChecksums, readPhotoChecksums, writePhotoChecksums } from './photoChecksums';
 
 /** Exports a journal of one entry, and then changes its photo's pixels but not its structure. */
 async function exportAndDamagePhoto() {
@@ -60,6 +61,16 @@ test('a photo that an import wrote without its metadata has not changed', async 
   await runImport(app, getSavedZip(app.services));
 
   expect(await runExport(app)).toMatchObject({ damagedPhotoDates: [], missingPhotoDates: [] });
+});
+
+test("a deletion after a failed read keeps the other photos' checksums", async () => {
+  const { context, services } = await launchJournal();
+  await writePhotoChecksums(context, { first: 1 });
+  jest.spyOn(services.storage, 'getItem').mockRejectedValueOnce(new Error('The read failed'));
+
+  await deletePhotoChecksums(context, ['second']);
+
+  expect(await readPhotoChecksums(context)).toEqual({ first: 1 });
 });
 
 test('on Android, an export of 45,000 photos keeps the checksums that fit in one value', async () => {

@@ -28,6 +28,8 @@ export async function writePhotoChecksums(
 /** For photos that an import writes, whose bytes change if it removes their metadata. */
 export async function deletePhotoChecksums(context: AppContext, ids: string[]): Promise<void> {
   const checksums = await readPhotoChecksums(context);
+  // A failed read gives no checksums, and writing that back would erase them all.
+  if (!ids.some((id) => id in checksums)) return;
   for (const id of ids) delete checksums[id];
   await writePhotoChecksums(context, checksums);
 }
