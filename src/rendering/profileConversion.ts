@@ -15,6 +15,8 @@ type Colorant = [x: number, y: number, z: number];
 const TAG_COUNT_OFFSET = 128;
 const TAG_TABLE_OFFSET = 132;
 const TAG_ENTRY_BYTES = 12;
+/** An 8-byte header and three 16.16 fixed-point numbers. */
+const XYZ_TAG_BYTES = 20;
 
 /** Linear sRGB to XYZ under D50, which is the connection space of ICC profiles. */
 // prettier-ignore
@@ -28,13 +30,17 @@ const SRGB_TO_XYZ: Matrix4 = [
 /** Two profiles of one colour space differ by rounding. */
 const MATRIX_TOLERANCE = 0.002;
 
+/** Returns null if the tag is missing or, in a damaged profile, lies beyond its end. */
 function readColorant(profile: ColorProfile, tagName: string): Colorant | null {
+  if (profile.length < TAG_TABLE_OFFSET) return null;
   const view = createDataView(profile);
-  for (let index = 0; index < view.getUint32(TAG_COUNT_OFFSET); index++) {
+  const maxTagCount = Math.floor((profile.length - TAG_TABLE_OFFSET) / TAG_ENTRY_BYTES);
+  const tagCount = Math.min(view.getUint32(TAG_COUNT_OFFSET), maxTagCount);
+  for (let index = 0; index < tagCount; index++) {
     const entryOffset = TAG_TABLE_OFFSET + index * TAG_ENTRY_BYTES;
     if (!hasSignature(profile, entryOffset, tagName)) continue;
-    // An XYZ tag is an 8-byte header and three 16.16 fixed-point numbers.
     const tagOffset = view.getUint32(entryOffset + 4);
+    if (tagOffset + XYZ_TAG_BYTES > profile.length) return null;
     const readNumber = (offset: number): number => view.getInt32(tagOffset + offset) / 0x10000;
     return [readNumber(8), readNumber(12), readNumber(16)];
   }
