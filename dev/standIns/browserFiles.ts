@@ -15,7 +15,7 @@ export async function createBrowserFiles(
 ): Promise<FileService> {
   const objectStore = createStore(`evenline-${rootName}`, 'files');
   const blobs = new Map(await entries<string, Blob>(objectStore));
-  const objectUrls = new WeakMap<Blob, string>();
+  const objectUrls = new Map<string, string>();
   const isDiskFull = (): boolean => conditions.getState().storage === 'full';
 
   function getBlob(path: string): Blob {
@@ -28,24 +28,32 @@ export async function createBrowserFiles(
     return [...blobs.keys()].filter((path) => path.startsWith(`${directory}/`));
   }
 
+  /** An object URL keeps its blob in memory until it is revoked. */
+  function forgetBlob(path: string): void {
+    URL.revokeObjectURL(objectUrls.get(path) ?? '');
+    objectUrls.delete(path);
+    blobs.delete(path);
+  }
+
   async function writeBlob(path: string, blob: Blob): Promise<void> {
     if (isDiskFull()) throw new Error(`ENOSPC: cannot write ${path}`);
     await set(path, blob, objectStore);
+    forgetBlob(path);
     blobs.set(path, blob);
   }
 
   async function deleteFile(path: string): Promise<void> {
     await del(path, objectStore);
-    blobs.delete(path);
+    forgetBlob(path);
   }
 
   return {
     getUri(path) {
       const blob = blobs.get(path);
       if (!blob) return MISSING_FILE_URI;
-      if (!objectUrls.has(blob)) objectUrls.set(blob, URL.createObjectURL(blob));
+      if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(blob));
       // The fragment names the download when the file is shared.
-      return `${objectUrls.get(blob)}#${getFileName(path)}`;
+      return `${objectUrls.get(path)}#${getFileName(path)}`;
     },
     hasFile: async (path) => blobs.has(path),
     listFiles: async (directory) => listPaths(directory),
@@ -59,7 +67,7 @@ export async function createBrowserFiles(
     async deleteDirectory(directory) {
       const paths = listPaths(directory);
       await delMany(paths, objectStore);
-      for (const path of paths) blobs.delete(path);
+      for (const path of paths) forgetBlob(path);
     },
     getDirectoryBytes: async (directory) =>
       listPaths(directory).reduce((sum, path) => sum + getBlob(path).size, 0),
