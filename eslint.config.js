@@ -90,7 +90,11 @@ module.exports = defineConfig(
           basePath: __dirname,
           zones: [
             ...layerZones,
-            { target: '.', from: ['dev', 'tests', 'benchmarks'], message: 'It does not ship.' },
+            {
+              target: '.',
+              from: ['dev', 'tests', 'benchmarks'],
+              message: 'Shipped code must not import from dev/, tests/ or benchmarks/.',
+            },
           ],
         },
       ],

@@ -16,7 +16,7 @@ export interface SceneOptions {
   kind: SceneKind;
   /** Positive when the right end of the horizon is higher. */
   angleDeg: number;
-  /** The horizon's height at the centre column, as a share of `height` from the top. Default 0.5. */
+  /** The horizon's height at the centre column, as a fraction of `height` from the top. Default 0.5. */
   horizonY?: number;
   width: number;
   height: number;

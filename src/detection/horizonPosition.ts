@@ -1,10 +1,11 @@
 import type { PixelImage } from '@/domain/photo/pixelImage';
+import { clamp } from '@/utils/clamp';
 
 import type { Bounds } from './image/border';
 import { STRIP_WIDTH_PX } from './image/strips';
 import type { CandidateLine } from './lines/candidateLines';
 import { getLineAngleDeg, type Line } from './math/lineFit';
-import { clamp, toRadians } from './math/scalar';
+import { toRadians } from './math/scalar';
 import { createZeros, findMaxIndex, getMean, getQuantile, getSum } from './math/statistics';
 import { COLUMN_COUNT } from './regions/cells';
 import type { RegionMap } from './regions/regionMap';

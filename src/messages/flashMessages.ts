@@ -35,10 +35,6 @@ export function showSuccess(message: string, description?: string, action?: Mess
   showAndAnnounce({ type: 'success', message, description, action });
 }
 
-export function showInfo(message: string, description?: string): void {
-  showAndAnnounce({ type: 'info', message, description });
-}
-
 export function showFailure(message: string, description?: string): void {
   showAndAnnounce({ type: 'danger', message, description });
 }

@@ -1,3 +1,5 @@
+/** Compares instead of calling `Math`, which is slow in the detector's loops on Hermes. */
 export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
+  const raisedValue = value < min ? min : value;
+  return raisedValue > max ? max : raisedValue;
 }

@@ -13,7 +13,7 @@ import { formatCount } from '@/utils/plural';
 
 import { MontageStrip } from './MontageStrip';
 
-/** Home's first frames come first. */
+/** Delays the strip's render until Home has drawn its first frames. */
 const IMAGE_DELAY_MS = 250;
 
 /** Home's strip of the current month or, until that has an entry, of the latest month with one. */

@@ -1,7 +1,8 @@
+import { clamp } from '@/utils/clamp';
+
 import type { Strips } from '../image/strips';
 import { STRIP_WIDTH_PX } from '../image/strips';
 import type { Line } from '../math/lineFit';
-import { clamp } from '../math/scalar';
 
 /** The mean colour and texture of a band beside a line, in 8-bit levels. */
 export interface Band {

@@ -1,6 +1,7 @@
+import { clamp } from '@/utils/clamp';
+
 import { STRIP_WIDTH_PX, type Strips } from '../image/strips';
 import { getColorDistance } from '../math/color';
-import { clamp } from '../math/scalar';
 import { COLUMN_COUNT } from '../regions/cells';
 import type { RegionMap } from '../regions/regionMap';
 import { sampleBand } from './band';

@@ -3,6 +3,7 @@ import type { Segment } from '../edges/segments';
 import { getLineAngleDeg, type Line } from '../math/lineFit';
 import { toDegrees, toRadians } from '../math/scalar';
 import type { RegionMap } from '../regions/regionMap';
+import { MAX_ANGLE_DEG } from '../voting/histogram';
 
 /** A disc, in pixels from the image centre, that every line must cross. */
 export interface SearchDisc {
@@ -14,8 +15,6 @@ export interface SearchDisc {
 /** Half an angle step moves the end of a 640 px line by about half a distance step. */
 const ANGLE_STEP_DEG = 0.4;
 const DISTANCE_STEP_PX = 2;
-/** Beyond the valid range, so that a line just outside it is measured and not clamped. */
-const MAX_ANGLE_DEG = 48;
 const CENTER_ANGLE_BIN = Math.round(MAX_ANGLE_DEG / ANGLE_STEP_DEG);
 const ANGLE_BIN_COUNT = 2 * CENTER_ANGLE_BIN + 1;
 /** A segment votes for the directions that move its ends by up to this much, and at least this far. */

@@ -1,7 +1,4 @@
-export function clamp(value: number, min: number, max: number): number {
-  if (value < min) return min;
-  return value > max ? max : value;
-}
+import { clamp } from '@/utils/clamp';
 
 /** Returns 0 at `start`, 1 at `end`, and is linear between them and constant beyond. */
 export function getRamp(value: number, start: number, end: number): number {

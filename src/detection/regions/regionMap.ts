@@ -1,4 +1,6 @@
-import { clamp, getSigmoid } from '../math/scalar';
+import { clamp } from '@/utils/clamp';
+
+import { getSigmoid } from '../math/scalar';
 import { getMean, getQuantile } from '../math/statistics';
 import { COLUMN_COUNT, ROW_COUNT } from './cells';
 import { REGION_OUTPUTS, SCENE_OUTPUTS } from './regionNetwork';

@@ -1,9 +1,10 @@
 import type { Size } from '@/domain/photo/photoSize';
 import type { PixelImage } from '@/domain/photo/pixelImage';
+import { clamp } from '@/utils/clamp';
 
 import { packImage } from '../image/packedImage';
 import { createStrips, type Strips } from '../image/strips';
-import { clamp, toRadians } from '../math/scalar';
+import { toRadians } from '../math/scalar';
 
 /** A grey level, or red, green and blue. */
 export type Color = number | readonly [number, number, number];

@@ -2,7 +2,7 @@ import { createZeros, findMaxIndex } from '../math/statistics';
 
 const BIN_WIDTH_DEG = 0.25;
 /** Beyond the valid range, so that a tilt just outside it is measured and not clamped. */
-const MAX_ANGLE_DEG = 48;
+export const MAX_ANGLE_DEG = 48;
 const BIN_COUNT = (2 * MAX_ANGLE_DEG) / BIN_WIDTH_DEG + 1;
 export const BIN_ANGLES_DEG = createZeros(BIN_COUNT).map(
   (_, bin) => bin * BIN_WIDTH_DEG - MAX_ANGLE_DEG,
