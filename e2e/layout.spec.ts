@@ -94,3 +94,14 @@ test("the chart's axis gives both years when they differ", async ({ page }) => {
 
   await expect(getVisibleText(page, '10 January 2027')).toBeVisible();
 });
+
+test('in landscape, a billing message leaves the plans uncovered', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, '/paywall');
+
+  await getButton(page, 'Restore').click();
+
+  const message = await page.getByRole('alert').boundingBox();
+  const plans = await page.getByRole('radiogroup').boundingBox();
+  expect(message.x + message.width).toBeLessThanOrEqual(plans.x);
+});

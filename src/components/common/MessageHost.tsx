@@ -4,6 +4,7 @@ import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-nat
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useViewport } from '@/hooks/useViewport';
 import type { AppMessage } from '@/messages/flashMessages';
 import { colors } from '@/theme/tokens';
 
@@ -56,11 +57,19 @@ function MessageCard({ message }: MessageComponentProps): ReactElement {
   );
 }
 
-/** Displays flash messages below the header so that Back stays usable. */
+/**
+ * Displays flash messages below the header so that Back stays usable. In landscape they take the
+ * left half, because the right half holds the controls.
+ */
 export function MessageHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isLandscape } = useViewport();
   return (
-    <View pointerEvents="box-none" className="absolute mb-4 mt-16" style={insets}>
+    <View
+      pointerEvents="box-none"
+      className="absolute mb-4 mt-16"
+      style={[insets, isLandscape && { right: '50%' }]}
+    >
       <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={MessageCard} />
     </View>
   );
