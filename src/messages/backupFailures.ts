@@ -63,7 +63,7 @@ const PROBLEM_TEXT: Record<BackupProblem, FailureText> = {
   },
   tooLarge: {
     title: 'This backup is too large',
-    description: `A backup can hold up to ${formatEntryCount(MAX_BACKUP_ENTRY_COUNT)}, and each file inside it up to ${formatByteCount(MAX_ITEM_BYTES)}.`,
+    description: `A backup can hold up to ${formatEntryCount(MAX_BACKUP_ENTRY_COUNT)}, and each file inside it up to ${formatByteCount(MAX_ITEM_BYTES)}. Choose another backup.`,
   },
   unsupported: {
     title: "This zip file can't be opened",

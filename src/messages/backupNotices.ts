@@ -108,7 +108,7 @@ function listImportLines(summary: ImportSummary, kind: 'planned' | 'completed'):
 export function describeImportPlan(summary: ImportSummary): Omit<Notice, 'title'> {
   const sentences = [
     'No entry in your journal will be deleted.',
-    summary.missingPhotoDates.length > 0 && 'An intact backup can add the photos later.',
+    summary.missingPhotoDates.length > 0 && 'An intact backup can add any missing photo later.',
     summary.futureDates.length > 0 && "If this phone's date is wrong, correct it first.",
   ];
   return {

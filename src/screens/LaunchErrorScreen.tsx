@@ -14,14 +14,18 @@ const FAILURE_CONTENT = {
     icon: 'database-alert-outline',
     title: "Your journal couldn't be opened",
     description:
-      'Nothing has been deleted. Restart the phone and try again. Reinstalling removes your journal, so export it first.',
+      'Nothing has been deleted. Restart the phone and try again, or use an option below. Reinstalling removes your journal, so export it first.',
   },
   newerVersion: {
     icon: 'update',
     title: 'Update Evenline to open your journal',
     description: 'A newer version of the app saved it. Nothing has been changed or deleted.',
   },
-  storageFull: { icon: 'harddisk', ...STORAGE_FULL_TEXT },
+  storageFull: {
+    icon: 'harddisk',
+    title: STORAGE_FULL_TEXT.title,
+    description: `Nothing has been deleted. ${STORAGE_FULL_TEXT.description} Keep Evenline installed: removing it deletes your journal.`,
+  },
 } as const;
 
 const NEWER_VERSION_WARNING =

@@ -92,7 +92,7 @@ export function MontageExportScreen(): ReactElement {
         <View className={isLandscape ? 'w-96 justify-end' : undefined}>
           <ScreenFooter>
             <AppText variant="caption" tone="secondary" className="text-center">
-              {periodText} · {width} × {height} px
+              {periodText} · {width}&nbsp;×&nbsp;{height}&nbsp;px
             </AppText>
             <View className="mb-1">
               <SegmentedTabs tabs={TABS} selectedValue={format} onSelect={selectFormat} />

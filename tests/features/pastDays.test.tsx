@@ -29,6 +29,16 @@ test('two taps save every dated photo on its own day', async () => {
   expect(await readDates(services)).toEqual(['2026-12-21', '2026-12-20', '2026-12-19']);
 });
 
+test('photos can be picked from the screen when it has none', async () => {
+  const services = await renderApp(createPaidServices(), '/past-days');
+  services.picker.selections.push(createPhotos(19, 20));
+
+  await pressButton('Add past days');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: 'Save 2 horizons' })).toBeEnabled();
+});
+
 test('the picker opens for 100 photos', async () => {
   const { picker } = await openBatch([]);
 

@@ -34,7 +34,7 @@ export function BackupPromptCard(): ReactElement {
           icon="tray-arrow-up"
           iconColor={colors.secondary}
           title={`${formatEntryCount(gap.missingEntries.length)} are in no backup`}
-          message="Export one to keep them if this phone is lost."
+          message="Back them up to keep them if this phone is lost."
         >
           <Button variant="text" label="Not now" onPress={dismissPrompt} />
           <Button variant="accent" label="Back up" onPress={startExport} />

@@ -6,6 +6,8 @@ import { AppDialog } from '@/components/common/AppDialog';
 import { Button } from '@/components/common/Button';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import type { TransferState } from '@/hooks/useTransfer';
+import { useViewport } from '@/hooks/useViewport';
+import { layout } from '@/theme/tokens';
 
 import { NoticeContent } from './NoticeContent';
 import { PlanContent } from './PlanContent';
@@ -80,6 +82,9 @@ interface TransferDialogProps {
 export function TransferDialog({ state }: TransferDialogProps): ReactElement | null {
   const displayedState = useLastDefined(state);
   const dialogProps = displayedState && getDialogProps(displayedState);
+  const maxWidth = useViewport().isLandscape ? layout.maxContentWidth : undefined;
 
-  return dialogProps && <AppDialog isVisible={state !== null} {...dialogProps} />;
+  return (
+    dialogProps && <AppDialog isVisible={state !== null} maxWidth={maxWidth} {...dialogProps} />
+  );
 }

@@ -20,11 +20,13 @@ function getIconProps(type: string | undefined): { name: IconName; color: string
 
 function MessageCard({ message }: MessageComponentProps): ReactElement {
   // The library passes on every field that `showMessage` received.
-  const { action } = message as AppMessage;
+  const { action, position } = message as AppMessage;
+  // In landscape, the right half holds the controls. Settings, at the bottom, has one column.
+  const isOnLeft = useViewport().isLandscape && position !== 'bottom';
   return (
     <Pressable
       accessible={false}
-      className="w-full max-w-content self-center px-4"
+      className={`px-4 ${isOnLeft ? 'w-1/2' : 'w-full max-w-content self-center'}`}
       onPress={() => hideMessage()}
     >
       <View
@@ -57,19 +59,11 @@ function MessageCard({ message }: MessageComponentProps): ReactElement {
   );
 }
 
-/**
- * Displays flash messages below the header so that Back stays usable. In landscape they take the
- * left half, because the right half holds the controls.
- */
+/** Displays flash messages below the header so that Back stays usable. */
 export function MessageHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isLandscape } = useViewport();
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute mb-4 mt-16"
-      style={[insets, isLandscape && { right: '50%' }]}
-    >
+    <View pointerEvents="box-none" className="absolute mb-4 mt-16" style={insets}>
       <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={MessageCard} />
     </View>
   );

@@ -23,7 +23,7 @@ export function FormatImage({ image, format }: FormatImageProps): ReactElement {
       <StatusMessage
         icon="image-off-outline"
         title="This photo couldn't be opened"
-        description="Importing a backup that has it will bring it back."
+        description="Importing a backup brings it back."
       />
     );
   }

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { EntryThumbnail } from '@/components/photo/EntryThumbnail';
+import { TileLine } from '@/components/tilt/TileLine';
 import type { EntryFormat } from '@/domain/export/entryFormats';
 import type { Entry } from '@/domain/journal/entry';
 import { getStraighteningScale } from '@/rendering/geometry';
@@ -23,7 +24,15 @@ function FormatThumbnail({
   entry,
   format,
 }: Pick<FormatOptionProps, 'entry' | 'format'>): ReactElement {
-  const thumbnail = <EntryThumbnail entry={entry} hasLine={format === 'measured'} />;
+  const thumbnail = <EntryThumbnail entry={entry} />;
+  if (format === 'measured') {
+    return (
+      <>
+        {thumbnail}
+        <TileLine angleDeg={entry.angleDeg} isProminent />
+      </>
+    );
+  }
   if (format === 'straightened') {
     const scale = getStraighteningScale(SQUARE, entry.angleDeg);
     const transform = [{ rotate: `${entry.angleDeg}deg` }, { scale }];

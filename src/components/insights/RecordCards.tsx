@@ -41,7 +41,7 @@ function RecordCard({ type, record, entries, today }: RecordCardProps): ReactEle
     >
       <View className="h-40 overflow-hidden">
         <EntryCover entry={record} />
-        <TileLine angleDeg={record.angleDeg} />
+        <TileLine angleDeg={record.angleDeg} isProminent />
         <TiltBadge
           angleDeg={record.angleDeg}
           corner={getBadgeCorner(record)}

@@ -86,7 +86,7 @@ export function TiltCard({ series }: TiltCardProps): ReactElement {
       <AppText variant="caption" tone="secondary">
         {daysPerBar === 1
           ? 'Green is a level shot. Tap a bar to open its day.'
-          : `A bar is the middle shot each way in ${daysPerBar} days, and green is a level one. Tap it to open them.`}
+          : `A bar is your typical tilt each way over ${daysPerBar} days. Green is a level shot. Tap a bar to open its days.`}
       </AppText>
       <View className="-mt-1 flex-row flex-wrap gap-x-2">
         {LEGEND.filter(({ direction }) => counts[direction] > 0).map(({ direction, icon }) => (

@@ -70,7 +70,7 @@ export const TERMS_OF_USE: LegalDocument = {
     },
     {
       heading: 'Free and paid plans',
-      text: `The free plan holds ${FREE_ENTRY_LIMIT} entries and never expires. A paid plan adds unlimited entries to fill your year wall, the home-screen widget, sharing, and the exports of photos and montages.`,
+      text: `The free plan holds ${FREE_ENTRY_LIMIT} entries and never expires. A paid plan adds unlimited entries to fill your year wall, the home-screen widget, sharing, and image exports.`,
     },
     {
       heading: 'Subscriptions',
@@ -86,7 +86,7 @@ export const TERMS_OF_USE: LegalDocument = {
     },
     {
       heading: 'When a plan ends',
-      text: `You can still view, edit and delete every entry. Sharing, image exports and the widget lock, backups stay available, and you can add an entry only while you have fewer than ${FREE_ENTRY_LIMIT}. Refunds are handled by ${STOREFRONT_NAME}.`,
+      text: `You can still view, edit and delete every entry. Sharing, image exports and the widget are locked. Backups stay available, and you can add an entry only while you have fewer than ${FREE_ENTRY_LIMIT}. Refunds are handled by ${STOREFRONT_NAME}.`,
     },
     {
       heading: 'No guarantees',

@@ -65,7 +65,7 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
       </View>
       <View className="flex-row items-end justify-end gap-3 px-4">
         {isCut && (
-          <AppText variant="caption" className="shrink grow">
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink grow">
             {CUT_MESSAGE}
           </AppText>
         )}
@@ -73,6 +73,7 @@ export function NoteField({ note, onChange, hasAutoFocus }: NoteFieldProps): Rea
           variant="caption"
           tone={noteLength === MAX_NOTE_LENGTH ? 'foreground' : 'secondary'}
           isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="shrink-0"
           aria-label={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
         >

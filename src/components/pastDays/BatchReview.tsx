@@ -4,10 +4,12 @@ import { Keyboard, View } from 'react-native';
 import { editBatchPhoto, editBatchRow } from '@/actions/pastDays/writeBatch';
 import { getUnsavedPhotoSource } from '@/actions/photo/unsavedPhotos';
 import { AdjustView } from '@/components/adjust/AdjustView';
+import { AddPastDaysButton } from '@/components/browsing/AddPastDaysButton';
 import { StatusMessage } from '@/components/common/StatusMessage';
 import { DateDialog } from '@/components/date/DateDialog';
 import type { Measurement } from '@/domain/journal/unsavedPhoto';
 import { type BatchRow, isMeasuring, listSelectedRows } from '@/domain/pastDays/batch';
+import { useAddPastDays } from '@/hooks/useAddPastDays';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToday } from '@/hooks/useToday';
 
@@ -26,6 +28,7 @@ interface BatchReviewProps {
 export function BatchReview({ rows, isSaving, onSave }: BatchReviewProps): ReactElement {
   const context = useAppContext();
   const today = useToday();
+  const { isPicking, startPicking } = useAddPastDays();
   const [editing, setEditing] = useState<{ id: string; editor: RowEditor } | null>(null);
   const editedRow = rows.find(({ photo }) => photo.id === editing?.id);
   const editedPhoto = editedRow?.photo;
@@ -53,8 +56,10 @@ export function BatchReview({ rows, isSaving, onSave }: BatchReviewProps): React
       <StatusMessage
         icon="image-multiple-outline"
         title="No photos to add"
-        description="Tap Add past days on Home to choose some."
-      />
+        description="Choose photos from earlier days."
+      >
+        <AddPastDaysButton variant="secondary" isLoading={isPicking} onPress={startPicking} />
+      </StatusMessage>
     );
   }
   return (

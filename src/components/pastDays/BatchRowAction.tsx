@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { retryBatchPhoto } from '@/actions/pastDays/measureBatch';
 import { AppText, type TextTone } from '@/components/common/AppText';
@@ -23,7 +23,7 @@ interface BatchRowActionProps {
 }
 
 /** A row's last line: the step that solves its problem, or else its note. */
-export function BatchRowAction({ row, onEdit }: BatchRowActionProps): ReactElement | null {
+export function BatchRowAction({ row, onEdit }: BatchRowActionProps): ReactElement {
   const context = useAppContext();
   const { photo, entryDate } = row;
 
@@ -44,7 +44,7 @@ export function BatchRowAction({ row, onEdit }: BatchRowActionProps): ReactEleme
   }
 
   const action = getAction();
-  if (!action) return null;
+  if (!action) return <View className="h-3" />;
   return (
     <Pressable
       role="button"

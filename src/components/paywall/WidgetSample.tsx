@@ -28,7 +28,7 @@ export function WidgetSample({ latestEntry }: WidgetSampleProps): ReactElement {
       className="aspect-square overflow-hidden rounded-card bg-surface"
     >
       {latestEntry ? <EntryThumbnail entry={latestEntry} /> : <PhotoImage uri={sampleImage} />}
-      <TileLine angleDeg={angleDeg} />
+      <TileLine angleDeg={angleDeg} isProminent />
       <PhotoCaption
         label={formatShortTiltLabel(angleDeg)}
         icon={<DirectionIcon direction={getDirection(angleDeg)} size={14} />}

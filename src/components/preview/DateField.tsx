@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -52,12 +52,14 @@ export function DateField({ entryDate, takenDate, onChange }: DateFieldProps): R
           onPress={() => onChange(takenDate)}
         >
           <Icon name="camera-outline" size={22} color={colors.secondary} />
-          <AppText variant="caption" tone="secondary" className="flex-1">
-            Taken {formatCompactDate(takenDate, today)}
-          </AppText>
-          <AppText variant="captionStrong" tone="level">
-            Use this date
-          </AppText>
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+            <AppText variant="caption" tone="secondary" className="max-w-full">
+              Taken {formatCompactDate(takenDate, today)}
+            </AppText>
+            <AppText variant="captionStrong" tone="level">
+              Use this date
+            </AppText>
+          </View>
         </Pressable>
       )}
       <DateDialog

@@ -2,7 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon, type IconName } from '@/components/common/Icon';
+import type { IconName } from '@/components/common/Icon';
+import { LineIcon } from '@/components/common/LineIcon';
 import { formatFullDate } from '@/domain/calendar/dateFormat';
 import { isAdjusted, isEstimate } from '@/domain/journal/entry';
 import { formatAdjustment } from '@/domain/journal/entryLabel';
@@ -19,7 +20,7 @@ interface NoticeProps {
 function Notice({ icon, title, description }: NoticeProps): ReactElement {
   return (
     <View accessible className="mt-2 flex-row gap-2">
-      <Icon name={icon} size={18} />
+      <LineIcon name={icon} size={18} textVariant="caption" />
       <AppText variant="caption" tone="secondary" className="flex-1">
         <AppText variant="captionStrong">{title}</AppText> · {description}
       </AppText>

@@ -57,7 +57,7 @@ export function ReminderSection(): ReactElement {
           <SettingsRow
             icon="bell-off-outline"
             label="Notifications are off for Evenline"
-            isDestructive
+            isWarning
             onPress={() => setOpenDialog('access')}
           />
         )}

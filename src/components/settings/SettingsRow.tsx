@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -12,6 +12,8 @@ interface SettingsRowProps {
   value?: string;
   onPress: () => void;
   isDestructive?: boolean;
+  /** Has the colour of `isDestructive`, and keeps the chevron. */
+  isWarning?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
 }
@@ -22,10 +24,11 @@ export function SettingsRow({
   value,
   onPress,
   isDestructive = false,
+  isWarning = false,
   isDisabled = false,
   isLoading = false,
 }: SettingsRowProps): ReactElement {
-  const enabledTone = isDestructive ? 'destructive' : 'foreground';
+  const enabledTone = isDestructive || isWarning ? 'destructive' : 'foreground';
   const tone = isDisabled ? 'secondary' : enabledTone;
   const hasChevron = !isDestructive && !isDisabled && !isLoading;
 
@@ -39,10 +42,12 @@ export function SettingsRow({
       className="min-h-[52px] flex-row items-center gap-3 px-4 py-3 active:bg-border"
     >
       <Icon name={icon} color={tone === 'destructive' ? colors.destructive : colors.secondary} />
-      <AppText tone={tone} className="flex-1">
-        {label}
-      </AppText>
-      {value !== undefined && <AppText tone="secondary">{value}</AppText>}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText tone={tone} className="max-w-full">
+          {label}
+        </AppText>
+        {value !== undefined && <AppText tone="secondary">{value}</AppText>}
+      </View>
       {isLoading && <ActivityIndicator color={colors.level} />}
       {hasChevron && <Icon name="chevron-right" size={20} color={colors.secondary} />}
     </Pressable>

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 interface TileLineProps {
   angleDeg: number;
+  /** The line of a large photo, in place of the faint one of a list or grid. */
+  isProminent?: boolean;
 }
 
-/** A faint line through its parent's centre. It is a view: each Skia canvas costs a GPU surface. */
-export function TileLine({ angleDeg }: TileLineProps): ReactElement {
+/** A line through its parent's centre. It is a view: each Skia canvas costs a GPU surface. */
+export function TileLine({ angleDeg, isProminent = false }: TileLineProps): ReactElement {
   return (
     <View
       pointerEvents="none"
@@ -14,10 +16,10 @@ export function TileLine({ angleDeg }: TileLineProps): ReactElement {
     >
       <View
         testID="tile-line"
-        className="h-0.5 w-[150%] justify-center bg-overlayOutline opacity-60"
+        className={`w-[150%] justify-center bg-overlayOutline ${isProminent ? 'h-[3.5px]' : 'h-0.5 opacity-60'}`}
         style={{ transform: [{ rotate: `${-angleDeg}deg` }] }}
       >
-        <View className="h-px bg-overlayLine" />
+        <View className={`bg-overlayLine ${isProminent ? 'h-0.5' : 'h-px'}`} />
       </View>
     </View>
   );

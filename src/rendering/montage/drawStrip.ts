@@ -21,10 +21,11 @@ export function drawEmptyStrip(canvas: SkCanvas, strip: Strip): void {
 
     paint.setColor(Skia.Color(colors.background));
     strip.slices.forEach((slice, index) => {
-      const sliceFrame = getSliceFrame(strip, slice);
+      // Unrounded, so that gaps of equal width all have a divider or all have none.
+      const sliceWidth = (slice.end - slice.start) * frame.width;
       const followsGap = strip.slices[index - 1]?.entry === null;
-      if (followsGap && sliceFrame.width >= MIN_DIVIDED_GAP_WIDTH * lineWidth) {
-        canvas.drawRect({ ...sliceFrame, width: lineWidth }, paint);
+      if (followsGap && sliceWidth >= MIN_DIVIDED_GAP_WIDTH * lineWidth) {
+        canvas.drawRect({ ...getSliceFrame(strip, slice), width: lineWidth }, paint);
       }
     });
 
