@@ -105,11 +105,12 @@ describe('a 200 MP photo', () => {
     expect(resizeImage).not.toHaveBeenCalled();
   });
 
-  test('is reduced to its thumbnail through twice that size', async () => {
+  test('is reduced to its thumbnail by at most half in each step', async () => {
     await runWithSource(encodeThumbnail);
 
     expect(resizeImage.mock.calls.flat()).toEqual([
-      { width: 1066, height: 800 },
+      { width: 2040, height: 1530 },
+      { width: 1020, height: 765 },
       { width: 533, height: 400 },
     ]);
   });

@@ -16,8 +16,11 @@ export interface ImageSource extends Size {
 
 /** An upright image that is valid until the task that received it ends. */
 export interface DecodedImage extends Size {
-  /** Encodes from pixels, so the result holds no metadata of the source. `quality` is 0 to 1. */
-  encodeJpeg(size: Size, quality: number): Promise<Uint8Array>;
+  /**
+   * Encodes from pixels, so the result holds no metadata of the source. `quality` is 0 to 1, and
+   * `maxResizeFactor` is the `maxFactor` of `getResizeSteps`.
+   */
+  encodeJpeg(size: Size, quality: number, maxResizeFactor?: number): Promise<Uint8Array>;
 }
 
 async function decodeBitmap(
@@ -43,8 +46,12 @@ async function decodeBitmap(
   }
 }
 
-async function encodeWholeJpeg(bitmap: Bitmap, size: Size, quality: number): Promise<Uint8Array> {
-  const bytes = await bitmap.encodeJpeg(getResizeSteps(bitmap, size), quality);
+async function encodeWholeJpeg(
+  bitmap: Bitmap,
+  resizeSteps: Size[],
+  quality: number,
+): Promise<Uint8Array> {
+  const bytes = await bitmap.encodeJpeg(resizeSteps, quality);
   // Android ignores a failed write, so a full disk yields a file without the end marker.
   if (bytes.at(-2) !== 0xff || bytes.at(-1) !== 0xd9) {
     throw new Error(`Encoded JPEG is truncated at ${bytes.length} bytes`);
@@ -68,7 +75,8 @@ export async function runWithDecodedImage<Result>(
       return await task({
         // A first frame can exceed `maxSidePx`.
         ...getBoundedSize(bitmap, maxSidePx),
-        encodeJpeg: (size, quality) => encodeWholeJpeg(bitmap, size, quality),
+        encodeJpeg: (size, quality, maxResizeFactor) =>
+          encodeWholeJpeg(bitmap, getResizeSteps(bitmap, size, maxResizeFactor), quality),
       });
     } finally {
       bitmap.release();

@@ -22,6 +22,8 @@ import { type DecodedImage, type ImageSource, runWithDecodedImage } from './deco
  * a frame, because React Native runs a timer only on the next one.
  */
 const DETECTION_SLICE_MS = 64;
+/** Takes a third of the time of halving at each pass. The detector tolerates the aliasing. */
+const WORKING_COPY_RESIZE_FACTOR = 4;
 
 export type MeasureResult = Pick<UnsavedPhoto, 'analysis' | 'fingerprint'>;
 
@@ -37,7 +39,8 @@ export interface MeasureOptions {
 }
 
 export async function readWorkingPixels(image: DecodedImage): Promise<PixelImage> {
-  return readPixels(await image.encodeJpeg(getWorkingSize(image), WORKING_COPY_QUALITY));
+  const size = getWorkingSize(image);
+  return readPixels(await image.encodeJpeg(size, WORKING_COPY_QUALITY, WORKING_COPY_RESIZE_FACTOR));
 }
 
 function toAnalysis(result: DetectionResult): Analysis {
