@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { purchaseProduct, restorePurchases } from '@/actions/billing/purchases';
@@ -18,8 +18,7 @@ interface Purchases {
 /** Starts billing operations and shows the outcome of each as a message. */
 export function usePurchases(): Purchases {
   const context = useAppContext();
-  const route = useRoute();
-  const routes = useNavigation().getState()?.routes ?? [];
+  const navigation = useNavigation();
 
   /**
    * At the top of Settings, a message would cover the plan that it is about. At the bottom of any
@@ -27,9 +26,13 @@ export function usePurchases(): Purchases {
    */
   function showOutcome(message: AppMessage | null): void {
     if (!message) return;
+    // Read now, because the user can leave the screen while billing answers.
+    const routes = navigation.getState()?.routes ?? [];
     // A success closes the Paywall, so its message appears on the screen beneath.
     const visibleRoute =
-      message.type === 'success' ? routes.findLast(({ name }) => name !== 'paywall') : route;
+      message.type === 'success'
+        ? routes.findLast(({ name }) => name !== 'paywall')
+        : routes.at(-1);
     showAndAnnounce({ ...message, position: visibleRoute?.name === 'settings' ? 'bottom' : 'top' });
   }
 

@@ -1,5 +1,6 @@
-import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { hideMessage } from 'react-native-flash-message';
 
 import { getAppVersion } from '@/actions/device';
 import { BackupSection } from '@/components/backup/BackupSection';
@@ -19,6 +20,8 @@ import { useAppContext } from '@/hooks/useAppContext';
 export function SettingsScreen(): ReactElement {
   const router = useRouter();
   const appVersion = getAppVersion(useAppContext());
+  // Its messages are at the bottom, where they would cover the next screen's primary button.
+  useFocusEffect(useCallback(() => () => hideMessage(), []));
 
   return (
     <Screen>

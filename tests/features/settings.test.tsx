@@ -29,6 +29,16 @@ describe('Restore purchases', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test('its message is hidden on leaving Settings', async () => {
+    await openSettings({});
+    await pressButton('Restore purchases');
+
+    await pressButton('Back');
+    await advanceTime(500);
+
+    expect(screen.queryByText('No purchases to restore')).toBeNull();
+  });
+
   test('a failure keeps the current plan', async () => {
     const { billing } = await openSettings({ purchased: 'annual' });
     billing.setState('offline');
