@@ -126,6 +126,15 @@ test('a duplicate is marked', async () => {
   expect(screen.getByText('Already in this list')).toBeVisible();
 });
 
+test('a duplicate in the list is in the journal once the other copy is saved', async () => {
+  const services = await openBatch([createDatedPhoto(1), createDatedPhoto(2, { seed: 1 })]);
+  await pressButton('Save 1 horizon');
+
+  await relaunchApp(services);
+
+  expect(screen.getByText('Already in your journal')).toBeVisible();
+});
+
 test('a duplicate can be checked and saved', async () => {
   const services = await openBatch([createDatedPhoto(1), createDatedPhoto(2, { seed: 1 })]);
 

@@ -1,7 +1,12 @@
 import { isFutureDate } from '@/domain/calendar/entryDate';
 import { compareWallOrder, type Entry } from '@/domain/journal/entry';
 import { getEntryPaths } from '@/domain/journal/storagePaths';
-import { buildBatchEntry, listSelectedRows, type SavableRow } from '@/domain/pastDays/batch';
+import {
+  buildBatchEntry,
+  listSelectedRows,
+  type SavableRow,
+  updateDuplicateSource,
+} from '@/domain/pastDays/batch';
 
 import type { AppContext } from '../context';
 import { logError } from '../errorLog';
@@ -58,7 +63,9 @@ function publishEntries(context: AppContext, savedEntries: Entry[]): void {
   const { entries, setEntries } = context.stores.entries.getState();
   setEntries([...savedEntries, ...entries].sort(compareWallOrder));
   const savedIds = new Set(savedEntries.map(({ id }) => id));
-  const remainingRows = getBatchRows(context).filter(({ photo }) => !savedIds.has(photo.id));
+  const remainingRows = getBatchRows(context)
+    .filter(({ photo }) => !savedIds.has(photo.id))
+    .map((row) => updateDuplicateSource(row, savedEntries));
   void writeBatch(context, remainingRows);
 }
 

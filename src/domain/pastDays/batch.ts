@@ -71,6 +71,13 @@ export function markDuplicate(
   return row;
 }
 
+/** Returns `row` with the journal as its `duplicateSource`, if its duplicate is in `savedEntries`. */
+export function updateDuplicateSource(row: BatchRow, savedEntries: Entry[]): BatchRow {
+  const isDuplicateSaved =
+    row.duplicateSource && findDuplicate(row.photo.fingerprint, savedEntries);
+  return isDuplicateSaved ? { ...row, duplicateSource: 'journal' } : row;
+}
+
 /**
  * `createdAt` orders the entries of one day, so it is the time at which the photo was taken, where
  * the file has one. `index`, the row's position in the save, separates photos of the same second.
