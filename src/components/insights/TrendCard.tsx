@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -19,7 +18,11 @@ const TREND_STYLES: Record<Trend['type'], { title: string; icon: IconName; color
   },
   decreasing: { title: "You're getting steadier", icon: 'trending-down', color: colors.level },
   increasing: { title: 'More tilt lately', icon: 'trending-up', color: colors.foreground },
-  unchanged: { title: 'As steady as before', icon: 'trending-neutral', color: colors.foreground },
+  unchanged: {
+    title: 'As steady as before',
+    icon: 'approximately-equal',
+    color: colors.foreground,
+  },
 };
 
 function describeTrend(trend: Trend): string {
@@ -42,9 +45,7 @@ export function TrendCard({ entries }: TrendCardProps): ReactElement {
   return (
     <Card className="flex-row items-center gap-3 px-4 py-3">
       <Finding title={title} detail={describeTrend(trend)} />
-      <View className="size-10 items-center justify-center rounded-full bg-border">
-        <Icon name={icon} size={22} color={color} />
-      </View>
+      <Icon name={icon} size={28} color={color} />
     </Card>
   );
 }
