@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, View, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
-import { TimePicker } from 'react-native-paper-dates';
+import { en, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -17,6 +17,9 @@ import { timePickerTheme } from '@/theme/paperTheme';
 import { typeScale } from '@/theme/tokens';
 
 import { TimeSteppers } from './TimeSteppers';
+
+// A picker without a `locale` looks its labels up under this name.
+registerTranslation('en', en);
 
 const TITLE = 'Remind me at';
 const TITLE_AND_BUTTONS_HEIGHT_PT = 140;
