@@ -12,10 +12,16 @@ function getMonthHeader(page, monthName) {
   return page.getByRole('button', { name: new RegExp(`^${monthName}, \\d+ horizons`) });
 }
 
+/** Waits for the dialog to close, because Playwright scrolls the wall to retry a blocked click. */
+async function jumpToMonth(page, monthName) {
+  await getButton(page, 'Jump to a month').click();
+  await getButton(page, monthName).click();
+  await getButton(page, monthName).waitFor({ state: 'detached' });
+}
+
 async function openWallAtJuly2025(page) {
   await openApp(page, '/wall?entryCount=1000');
-  await getButton(page, 'Jump to a month').click();
-  await getButton(page, 'July 2025').click();
+  await jumpToMonth(page, 'July 2025');
   await expect(getMonthHeader(page, 'July 2025')).toBeInViewport();
 }
 
@@ -46,8 +52,7 @@ test('the wall stays at its month when the phone is turned on an entry', async (
 
 test('the wall is still at the chosen month after a visit to an entry', async ({ page }) => {
   await openApp(page, '/wall?entryCount=150');
-  await getButton(page, 'Jump to a month').click();
-  await getButton(page, 'October 2026').click();
+  await jumpToMonth(page, 'October 2026');
   await getButton(page, /^29 October 2026/).click();
   await getButton(page, 'Edit note').waitFor();
   await getButton(page, 'Back').click();
