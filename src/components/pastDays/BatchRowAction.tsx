@@ -44,6 +44,7 @@ export function BatchRowAction({ row, onEdit }: BatchRowActionProps): ReactEleme
   }
 
   const action = getAction();
+  // The row has no bottom padding of its own.
   if (!action) return <View className="h-3" />;
   return (
     <Pressable

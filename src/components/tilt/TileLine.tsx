@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 interface TileLineProps {
   angleDeg: number;
-  /** The line of a large photo, in place of the faint one of a list or grid. */
+  /** Uses the widths of `OVERLAY_STROKES`, in place of the faint line of a list or grid. */
   isProminent?: boolean;
 }
 
